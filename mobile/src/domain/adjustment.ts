@@ -1,0 +1,35 @@
+/** A place in a photo, as fractions of its width and height: (0, 0) is the top left. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export type Corners = readonly [
+  topLeft: Point,
+  topRight: Point,
+  bottomRight: Point,
+  bottomLeft: Point,
+];
+
+export type Look = 'original' | 'clean' | 'black_and_white';
+
+/** How a photo becomes a page: cut out along the corners, then turned, then given a look. */
+export interface Adjustment {
+  corners: Corners;
+  /** Clockwise, from 0 to 3. */
+  quarterTurns: number;
+  look: Look;
+}
+
+export const WHOLE_PHOTO: Corners = [
+  { x: 0, y: 0 },
+  { x: 1, y: 0 },
+  { x: 1, y: 1 },
+  { x: 0, y: 1 },
+];
+
+export const NO_ADJUSTMENT: Adjustment = {
+  corners: WHOLE_PHOTO,
+  quarterTurns: 0,
+  look: 'original',
+};

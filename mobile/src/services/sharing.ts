@@ -1,0 +1,11 @@
+export interface SharedFile {
+  /** Already safe to use as a file name, with its extension. */
+  name: string;
+  mimeType: 'image/jpeg' | 'application/pdf' | 'text/csv' | 'application/json';
+  bytes: Uint8Array;
+}
+
+export interface Sharing {
+  /** Opens the share sheet. Resolves alike whether the user shares or cancels. */
+  share(file: SharedFile): Promise<void>;
+}
