@@ -1,0 +1,79 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+
+import type { Session, SessionKeeper, Tokens } from '@/services/accounts';
+import type { KeyValueStorage } from '@/services/storage';
+
+const STORAGE_KEY = 'session';
+
+/** One value, so that a write that is cut short cannot pair one user's email with another's tokens. */
+interface StoredSession {
+  email: string;
+  tokens: Tokens | null;
+}
+
+interface SignIn {
+  /** `unknown` until the storage has been read. `expired` keeps the email, to sign in again with. */
+  status: 'unknown' | 'signed_out' | 'signed_in' | 'expired';
+  email: string | null;
+}
+
+interface SessionState extends SignIn, SessionKeeper {
+  /** Finds out who is signed in. Never rejects, and is safe to call again. */
+  load: () => Promise<void>;
+}
+
+export type SessionStore = ReturnType<typeof createSessionStore>;
+
+function describe(stored: StoredSession | null): SignIn {
+  if (!stored) return { status: 'signed_out', email: null };
+  return { status: stored.tokens ? 'signed_in' : 'expired', email: stored.email };
+}
+
+/** Screens see who is signed in; the tokens stay in `storage`. */
+export function createSessionStore(storage: KeyValueStorage) {
+  const inTurn = pLimit(1);
+
+  return createStore<SessionState>()((set) => {
+    async function readStored() {
+      const text = await storage.get(STORAGE_KEY);
+      const stored = text === null ? null : (JSON.parse(text) as StoredSession);
+      set(describe(stored));
+      return stored;
+    }
+
+    async function write(stored: StoredSession) {
+      await storage.set(STORAGE_KEY, JSON.stringify(stored));
+      set(describe(stored));
+    }
+
+    // The server's answer can arrive after the user has signed out, or in as someone else.
+    const replaceTokens = (session: Session, tokens: Tokens | null) =>
+      inTurn(async () => {
+        const stored = await readStored();
+        if (stored?.tokens?.refreshToken === session.refreshToken)
+          await write({ ...stored, tokens });
+      });
+
+    return {
+      status: 'unknown',
+      email: null,
+      async load() {
+        // A locked iPhone refuses the read. That says nothing about the sign-in, so nothing changes.
+        await inTurn(readStored).catch(() => null);
+      },
+      async read() {
+        const stored = await inTurn(readStored);
+        return stored?.tokens ? { email: stored.email, ...stored.tokens } : null;
+      },
+      begin: ({ email, ...tokens }) => inTurn(() => write({ email, tokens })),
+      renew: replaceTokens,
+      expire: (session) => replaceTokens(session, null),
+      clear: () =>
+        inTurn(async () => {
+          await storage.remove(STORAGE_KEY);
+          set(describe(null));
+        }),
+    };
+  });
+}
