@@ -1,0 +1,147 @@
+import { AccountError } from '@/domain/account-error';
+import { DriveError, isDriveError } from '@/domain/drive-error';
+import {
+  MANIFESTS_FOLDER,
+  PAGES_FOLDER,
+  manifestFileId,
+  pageFolder,
+  parseManifestFileId,
+  parsePageFileId,
+  parseSessionUrl,
+  sessionUrlOf,
+} from '@/domain/drive-layout';
+import { chainParts, partName } from '@/domain/drive-parts';
+import type { DriveLink } from '@/services/accounts';
+import type { CloudDrive } from '@/services/cloud-drive';
+import type { Clock, Crypto } from '@/services/system';
+import { README_NAME, README_TEXT } from './readme';
+import type { RemoteFolder } from './remote-folder';
+
+interface Dependencies {
+  getLink: () => Promise<DriveLink | null>;
+  openFolder: (link: DriveLink) => RemoteFolder;
+  clock: Pick<Clock, 'now'>;
+  crypto: Crypto;
+}
+
+const utf8 = (text: string) => new TextEncoder().encode(text);
+
+/**
+ * Keeps pages and manifests as files whose names are never written twice, because overwriting,
+ * conditional requests and ranged uploads each lose data on some common server.
+ */
+export function createCloudDrive({ getLink, openFolder, clock, crypto }: Dependencies): CloudDrive {
+  let opened: RemoteFolder | undefined;
+
+  function remote(): RemoteFolder {
+    if (!opened) throw new Error('Call signIn before using the drive.');
+    return opened;
+  }
+
+  const randomName = () => crypto.randomId().slice(-12);
+
+  async function writeManifest(bytes: Uint8Array) {
+    const sha256 = await crypto.sha256(bytes);
+    const fileId = manifestFileId(clock.now(), sha256);
+    await remote().write(fileId, bytes);
+    return { fileId, size: bytes.length, sha256 };
+  }
+
+  return {
+    async signIn() {
+      const link = await getLink().catch(rethrowAsDriveError);
+      if (!link) throw new DriveError('not_linked');
+      opened = openFolder(link);
+      const { address, username } = link;
+      return { id: await crypto.sha256(utf8(`${address}\n${username}`)), address, username };
+    },
+
+    async prepare() {
+      await remote().makeFolder(PAGES_FOLDER);
+      const [entries] = await Promise.all([
+        remote().list(''),
+        remote().makeFolder(MANIFESTS_FOLDER),
+      ]);
+      const readme = utf8(README_TEXT);
+      const hasReadme = entries?.some(
+        ({ name, size }) => name === README_NAME && size === readme.length,
+      );
+      if (!hasReadme) return remote().write(README_NAME, readme);
+
+      const trial = `write-test-${randomName()}.txt`;
+      await remote().write(trial, utf8('This file is safe to delete.\n'));
+      await remote().remove(trial);
+    },
+
+    async findManifest() {
+      const entries = (await remote().list(MANIFESTS_FOLDER)) ?? [];
+      return entries
+        .flatMap(({ name, size }) => {
+          const fileId = MANIFESTS_FOLDER + name;
+          const parsed = parseManifestFileId(fileId);
+          return parsed && size !== null ? [{ fileId, size, sha256: parsed.sha256 }] : [];
+        })
+        .sort((a, b) => (a.fileId < b.fileId ? -1 : 1));
+    },
+
+    async putManifest(json) {
+      try {
+        return await writeManifest(utf8(json));
+      } catch (error) {
+        if (!isDriveError(error, 'missing')) throw error;
+        await remote().makeFolder(MANIFESTS_FOLDER);
+        return writeManifest(utf8(json));
+      }
+    },
+
+    async startUpload(name, size) {
+      await remote().makeFolder(pageFolder(name));
+      return sessionUrlOf(name, size);
+    },
+
+    async queryOffset(sessionUrl) {
+      const entries = await remote().list(parseSessionUrl(sessionUrl).folder);
+      return entries && chainParts(entries).end;
+    },
+
+    async putChunk(sessionUrl, offset, bytes) {
+      const { folder, size } = parseSessionUrl(sessionUrl);
+      const name = partName({ offset, length: bytes.length, pageSize: size }, randomName());
+      await remote().write(folder + name, bytes);
+    },
+
+    async download(fileId, download) {
+      if (parseManifestFileId(fileId)) return remote().read(fileId, download);
+
+      const folder = pageFolder(fileId);
+      const { parts, end } = chainParts((await remote().list(folder)) ?? []);
+      if (end !== download.size) throw new DriveError('missing');
+
+      let position = download.from;
+      for (const part of parts.filter((each) => each.end > download.from)) {
+        await remote().read(folder + part.name, {
+          size: part.end - part.offset,
+          from: position - part.offset,
+          onBytes: download.onBytes,
+        });
+        position = part.end;
+      }
+    },
+
+    async delete(fileId) {
+      await remote().remove(parseManifestFileId(fileId) ? fileId : pageFolder(fileId));
+    },
+
+    async listPages() {
+      const entries = (await remote().list(PAGES_FOLDER)) ?? [];
+      return entries.map(({ name }) => PAGES_FOLDER + name).filter(parsePageFileId);
+    },
+  };
+}
+
+function rethrowAsDriveError(error: unknown): never {
+  const reason = error instanceof AccountError ? error.reason : null;
+  if (reason === 'offline') throw new DriveError('offline');
+  if (reason === 'signed_out') throw new DriveError('expired');
+  throw error;
+}

@@ -1,0 +1,47 @@
+import { NO_CONNECTION, Problem } from './problem';
+
+const MESSAGES = {
+  /** No connection, a cut, or a reply that never came. The work may have been done all the same. */
+  offline: NO_CONNECTION,
+  aborted: 'The transfer was stopped.',
+  full: 'Your drive is full. Free some space on it and try again.',
+  refused: 'Your drive refused to store a file. It may be full: free some space and try again.',
+  read_only: 'Your drive does not let this user make changes. Allow writing, or link it again.',
+  revoked: 'Your drive no longer accepts its app password. Link your drive again.',
+  expired: 'Your sign-in has expired. Sign in again.',
+  not_linked: 'No drive is linked to this account. Link your drive first.',
+  /** The linked address now leads to nothing. */
+  moved: 'Your drive is no longer at its address. Try again later, or link your drive again.',
+  missing: 'A file is missing from your drive.',
+  too_large: 'Your drive refused a file as too large. Raise its upload limit and try again.',
+  busy: 'Your drive is busy. Try again in a little while.',
+  unexpected:
+    'Your drive did not answer as expected. If this Wi-Fi has a login page, log in and try again.',
+
+  // Only checking a new link gives these.
+  bad_address: 'That is not a web address. It should look like https://cloud.example.com.',
+  insecure: 'The address must start with https://, so that your documents travel encrypted.',
+  unreachable:
+    'That address could not be reached. Check its spelling, your connection, and that the drive has a valid certificate.',
+  wrong_login: 'The drive did not accept that user name and app password.',
+  forbidden:
+    "The drive does not let this user open that address. Check the drive's WebDAV address.",
+  not_webdav: "No WebDAV drive answers there. Copy the WebDAV address from your drive's settings.",
+  redirected:
+    "That address leads on to another site. Copy the WebDAV address from your drive's settings.",
+};
+
+export type DriveErrorReason = keyof typeof MESSAGES;
+
+export class DriveError extends Problem {
+  readonly reason: DriveErrorReason;
+
+  constructor(reason: DriveErrorReason) {
+    super(MESSAGES[reason]);
+    this.reason = reason;
+  }
+}
+
+export function isDriveError(error: unknown, ...reasons: DriveErrorReason[]): boolean {
+  return error instanceof DriveError && reasons.includes(error.reason);
+}
