@@ -1,0 +1,87 @@
+import type { SkCanvas, SkImage, SkPaint } from '@shopify/react-native-skia';
+import type { Jpeg, Size } from '@/domain/image';
+import { Problem } from '@/domain/problem';
+import type { Bitmap } from '@/services/imaging';
+import { BLEND_PIXELS, JPEG, NEAREST_MIPMAP, REPLACE, RGBA, type SkiaApi } from './skia-api';
+
+const UNREADABLE = 'This photo could not be read. Take it again, or choose another.';
+const OUT_OF_MEMORY = 'This phone is short of memory. Close some apps and try again.';
+
+type Drawing = (canvas: SkCanvas, paint: SkPaint) => void;
+
+export type Darkroom = ReturnType<typeof openDarkroom>;
+
+export function sizeOf(image: SkImage): Size {
+  return { width: image.width(), height: image.height() };
+}
+
+/** Fills `size` with the image. The mipmap averages pixels, so thin print is not skipped over. */
+export function resized(image: SkImage, size: Size): Drawing {
+  const from = { x: 0, y: 0, ...sizeOf(image) };
+  const to = { x: 0, y: 0, ...size };
+  return (canvas, paint) =>
+    canvas.drawImageRectOptions(image, from, to, BLEND_PIXELS, NEAREST_MIPMAP, paint);
+}
+
+/** The Skia objects of one job. They hold tens of megabytes, so `close` frees them all at once. */
+export function openDarkroom(skia: SkiaApi) {
+  const owned: { dispose(): void }[] = [];
+
+  function own<Native extends { dispose(): void }>(native: Native): Native {
+    owned.push(native);
+    return native;
+  }
+
+  function drawSurface({ width, height }: Size, drawing: Drawing) {
+    const surface = skia.Surface.Make(width, height);
+    if (!surface) throw new Problem(OUT_OF_MEMORY);
+    own(surface);
+    const paint = own(skia.Paint());
+    paint.setAntiAlias(false);
+    paint.setBlendMode(REPLACE);
+    drawing(surface.getCanvas(), paint);
+    return surface;
+  }
+
+  // On a phone, Skia reads the whole buffer behind a view, so it gets an exact copy.
+  const toData = (bytes: Uint8Array) => own(skia.Data.fromBytes(new Uint8Array(bytes)));
+
+  return {
+    skia,
+    own,
+
+    decode(jpeg: Uint8Array): SkImage {
+      const image = skia.Image.MakeImageFromEncoded(toData(jpeg));
+      if (!image) throw new Problem(UNREADABLE);
+      return own(image);
+    },
+
+    encode(image: SkImage, quality: number): Jpeg {
+      const bytes: Uint8Array | null = image.encodeToBytes(JPEG, Math.round(quality * 100));
+      if (!bytes) throw new Problem(OUT_OF_MEMORY);
+      return { bytes, ...sizeOf(image) };
+    },
+
+    fromBitmap({ width, height, pixels }: Bitmap): SkImage {
+      const image = skia.Image.MakeImage({ width, height, ...RGBA }, toData(pixels), width * 4);
+      if (!image) throw new Problem(OUT_OF_MEMORY);
+      return own(image);
+    },
+
+    drawImage(size: Size, drawing: Drawing): SkImage {
+      return own(drawSurface(size, drawing).makeImageSnapshot());
+    },
+
+    drawBitmap(size: Size, drawing: Drawing): Bitmap {
+      // Reading from an image would start the phone's GPU. Reading from a canvas does not.
+      const canvas = drawSurface(size, drawing).getCanvas();
+      const pixels = canvas.readPixels(0, 0, { ...size, ...RGBA });
+      if (!pixels) throw new Problem(OUT_OF_MEMORY);
+      return { ...size, pixels: new Uint8Array(pixels) };
+    },
+
+    close() {
+      for (const native of owned.splice(0).reverse()) native.dispose();
+    },
+  };
+}
