@@ -1,0 +1,65 @@
+import pLimit from 'p-limit';
+import type { Sql, SqlConnection } from '@/services/sql';
+import type { Unsubscribe } from '@/services/system';
+import { migrate } from './migrate';
+import { inTransaction } from './transaction';
+
+/** What a write touched: the user's records, a draft, or only backup's own bookkeeping. */
+export type Topic = 'library' | 'draft' | 'backup';
+
+export interface Database {
+  read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
+  /** One transaction. `work` must use the `sql` that it is given: a nested call would wait for ever. */
+  write<Result>(topic: Topic, work: (sql: Sql) => Promise<Result>): Promise<Result>;
+  onWrite(listener: (topic: Topic) => void): Unsubscribe;
+}
+
+const CONNECTION_SETTINGS = `
+  PRAGMA busy_timeout = 5000;
+  PRAGMA journal_mode = WAL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -16000;
+`;
+
+/**
+ * One connection behind one queue, because a transaction would otherwise take in the statements of
+ * whatever runs beside it. It opens on first use, and tries again on the next use if that fails.
+ */
+export function createDatabase(openSql: () => Promise<SqlConnection>): Database {
+  const inTurn = pLimit(1);
+  const listeners = new Set<(topic: Topic) => void>();
+  let connection: SqlConnection | undefined;
+
+  async function open(): Promise<SqlConnection> {
+    const opened = await openSql();
+    try {
+      await opened.exec(CONNECTION_SETTINGS);
+      await migrate(opened);
+      return opened;
+    } catch (error) {
+      await opened.close();
+      throw error;
+    }
+  }
+
+  const read: Database['read'] = (work) =>
+    inTurn(async () => {
+      connection ??= await open();
+      return work(connection);
+    });
+
+  return {
+    read,
+    async write(topic, work) {
+      const result = await read((sql) => inTransaction(sql, () => work(sql)));
+      listeners.forEach((listener) => listener(topic));
+      return result;
+    },
+    onWrite(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

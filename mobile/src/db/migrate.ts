@@ -1,0 +1,17 @@
+import { Problem } from '@/domain/problem';
+import type { Sql } from '@/services/sql';
+import { MIGRATIONS } from './migrations';
+import { selectNumber } from './select';
+import { inTransaction } from './transaction';
+
+/** Each migration is committed together with its version number, so a kill never leaves half of one. */
+export async function migrate(sql: Sql, migrations: readonly string[] = MIGRATIONS): Promise<void> {
+  const applied = await selectNumber(sql, 'SELECT user_version AS value FROM pragma_user_version');
+  if (applied > migrations.length) {
+    throw new Problem('Your papers were saved by a newer Paperpeti. Update the app to open them.');
+  }
+  for (const [index, migration] of migrations.entries()) {
+    if (index < applied) continue;
+    await inTransaction(sql, () => sql.exec(`${migration}; PRAGMA user_version = ${index + 1}`));
+  }
+}

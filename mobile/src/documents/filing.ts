@@ -1,0 +1,55 @@
+import { markSettled, moveDocuments } from '@/db/document-edits';
+import {
+  findFolderNamed,
+  insertFolder,
+  listDocumentsIn,
+  liveFolderId,
+  markFolderDeleted,
+  updateFolderName,
+} from '@/db/folders';
+import { refreshSearchText } from '@/db/search-text';
+import { type Folder, folderNameSchema } from '@/domain/folder';
+import { Problem } from '@/domain/problem';
+import { parseOrRefuse } from '@/domain/validation';
+import type { Sql } from '@/services/sql';
+import type { LibraryDependencies } from './dependencies';
+
+async function nameFolder(sql: Sql, id: string, typedName: string): Promise<Folder> {
+  const name = parseOrRefuse(folderNameSchema, typedName);
+  const namesake = await findFolderNamed(sql, name);
+  if (namesake && namesake.id !== id)
+    throw new Problem(`There is already a folder named ${namesake.name}.`);
+  return { id, name };
+}
+
+export function createFiling({ db, clock, crypto }: LibraryDependencies) {
+  return {
+    createFolder: (name: string) =>
+      db.write('library', async (sql) => {
+        const folder = await nameFolder(sql, crypto.randomId(), name);
+        await insertFolder(sql, folder, clock.now());
+        return folder;
+      }),
+
+    renameFolder: (id: string, name: string) =>
+      db.write('library', async (sql) => {
+        await updateFolderName(sql, await nameFolder(sql, id, name), clock.now());
+        await refreshSearchText(sql, await listDocumentsIn(sql, id));
+      }),
+
+    deleteFolder: (id: string) =>
+      db.write('library', async (sql) => {
+        await moveDocuments(sql, await listDocumentsIn(sql, id), null, clock.now());
+        await markFolderDeleted(sql, id, clock.now());
+      }),
+
+    move: (documentIds: string[], folderId: string | null) =>
+      db.write('library', async (sql) =>
+        moveDocuments(sql, documentIds, await liveFolderId(sql, folderId), clock.now()),
+      ),
+
+    /** Marks a document's deadline as paid or renewed, or takes the mark off. */
+    setSettled: (documentId: string, settled: boolean) =>
+      db.write('library', (sql) => markSettled(sql, documentId, settled, clock.now())),
+  };
+}

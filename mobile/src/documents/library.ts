@@ -1,0 +1,26 @@
+import type { Database } from '@/db/database';
+import type { LibraryServices } from './dependencies';
+import { createDraftPages } from './draft-pages';
+import { createDrafts } from './drafts';
+import { createFiling } from './filing';
+import { createPageStore } from './page-store';
+import { createTagging } from './tagging';
+import { createTrash } from './trash';
+import { wipeLibrary } from './wipe';
+
+export type Library = ReturnType<typeof createLibrary>;
+
+/** Every way in which the user changes their papers. Reading needs only `db/`. */
+export function createLibrary(db: Database, services: LibraryServices) {
+  const pageStore = createPageStore({ ...services, db });
+  const dependencies = { ...services, db, pageStore };
+  return {
+    pageStore,
+    drafts: createDrafts(dependencies),
+    draftPages: createDraftPages(dependencies),
+    filing: createFiling(dependencies),
+    tagging: createTagging(dependencies),
+    trash: createTrash(dependencies),
+    wipe: () => wipeLibrary(dependencies),
+  };
+}

@@ -1,0 +1,86 @@
+import type { Database } from '@/db/database';
+import { listDrafts } from '@/db/drafts';
+import { findFilesWithoutPage } from '@/db/pages';
+import { type Page, thumbnailOf } from '@/domain/document';
+import { fileNamesOf } from '@/domain/draft';
+import { type Jpeg, THUMBNAIL_FORMAT } from '@/domain/image';
+import type { ImageCompressor } from '@/services/photos';
+import type { PageFiles } from '@/services/storage';
+import type { Crypto } from '@/services/system';
+
+export type PageStore = ReturnType<typeof createPageStore>;
+
+interface Dependencies {
+  db: Database;
+  files: PageFiles;
+  compressor: ImageCompressor;
+  crypto: Crypto;
+}
+
+/**
+ * Keeps image files in step with the rows that name them. A file is written before its row and
+ * deleted after it, so a kill can leave a stray file but never a row without its image.
+ */
+export function createPageStore({ db, files, compressor, crypto }: Dependencies) {
+  // Their rows may still be on the way, so the sweep leaves them alone.
+  const writtenSinceLaunch = new Set<string>();
+
+  async function storePhoto(bytes: Uint8Array): Promise<string> {
+    const fileName = `${crypto.randomId()}.jpg`;
+    writtenSinceLaunch.add(fileName);
+    await files.write(fileName, bytes);
+    return fileName;
+  }
+
+  /** Writes a page's JPEG and its thumbnail, and returns the page's file name. */
+  async function storeImage(bytes: Uint8Array): Promise<string> {
+    const fileName = await storePhoto(bytes);
+    try {
+      const thumbnail = await compressor.toJpeg(files.uri(fileName), THUMBNAIL_FORMAT);
+      await files.write(thumbnailOf(fileName), thumbnail.bytes);
+      return fileName;
+    } catch (error) {
+      await files.delete(fileName);
+      throw error;
+    }
+  }
+
+  function findUnused(fileNames: string[]): Promise<string[]> {
+    return db.read(async (sql) => {
+      const inDrafts = new Set(
+        (await listDrafts(sql)).flatMap((draft) => fileNamesOf(draft.pages)),
+      );
+      return (await findFilesWithoutPage(sql, fileNames)).filter((name) => !inDrafts.has(name));
+    });
+  }
+
+  return {
+    storePhoto,
+    storeImage,
+
+    async storePage({ bytes, width, height }: Jpeg): Promise<Page> {
+      const sha256 = await crypto.sha256(bytes);
+      const fileName = await storeImage(bytes);
+      return { id: crypto.randomId(), fileName, width, height, bytes: bytes.length, sha256 };
+    },
+
+    /** Deletes those of the files, and their thumbnails, that no page or draft names any more. */
+    async release(fileNames: string[]): Promise<void> {
+      for (const name of await findUnused(fileNames)) {
+        await files.delete(thumbnailOf(name));
+        await files.delete(name);
+      }
+    },
+
+    /** Deletes the files that a killed app left without a row. */
+    async sweepStrays(): Promise<void> {
+      const stored = await files.list();
+      const unused = new Set(await findUnused(stored));
+      const wanted = [...stored.filter((name) => !unused.has(name)), ...writtenSinceLaunch];
+      const kept = new Set([...wanted, ...wanted.map(thumbnailOf)]);
+      for (const name of stored) {
+        if (!kept.has(name)) await files.delete(name);
+      }
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { readDocument, writeDocument } from '@/db/documents';
+import { deleteDrafts } from '@/db/drafts';
+import { liveFolderId } from '@/db/folders';
+import { dayOf } from '@/domain/day';
+import { type DocumentDetails, type DocumentRecord, nextUpdatedAt } from '@/domain/document';
+import { type DocumentForm, readForm } from '@/domain/document-form';
+import { fileNamesOf } from '@/domain/draft';
+import { Problem } from '@/domain/problem';
+import type { LibraryDependencies } from './dependencies';
+
+/** "Paid" belongs to one deadline: a new date starts afresh. */
+function deadlineState(
+  { secondaryDate }: DocumentDetails,
+  previous: DocumentRecord | null,
+  now: number,
+) {
+  if (previous && previous.secondaryDate === secondaryDate) {
+    return { deadlineSetOn: previous.deadlineSetOn, settledAt: previous.settledAt };
+  }
+  return { deadlineSetOn: secondaryDate ? dayOf(now) : null, settledAt: null };
+}
+
+/** Turns a draft into its document in one transaction. The pages' files are already written. */
+export async function saveDraft(
+  { db, clock, crypto, pageStore }: LibraryDependencies,
+  id: string,
+  form: DocumentForm,
+): Promise<void> {
+  const { details, errors } = readForm(form);
+  if (!details) throw new Problem(Object.values(errors).join(' '));
+
+  const filesInvolved = await db.write('library', async (sql) => {
+    const previous = await readDocument(sql, id);
+    const [draft] = await deleteDrafts(sql, [id]);
+    // A second tap on Save finds the draft gone and the document there.
+    if (!draft && previous) return [];
+    if (!draft?.pages.length) throw new Problem('Add at least one page before saving.');
+
+    const now = clock.now();
+    const record: DocumentRecord = {
+      ...details,
+      ...deadlineState(details, previous, now),
+      id,
+      folderId: await liveFolderId(sql, details.folderId),
+      createdAt: previous?.createdAt ?? now,
+      updatedAt: nextUpdatedAt(previous?.updatedAt ?? 0, now),
+      deletedAt: null,
+      backupState: 'local',
+      pages: draft.pages.map(({ page }) => page),
+    };
+    await writeDocument(sql, record, () => crypto.randomId());
+    return [
+      ...fileNamesOf(draft.pages),
+      ...(previous?.pages ?? []).flatMap((page) => page.fileName ?? []),
+    ];
+  });
+  await pageStore.release(filesInvolved);
+}

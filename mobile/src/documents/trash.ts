@@ -1,0 +1,61 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { LIMITS } from '@/constants/limits';
+import {
+  eraseDocuments,
+  findDeleted,
+  listDeletedBy,
+  markDeleted,
+  markRecovered,
+} from '@/db/deleted-documents';
+import { deleteDrafts } from '@/db/drafts';
+import { listPageFiles } from '@/db/pages';
+import { emptyWriteAheadLog } from '@/db/upkeep';
+import { fileNamesOf } from '@/domain/draft';
+import type { LibraryDependencies } from './dependencies';
+
+const KEPT_FOR = LIMITS.daysInRecentlyDeleted * millisecondsInDay;
+
+export function daysLeftToRecover(deletedAt: number, now: number): number {
+  return Math.max(
+    1,
+    Math.ceil((deletedAt + KEPT_FOR - Math.max(now, deletedAt)) / millisecondsInDay),
+  );
+}
+
+/** Recently deleted: where a document waits before it is erased for good. */
+export function createTrash({ db, clock, crypto, pageStore }: LibraryDependencies) {
+  async function erase(ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
+    const fileNames = await db.write('library', async (sql) => {
+      const deleted = await findDeleted(sql, ids);
+      const names = await listPageFiles(sql, deleted);
+      await eraseDocuments(sql, deleted);
+      return names;
+    });
+    await db.read(emptyWriteAheadLog);
+    await pageStore.release(fileNames);
+  }
+
+  async function eraseDeletedBy(time: number): Promise<void> {
+    await erase(await db.read((sql) => listDeletedBy(sql, time)));
+  }
+
+  return {
+    async delete(ids: string[]): Promise<void> {
+      const unfinishedEdits = await db.write('library', async (sql) => {
+        await markDeleted(sql, ids, clock.now());
+        return deleteDrafts(sql, ids);
+      });
+      await pageStore.release(unfinishedEdits.flatMap((draft) => fileNamesOf(draft.pages)));
+    },
+
+    recover: (ids: string[]) =>
+      db.write('library', async (sql) =>
+        markRecovered(sql, await findDeleted(sql, ids), clock.now(), () => crypto.randomId()),
+      ),
+
+    erase,
+    eraseAll: () => eraseDeletedBy(Number.MAX_SAFE_INTEGER),
+    eraseExpired: () => eraseDeletedBy(clock.now() - KEPT_FOR),
+  };
+}

@@ -1,0 +1,67 @@
+import { CURRENCIES, RUPEE } from '@/constants/currencies';
+import { LIMITS } from '@/constants/limits';
+import { groupInLakhs, groupInThousands } from './numbers';
+import { toAsciiDigits } from './text';
+
+/** Money in whole hundredths (paise, cents), so that sums and comparisons are exact. */
+export type Amount = number;
+
+export type ParsedAmount =
+  { amount: Amount | null; error?: undefined } | { amount?: undefined; error: string };
+
+const RUPEE_WORDS = /^(rs|re|रु|रू)\.?|(rs\.?|rupees?|रुपये|रुपए)$/g;
+const PLAIN_NUMBER = /^([\d,]*)(?:\.(\d*))?$/;
+const WELL_GROUPED = /^(\d*|[1-9]\d?(,\d{2})*,\d{3}|[1-9]\d{0,2}(,\d{3})+)$/;
+
+function currencySign(currency: string): string {
+  return CURRENCIES.find(({ code }) => code === currency)?.sign ?? `${currency} `;
+}
+
+/** Only the chosen currency's marks go, so that "$20" is never saved as twenty rupees. */
+function withoutCurrencyMarks(text: string, currency: string): string {
+  const bare = toAsciiDigits(text)
+    .toLowerCase()
+    .replace(/(\/\s*[-=])?\s*(only)?\s*$/, '')
+    .replace(currency.toLowerCase(), '')
+    .replace(currencySign(currency).toLowerCase(), '')
+    .trim();
+  return currency === RUPEE ? bare.replace(RUPEE_WORDS, '').trim() : bare;
+}
+
+/** Reads an amount as people type it: "1,23,456.50", "₹ 500", "Rs. 500/-". Blank is no amount. */
+export function parseAmount(text: string, currency: string): ParsedAmount {
+  if (text.trim() === '') return { amount: null };
+
+  const number = withoutCurrencyMarks(text, currency);
+  if (/^[-−–]/.test(number)) return { error: 'An amount cannot be less than 0.' };
+
+  const parts = PLAIN_NUMBER.exec(number);
+  if (!parts || !/\d/.test(number))
+    return { error: 'Type the amount in digits only, such as 1250.50.' };
+
+  const [, whole = '', decimals = ''] = parts;
+  if (!WELL_GROUPED.test(whole))
+    return { error: 'A comma is out of place. Use a dot before decimals, such as 444.50.' };
+  if (decimals.length > 2) return { error: 'Use at most 2 decimals.' };
+
+  const amount = Number(whole.replaceAll(',', '') + decimals.padEnd(2, '0'));
+  if (amount > LIMITS.amount)
+    return { error: `An amount can be at most ${formatAmount(LIMITS.amount, currency)}.` };
+  return { amount };
+}
+
+function decimalsOf(amount: Amount): string {
+  const hundredths = amount % 100;
+  return hundredths === 0 ? '' : `.${String(hundredths).padStart(2, '0')}`;
+}
+
+/** For reading: "₹1,23,456.50", "$20". */
+export function formatAmount(amount: Amount, currency: string): string {
+  const group = currency === RUPEE ? groupInLakhs : groupInThousands;
+  return currencySign(currency) + group(Math.floor(amount / 100)) + decimalsOf(amount);
+}
+
+/** For editing: "123456.50", "20". */
+export function amountToText(amount: Amount | null): string {
+  return amount === null ? '' : `${Math.floor(amount / 100)}${decimalsOf(amount)}`;
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { LIMITS } from '@/constants/limits';
+import { caseless, countCharacters, tidyLine } from './text';
+
+/** A tag never holds one of these, which keeps the list of tags in an export unambiguous. */
+export const TAG_SEPARATOR = /[,;\n]/;
+
+/** The tags in typed text, added to those already there. */
+export function addTypedTags(tags: string[], typed: string): string[] {
+  const typedTags = typed
+    .split(TAG_SEPARATOR)
+    .map((tag) => caseless(tidyLine(tag)).replace(/^[#\s]+/, ''))
+    .filter((tag) => tag !== '');
+  return [...new Set([...tags, ...typedTags])];
+}
+
+export const tagListSchema = z
+  .array(
+    z
+      .string()
+      .refine(
+        (tag) => countCharacters(tag) <= LIMITS.tag,
+        `A tag can have at most ${LIMITS.tag} characters.`,
+      ),
+  )
+  .max(LIMITS.tagsPerDocument, `A document can have at most ${LIMITS.tagsPerDocument} tags.`);
+
+export const singleTagSchema = z
+  .string()
+  .transform((typed) => addTypedTags([], typed))
+  .refine((tags) => tags.length > 0, 'Give the tag a name.')
+  .refine((tags) => tags.length < 2, 'A tag cannot hold a comma or a semicolon.')
+  .pipe(tagListSchema)
+  .transform((tags) => tags.join(''));

@@ -1,0 +1,73 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import { RUPEE } from '@/constants/currencies';
+import type { ThemeChoice } from '@/constants/themes';
+import type { Entitlement } from '@/domain/entitlement';
+import type { KeyValueStorage } from '@/services/storage';
+
+export interface Settings {
+  welcomed: boolean;
+  theme: ThemeChoice;
+  defaultCurrency: string;
+  lockEnabled: boolean;
+  remindersEnabled: boolean;
+  entitlement: Entitlement | null;
+  backupEnabled: boolean;
+  wifiOnly: boolean;
+  lastBackupAt: number | null;
+}
+
+const DEFAULTS: Settings = {
+  welcomed: false,
+  theme: 'system',
+  defaultCurrency: RUPEE,
+  lockEnabled: false,
+  remindersEnabled: false,
+  entitlement: null,
+  backupEnabled: false,
+  wifiOnly: true,
+  lastBackupAt: null,
+};
+
+// The lock may have been on, and opening without it would show the papers to anyone.
+const WHEN_UNREADABLE: Settings = { ...DEFAULTS, welcomed: true, lockEnabled: true };
+
+const KEY = 'settings';
+
+function parseSettings(json: string | null): Settings {
+  try {
+    return { ...DEFAULTS, ...(JSON.parse(json ?? '{}') as Partial<Settings>) };
+  } catch {
+    return WHEN_UNREADABLE;
+  }
+}
+
+export type SettingsStore = ReturnType<typeof createSettingsStore>;
+
+export function createSettingsStore(preferences: KeyValueStorage) {
+  const { setState, ...store } = createStore<Settings>(() => DEFAULTS);
+  const inTurn = pLimit(1);
+
+  return {
+    ...store,
+
+    load: () =>
+      inTurn(async () =>
+        setState(await preferences.get(KEY).then(parseSettings, () => WHEN_UNREADABLE)),
+      ),
+
+    /** Builds on what is stored, so that settings which once failed to load are not written over. */
+    update: (changes: Partial<Settings>) =>
+      inTurn(async () => {
+        const settings = { ...parseSettings(await preferences.get(KEY)), ...changes };
+        await preferences.set(KEY, JSON.stringify(settings));
+        setState(settings);
+      }),
+
+    clear: () =>
+      inTurn(async () => {
+        await preferences.remove(KEY);
+        setState(DEFAULTS);
+      }),
+  };
+}

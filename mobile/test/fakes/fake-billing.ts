@@ -1,0 +1,60 @@
+import { addMonths } from 'date-fns/addMonths';
+import { NO_CONNECTION, Problem } from '@/domain/problem';
+import type { Billing, Plan, Subscription } from '@/services/billing';
+import type { Clock } from '@/services/system';
+
+const PLANS: Plan[] = [
+  { productId: 'premium.monthly', period: 'month', price: '₹79' },
+  { productId: 'premium.yearly', period: 'year', price: '₹599' },
+];
+
+export type StoreMood = 'sells' | 'user_cancels' | 'refuses' | 'offline';
+
+export function createFakeBilling(clock: Clock) {
+  let mood: StoreMood = 'sells';
+  let subscription: Subscription | null = null;
+
+  function reachStore() {
+    if (mood === 'offline') throw new Problem(NO_CONNECTION);
+  }
+
+  function subscribe(productId = 'premium.yearly'): Subscription {
+    const months = productId === 'premium.monthly' ? 1 : 12;
+    subscription = { productId, expiresAt: addMonths(clock.now(), months).getTime() };
+    return subscription;
+  }
+
+  async function currentEntitlement() {
+    reachStore();
+    return subscription && subscription.expiresAt > clock.now() ? subscription : null;
+  }
+
+  const billing: Billing = {
+    currentEntitlement,
+    restorePurchases: currentEntitlement,
+    async getPlans() {
+      reachStore();
+      return PLANS;
+    },
+    async buy(productId) {
+      reachStore();
+      if (mood === 'refuses')
+        throw new Problem(
+          'The store declined the payment. Check your payment method and try again.',
+        );
+      return mood === 'user_cancels' ? null : subscribe(productId);
+    },
+  };
+
+  return {
+    ...billing,
+    /** A purchase or a renewal that the app has not heard of yet. */
+    subscribe,
+    refund() {
+      subscription = null;
+    },
+    setMood(next: StoreMood) {
+      mood = next;
+    },
+  };
+}
