@@ -7,9 +7,11 @@ const MESSAGES = {
   full: 'Your drive is full. Free some space on it and try again.',
   refused: 'Your drive refused to store a file. It may be full: free some space and try again.',
   read_only: 'Your drive does not let this user make changes. Allow writing, or link it again.',
+  forbidden: 'Your drive does not let this user in. Check its address and what the user may open.',
   revoked: 'Your drive no longer accepts its app password. Link your drive again.',
   expired: 'Your sign-in has expired. Sign in again.',
   not_linked: 'No drive is linked to this account. Link your drive first.',
+  invalid_link: 'That drive link cannot be used. Link your drive again.',
   /** The linked address now leads to nothing. */
   moved: 'Your drive is no longer at its address. Try again later, or link your drive again.',
   missing: 'A file is missing from your drive.',
@@ -19,13 +21,10 @@ const MESSAGES = {
     'Your drive did not answer as expected. If this Wi-Fi has a login page, log in and try again.',
 
   // Only checking a new link gives these.
-  bad_address: 'That is not a web address. It should look like https://cloud.example.com.',
-  insecure: 'The address must start with https://, so that your documents travel encrypted.',
   unreachable:
     'That address could not be reached. Check its spelling, your connection, and that the drive has a valid certificate.',
   wrong_login: 'The drive did not accept that user name and app password.',
-  forbidden:
-    "The drive does not let this user open that address. Check the drive's WebDAV address.",
+  unsupported_login: 'The drive does not offer Basic sign-in. Turn that on in its WebDAV settings.',
   not_webdav: "No WebDAV drive answers there. Copy the WebDAV address from your drive's settings.",
   redirected:
     "That address leads on to another site. Copy the WebDAV address from your drive's settings.",
@@ -36,8 +35,8 @@ export type DriveErrorReason = keyof typeof MESSAGES;
 export class DriveError extends Problem {
   readonly reason: DriveErrorReason;
 
-  constructor(reason: DriveErrorReason) {
-    super(MESSAGES[reason]);
+  constructor(reason: DriveErrorReason, message = MESSAGES[reason]) {
+    super(message);
     this.reason = reason;
   }
 }

@@ -47,6 +47,12 @@ export function createCloudDrive({ getLink, openFolder, clock, crypto }: Depende
     return { fileId, size: bytes.length, sha256 };
   }
 
+  async function writeAndRemoveTrialFile() {
+    const name = `write-test-${randomName()}.txt`;
+    await remote().write(name, utf8('This file is safe to delete.\n'));
+    await remote().remove(name);
+  }
+
   return {
     async signIn() {
       const link = await getLink().catch(rethrowAsDriveError);
@@ -57,20 +63,20 @@ export function createCloudDrive({ getLink, openFolder, clock, crypto }: Depende
     },
 
     async prepare() {
-      await remote().makeFolder(PAGES_FOLDER);
-      const [entries] = await Promise.all([
-        remote().list(''),
-        remote().makeFolder(MANIFESTS_FOLDER),
-      ]);
+      const entries = await remote().list('');
+      if (!entries) await remote().makeFolder('');
+      const absent = [PAGES_FOLDER, MANIFESTS_FOLDER].filter(
+        (folder) => !entries?.some(({ name }) => `${name}/` === folder),
+      );
       const readme = utf8(README_TEXT);
       const hasReadme = entries?.some(
         ({ name, size }) => name === README_NAME && size === readme.length,
       );
-      if (!hasReadme) return remote().write(README_NAME, readme);
 
-      const trial = `write-test-${randomName()}.txt`;
-      await remote().write(trial, utf8('This file is safe to delete.\n'));
-      await remote().remove(trial);
+      await Promise.all([
+        ...absent.map((folder) => remote().makeFolder(folder)),
+        hasReadme ? writeAndRemoveTrialFile() : remote().write(README_NAME, readme),
+      ]);
     },
 
     async findManifest() {
@@ -79,7 +85,10 @@ export function createCloudDrive({ getLink, openFolder, clock, crypto }: Depende
         .flatMap(({ name, size }) => {
           const fileId = MANIFESTS_FOLDER + name;
           const parsed = parseManifestFileId(fileId);
-          return parsed && size !== null ? [{ fileId, size, sha256: parsed.sha256 }] : [];
+          if (!parsed) return [];
+          // Leaving it out could make a backup look empty.
+          if (size === null) throw new DriveError('unexpected');
+          return [{ fileId, size, sha256: parsed.sha256 }];
         })
         .sort((a, b) => (a.fileId < b.fileId ? -1 : 1));
     },

@@ -1,0 +1,42 @@
+import { driveLinkSchema } from '@paperpeti/backend/contract';
+import { DriveError } from '@/domain/drive-error';
+import type { DriveLink } from '@/services/accounts';
+import type { Drives } from '@/services/cloud-drive';
+import type { Clock, Crypto } from '@/services/system';
+import { createCloudDrive } from './cloud-drive';
+import { findWebDavAddress } from './find-address';
+import { createSender, type Fetch } from './http';
+import { createWebDavFolder } from './webdav-folder';
+
+interface Dependencies {
+  fetch: Fetch;
+  clock: Pick<Clock, 'now'>;
+  crypto: Crypto;
+  /** For a drive on a developer's own machine. */
+  allowHttp?: boolean;
+}
+
+export function createWebDavDrives({ fetch, clock, crypto, allowHttp }: Dependencies): Drives {
+  const schema = driveLinkSchema({ allowHttp });
+
+  function validated(link: DriveLink): DriveLink {
+    const result = schema.safeParse(link);
+    if (!result.success) throw new DriveError('invalid_link', result.error.issues[0]?.message);
+    return result.data;
+  }
+
+  return {
+    open(getLink, signal) {
+      const openFolder = (stored: DriveLink) => {
+        const link = validated(stored);
+        return createWebDavFolder(createSender(fetch, link, signal), link.address);
+      };
+      return createCloudDrive({ getLink, openFolder, clock, crypto });
+    },
+
+    async check(typed) {
+      const link = validated(typed);
+      return { ...link, address: await findWebDavAddress(createSender(fetch, link), link.address) };
+    },
+  };
+}
