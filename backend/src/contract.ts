@@ -123,6 +123,16 @@ export const ERROR_MESSAGES = {
 
 export type ErrorCode = keyof typeof ERROR_MESSAGES;
 
-export type Reply<Data> =
-  | { success: true; data: Data; error: null }
-  | { success: false; data: null; error: { code: ErrorCode; message: string } };
+// An app older than its server can meet a code that it does not know, and still shows the message.
+const errorCode = z.enum(Object.keys(ERROR_MESSAGES) as ErrorCode[]).catch('unavailable');
+
+export const replyEnvelope = z.discriminatedUnion('success', [
+  z.object({ success: z.literal(true), data: z.unknown(), error: z.null() }),
+  z.object({
+    success: z.literal(false),
+    data: z.null(),
+    error: z.object({ code: errorCode, message: z.string() }),
+  }),
+]);
+
+export type Reply = z.output<typeof replyEnvelope>;

@@ -1,0 +1,56 @@
+import express from 'express';
+import helmet from 'helmet';
+import type { Logger } from 'pino';
+
+import type { Clock } from './config/time';
+import type { Repositories } from './db/repositories';
+import { createAttemptLimit } from './middleware/attempt-limits';
+import { jsonBody } from './middleware/json-body';
+import { logRequests } from './middleware/log-requests';
+import { reply, replyToErrors } from './middleware/replies';
+import { authRoutes } from './routes/auth-routes';
+import { driveLinkRoutes } from './routes/drive-link-routes';
+import { createServices } from './services';
+import { createKeyedHash } from './services/keyed-hash';
+import type { Mailer } from './services/mailer';
+import { Refusal } from './services/refusal';
+
+export interface AppOptions {
+  repositories: Repositories;
+  mailer: Mailer;
+  logger: Logger;
+  now: Clock;
+  tokenSecret: string;
+  driveLinkKey: Buffer;
+  /** How many proxies in front of the server may name the caller's address. */
+  trustedProxies?: number;
+  /** For a drive on a developer's own machine. No environment variable turns it on. */
+  allowHttpDrives?: boolean;
+}
+
+export function createApp(options: AppOptions) {
+  const { repositories, logger, now, trustedProxies = 0, allowHttpDrives = false } = options;
+  const keyedHash = createKeyedHash(options.tokenSecret);
+  const services = createServices({ ...options, keyedHash });
+  const limit = createAttemptLimit({ attempts: repositories.attempts, keyedHash, logger, now });
+
+  const app = express();
+  app.set('trust proxy', trustedProxies);
+  app.set('etag', false);
+
+  app.use(logRequests(logger), helmet());
+  app.use((_request, response, next) => {
+    // Android would otherwise keep tokens and drive passwords in its disk cache.
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+  app.use(jsonBody());
+
+  app.get('/health', reply(services.checkHealth));
+  app.use(authRoutes(services, limit));
+  app.use(driveLinkRoutes(services, allowHttpDrives));
+
+  app.use((_request, _response, next) => next(new Refusal('not_found')));
+  app.use(replyToErrors(logger));
+  return app;
+}

@@ -1,0 +1,27 @@
+import type { Request } from 'express';
+
+import {
+  deleteAccountSchema,
+  refreshTokenSchema,
+  registerSchema,
+  resetPasswordSchema,
+  resetRequestSchema,
+  signInSchema,
+} from '../contract';
+import { sessionOf } from '../middleware/authenticate';
+import type { Services } from '../services';
+
+export function createAuthController({ accounts, sessions, passwordResets }: Services) {
+  return {
+    register: ({ body }: Request) => accounts.create(registerSchema.parse(body)),
+    signIn: ({ body }: Request) => accounts.signIn(signInSchema.parse(body)),
+    renew: ({ body }: Request) => sessions.renew(refreshTokenSchema.parse(body).refreshToken),
+    signOut: ({ body }: Request) => sessions.end(refreshTokenSchema.parse(body).refreshToken),
+    sendCode: ({ body }: Request) => passwordResets.sendCode(resetRequestSchema.parse(body).email),
+    resetPassword: ({ body }: Request) => passwordResets.complete(resetPasswordSchema.parse(body)),
+    deleteAccount: (request: Request) => {
+      const { password } = deleteAccountSchema.parse(request.body);
+      return accounts.delete(sessionOf(request).accountId, password);
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import type { ErrorRequestHandler, Request, RequestHandler } from 'express';
+import type { Logger } from 'pino';
+import { ZodError } from 'zod';
+
+import type { ErrorCode, Reply } from '../contract';
+import { Refusal } from '../services/refusal';
+
+const STATUS: Record<ErrorCode, number> = {
+  invalid_input: 400,
+  wrong_code: 400,
+  signed_out: 401,
+  wrong_credentials: 401,
+  wrong_password: 403,
+  not_found: 404,
+  email_taken: 409,
+  too_large: 413,
+  too_many_attempts: 429,
+  unavailable: 503,
+};
+
+/** Sends what a controller returns, inside the envelope. */
+export function reply(
+  action: (request: Request) => Promise<unknown>,
+  status = 200,
+): RequestHandler {
+  return async (request, response) => {
+    const data = (await action(request)) ?? null;
+    response.status(status).json({ success: true, data, error: null } satisfies Reply);
+  };
+}
+
+/** The one place where a failure becomes a reply. */
+export function replyToErrors(logger: Logger): ErrorRequestHandler {
+  function toRefusal(error: unknown): Refusal {
+    if (error instanceof Refusal) return error;
+    if (error instanceof ZodError) return new Refusal('invalid_input', error.issues[0]?.message);
+    logger.error({ err: error }, 'A request failed');
+    return new Refusal('unavailable');
+  }
+
+  return (error, _request, response, _next) => {
+    const { code, message } = toRefusal(error);
+    const body: Reply = { success: false, data: null, error: { code, message } };
+    response.status(STATUS[code]).json(body);
+  };
+}

@@ -1,0 +1,74 @@
+import { randomInt } from 'node:crypto';
+
+import type { Logger } from 'pino';
+
+import { type Clock, later, MINUTE } from '../config/time';
+import {
+  type PasswordReset,
+  RESET_CODE_LENGTH,
+  RESET_CODE_MINUTES,
+  RESET_CODE_TRIES,
+} from '../contract';
+import type { AccountRepository, ResetCodeRepository } from '../db/repositories';
+import type { KeyedHash } from './keyed-hash';
+import type { Mail, Mailer } from './mailer';
+import { hashPassword } from './passwords';
+import { Refusal } from './refusal';
+import type { SessionService } from './session-service';
+
+function resetMail(to: string, code: string): Mail {
+  const paragraphs = [
+    `Your code is ${code}`,
+    `Enter it in Paperpeti within ${RESET_CODE_MINUTES} minutes to choose a new password.`,
+    'You will then need to link your drive again. Your backup stays on the drive as it is.',
+    'If you did not ask for this code, ignore this email and do not share it with anyone.',
+  ];
+  return { to, subject: 'Reset your Paperpeti password', text: paragraphs.join('\n\n') };
+}
+
+export function createPasswordResetService(deps: {
+  accounts: AccountRepository;
+  resetCodes: ResetCodeRepository;
+  sessions: SessionService;
+  mailer: Mailer;
+  keyedHash: KeyedHash;
+  logger: Logger;
+  now: Clock;
+}) {
+  const { accounts, resetCodes, sessions, mailer, keyedHash, logger, now } = deps;
+  const hashOf = (accountId: string, code: string) =>
+    keyedHash('reset code', `${accountId}:${code}`);
+
+  return {
+    async sendCode(email: string) {
+      const account = await accounts.findByEmail(email);
+      if (!account) return;
+
+      const code = String(randomInt(10 ** RESET_CODE_LENGTH)).padStart(RESET_CODE_LENGTH, '0');
+      await resetCodes.save({
+        accountId: account.id,
+        codeHash: hashOf(account.id, code),
+        triesLeft: RESET_CODE_TRIES,
+        expiresAt: later(now(), RESET_CODE_MINUTES * MINUTE),
+      });
+      // Not awaited: a slow or failing mail server would show which emails have an account.
+      mailer
+        .send(resetMail(email, code))
+        .catch((error: unknown) => logger.error({ err: error }, 'Could not mail a reset code'));
+    },
+
+    async complete({ email, code, password }: PasswordReset) {
+      const account = await accounts.findByEmail(email);
+      if (!account) throw new Refusal('wrong_code');
+
+      const { id } = account;
+      const codeHash = hashOf(id, code);
+      if ((await resetCodes.spendTry(id, now())) !== codeHash) throw new Refusal('wrong_code');
+
+      const passwordHash = await hashPassword(password);
+      const wasUnused = await accounts.resetPassword({ id, codeHash, passwordHash });
+      if (!wasUnused) throw new Refusal('wrong_code');
+      return sessions.begin({ ...account, passwordHash });
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+
+import { type Clock, DAY, later } from '../config/time';
+import type { Session, Tokens } from '../contract';
+import type { AccountRow, SessionRepository, SessionRow } from '../db/repositories';
+import { createAccessTokens } from './access-tokens';
+import type { KeyedHash } from './keyed-hash';
+import { Refusal } from './refusal';
+
+const REFRESH_TOKEN_LIFE = 30 * DAY;
+
+export type SessionService = ReturnType<typeof createSessionService>;
+
+export function createSessionService(deps: {
+  sessions: SessionRepository;
+  keyedHash: KeyedHash;
+  now: Clock;
+}) {
+  const { sessions, keyedHash, now } = deps;
+  const accessTokens = createAccessTokens(keyedHash('signing key', 'access tokens'), now);
+
+  const hashOf = (token: string) => keyedHash('stored token', token);
+  const toStored = (token: string) => ({
+    tokenHash: hashOf(token),
+    expiresAt: later(now(), REFRESH_TOKEN_LIFE),
+  });
+
+  // A refresh token always has the same successor, and stands for its session until that successor
+  // is used. So a refresh can be repeated when its reply is lost, and a late copy of it does no harm.
+  const successorOf = (token: string) => keyedHash('next token', token);
+  const hashesStoodForBy = (token: string) => [token, successorOf(token)].map(hashOf);
+
+  return {
+    async begin({ id: accountId, email, passwordHash }: AccountRow): Promise<Session> {
+      const refreshToken = randomBytes(32).toString('base64url');
+      const session = { id: randomUUID(), accountId, ...toStored(refreshToken) };
+      if (!(await sessions.create(session, passwordHash))) throw new Refusal('wrong_credentials');
+      return { email, accessToken: accessTokens.issue(session.id), refreshToken };
+    },
+
+    async renew(token: string): Promise<Tokens> {
+      const refreshToken = successorOf(token);
+      const session = await sessions.renew(hashesStoodForBy(token), toStored(refreshToken), now());
+      if (!session) throw new Refusal('signed_out');
+      return { accessToken: accessTokens.issue(session.id), refreshToken };
+    },
+
+    end: (refreshToken: string) => sessions.deleteByToken(hashesStoodForBy(refreshToken)),
+
+    /** Looks the session up every time, so that ending it ends access at once. */
+    async authenticate(accessToken: string): Promise<SessionRow> {
+      const sessionId = accessTokens.readSessionId(accessToken);
+      const session = sessionId && (await sessions.findById(sessionId));
+      if (!session) throw new Refusal('signed_out');
+      return session;
+    },
+  };
+}
