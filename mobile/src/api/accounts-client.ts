@@ -1,0 +1,144 @@
+import {
+  driveLinkReply,
+  replyEnvelope,
+  sessionReply,
+  tokensReply,
+} from '@paperpeti/backend/contract';
+import axios, { type AxiosResponse } from 'axios';
+import { z } from 'zod';
+
+import { AccountError } from '@/domain/account-error';
+import type { Accounts, Session, SessionKeeper } from '@/services/accounts';
+
+interface Call<Data> {
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  path: string;
+  body?: object;
+  reply: z.ZodType<Data>;
+}
+
+const DEADLINE_MS = 20_000;
+const SERVER_TROUBLE = [500, 502, 503, 504];
+const noData = z.null();
+
+const post = <Data>(path: string, body: object, reply: z.ZodType<Data>): Call<Data> => ({
+  method: 'POST',
+  path,
+  body,
+  reply,
+});
+
+const isRefusedToken = (error: unknown) =>
+  error instanceof AccountError && error.reason === 'signed_out';
+
+function readReply<Data>(response: AxiosResponse<unknown>, expected: z.ZodType<Data>): Data {
+  const { data: reply } = replyEnvelope.safeParse(response.data);
+  // Something else answered: a gateway whose server is down, or a Wi-Fi login page.
+  if (!reply)
+    throw new AccountError(SERVER_TROUBLE.includes(response.status) ? 'unavailable' : 'offline');
+  if (!reply.success) throw new AccountError(reply.error.code, reply.error.message);
+
+  const content = expected.safeParse(reply.data);
+  if (!content.success) throw new AccountError('unavailable');
+  return content.data;
+}
+
+export function createAccountsClient(options: {
+  baseUrl: string;
+  keeper: SessionKeeper;
+  deadlineMs?: number;
+}): Accounts {
+  const { baseUrl, keeper, deadlineMs = DEADLINE_MS } = options;
+  const http = axios.create({ baseURL: baseUrl, validateStatus: null, withCredentials: false });
+  const renewalsUnderWay = new Map<string, Promise<string>>();
+
+  async function send<Data>(call: Call<Data>, accessToken?: string): Promise<Data> {
+    // A timer of our own, since a platform's timeout can start again with every byte that arrives.
+    const deadline = new AbortController();
+    const timer = setTimeout(() => deadline.abort(), deadlineMs);
+    const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
+    const response = await http
+      .request({
+        method: call.method,
+        url: call.path,
+        data: call.body,
+        headers,
+        signal: deadline.signal,
+      })
+      .catch(() => null);
+    clearTimeout(timer);
+
+    if (!response) throw new AccountError('offline');
+    return readReply(response, call.reply);
+  }
+
+  /** Gives an access token to use in place of the refused session's. */
+  async function renew(refused: Session): Promise<string> {
+    const session = await keeper.read();
+    // A call made as one user is never repeated as another.
+    if (session?.email !== refused.email) throw new AccountError('signed_out');
+    const { accessToken, refreshToken } = session;
+    if (refreshToken !== refused.refreshToken) return accessToken;
+
+    try {
+      const tokens = await send(post('/auth/refresh', { refreshToken }, tokensReply));
+      await keeper.renew(session, tokens);
+      return tokens.accessToken;
+    } catch (error) {
+      // Only the server's own refusal ends a sign-in; a failed connection never does.
+      if (isRefusedToken(error)) await keeper.expire(session);
+      throw error;
+    }
+  }
+
+  function sharedRenewal(refused: Session): Promise<string> {
+    const key = refused.refreshToken;
+    const renewal =
+      renewalsUnderWay.get(key) ?? renew(refused).finally(() => renewalsUnderWay.delete(key));
+    renewalsUnderWay.set(key, renewal);
+    return renewal;
+  }
+
+  async function sendSignedIn<Data>(call: Call<Data>): Promise<Data> {
+    const session = await keeper.read();
+    if (!session) throw new AccountError('signed_out');
+    try {
+      return await send(call, session.accessToken);
+    } catch (error) {
+      if (!isRefusedToken(error)) throw error;
+      return send(call, await sharedRenewal(session));
+    }
+  }
+
+  async function beginSession(path: string, body: object) {
+    await keeper.begin(await send(post(path, body, sessionReply)));
+  }
+
+  return {
+    register: (credentials) => beginSession('/auth/register', credentials),
+    signIn: (credentials) => beginSession('/auth/login', credentials),
+    async signOut() {
+      const session = await keeper.read().catch(() => null);
+      await keeper.clear();
+      if (!session) return;
+      // The tokens are gone from the only phone that had them, so a failure here leaves no way in.
+      const { refreshToken } = session;
+      await send(post('/auth/logout', { refreshToken }, noData)).catch(() => null);
+    },
+    async requestPasswordReset(email) {
+      await send(post('/auth/forgot-password', { email }, noData));
+    },
+    resetPassword: (reset) => beginSession('/auth/reset-password', reset),
+    async deleteAccount(password) {
+      await sendSignedIn(post('/auth/delete-account', { password }, noData));
+      await keeper.clear();
+    },
+    getDriveLink: () =>
+      sendSignedIn({ method: 'GET', path: '/drive-link', reply: driveLinkReply.nullable() }),
+    setDriveLink: (link) =>
+      sendSignedIn({ method: 'PUT', path: '/drive-link', body: link, reply: driveLinkReply }),
+    async removeDriveLink() {
+      await sendSignedIn({ method: 'DELETE', path: '/drive-link', reply: noData });
+    },
+  };
+}
