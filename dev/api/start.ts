@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+
+import { createLogger } from '@paperpeti/backend/src/config/logger';
+import { openPostgres } from '@paperpeti/backend/src/db/postgres';
+import { startServer } from '@paperpeti/backend/src/server';
+import { hashPassword } from '@paperpeti/backend/src/services/passwords';
+
+import { createMemoryRepositories } from './memory-repositories';
+import { printingMailer } from './printing-mailer';
+import { DEV_API_PORT, TEST_LOGIN } from './settings';
+
+async function start() {
+  const logger = createLogger().child({}, { level: 'warn' });
+  const { DATABASE_URL } = process.env;
+  const repositories = DATABASE_URL
+    ? await openPostgres(DATABASE_URL, logger)
+    : createMemoryRepositories();
+
+  const { email, password } = TEST_LOGIN;
+  const passwordHash = await hashPassword(password);
+  await repositories.accounts.create({ id: randomUUID(), email, passwordHash });
+
+  // With no API_HOST it listens on every interface, so that a phone on the same Wi-Fi can reach it.
+  await startServer({
+    host: process.env.API_HOST,
+    port: DEV_API_PORT,
+    repositories,
+    mailer: printingMailer,
+    logger,
+    now: () => new Date(),
+    // Fixed, so that sign-ins and links kept in PostgreSQL outlive a restart.
+    tokenSecret: 'a token secret for development only',
+    driveLinkKey: Buffer.alloc(32, 'development'),
+    allowHttpDrives: true,
+  });
+
+  const store = DATABASE_URL ? 'PostgreSQL' : 'memory (set DATABASE_URL to use PostgreSQL)';
+  console.log(`API on port ${DEV_API_PORT}, keeping accounts in ${store}`);
+  console.log(`Test login: ${email} / ${password}`);
+}
+
+start().catch((error: unknown) => {
+  console.error('The API could not start.', error);
+  process.exitCode = 1;
+});
