@@ -1,0 +1,42 @@
+import { Problem } from '@/domain/problem';
+import type { Imaging } from '@/services/imaging';
+import { fitPages, type FitOptions, type SourcePage } from './fit-pages';
+import { layOutSheets, type Sheet } from './sheets';
+import { pdfOverhead, writePdf } from './write-pdf';
+
+export const MAX_PDF_PAGES = 100;
+
+export interface PdfOptions extends FitOptions {
+  /** Takes the pages in twos, as the front and back of a card. */
+  bothSidesOnOneSheet?: boolean;
+}
+
+export interface FittedPdf {
+  bytes: Uint8Array;
+  /** False when the limit would make it unreadable: this is then the smallest readable PDF. */
+  fits: boolean;
+  sheetCount: number;
+  /** Exactly as it is in the file, for a preview. */
+  firstSheet: Sheet;
+}
+
+export async function makePdf(
+  imaging: Imaging,
+  pages: SourcePage[],
+  { maxBytes = Infinity, bothSidesOnOneSheet = false, onProgress, signal }: PdfOptions = {},
+): Promise<FittedPdf> {
+  if (pages.length > MAX_PDF_PAGES) {
+    throw new Problem(
+      `One PDF holds up to ${MAX_PDF_PAGES} pages, and these come to ${pages.length}. Select fewer documents.`,
+    );
+  }
+  const roomForImages = maxBytes - pdfOverhead(pages.length);
+  const jpegs = await fitPages(imaging, pages, { maxBytes: roomForImages, onProgress, signal });
+  const sheets = layOutSheets(jpegs, bothSidesOnOneSheet);
+  const [firstSheet] = sheets;
+  if (!firstSheet) throw new Problem('There are no pages to share. Select a document first.');
+
+  const bytes = await writePdf(sheets);
+  onProgress?.(1);
+  return { bytes, fits: bytes.length <= maxBytes, sheetCount: sheets.length, firstSheet };
+}
