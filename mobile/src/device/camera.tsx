@@ -1,0 +1,41 @@
+import { CameraView, Camera as ExpoCamera } from 'expo-camera';
+import { useImperativeHandle, useRef } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { DRAFT_PHOTO_FORMAT } from '@/domain/image';
+import { Problem } from '@/domain/problem';
+import type { Camera, ViewfinderProps } from '@/services/photos';
+
+// Android would use the whole sensor, 50 MP or more. iOS takes only its own presets.
+const PICTURE_SIZE = Platform.select({ android: '3264x2448' });
+
+function Viewfinder({ ref, torch, onReady, onError }: ViewfinderProps) {
+  const view = useRef<CameraView>(null);
+
+  useImperativeHandle(ref, () => ({
+    async takePhoto() {
+      const photo = await view.current?.takePictureAsync({ quality: DRAFT_PHOTO_FORMAT.quality });
+      if (!photo) throw new Problem('The camera closed before it took the photo. Try again.');
+      return photo.uri;
+    },
+  }));
+
+  return (
+    <CameraView
+      ref={view}
+      style={StyleSheet.absoluteFill}
+      facing="back"
+      pictureSize={PICTURE_SIZE}
+      enableTorch={torch}
+      onCameraReady={onReady}
+      onMountError={onError}
+    />
+  );
+}
+
+export function createCamera(): Camera {
+  return {
+    hasPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).granted,
+    requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).granted,
+    Viewfinder,
+  };
+}

@@ -1,0 +1,76 @@
+import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import pLimit from 'p-limit';
+import { shrinkToFit, type JpegFormat } from '@/domain/image';
+import { Problem, STORAGE_FULL } from '@/domain/problem';
+import type { ImageCompressor } from '@/services/photos';
+import { deleteIfPresent } from './file-access';
+import type { SkiaApi } from './imaging/skia-api';
+import { layOnWhite, mayBeTransparent } from './transparency';
+
+const UNREADABLE = 'This image could not be opened. Choose another, or take a photo.';
+
+const LAST_BYTES = {
+  [SaveFormat.JPEG]: [0xff, 0xd9],
+  [SaveFormat.PNG]: [0xae, 0x42, 0x60, 0x82],
+};
+
+/** Notes a native image, to be freed as soon as the job is over. */
+type Own = <Native extends { release(): void }>(native: Native) => Native;
+
+export function createImageCompressor(skia: SkiaApi): ImageCompressor {
+  // Even a shrunken photo holds tens of megabytes.
+  const oneAtATime = pLimit(1);
+  return { toJpeg: (uri, format) => oneAtATime(() => compress(skia, uri, format)) };
+}
+
+async function compress(skia: SkiaApi, uri: string, { longestEdge, quality }: JpegFormat) {
+  const owned: { release(): void }[] = [];
+  const own: Own = (native) => {
+    owned.push(native);
+    return native;
+  };
+
+  try {
+    const image = await loadUpright(uri, longestEdge, own);
+    if (!mayBeTransparent(uri)) return await encode(image, SaveFormat.JPEG, quality);
+    const png = await encode(image, SaveFormat.PNG, 1);
+    return layOnWhite(skia, png.bytes, quality);
+  } finally {
+    owned.forEach((native) => native.release());
+    // Loading always leaves a copy there.
+    await Image.clearDiskCache();
+  }
+}
+
+async function loadUpright(uri: string, longestEdge: number, own: Own): Promise<ImageRef> {
+  try {
+    // This shrinks as it decodes. The manipulator would decode all 200 MB of a 50 MP photo.
+    const loaded = own(
+      await Image.loadAsync(uri, { maxWidth: longestEdge, maxHeight: longestEdge }),
+    );
+    // The manipulator refuses a loaded animation, but reads its first frame from the file.
+    const context = own(ImageManipulator.manipulate(loaded.isAnimated ? uri : loaded));
+    const image = own(await context.renderAsync());
+    if (Math.max(image.width, image.height) <= longestEdge) return image;
+    return own(await context.resize(shrinkToFit(image, longestEdge)).renderAsync());
+  } catch (cause) {
+    throw new Problem(UNREADABLE, { cause });
+  }
+}
+
+/** Only the pixels are encoded, so no EXIF data comes along. */
+async function encode(image: ImageRef, format: keyof typeof LAST_BYTES, quality: number) {
+  const { uri, width, height } = await image.saveAsync({ format, compress: quality });
+  const copy = new File(uri);
+  const bytes = await copy.bytes().finally(() => deleteIfPresent(copy));
+  // When the disk fills up, Android hands back half an image and reports no error.
+  if (!endsWith(bytes, LAST_BYTES[format])) throw new Problem(STORAGE_FULL);
+  return { bytes, width, height };
+}
+
+function endsWith(bytes: Uint8Array, ending: number[]): boolean {
+  const start = bytes.length - ending.length;
+  return ending.every((byte, index) => bytes[start + index] === byte);
+}

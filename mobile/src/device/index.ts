@@ -1,0 +1,48 @@
+import { Skia } from '@shopify/react-native-skia';
+import { Linking } from 'react-native';
+import { createBackgroundSchedule } from './background-backup';
+import { createBilling } from './billing';
+import { createBiometrics } from './biometrics';
+import { createCamera } from './camera';
+import { createClock } from './clock';
+import { createContacts } from './contacts';
+import { createCrypto } from './crypto';
+import { createGallery } from './gallery';
+import { createImageCompressor } from './image-compressor';
+import { createPreferences, createSecrets } from './key-value-storage';
+import { createLifecycle } from './lifecycle';
+import { createNetwork } from './network';
+import { createNotifications } from './notifications';
+import { createPageFiles } from './page-files';
+import { createScreenPrivacy } from './screen-privacy';
+import { createSharing } from './sharing';
+import { openSqlConnection } from './sql-connection';
+import { createTemporaryFiles } from './temporary-files';
+
+export { defineBackgroundBackup } from './background-backup';
+
+/** No service touches the phone until it is first used. */
+export function createDeviceServices() {
+  return {
+    openSql: openSqlConnection,
+    files: createPageFiles(),
+    temporaryFiles: createTemporaryFiles(),
+    preferences: createPreferences(),
+    secrets: createSecrets(),
+    clock: createClock(),
+    crypto: createCrypto(),
+    lifecycle: createLifecycle(),
+    network: createNetwork(),
+    backgroundSchedule: createBackgroundSchedule(),
+    camera: createCamera(),
+    gallery: createGallery(),
+    compressor: createImageCompressor(Skia),
+    contacts: createContacts(),
+    sharing: createSharing(),
+    biometrics: createBiometrics(),
+    screenPrivacy: createScreenPrivacy(),
+    notifications: createNotifications(),
+    billing: createBilling(),
+    openSystemSettings: () => Linking.openSettings(),
+  };
+}

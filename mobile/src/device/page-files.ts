@@ -1,0 +1,40 @@
+import { Directory, Paths } from 'expo-file-system';
+import type { PageFiles } from '@/services/storage';
+import { deleteIfPresent, fileIn, uriIn, writeWhole } from './file-access';
+
+/** app.json keeps this folder out of iCloud. The mark is on the folder, so it is never deleted. */
+const FOLDER_NAME = 'pages';
+
+function openFolder(): Directory {
+  const folder = new Directory(Paths.document, FOLDER_NAME);
+  folder.create({ idempotent: true });
+  return folder;
+}
+
+export function createPageFiles(): PageFiles {
+  let opened: Directory | undefined;
+  const folder = () => (opened ??= openFolder());
+
+  return {
+    uri: (name) => uriIn(folder(), name),
+
+    async write(name, bytes) {
+      const page = fileIn(folder(), name);
+      // Overwriting deletes first, which would put a good page at risk.
+      if (page.exists && page.size === bytes.length) return;
+      // With no await between these steps, a sweep for strays never meets the unfinished file.
+      const unfinished = fileIn(folder(), `${name}.part`);
+      writeWhole(unfinished, bytes);
+      unfinished.moveSync(page, { overwrite: true });
+    },
+
+    read: async (name) => fileIn(folder(), name).bytes(),
+
+    delete: async (name) => deleteIfPresent(fileIn(folder(), name)),
+
+    // `list()` would make a native object for each of thousands of files.
+    list: async () => folder().info().files ?? [],
+
+    freeBytes: async () => Paths.availableDiskSpace,
+  };
+}

@@ -1,0 +1,42 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+import type { TemporaryFiles } from '@/services/storage';
+import { deleteIfPresent } from './file-access';
+import { SHARED_FOLDER } from './sharing';
+
+/** Folders of the system's cache. Expo's modules choose all of these names but the last. */
+const COPY_FOLDERS = ['Camera', 'ImagePicker', 'ImageManipulator', 'Contacts', SHARED_FOLDER];
+
+function listCopies(): (File | Directory)[] {
+  return COPY_FOLDERS.map((name) => new Directory(Paths.cache, name))
+    .filter((folder) => folder.exists)
+    .flatMap((folder) => folder.list());
+}
+
+// Copies are told apart by their random names, since a phone can spell one path in two ways.
+export function createTemporaryFiles(): TemporaryFiles {
+  return {
+    async discard(uri) {
+      try {
+        const photo = new File(uri);
+        if (COPY_FOLDERS.includes(photo.parentDirectory.name)) deleteIfPresent(photo);
+      } catch {
+        // The next sweep takes it.
+      }
+    },
+
+    async sweep({ madeBefore, keep }) {
+      const keptNames = keep.map((uri) => Paths.basename(uri));
+      listCopies()
+        .filter((copy) => !keptNames.includes(copy.name))
+        .filter((copy) => (copy.info().modificationTime ?? 0) < madeBefore)
+        .forEach(deleteIfPresent);
+      await Image.clearDiskCache();
+    },
+
+    async clear() {
+      listCopies().forEach(deleteIfPresent);
+      await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    },
+  };
+}
