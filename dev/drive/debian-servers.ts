@@ -18,8 +18,8 @@ const loadApacheModule = (name: string) =>
 
 export function startApache() {
   return startServerProcess({ command: 'apache2', packages: 'apache2-bin' }, (place) => ({
-    // FOREGROUND would leave it in our process group, all of which it signals when it stops.
-    args: ['-f', place.configFile, '-D', 'NO_DETACH'],
+    // -X keeps it to one process. Otherwise it stops by signalling its whole group, us included.
+    args: ['-f', place.configFile, '-X'],
     config: `
       ${APACHE_MODULES.map(loadApacheModule).join('\n')}
       ServerName ${LOOPBACK}

@@ -1,5 +1,5 @@
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { v2 as webdav } from 'webdav-server';
@@ -17,7 +17,7 @@ const FOR_THE_BROWSER_PREVIEW = {
 export function createDriveServer(folder: string) {
   const users = new webdav.SimpleUserManager();
   users.addUser(DRIVE_LOGIN.username, DRIVE_LOGIN.password);
-  const drive = new webdav.WebDAVServer({
+  const drive: { executeRequest: RequestListener } = new webdav.WebDAVServer({
     requireAuthentification: true,
     httpAuthentication: new webdav.HTTPBasicAuthentication(users),
     rootFileSystem: new webdav.PhysicalFileSystem(folder),

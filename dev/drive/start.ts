@@ -19,10 +19,10 @@ async function start() {
   await mkdir(folder, { recursive: true });
 
   // With no DRIVE_HOST it listens on every interface, so that a phone on the same Wi-Fi can reach it.
-  const { DRIVE_HOST } = process.env;
-  await listen(createDriveServer(folder), DEV_DRIVE_PORT, DRIVE_HOST ?? EVERY_INTERFACE);
+  const chosenHost = process.env.DRIVE_HOST;
+  await listen(createDriveServer(folder), DEV_DRIVE_PORT, chosenHost ?? EVERY_INTERFACE);
 
-  for (const host of DRIVE_HOST ? [DRIVE_HOST] : ownAddresses()) {
+  for (const host of chosenHost ? [chosenHost] : ownAddresses()) {
     console.log(`Drive at http://${host}:${DEV_DRIVE_PORT}/`);
   }
   console.log(`Drive login: ${DRIVE_LOGIN.username} / ${DRIVE_LOGIN.password}`);

@@ -1,11 +1,10 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
 import { createCloudDrive } from '@/api/webdav/cloud-drive';
 import { DriveError } from '@/domain/drive-error';
 import type { DriveLink } from '@/services/accounts';
 import type { CloudDrive, Drives } from '@/services/cloud-drive';
 import type { Network } from '@/services/system';
 import type { FakeDrive } from './fake-drive';
+import { createFakeCrypto } from './fake-system';
 
 export interface DriveCall {
   method: keyof CloudDrive;
@@ -20,6 +19,7 @@ export type FakeDrives = ReturnType<typeof createFakeDrives>;
 
 /** One phone's way to the given drives. With a network, calls fail while it has no connection. */
 export function createFakeDrives(drives: FakeDrive[], network?: Pick<Network, 'connection'>) {
+  const crypto = createFakeCrypto();
   const hooks = { before: new Set<Hook>(), after: new Set<Hook>() };
 
   const driveAt = (link: DriveLink) => drives.find((drive) => drive.link.address === link.address);
@@ -46,10 +46,7 @@ export function createFakeDrives(drives: FakeDrive[], network?: Pick<Network, 'c
         return drive.server.folder;
       },
       clock: { now: nextNumber },
-      crypto: {
-        randomId: () => String(nextNumber()),
-        sha256: async (bytes) => bytesToHex(sha256(bytes)),
-      },
+      crypto: { ...crypto, randomId: () => String(nextNumber()) },
     });
 
     function refusal() {

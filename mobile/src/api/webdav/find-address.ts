@@ -1,4 +1,5 @@
 import { DriveError, isDriveError, type DriveErrorReason } from '@/domain/drive-error';
+import { readFailure } from './failures';
 import type { Reply, Send } from './http';
 import { propfind, readEntries } from './propfind';
 
@@ -20,12 +21,14 @@ export async function findWebDavAddress(send: Send, given: string): Promise<stri
     if (isFolder(reply)) return address;
     // Trying a wrong password at every guess could get the user locked out.
     if (reply.status === 401) throw new DriveError(loginFailure(reply));
-    if (reply.status === 403) failure = 'forbidden';
+    const { reason } = readFailure(reply.status);
+    if (reason === 'busy') throw new DriveError(reason);
+    if (reason === 'forbidden') failure = reason;
 
     const location = reply.headers.get('Location');
     if (!location) continue;
-    const target = new URL(location, address);
-    if (target.origin !== new URL(given).origin) failure = 'redirected';
+    const target = URL.canParse(location, address) ? new URL(location, address) : null;
+    if (target?.origin !== new URL(given).origin) failure = 'redirected';
     else if (candidates.size < MOST_TRIES)
       guessesFrom(target).forEach((guess) => candidates.add(guess));
   }

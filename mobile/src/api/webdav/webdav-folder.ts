@@ -1,38 +1,10 @@
-import { DriveError, type DriveErrorReason } from '@/domain/drive-error';
+import { DriveError } from '@/domain/drive-error';
+import { readFailure, writeFailure } from './failures';
 import type { Send } from './http';
 import { propfind, readEntries } from './propfind';
 import { parentOf, type RemoteFolder } from './remote-folder';
 
 const ROOT_FOLDER = 'Paperpeti/';
-
-type Reasons = Partial<Record<number, DriveErrorReason>>;
-
-const READ_FAILURES: Reasons = {
-  301: 'moved',
-  308: 'moved',
-  401: 'revoked',
-  403: 'forbidden',
-  408: 'offline',
-  423: 'busy',
-  429: 'busy',
-  502: 'busy',
-  503: 'busy',
-  504: 'busy',
-};
-// When full, nginx answers 500 and rclone 405. When read-only, rclone answers 404.
-const WRITE_FAILURES: Reasons = {
-  ...READ_FAILURES,
-  403: 'read_only',
-  404: 'refused',
-  405: 'refused',
-  409: 'refused',
-  413: 'too_large',
-  500: 'refused',
-  507: 'full',
-};
-
-const readFailure = (status: number) => new DriveError(READ_FAILURES[status] ?? 'unexpected');
-const writeFailure = (status: number) => new DriveError(WRITE_FAILURES[status] ?? 'unexpected');
 
 /**
  * Any web server can answer 200 or 404, a Wi-Fi login page included. So "done" and "not there" are

@@ -1,0 +1,62 @@
+import type { CloudDrive } from '@/services/cloud-drive';
+import {
+  driveAnswering,
+  emptyFolder,
+  PAGE_ID,
+  readManifest,
+  SESSION,
+  status,
+} from './scripted-server';
+
+const putChunk = (drive: CloudDrive) => drive.putChunk(SESSION, 0, new Uint8Array(10));
+
+test.each<[string, (drive: CloudDrive) => Promise<unknown>]>([
+  ['turning backup on', (drive) => drive.prepare()],
+  ['looking for a backup', (drive) => drive.findManifest()],
+  ['reading a manifest', readManifest],
+  ['writing a manifest', (drive) => drive.putManifest('{}')],
+  ['starting a page', (drive) => drive.startUpload(PAGE_ID, 10)],
+  ['checking a page', (drive) => drive.queryOffset(SESSION)],
+  ['sending a part', putChunk],
+  ['deleting a page', (drive) => drive.delete(PAGE_ID)],
+])('%s fails when a Wi-Fi login page answers 200', async (_what, call) => {
+  const drive = await driveAnswering(() => new Response('<html>Log in to use this Wi-Fi</html>'));
+  await expect(call(drive)).rejects.toMatchObject({ reason: 'unexpected' });
+});
+
+test('an address that answers 404 to everything is an error, not an empty backup', async () => {
+  const drive = await driveAnswering(() => status(404));
+  await expect(drive.findManifest()).rejects.toMatchObject({ reason: 'moved' });
+});
+
+test.each([
+  [302, 'unexpected'],
+  [401, 'revoked'],
+  [403, 'forbidden'],
+  [423, 'busy'],
+  [500, 'unexpected'],
+  [503, 'busy'],
+])('a manifest that answers %i counts as %s', async (code, reason) => {
+  const drive = await driveAnswering(() => status(code));
+  await expect(readManifest(drive)).rejects.toMatchObject({ reason });
+});
+
+test.each([
+  [401, 'revoked'],
+  [403, 'read_only'],
+  [405, 'refused'],
+  [413, 'too_large'],
+  [423, 'busy'],
+  [500, 'refused'],
+  [507, 'full'],
+])('an upload that is answered with %i counts as %s', async (code, reason) => {
+  const drive = await driveAnswering(({ method }) =>
+    method === 'PUT' ? status(code) : emptyFolder(),
+  );
+  await expect(putChunk(drive)).rejects.toMatchObject({ reason });
+});
+
+test('a drive too full to make a folder says that it is full', async () => {
+  const drive = await driveAnswering(({ method }) => status(method === 'MKCOL' ? 507 : 404));
+  await expect(drive.startUpload(PAGE_ID, 10)).rejects.toMatchObject({ reason: 'full' });
+});
