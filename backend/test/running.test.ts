@@ -14,7 +14,7 @@ before(async () => {
 });
 after(() => database.drop());
 
-test('the server will not start without a secret, and says which', async (t) => {
+test('the server will not start without a secret, and says which', async () => {
   const { firstLine, exitCode } = await spawnServer(database.url, { TOKEN_SECRET: '' });
 
   assert.match(firstLine, /TOKEN_SECRET must be/);

@@ -11,9 +11,9 @@ import { DEV_API_PORT, TEST_LOGIN } from './settings';
 
 async function start() {
   const logger = createLogger().child({}, { level: 'warn' });
-  const { DATABASE_URL } = process.env;
-  const repositories = DATABASE_URL
-    ? await openPostgres(DATABASE_URL, logger)
+  const databaseUrl = process.env.DATABASE_URL;
+  const repositories = databaseUrl
+    ? await openPostgres(databaseUrl, logger)
     : createMemoryRepositories();
 
   const { email, password } = TEST_LOGIN;
@@ -34,7 +34,7 @@ async function start() {
     allowHttpDrives: true,
   });
 
-  const store = DATABASE_URL ? 'PostgreSQL' : 'memory (set DATABASE_URL to use PostgreSQL)';
+  const store = databaseUrl ? 'PostgreSQL' : 'memory (set DATABASE_URL to use PostgreSQL)';
   console.log(`API on port ${DEV_API_PORT}, keeping accounts in ${store}`);
   console.log(`Test login: ${email} / ${password}`);
 }

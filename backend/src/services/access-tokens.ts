@@ -16,11 +16,11 @@ export function createAccessTokens(signingKey: string, now: Clock) {
     /** Null unless the token is ours and still in date. */
     readSessionId(token: string): string | null {
       try {
-        const { sub } = jwt.verify(token, key, {
+        const claims = jwt.verify(token, key, {
           algorithms: ['HS256'],
           clockTimestamp: seconds(),
         });
-        return typeof sub === 'string' ? sub : null;
+        return typeof claims.sub === 'string' ? claims.sub : null;
       } catch {
         return null;
       }

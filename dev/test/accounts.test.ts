@@ -1,0 +1,208 @@
+import assert from 'node:assert/strict';
+import { after, before, describe, test } from 'node:test';
+
+import { DAY } from '@paperpeti/backend/src/config/time';
+import { LINK, newEmail, PASSWORD, times } from '@paperpeti/backend/test/support/requests';
+import { createFakeAccounts, type FakeAccounts } from '@paperpeti/mobile/test/fakes/fake-accounts';
+import { createFakeKeyValueStorage } from '@paperpeti/mobile/test/fakes/fake-key-value-storage';
+
+import { createSessionStore } from '@/store/session-store';
+
+import { startTestApi } from '../api/test-api';
+
+type Backend = FakeAccounts & { stop?: () => Promise<void> };
+
+// The app's own tests rely on the fake, so it has to pass whatever the real thing passes.
+const BACKENDS: Record<string, () => Promise<Backend>> = {
+  'the real client and server': async () => {
+    const api = await startTestApi();
+    return {
+      ...api,
+      setOnline: (online) => api.network.setFault(online ? null : 'no signal'),
+      expireSignIns: () => api.advanceClock(30 * DAY),
+    };
+  },
+  'the fake': async () => createFakeAccounts(),
+};
+
+for (const [name, start] of Object.entries(BACKENDS)) {
+  describe(name, () => {
+    let backend: Backend;
+    before(async () => {
+      backend = await start();
+    });
+    after(() => backend.stop?.());
+
+    function newPhone() {
+      const store = createSessionStore(createFakeKeyValueStorage());
+      return { ...backend.connect(store.getState()), shown: store.getState };
+    }
+
+    async function newUser() {
+      const email = newEmail();
+      const phone = newPhone();
+      await phone.register({ email, password: PASSWORD });
+      await phone.setDriveLink(LINK);
+      return { email, phone };
+    }
+
+    async function askForReset(email: string) {
+      await newPhone().requestPasswordReset(email);
+      return { email, code: backend.mailedCode(email) ?? '', password: 'a new password' };
+    }
+
+    test('signing in on a new phone finds the linked drive', async () => {
+      const { email } = await newUser();
+      const phone = newPhone();
+
+      await phone.signIn({ email, password: PASSWORD });
+
+      assert.deepEqual(await phone.getDriveLink(), LINK);
+    });
+
+    test('the email is shown one way however it was typed', async () => {
+      const { email } = await newUser();
+      const phone = newPhone();
+
+      await phone.signIn({ email: ` ${email.toUpperCase()} `, password: PASSWORD });
+
+      assert.equal(phone.shown().email, email);
+    });
+
+    test('a wrong password is refused', async () => {
+      const { email } = await newUser();
+
+      const attempt = newPhone().signIn({ email, password: 'wrong' });
+
+      await assert.rejects(attempt, { reason: 'wrong_credentials', message: /do not match/ });
+    });
+
+    test('an email cannot be registered twice', async () => {
+      const { email } = await newUser();
+
+      const attempt = newPhone().register({ email, password: PASSWORD });
+
+      await assert.rejects(attempt, { reason: 'email_taken' });
+    });
+
+    test('input that breaks a rule is refused with that rule', async () => {
+      const attempt = newPhone().register({ email: newEmail(), password: 'short' });
+
+      await assert.rejects(attempt, { reason: 'invalid_input', message: /at least 8 characters/ });
+    });
+
+    test('a drive address typed without https:// is completed', async () => {
+      const { phone } = await newUser();
+
+      const stored = await phone.setDriveLink({ ...LINK, address: 'drive.example.com/dav' });
+
+      assert.equal(stored.address, 'https://drive.example.com/dav/');
+    });
+
+    test('a drive can be unlinked', async () => {
+      const { phone } = await newUser();
+
+      await phone.removeDriveLink();
+
+      assert.equal(await phone.getDriveLink(), null);
+    });
+
+    test('after signing out, the drive link needs a sign-in', async () => {
+      const { phone } = await newUser();
+
+      await phone.signOut();
+
+      await assert.rejects(phone.getDriveLink(), { reason: 'signed_out' });
+    });
+
+    test('with no connection the user is told so and stays signed in', async (t) => {
+      const { phone } = await newUser();
+      backend.setOnline(false);
+      t.after(() => backend.setOnline(true));
+
+      await assert.rejects(phone.getDriveLink(), { reason: 'offline', message: /^No connection/ });
+
+      assert.equal(phone.shown().status, 'signed_in');
+    });
+
+    test('signing out works with no connection', async (t) => {
+      const { phone } = await newUser();
+      backend.setOnline(false);
+      t.after(() => backend.setOnline(true));
+
+      await phone.signOut();
+
+      assert.equal(phone.shown().status, 'signed_out');
+    });
+
+    test('an expired sign-in asks the user to sign in again', async () => {
+      const { phone } = await newUser();
+      backend.expireSignIns();
+
+      await assert.rejects(phone.getDriveLink(), { reason: 'signed_out' });
+
+      assert.equal(phone.shown().status, 'expired');
+    });
+
+    test('a password reset signs this phone in, with no drive linked', async () => {
+      const { email } = await newUser();
+      const phone = newPhone();
+
+      await phone.resetPassword(await askForReset(email));
+
+      assert.equal(await phone.getDriveLink(), null);
+    });
+
+    test('a password reset signs other phones out', async () => {
+      const { email, phone } = await newUser();
+
+      await newPhone().resetPassword(await askForReset(email));
+
+      await assert.rejects(phone.getDriveLink(), { reason: 'signed_out' });
+    });
+
+    test('a reset code works once', async () => {
+      const { email, phone } = await newUser();
+      const reset = await askForReset(email);
+
+      await phone.resetPassword(reset);
+
+      await assert.rejects(phone.resetPassword(reset), { reason: 'wrong_code' });
+    });
+
+    test('five wrong tries use a reset code up', async () => {
+      const { email, phone } = await newUser();
+      const reset = await askForReset(email);
+      const code = reset.code === '000000' ? '111111' : '000000';
+
+      await times(5, () => assert.rejects(phone.resetPassword({ ...reset, code })));
+
+      await assert.rejects(phone.resetPassword(reset), { reason: 'wrong_code' });
+    });
+
+    test('deleting the account with a wrong password changes nothing', async () => {
+      const { phone } = await newUser();
+
+      await assert.rejects(phone.deleteAccount('wrong'), { reason: 'wrong_password' });
+
+      assert.deepEqual(await phone.getDriveLink(), LINK);
+    });
+
+    test('deleting the account signs the phone out', async () => {
+      const { phone } = await newUser();
+
+      await phone.deleteAccount(PASSWORD);
+
+      assert.equal(phone.shown().status, 'signed_out');
+    });
+
+    test("whoever next registers a deleted account's email finds no drive", async () => {
+      const { email, phone } = await newUser();
+      await phone.deleteAccount(PASSWORD);
+
+      await phone.register({ email, password: PASSWORD });
+
+      assert.equal(await phone.getDriveLink(), null);
+    });
+  });
+}
