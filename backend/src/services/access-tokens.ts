@@ -20,7 +20,7 @@ export function createAccessTokens(signingKey: string, now: Clock) {
           algorithms: ['HS256'],
           clockTimestamp: seconds(),
         });
-        return typeof claims.sub === 'string' ? claims.sub : null;
+        return typeof claims === 'object' ? (claims.sub ?? null) : null;
       } catch {
         return null;
       }
