@@ -1,4 +1,5 @@
 import { library } from './001-library';
+import { backup } from './002-backup';
 
 /** Append only: phones have already run the released ones. */
-export const MIGRATIONS: readonly string[] = [library];
+export const MIGRATIONS: readonly string[] = [library, backup];

@@ -1,0 +1,37 @@
+import type { BackupStatus } from '@/domain/backup-status';
+import { NO_CONNECTION } from '@/domain/problem';
+import type { BackupDependencies } from './dependencies';
+
+export type Gate = ReturnType<typeof createGate>;
+type Obstacle = Extract<BackupStatus, { phase: keyof typeof OBSTACLE_MESSAGES }>;
+
+export const OBSTACLE_MESSAGES = {
+  off: 'Turn backup on first.',
+  lapsed: 'Backup needs Premium. Subscribe to back up your documents.',
+  offline: NO_CONNECTION,
+  waiting_for_wifi: 'Backup is set to Wi-Fi only. Connect to Wi-Fi, or turn that off.',
+};
+
+/** Says whether backup may use the network at this moment. */
+export function createGate({ settings, premium, network }: BackupDependencies) {
+  let isMobileDataAllowed = false;
+
+  async function findObstacle(): Promise<Obstacle | null> {
+    const { backupEnabled, wifiOnly } = settings.getState();
+    if (!backupEnabled) return { phase: 'off' };
+    if (!(await premium.isActive())) return { phase: 'lapsed' };
+
+    const connection = await network.connection();
+    if (connection === 'none') return { phase: 'offline', message: NO_CONNECTION };
+    const mustWait = connection === 'mobile' && wifiOnly && !isMobileDataAllowed;
+    return mustWait ? { phase: 'waiting_for_wifi' } : null;
+  }
+
+  return {
+    findObstacle,
+    isOpen: async () => (await findObstacle()) === null,
+    allowMobileData(isAllowed: boolean) {
+      isMobileDataAllowed = isAllowed;
+    },
+  };
+}

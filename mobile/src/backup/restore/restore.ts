@@ -1,0 +1,82 @@
+import pLimit from 'p-limit';
+import {
+  endRestore,
+  listDocumentsToRestore,
+  queueWantedDocuments,
+  readRestoreProgress,
+  readRestoreTally,
+} from '@/db/backup/restore-job';
+import type { RestoreProgress, RestoreResult } from '@/domain/backup-status';
+import { formatBytes } from '@/domain/numbers';
+import { Problem } from '@/domain/problem';
+import { inLanes } from '../lanes';
+import { refreshIndex } from '../manifest-index';
+import { createAnnouncer } from './announcer';
+import { measureShortfall } from './look';
+import { mergeFolders } from './merge-folders';
+import { restoreDocument } from './restore-document';
+import type { RestoreRun } from './restore-run';
+
+/** Merges the drive's backup into this phone, from wherever an earlier run stopped. Only reads the drive. */
+export async function restore(
+  run: RestoreRun,
+  report: (progress: RestoreProgress) => void,
+): Promise<RestoreResult> {
+  const { db } = run;
+  const { unreadableFiles } = await refreshIndex(run);
+  await db.write('backup', queueWantedDocuments);
+
+  const progress = await db.read(readRestoreProgress);
+  const shortfall = await measureShortfall(run, progress.bytesTotal - progress.bytesDone);
+  if (shortfall > 0) {
+    throw new Problem(`Free ${formatBytes(shortfall)} on this phone to make room for the restore.`);
+  }
+
+  await db.write('library', mergeFolders);
+  await restoreQueued(run, progress, report);
+
+  return db.write('backup', async (sql) => {
+    const tally = await readRestoreTally(sql);
+    await endRestore(sql);
+    return { ...tally, unreadableFiles };
+  });
+}
+
+async function restoreQueued(
+  run: RestoreRun,
+  { documentsDone, bytesDone, ...totals }: RestoreProgress,
+  report: (progress: RestoreProgress) => void,
+): Promise<void> {
+  const announcer = createAnnouncer(run.db);
+  const nextDocuments = () => run.db.read(listDocumentsToRestore);
+
+  const inTurn = pLimit(1);
+  const listAgain = () =>
+    inTurn(async () => {
+      await refreshIndex(run);
+      await run.db.write('backup', mergeFolders);
+      announcer.noteChange();
+    });
+
+  function onProgress() {
+    const bytesHeld = [...run.arrivals.values()].reduce((sum, { held }) => sum + held, bytesDone);
+    report({ ...totals, documentsDone, bytesDone: Math.min(bytesHeld, totals.bytesTotal) });
+  }
+
+  async function restoreAndCount({ id, bytes }: { id: string; bytes: number }) {
+    if (!(await restoreDocument({ ...run, onProgress, listAgain }, id))) return;
+    documentsDone += 1;
+    bytesDone += bytes;
+    onProgress();
+    announcer.noteChange();
+  }
+
+  try {
+    onProgress();
+    for (let next = await nextDocuments(); next.length > 0; next = await nextDocuments()) {
+      await inLanes(next, restoreAndCount);
+    }
+  } finally {
+    await announcer.finish();
+  }
+}

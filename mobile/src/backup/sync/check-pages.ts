@@ -1,0 +1,26 @@
+import { listCheckedLongestAgo, noteConfirmedBytes, type PageOnDrive } from '@/db/backup/uploads';
+import { pageFileId, sessionUrlOf } from '@/domain/drive-layout';
+import type { DriveRun } from '../connect';
+import { inLanes, LANES } from '../lanes';
+
+/** Asks the drive about the pages checked longest ago, and returns the ids of those that are gone. */
+export async function checkPages({ db, drive }: DriveRun, count: number): Promise<string[]> {
+  const gone: string[] = [];
+
+  async function check(page: PageOnDrive) {
+    const sessionUrl = sessionUrlOf(pageFileId(page.documentId, page.id), page.bytes);
+    const confirmed = (await drive.queryOffset(sessionUrl)) ?? 0;
+    if (confirmed !== page.bytes) gone.push(page.id);
+    await db.write('backup', (sql) => noteConfirmedBytes(sql, page, confirmed));
+  }
+
+  await inLanes(await db.read((sql) => listCheckedLongestAgo(sql, count)), check);
+  return gone;
+}
+
+/** Checks a few pages, and goes on for as long as it finds losses, since they seldom come alone. */
+export async function spotCheckPages(run: DriveRun): Promise<void> {
+  let gone: string[];
+  do gone = await checkPages(run, LANES);
+  while (gone.length > 0);
+}

@@ -1,0 +1,32 @@
+import pLimit from 'p-limit';
+
+type Work<Result> = (signal: AbortSignal) => Promise<Result>;
+
+/** Runs one piece of work at a time. */
+export function createTurns() {
+  const inTurn = pLimit(1);
+  let stopper = new AbortController();
+  let shared: Promise<void> | null = null;
+
+  const take = <Result>(work: Work<Result>): Promise<Result> => inTurn(work, stopper.signal);
+
+  return {
+    take,
+
+    /** For work that is asked for again and again: all who ask before it begins share one turn. */
+    share(work: Work<void>): Promise<void> {
+      shared ??= take((signal) => {
+        if (!signal.aborted) shared = null;
+        return work(signal);
+      });
+      return shared;
+    },
+
+    /** Tells the work under way, and all that is waiting, to stop. Later turns still wait for it. */
+    interrupt(): void {
+      stopper.abort();
+      stopper = new AbortController();
+      shared = null;
+    },
+  };
+}

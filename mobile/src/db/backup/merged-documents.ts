@@ -1,0 +1,22 @@
+import type { Deletion } from '@/domain/manifest';
+import type { Sql } from '@/services/sql';
+import { noteRemovedPages } from '../pages';
+
+/** Clears what was noted about the version that the drive's has just replaced. */
+export async function markSameAsDrive(sql: Sql, id: string): Promise<void> {
+  await sql.run('DELETE FROM erased_documents WHERE id = ?', [id]);
+  await sql.run(
+    "UPDATE documents SET backup_state = 'backed_up', queued_at = NULL, losing_version = NULL WHERE id = ?",
+    [id],
+  );
+}
+
+/** The days in Recently deleted count from now, however long ago the other phone deleted it. */
+export async function takeDeletion(sql: Sql, deletion: Deletion, now: number): Promise<void> {
+  await sql.run(
+    'UPDATE documents SET deleted_at = coalesce(deleted_at, ?), updated_at = ? WHERE id = ?',
+    [now, deletion.updatedAt, deletion.id],
+  );
+  await noteRemovedPages(sql, [deletion.id]);
+  await markSameAsDrive(sql, deletion.id);
+}

@@ -1,0 +1,91 @@
+import { pageFileId, sessionUrlOf } from '@/domain/drive-layout';
+import type { Sql } from '@/services/sql';
+import { JSON_LIST, selectNumber } from '../select';
+
+export interface PageOnDrive {
+  id: string;
+  documentId: string;
+  bytes: number;
+}
+
+export interface Upload extends PageOnDrive {
+  fileName: string;
+  sha256: string;
+  /** Null until the page has been started. */
+  sessionUrl: string | null;
+  uploadedBytes: number;
+}
+
+/**
+ * Largest first, but each document's pages together, so that documents finish one after another.
+ * A page whose image is missing from this phone has nothing to send, and is left out.
+ */
+export function listUploads(sql: Sql, documentIds: string[]): Promise<Upload[]> {
+  return sql.all(
+    `SELECT id, document_id AS documentId, bytes, file_name AS fileName, sha256,
+       upload_session_url AS sessionUrl, uploaded_bytes AS uploadedBytes
+     FROM pages WHERE document_id IN ${JSON_LIST} AND file_name IS NOT NULL
+     ORDER BY max(bytes) OVER (PARTITION BY document_id) DESC, document_id, bytes DESC`,
+    [JSON.stringify(documentIds)],
+  );
+}
+
+/**
+ * Stores how much of a page the drive holds. A document that has an image which the drive lacks is
+ * no longer backed up. False when the user has since removed the page.
+ */
+export async function noteConfirmedBytes(
+  sql: Sql,
+  page: PageOnDrive,
+  confirmed: number,
+): Promise<boolean> {
+  const fileId = pageFileId(page.documentId, page.id);
+  const { changes } = await sql.run(
+    `UPDATE pages SET upload_session_url = ?1, uploaded_bytes = ?2,
+       remote_file_id = iif(?2 = bytes, ?3, NULL),
+       check_order = iif(?2 = bytes,
+         (SELECT coalesce(max(check_order), 0) + 1 FROM pages WHERE check_order IS NOT NULL), NULL)
+     WHERE id = ?4 AND (SELECT deleted_at FROM documents WHERE id = document_id) IS NULL`,
+    [sessionUrlOf(fileId, page.bytes), confirmed, fileId, page.id],
+  );
+  if (confirmed !== page.bytes) {
+    await sql.run(
+      `UPDATE documents SET backup_state = 'local' WHERE backup_state = 'backed_up'
+       AND id = (SELECT document_id FROM pages WHERE id = ? AND file_name IS NOT NULL)`,
+      [page.id],
+    );
+  }
+  return changes > 0;
+}
+
+const BACKED_UP_PAGES = `pages CROSS JOIN documents ON documents.id = document_id
+  WHERE check_order IS NOT NULL AND backup_state = 'backed_up' AND deleted_at IS NULL`;
+
+export function listCheckedLongestAgo(sql: Sql, count: number): Promise<PageOnDrive[]> {
+  return sql.all(
+    `SELECT pages.id, document_id AS documentId, bytes FROM ${BACKED_UP_PAGES}
+     ORDER BY check_order LIMIT ?`,
+    [count],
+  );
+}
+
+export function countBackedUpPages(sql: Sql): Promise<number> {
+  return selectNumber(sql, `SELECT count(*) AS value FROM ${BACKED_UP_PAGES}`);
+}
+
+/** Pages that a sync has finished with, and that are not on the drive. */
+export function countMissingPages(sql: Sql): Promise<number> {
+  return selectNumber(
+    sql,
+    `SELECT count(*) AS value FROM pages JOIN documents ON documents.id = document_id
+     WHERE remote_file_id IS NULL AND backup_state IN ('backed_up', 'failed') AND deleted_at IS NULL`,
+  );
+}
+
+export function countSent(sql: Sql, pageIds: string[]): Promise<number> {
+  return selectNumber(
+    sql,
+    `SELECT count(remote_file_id) AS value FROM pages WHERE id IN ${JSON_LIST}`,
+    [JSON.stringify(pageIds)],
+  );
+}

@@ -1,0 +1,99 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { BackupEngine } from '@/backup/backup-engine';
+import type { Restorer } from '@/backup/restorer';
+import { readBackupFigures } from '@/db/backup/figures';
+import { readDocuments } from '@/db/documents';
+import { listFolders } from '@/db/folders';
+import { selectValues } from '@/db/select';
+import type { DocumentRecord, Page } from '@/domain/document';
+import type { Crypto } from '@/services/system';
+import type { Premium } from '@/store/premium';
+import { fakeImage } from '../fakes/fake-compressor';
+import { libraryShortcuts, present } from './test-library';
+
+type App = Parameters<typeof libraryShortcuts>[0] & {
+  crypto: Crypto;
+  premium: Premium;
+  backup: BackupEngine;
+  restorer: Restorer;
+};
+
+/** Resolves the next time that backup or restore enters the phase. */
+export function nextPhase<State extends { phase: string }>(
+  store: Pick<StoreApi<State>, 'subscribe'>,
+  phase: State['phase'],
+): Promise<State> {
+  return new Promise((resolve) => {
+    const unsubscribe = store.subscribe((state) => {
+      if (state.phase !== phase) return;
+      unsubscribe();
+      resolve(state);
+    });
+  });
+}
+
+/** What a user does with backup and sees of it, in one call each. */
+export function backupShortcuts(app: App) {
+  const { db, library, disk, crypto, premium, backup, restorer } = app;
+  const shortcuts = libraryShortcuts(app);
+
+  const records = () =>
+    db.read(async (sql) =>
+      readDocuments(sql, await selectValues(sql, 'SELECT id AS value FROM documents ORDER BY id')),
+    );
+
+  const withImageHash = async ({ fileName, ...page }: Page) => ({
+    ...page,
+    image: fileName && (await crypto.sha256(await disk.files.read(fileName))),
+  });
+
+  /** Every field and every image, in a form that is the same on any phone. */
+  async function contentOf({ backupState, folderId, pages, ...fields }: DocumentRecord) {
+    const folder = (await db.read(listFolders)).find(({ id }) => id === folderId)?.name ?? null;
+    return { ...fields, folder, pages: await Promise.all(pages.map(withImageHash)) };
+  }
+
+  async function editPages(id: string, change: (firstPageId: string) => Promise<unknown>) {
+    await library.drafts.startEdit(id);
+    await change(present((await shortcuts.read(id)).pages[0]).id);
+    await shortcuts.saveDraft(id);
+  }
+
+  return {
+    ...shortcuts,
+    records,
+    contentOf,
+    editPages,
+    stateOf: async (id: string) => (await shortcuts.read(id)).backupState,
+    status: () => backup.status.getState(),
+    figures: () => db.read(readBackupFigures),
+    folderNames: async () => (await db.read(listFolders)).map(({ name }) => name),
+    recentlyDeleted: async () => (await records()).filter(({ deletedAt }) => deletedAt !== null),
+    contents: async () =>
+      Promise.all((await records()).filter(({ deletedAt }) => deletedAt === null).map(contentOf)),
+
+    addPage: (id: string, shows: string) =>
+      editPages(id, () => library.draftPages.add(id, disk.putInCache(fakeImage(shows)))),
+    removeFirstPage: (id: string) =>
+      editPages(id, (pageId) => library.draftPages.remove(id, pageId)),
+
+    async saveImage(image: Uint8Array, name = 'Scan'): Promise<string> {
+      const id = await shortcuts.startDraft([]);
+      await library.draftPages.add(id, disk.putInCache(image));
+      return shortcuts.saveDraft(id, { name });
+    },
+
+    async turnOnBackup(): Promise<void> {
+      await premium.buy('premium.yearly');
+      await backup.turnOn();
+    },
+
+    /** Restores or merges, and rejects unless that runs to its end. */
+    async restoreAll() {
+      await restorer.restore();
+      const state = restorer.state.getState();
+      if (state.phase !== 'done') throw new Error(`The restore stopped: ${JSON.stringify(state)}`);
+      return state.result;
+    },
+  };
+}

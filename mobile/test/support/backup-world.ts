@@ -1,0 +1,89 @@
+import { MANIFESTS_FOLDER, pageFileId } from '@/domain/drive-layout';
+import { createFakeAccounts } from '../fakes/fake-accounts';
+import { createFakeDrive } from '../fakes/fake-drive';
+import { createFakeDrives, type DriveCall } from '../fakes/fake-drives';
+import { createBackupPhone } from './backup-phone';
+import { present } from './test-library';
+
+export const OWNER = { email: 'asha@example.com', password: 'a long walk by the river' };
+
+export type World = ReturnType<typeof createWorld>;
+export type Phone = Awaited<ReturnType<World['newPhone']>>;
+
+/** One user, with an account, a linked drive and any number of phones. */
+export function createWorld() {
+  const server = createFakeAccounts();
+  const drive = createFakeDrive();
+  const otherDrive = createFakeDrive('https://nas.example.com/dav/');
+  const phones: { dispose: () => void }[] = [];
+
+  /** Empty, free and signed in. */
+  async function newPhone() {
+    const phone = createBackupPhone({
+      seed: phones.length + 1,
+      connectAccounts: server.connect,
+      connectDrives: (network) => createFakeDrives([drive, otherDrive], network),
+    });
+    if (phones.length === 0) {
+      await phone.accounts.register(OWNER);
+      await phone.accounts.setDriveLink(drive.link);
+    } else {
+      await phone.accounts.signIn(OWNER);
+    }
+    phones.push(phone);
+    return phone;
+  }
+
+  const manifests = () => drive.files(MANIFESTS_FOLDER);
+
+  return {
+    server,
+    drive,
+    otherDrive,
+    newPhone,
+    manifestIds: () => [...manifests().keys()],
+    manifestTexts: () => [...manifests().values()].map((bytes) => new TextDecoder().decode(bytes)),
+    dispose: () => phones.forEach((phone) => phone.dispose()),
+
+    async phoneWithBackup() {
+      const phone = await newPhone();
+      await phone.turnOnBackup();
+      return phone;
+    },
+
+    /** A new phone that has restored whatever the drive holds. */
+    async restoredPhone() {
+      const phone = await newPhone();
+      await phone.restoreAll();
+      return phone;
+    },
+
+    /** Adds a manifest that no phone of this user wrote. */
+    async putManifest(content: unknown) {
+      const direct = createFakeDrives([drive]).open(async () => drive.link);
+      await direct.signIn();
+      return direct.putManifest(JSON.stringify(content));
+    },
+  };
+}
+
+/** A list that grows with each call that the phone makes to a drive from now on. */
+export function recordCalls(phone: Phone): DriveCall['method'][] {
+  const methods: DriveCall['method'][] = [];
+  phone.drives.beforeCall(({ method }) => methods.push(method));
+  return methods;
+}
+
+/** Does something once, just before the phone's next call of that kind reaches the drive. */
+export function beforeNext(phone: Phone, method: DriveCall['method'], action: () => unknown): void {
+  const remove = phone.drives.beforeCall((call) => {
+    if (call.method !== method) return;
+    remove();
+    return action();
+  });
+}
+
+/** Where a document's page is on the drive. */
+export async function pagePath(phone: Phone, id: string, index = 0): Promise<string> {
+  return pageFileId(id, present((await phone.read(id)).pages[index]).id);
+}
