@@ -1,0 +1,57 @@
+import type { Point } from '@/domain/adjustment';
+import type { Bitmap } from '@/services/imaging';
+import { clamp, median } from './statistics';
+
+/** One number, with brightness in its top byte, so that `Math.max` picks the brighter colour. */
+export type Colour = number;
+
+/** A change of tint marks a new surface more surely than a change of light does. */
+const TINT_WEIGHT = 1.5;
+
+export function colourOf(red: number, green: number, blue: number): Colour {
+  return (((red + 2 * green + blue) >> 3) << 24) | (red << 16) | (green << 8) | blue;
+}
+
+export interface Tone {
+  light: number;
+  /** Red against blue. */
+  warmth: number;
+  /** Green against both. */
+  greenness: number;
+}
+
+export function toneOf(colour: Colour): Tone {
+  const red = (colour >> 16) & 255;
+  const green = (colour >> 8) & 255;
+  const blue = colour & 255;
+  return {
+    light: (red + 2 * green + blue) >> 2,
+    warmth: red - blue,
+    greenness: green - ((red + blue) >> 1),
+  };
+}
+
+/** Past the photo's border, this is the tone at the border. */
+export function toneOfPixel({ pixels, width, height }: Bitmap, { x, y }: Point): Tone {
+  const at = (clamp(y | 0, 0, height - 1) * width + clamp(x | 0, 0, width - 1)) * 4;
+  return toneOf(colourOf(pixels[at] ?? 0, pixels[at + 1] ?? 0, pixels[at + 2] ?? 0));
+}
+
+export function usualTone(tones: Tone[]): Tone {
+  return {
+    light: median(tones.map((tone) => tone.light)),
+    warmth: median(tones.map((tone) => tone.warmth)),
+    greenness: median(tones.map((tone) => tone.greenness)),
+  };
+}
+
+/** As a share of the light, so that it is the same in a dim room and a bright one. */
+export function contrast(a: Tone, b: Tone): number {
+  const tint = Math.abs(a.warmth - b.warmth) + Math.abs(a.greenness - b.greenness);
+  return (Math.abs(a.light - b.light) + TINT_WEIGHT * tint) / (Math.max(a.light, b.light) + 40);
+}
+
+/** Paper tends to be both lighter and less colourful than what it lies on. */
+export function whiteness({ light, warmth, greenness }: Tone): number {
+  return light - (Math.abs(warmth) + Math.abs(greenness)) / 2;
+}

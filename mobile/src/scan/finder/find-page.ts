@@ -1,0 +1,49 @@
+import type { Corners } from '@/domain/adjustment';
+import type { Size } from '@/domain/image';
+import type { Bitmap } from '@/services/imaging';
+import { chooseOutline } from './choose-outline';
+import { isAlreadyFlat, isPictureOnPage, isUnconvincing } from './doubts';
+import { findEdges } from './edges';
+import { extendOverBands } from './extend-outline';
+import { area, cornersOf, frameOf, sidesOf, type Polygon } from './geometry';
+import { leanOutward } from './lean-outward';
+import { findLines } from './lines';
+import { findOutlines } from './outlines';
+import { bothWays, frameSides, linesOf } from './sides';
+import { surveySpots } from './spots';
+import { wipeOffPrint } from './surfaces';
+import { keepWithinFrame } from './within-frame';
+
+/** The longer side of the copy that the finder looks at. Its distances in pixels assume this size. */
+export const SAMPLE_EDGE = 256;
+
+/** A crop that keeps more of the photo than this is not worth making. */
+const NEARLY_WHOLE = 0.97;
+
+/** The corners of the page in a photo, or null when the whole photo should be kept. */
+export function findPage(photo: Bitmap): Corners | null {
+  const frame = frameOf(photo);
+  const surfaces = wipeOffPrint(photo);
+  const lines = findLines(findEdges(photo, surfaces), photo);
+  const sides = [...lines.flatMap(bothWays), ...frameSides(frame)];
+  const outlines = findOutlines(sides, photo);
+
+  const spots = surveySpots(photo, surfaces);
+  const outline = chooseOutline(outlines, spots);
+  if (!outline || isUnconvincing(outline, frame)) return null;
+  if (isAlreadyFlat(outline, spots) || isPictureOnPage(outline, spots)) return null;
+
+  const page = cornersOf(linesOf(extendOverBands(outline.sides, sides, surfaces)));
+  const crop = keepWithinFrame(leanOutward(page, photo, surfaces), photo);
+  return area(crop) > area(frame) * NEARLY_WHOLE ? null : fromTopLeft(crop, photo);
+}
+
+/** The side that runs most nearly left to right is taken as the top. */
+function fromTopLeft(crop: Polygon, { width, height }: Size): Corners | null {
+  const rightwards = sidesOf(crop).map((side) => side.dx);
+  const [topLeft, topRight, bottomRight, bottomLeft] = [...crop, ...crop]
+    .slice(rightwards.indexOf(Math.max(...rightwards)))
+    .map(({ x, y }) => ({ x: x / width, y: y / height }));
+  if (!topLeft || !topRight || !bottomRight || !bottomLeft) return null;
+  return [topLeft, topRight, bottomRight, bottomLeft];
+}

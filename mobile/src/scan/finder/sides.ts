@@ -1,0 +1,73 @@
+import { crossingAlong, pointOn, sidesOf, type Line, type Polygon } from './geometry';
+import type { Trace } from './edge-map';
+
+/** A line that might be a side of the page, which would then lie on its right. */
+export interface Side {
+  line: Line;
+  isFrame: boolean;
+  /** Up to 1: how well the line is borne out between two distances along it. */
+  support(from: number, to: number): number;
+}
+
+/** A page may run off the photo, so its border is a side too, though a weaker one than a clear edge. */
+const FRAME_SUPPORT = 0.15;
+
+/** For the part of a side that is outside the photo. */
+const UNSEEN_SUPPORT = 0.1;
+
+export function frameSides(frame: Polygon): Side[] {
+  return sidesOf(frame).map((line) => ({ line, isFrame: true, support: () => FRAME_SUPPORT }));
+}
+
+/** The page could be on either side of a line, so each line is taken in both directions. */
+export function bothWays({ line, spacing, stops }: Trace): Side[] {
+  const back = { ...pointOn(line, (stops.length - 1) * spacing), dx: -line.dx, dy: -line.dy };
+  const worths = (way: Line) =>
+    stops.map((edge) => {
+      if (!edge) return 0;
+      return edge.dx * way.dx + edge.dy * way.dy > 0 ? edge.pageOnRight : edge.pageOnLeft;
+    });
+  return [sideAlong(line, spacing, worths(line)), sideAlong(back, spacing, worths(back).reverse())];
+}
+
+export function linesOf(sides: Side[]): Line[] {
+  return sides.map((side) => side.line);
+}
+
+/** The part of a side between two others that cross it. */
+export function stretch(from: Side, side: Side, to: Side) {
+  const start = crossingAlong(side.line, from.line);
+  const end = crossingAlong(side.line, to.line);
+  const middle = pointOn(side.line, (start + end) / 2);
+  return { length: end - start, middle, support: side.support(start, end) };
+}
+
+/** Each of an outline's four sides, with the other three. */
+export function neighbours(outline: Side[]) {
+  return outline.map((side, index) => {
+    const [after = side, opposite = side, before = side] = [...outline, ...outline].slice(
+      index + 1,
+    );
+    return { before, side, after, opposite };
+  });
+}
+
+function sideAlong(line: Line, spacing: number, worths: number[]): Side {
+  let total = 0;
+  const totalBefore = [0, ...worths.map((worth) => (total += worth))];
+  const count = worths.length;
+  const totalAt = (stop: number) =>
+    stop < 0
+      ? stop * UNSEEN_SUPPORT
+      : (totalBefore[stop] ?? total + (stop - count) * UNSEEN_SUPPORT);
+
+  return {
+    line,
+    isFrame: false,
+    support(from, to) {
+      const first = Math.ceil(from / spacing);
+      const last = Math.ceil(to / spacing);
+      return (totalAt(last) - totalAt(first)) / (last - first);
+    },
+  };
+}

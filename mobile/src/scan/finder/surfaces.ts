@@ -1,0 +1,59 @@
+import type { Bitmap } from '@/services/imaging';
+import { colourOf, toneOf, type Tone } from './colour';
+import { learnPageTones } from './palette';
+
+/** The photo with its print wiped off: bare paper, and whatever lies around it. */
+export interface Surfaces {
+  /** Past the photo's border, this is the tone at the border. */
+  toneAt(x: number, y: number): Tone;
+  /** From 0 to 1: how likely this tone is to belong to the page. */
+  pageLikelihood(tone: Tone): number;
+}
+
+export function wipeOffPrint(photo: Bitmap): Surfaces {
+  const width = photo.width >> 1;
+  const height = photo.height >> 1;
+  // Growing the light parts swallows thin dark marks, and shrinking them puts wider shapes back.
+  const grown = spread(brightestOfEachFour(photo, width, height), width, Math.max);
+  const tones = Array.from(spread(grown, width, Math.min), toneOf);
+  const black = toneOf(0);
+
+  function toneAt(x: number, y: number): Tone {
+    const column = x < 0 ? 0 : Math.min(x >> 1, width - 1);
+    const row = y < 0 ? 0 : Math.min(y >> 1, height - 1);
+    return tones[row * width + column] ?? black;
+  }
+  return { toneAt, pageLikelihood: learnPageTones(toneAt, photo) };
+}
+
+function brightestOfEachFour({ pixels, width: fullWidth }: Bitmap, width: number, height: number) {
+  const colours = new Int32Array(width * height);
+  const brighter = (a: number, b: number) => ((pixels[a + 1] ?? 0) > (pixels[b + 1] ?? 0) ? a : b);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const upper = (y * fullWidth + x) * 8;
+      const lower = upper + fullWidth * 4;
+      const at = brighter(brighter(upper, upper + 4), brighter(lower, lower + 4));
+      colours[y * width + x] = colourOf(pixels[at] ?? 0, pixels[at + 1] ?? 0, pixels[at + 2] ?? 0);
+    }
+  }
+  return colours;
+}
+
+/** Gives each place the colour that `choose` picks from the three by three around it. */
+function spread(colours: Int32Array, width: number, choose: typeof Math.max): Int32Array {
+  const count = colours.length;
+  const inRow = new Int32Array(count);
+  for (let at = 0; at < count; at++) {
+    const x = at % width;
+    const left = colours[x > 0 ? at - 1 : at] ?? 0;
+    const right = colours[x < width - 1 ? at + 1 : at] ?? 0;
+    inRow[at] = choose(left, colours[at] ?? 0, right);
+  }
+  const chosen = new Int32Array(count);
+  for (let at = 0; at < count; at++) {
+    const own = inRow[at] ?? 0;
+    chosen[at] = choose(inRow[at - width] ?? own, own, inRow[at + width] ?? own);
+  }
+  return chosen;
+}
