@@ -15,6 +15,7 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
       moduleNameMapper: sourceAlias,
+      fakeTimers: { enableGlobally: true },
       resolver: 'react-native-worklets/jest/resolver',
       setupFilesAfterEnv: ['<rootDir>/test/support/native-libraries.ts'],
       transform: {

@@ -19,6 +19,7 @@ interface Call<Data> {
 
 const DEADLINE_MS = 20_000;
 const SERVER_TROUBLE = [500, 502, 503, 504];
+const NO_SERVER = 'This version of Paperpeti has no server to sign in to. Update the app.';
 const noData = z.null();
 
 const post = <Data>(path: string, body: object, reply: z.ZodType<Data>): Call<Data> => ({
@@ -44,7 +45,8 @@ function readReply<Data>(response: AxiosResponse<unknown>, expected: z.ZodType<D
 }
 
 export function createAccountsClient(options: {
-  baseUrl: string;
+  /** Undefined in a build that was made without the server's address. */
+  baseUrl: string | undefined;
   keeper: SessionKeeper;
   deadlineMs?: number;
 }): Accounts {
@@ -53,6 +55,7 @@ export function createAccountsClient(options: {
   const renewalsUnderWay = new Map<string, Promise<string>>();
 
   async function send<Data>(call: Call<Data>, accessToken?: string): Promise<Data> {
+    if (!baseUrl) throw new AccountError('unavailable', NO_SERVER);
     // A timer of our own, since a platform's timeout can start again with every byte that arrives.
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), deadlineMs);

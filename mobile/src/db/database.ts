@@ -1,13 +1,15 @@
 import pLimit from 'p-limit';
 import type { Sql, SqlConnection } from '@/services/sql';
 import type { Unsubscribe } from '@/services/system';
-import { migrate } from './migrate';
+import { migrate, readVersion } from './migrate';
 import { inTransaction } from './transaction';
 
 /** What a write touched: the user's records, a draft, or only backup's own bookkeeping. */
 export type Topic = 'library' | 'draft' | 'backup';
 
 export interface Database {
+  /** Not needed before the other calls. It lets the app find out early that the file will not open. */
+  open(): Promise<void>;
   read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
   /** One transaction. `work` must use the `sql` that it is given: a nested call would wait for ever. */
   write<Result>(topic: Topic, work: (sql: Sql) => Promise<Result>): Promise<Result>;
@@ -27,15 +29,19 @@ const CONNECTION_SETTINGS = `
  * One connection behind one queue, because a transaction would otherwise take in the statements of
  * whatever runs beside it. It opens on first use, and tries again on the next use if that fails.
  */
-export function createDatabase(openSql: () => Promise<SqlConnection>): Database {
+export function createDatabase(
+  openSql: () => Promise<SqlConnection>,
+  { beforeCreating }: { beforeCreating?: () => Promise<void> } = {},
+): Database {
   const inTurn = pLimit(1);
   const listeners = new Set<(topic: Topic) => void>();
   let connection: SqlConnection | undefined;
 
-  async function open(): Promise<SqlConnection> {
+  async function connect(): Promise<SqlConnection> {
     const opened = await openSql();
     try {
       await opened.exec(CONNECTION_SETTINGS);
+      if ((await readVersion(opened)) === 0) await beforeCreating?.();
       await migrate(opened);
       return opened;
     } catch (error) {
@@ -46,11 +52,12 @@ export function createDatabase(openSql: () => Promise<SqlConnection>): Database 
 
   const read: Database['read'] = (work) =>
     inTurn(async () => {
-      connection ??= await open();
+      connection ??= await connect();
       return work(connection);
     });
 
   return {
+    open: () => read(async () => undefined),
     read,
     async write(topic, work) {
       const result = await read((sql) => inTransaction(sql, () => work(sql)));

@@ -1,8 +1,8 @@
-import type { DocumentRecord, Page } from '@/domain/document';
+import type { DocumentRecord } from '@/domain/document';
 import type { Sql } from '@/services/sql';
 import { PAGES_AS_JSON, writePages } from './pages';
 import { refreshSearchText } from './search-text';
-import { JSON_LIST } from './select';
+import { selectValues } from './select';
 import { replaceTags, TAGS_AS_JSON } from './tags';
 
 type OwnField = Exclude<keyof DocumentRecord, 'tags' | 'pages'>;
@@ -32,9 +32,10 @@ const COLUMNS: Record<OwnField, string> = {
 const FIELDS = Object.keys(COLUMNS) as OwnField[];
 const COLUMN_NAMES = Object.values(COLUMNS);
 
+// One JSON value a row crosses from SQLite to JavaScript several times faster than its columns would.
 const SELECT_RECORDS = `
-  SELECT ${FIELDS.map((field) => `documents.${COLUMNS[field]} AS ${field}`).join(', ')},
-    ${TAGS_AS_JSON} AS tags, ${PAGES_AS_JSON} AS pages
+  SELECT json_object(${FIELDS.map((field) => `'${field}', documents.${COLUMNS[field]}`).join(', ')},
+    'tags', json(${TAGS_AS_JSON}), 'pages', json(${PAGES_AS_JSON})) AS value
   FROM json_each(?) AS wanted CROSS JOIN documents ON documents.id = wanted.value`;
 
 const UPSERT = `
@@ -43,16 +44,10 @@ const UPSERT = `
     .map((column) => `${column} = excluded.${column}`)
     .join(', ')}`;
 
-type Row = Pick<DocumentRecord, OwnField> & { tags: string; pages: string };
-
 /** In the order of `ids`, those in Recently deleted included. An unknown id is left out. */
 export async function readDocuments(sql: Sql, ids: string[]): Promise<DocumentRecord[]> {
-  const rows = await sql.all<Row>(SELECT_RECORDS, [JSON.stringify(ids)]);
-  return rows.map((row) => ({
-    ...row,
-    tags: JSON.parse(row.tags) as string[],
-    pages: JSON.parse(row.pages) as Page[],
-  }));
+  const rows = await selectValues(sql, SELECT_RECORDS, [JSON.stringify(ids)]);
+  return rows.map((json) => JSON.parse(json) as DocumentRecord);
 }
 
 export async function readDocument(sql: Sql, id: string): Promise<DocumentRecord | null> {

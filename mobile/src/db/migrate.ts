@@ -4,9 +4,14 @@ import { MIGRATIONS } from './migrations';
 import { selectNumber } from './select';
 import { inTransaction } from './transaction';
 
+/** How many migrations the database has had. */
+export function readVersion(sql: Sql): Promise<number> {
+  return selectNumber(sql, 'SELECT user_version AS value FROM pragma_user_version');
+}
+
 /** Each migration is committed together with its version number, so a kill never leaves half of one. */
 export async function migrate(sql: Sql, migrations: readonly string[] = MIGRATIONS): Promise<void> {
-  const applied = await selectNumber(sql, 'SELECT user_version AS value FROM pragma_user_version');
+  const applied = await readVersion(sql);
   if (applied > migrations.length) {
     throw new Problem('Your papers were saved by a newer Paperpeti. Update the app to open them.');
   }

@@ -46,7 +46,7 @@ export function searchIds(sql: Sql, query: DocumentQuery): Promise<string[]> {
 }
 
 interface TallyRow {
-  inRange: 1 | null;
+  leftOut: number;
   currency: string;
   count: number;
   amount: number | null;
@@ -56,19 +56,16 @@ export async function tallyResults(sql: Sql, query: DocumentQuery): Promise<Resu
   const ranges = withinRanges(query);
   const others = matchesApartFromRanges(query);
   const rows = await sql.all<TallyRow>(
-    `SELECT (${ranges.text}) AS inRange, currency, count(*) AS count, sum(amount) AS amount
-     FROM documents WHERE inRange IS NOT false AND ${others.text}
-     GROUP BY inRange, currency ORDER BY count DESC`,
+    `SELECT currency, count(in_range) AS count, count(*) - count(in_range) AS leftOut,
+       sum(amount) FILTER (WHERE in_range) AS amount
+     FROM (SELECT currency, amount, ${ranges.text} AS in_range FROM documents WHERE ${others.text})
+     WHERE in_range IS NOT false GROUP BY currency ORDER BY count DESC`,
     [...ranges.values, ...others.values],
   );
-  const found = rows.filter((row) => row.inRange);
-  const countOf = (group: TallyRow[]) => group.reduce((sum, row) => sum + row.count, 0);
   return {
-    count: countOf(found),
-    totals: found.flatMap(({ currency, amount }) =>
-      amount === null ? [] : [{ currency, amount }],
-    ),
-    leftOut: countOf(rows) - countOf(found),
+    count: rows.reduce((sum, row) => sum + row.count, 0),
+    leftOut: rows.reduce((sum, row) => sum + row.leftOut, 0),
+    totals: rows.flatMap(({ currency, amount }) => (amount === null ? [] : [{ currency, amount }])),
   };
 }
 

@@ -6,15 +6,18 @@ export interface LibraryFigures {
   pages: number;
   /** Pages, those in Recently deleted included, and the database. */
   bytes: number;
-  /** Documents whose latest version is on this phone and nowhere else. */
-  onlyOnPhone: number;
+}
+
+const COUNT_LIVE = 'SELECT count(*) AS value FROM documents WHERE deleted_at IS NULL';
+
+/** Documents whose latest version is on this phone and nowhere else. */
+export function countOnlyOnPhone(sql: Sql): Promise<number> {
+  return selectNumber(sql, `${COUNT_LIVE} AND backup_state <> 'backed_up'`);
 }
 
 export async function readLibraryFigures(sql: Sql): Promise<LibraryFigures> {
-  const live = 'SELECT count(*) AS value FROM documents WHERE deleted_at IS NULL';
   return {
-    documents: await selectNumber(sql, live),
-    onlyOnPhone: await selectNumber(sql, `${live} AND backup_state <> 'backed_up'`),
+    documents: await selectNumber(sql, COUNT_LIVE),
     pages: await selectNumber(
       sql,
       `SELECT count(*) AS value FROM pages

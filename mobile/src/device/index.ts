@@ -9,6 +9,7 @@ import { createContacts } from './contacts';
 import { createCrypto } from './crypto';
 import { createGallery } from './gallery';
 import { createImageCompressor } from './image-compressor';
+import { createSkiaImaging } from './imaging/skia-imaging';
 import { createPreferences, createSecrets } from './key-value-storage';
 import { createLifecycle } from './lifecycle';
 import { createNetwork } from './network';
@@ -37,6 +38,7 @@ export function createDeviceServices() {
     camera: createCamera(),
     gallery: createGallery(),
     compressor: createImageCompressor(Skia),
+    imaging: createSkiaImaging(Skia),
     contacts: createContacts(),
     sharing: createSharing(),
     biometrics: createBiometrics(),

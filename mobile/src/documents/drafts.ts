@@ -1,5 +1,5 @@
 import { readDocument } from '@/db/documents';
-import { deleteDrafts, readDraft, writeDraft } from '@/db/drafts';
+import { deleteDrafts, deleteUnchangedDrafts, readDraft, writeDraft } from '@/db/drafts';
 import { NO_ADJUSTMENT } from '@/domain/adjustment';
 import type { DocumentRecord, Page } from '@/domain/document';
 import { type DocumentForm, formOf } from '@/domain/document-form';
@@ -49,6 +49,10 @@ export function createDrafts(dependencies: LibraryDependencies) {
     keepForm: (id: string, form: DocumentForm) => changeDraft(dependencies, id, () => ({ form })),
 
     save: (id: string, form: DocumentForm) => saveDraft(dependencies, id, form),
+
+    /** Drops the drafts that were opened and left with nothing in them worth keeping. */
+    forgetUnchanged: (openedBefore: number) =>
+      db.write('draft', (sql) => deleteUnchangedDrafts(sql, openedBefore)),
 
     async discard(id: string): Promise<void> {
       const drafts = await db.write('draft', (sql) => deleteDrafts(sql, [id]));

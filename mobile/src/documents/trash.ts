@@ -36,9 +36,12 @@ export function createTrash({ db, clock, crypto, pageStore }: LibraryDependencie
     await pageStore.release(fileNames);
   }
 
-  async function eraseDeletedBy(time: number): Promise<void> {
-    await erase(await db.read((sql) => listDeletedBy(sql, time)));
-  }
+  const deletedBy = (time: number) => db.read((sql) => listDeletedBy(sql, time));
+
+  const recover = (ids: string[]) =>
+    db.write('library', async (sql) =>
+      markRecovered(sql, await findDeleted(sql, ids), clock.now(), () => crypto.randomId()),
+    );
 
   return {
     async delete(ids: string[]): Promise<void> {
@@ -49,13 +52,10 @@ export function createTrash({ db, clock, crypto, pageStore }: LibraryDependencie
       await pageStore.release(unfinishedEdits.flatMap((draft) => fileNamesOf(draft.pages)));
     },
 
-    recover: (ids: string[]) =>
-      db.write('library', async (sql) =>
-        markRecovered(sql, await findDeleted(sql, ids), clock.now(), () => crypto.randomId()),
-      ),
-
+    recover,
+    recoverAll: async () => recover(await deletedBy(Number.MAX_SAFE_INTEGER)),
     erase,
-    eraseAll: () => eraseDeletedBy(Number.MAX_SAFE_INTEGER),
-    eraseExpired: () => eraseDeletedBy(clock.now() - KEPT_FOR),
+    eraseAll: async () => erase(await deletedBy(Number.MAX_SAFE_INTEGER)),
+    eraseExpired: async () => erase(await deletedBy(clock.now() - KEPT_FOR)),
   };
 }

@@ -33,3 +33,12 @@ export const NO_ADJUSTMENT: Adjustment = {
   quarterTurns: 0,
   look: 'original',
 };
+
+/** Moves one corner, and stops it at the edge of the photo. */
+export function moveCorner(adjustment: Adjustment, index: number, by: Point): Adjustment {
+  const inside = (fraction: number) => Math.max(0, Math.min(1, fraction));
+  const corners: [...Corners] = [...adjustment.corners];
+  const corner = corners[index];
+  if (corner) corners[index] = { x: inside(corner.x + by.x), y: inside(corner.y + by.y) };
+  return { ...adjustment, corners };
+}

@@ -126,3 +126,15 @@ export function readForm(typed: DocumentForm): {
     errors: {},
   };
 }
+
+/** What the form calls the fields with these keys, in the order that it shows them. */
+export function labelsOfFields(type: DocumentType, keys: string[]): string[] {
+  const fields = [
+    { key: 'name', label: 'Name' },
+    ...TYPE_FIELDS[type],
+    { key: 'tags', label: 'Tags' },
+    { key: 'note', label: 'Note' },
+    { key: 'contactName', label: 'Person' },
+  ];
+  return fields.filter(({ key }) => keys.includes(key)).map(({ label }) => label);
+}

@@ -1,3 +1,5 @@
+import { dayOf, formatDay } from './day';
+
 export interface Entitlement {
   isPremium: boolean;
   productId: string | null;
@@ -11,4 +13,10 @@ export type PremiumStatus = 'free' | 'active' | 'lapsed';
 export function premiumStatus(entitlement: Entitlement | null, now: number): PremiumStatus {
   if (entitlement === null) return 'free';
   return entitlement.isPremium && now < (entitlement.expiresAt ?? Infinity) ? 'active' : 'lapsed';
+}
+
+export function describeEntitlement(entitlement: Entitlement | null, now: number): string {
+  const status = premiumStatus(entitlement, now);
+  if (status !== 'active') return status === 'free' ? 'Free plan' : 'Ended';
+  return entitlement?.expiresAt ? `Until ${formatDay(dayOf(entitlement.expiresAt))}` : 'On';
 }

@@ -12,8 +12,11 @@ export function isStorageFull(error: unknown): boolean {
 }
 
 /** Words to show for any failure. The text of an unexpected error is never one of them. */
-export function describeError(error: unknown): string {
+export function describeError(
+  error: unknown,
+  otherwise = 'That did not work. Please try again.',
+): string {
   if (error instanceof Problem) return error.message;
   if (isStorageFull(error)) return STORAGE_FULL;
-  return 'That did not work. Please try again.';
+  return otherwise;
 }

@@ -29,6 +29,10 @@ export const NO_FILTERS: Filters = {
 };
 export const EVERYTHING: DocumentQuery = { ...NO_FILTERS, text: '', type: null };
 
+export function isEverything({ text, tags, ...others }: DocumentQuery): boolean {
+  return text === '' && tags.length === 0 && Object.values(others).every((value) => value === null);
+}
+
 export interface ResultTally {
   count: number;
   totals: { currency: string; amount: Amount }[];

@@ -14,6 +14,10 @@ export function addTypedTags(tags: string[], typed: string): string[] {
   return [...new Set([...tags, ...typedTags])];
 }
 
+export function toggleTag(tags: string[], tag: string): string[] {
+  return tags.includes(tag) ? tags.filter((other) => other !== tag) : [...tags, tag];
+}
+
 export const tagListSchema = z
   .array(
     z

@@ -39,7 +39,11 @@ export const library = `
     ) STORED
   ) STRICT;
 
-  -- Holds every column that a search tests, in list order, so a search reads nothing else.
+  -- These two hold every column that a search tests, in the order that its list and its totals
+  -- need, so a search reads no table and sorts nothing.
+  CREATE INDEX documents_for_totals ON documents
+    (currency, amount, primary_date, type, search_text, deleted_at)
+    WHERE deleted_at IS NULL;
   CREATE INDEX documents_for_search ON documents
     (created_at, id, search_text, type, amount, currency, primary_date, folder_id, deleted_at)
     WHERE deleted_at IS NULL;

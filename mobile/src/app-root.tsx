@@ -1,0 +1,81 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { QueryClientProvider, useQuery } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { OverlayHost } from './components/ui/overlay-host';
+import { ToastPill } from './components/ui/toast-pill';
+import { FONTS } from './constants/typography';
+import type { App } from './create-app';
+import { AppContext, useApp } from './hooks/use-app';
+import { ThemeContext, useChosenTheme } from './hooks/use-theme';
+import { AppNavigation } from './navigation/app-navigation';
+import { LockGate } from './navigation/lock-gate';
+import { StartupProblemScreen } from './screens/startup-problem-screen';
+import { openApp } from './start-app';
+
+const FONT_FILES = {
+  [FONTS.regular]: Inter_400Regular,
+  [FONTS.medium]: Inter_500Medium,
+  [FONTS.semibold]: Inter_600SemiBold,
+  [FONTS.bold]: Inter_700Bold,
+  ...Ionicons.font,
+};
+
+export function AppRoot({ app }: { app: App }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider preload={false}>
+          <QueryClientProvider client={app.queryClient}>
+            <AppContext value={app}>
+              <Launch />
+            </AppContext>
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** Holds the splash until the fonts, the settings and the database have loaded, or failed to. */
+function Launch() {
+  const app = useApp();
+  const theme = useChosenTheme();
+  const [fontsLoaded, fontsError] = useFonts(FONT_FILES);
+  const opening = useQuery({ queryKey: ['opening'], queryFn: () => openApp(app).then(() => true) });
+  const settled = !opening.isPending && (fontsLoaded || fontsError !== null);
+
+  useEffect(() => {
+    if (settled) SplashScreen.hide();
+  }, [settled]);
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.page);
+  }, [theme.page]);
+
+  if (!settled) return null;
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={theme.dark ? 'light' : 'dark'} />
+      {opening.isError ? (
+        <StartupProblemScreen error={opening.error} onRetry={() => void opening.refetch()} />
+      ) : (
+        <LockGate>
+          <OverlayHost>
+            <AppNavigation />
+            <ToastPill />
+          </OverlayHost>
+        </LockGate>
+      )}
+    </ThemeContext>
+  );
+}

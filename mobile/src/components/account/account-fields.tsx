@@ -1,0 +1,29 @@
+import { MIN_PASSWORD_LENGTH } from '@paperpeti/backend/contract';
+import { PasswordField } from '../ui/password-field';
+import { TextField, type TextFieldProps } from '../ui/text-field';
+
+type Props = Partial<TextFieldProps>;
+
+export function EmailField(props: Props) {
+  return (
+    <TextField
+      label="Email"
+      keyboardType="email-address"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
+export function NewPasswordField(props: Props) {
+  return (
+    <PasswordField
+      label="Password"
+      hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
+      autoComplete="new-password"
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { formatTime } from '@/domain/day';
+import { useSetting } from '@/hooks/use-app';
+import { useBackupOverview } from '@/hooks/use-backup';
+import { Point } from '../ui/point';
+
+/** How backup stands, and when it last ran. */
+export function BackupHeadline() {
+  const { status, title, safe, trouble } = useBackupOverview();
+  const lastBackupAt = useSetting('lastBackupAt');
+
+  if (status.phase === 'off')
+    return (
+      <Point
+        icon="cloud-offline-outline"
+        title={title}
+        detail="A lost phone means lost papers, unless backup is on."
+      />
+    );
+
+  const detail =
+    lastBackupAt === null ? 'No backup yet' : `Last backup ${formatTime(lastBackupAt)}`;
+  if (safe) return <Point icon="cloud-done-outline" tone="success" title={title} detail={detail} />;
+  return (
+    <Point
+      icon="cloud-upload-outline"
+      tone={trouble ? 'danger' : 'accentText'}
+      title={title}
+      detail={detail}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { DocumentRecord } from '@/domain/document';
+import { useHasLostToAnotherPhone } from '@/hooks/use-backup';
+import { Banner } from '../ui/banner';
+import { TroubleBanner } from './trouble-banner';
+
+export function DocumentBackupBanner({ record }: { record: DocumentRecord }) {
+  const navigation = useNavigation();
+  const lost = useHasLostToAnotherPhone(record.id);
+
+  if (lost) {
+    return (
+      <Banner
+        kind="problem"
+        message="Another phone has changed this document since. Your drive holds that version, not this one."
+        action={{ label: 'Restore', onPress: () => navigation.navigate('Restore') }}
+      />
+    );
+  }
+  if (record.backupState !== 'failed') return null;
+  return (
+    <TroubleBanner
+      trouble={{ cause: 'failed', message: 'This document could not be backed up.' }}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { useColours } from '@/hooks/use-theme';
+import { Button } from '../ui/button';
+import { Icon } from '../ui/icon';
+import { Row } from '../ui/layout';
+import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
+
+interface Props {
+  busy: boolean;
+  hasRoom: boolean;
+  cameraReady: boolean;
+  /** Null until there is a page to go on with. */
+  finishLabel: string | null;
+  onPick: () => void;
+  onShoot: () => void;
+  onFinish: () => void;
+}
+
+export function CaptureControls({
+  busy,
+  hasRoom,
+  cameraReady,
+  finishLabel,
+  onPick,
+  onShoot,
+  onFinish,
+}: Props) {
+  const colours = useColours();
+  const canAdd = hasRoom && !busy;
+  return (
+    <Row gap={SPACE.m} style={styles.controls}>
+      <Touchable disabled={!canAdd} onPress={onPick} style={[styles.side, styles.gallery]}>
+        <Icon name="images-outline" size={26} />
+        <Text kind="meta" centred tight>
+          Pick from gallery
+        </Text>
+      </Touchable>
+      <Touchable
+        aria-label="Take photo"
+        aria-busy={busy}
+        disabled={!canAdd || !cameraReady}
+        onPress={onShoot}
+        style={[styles.ring, { borderColor: colours.text }]}
+      >
+        <View style={[styles.shutter, { backgroundColor: colours.accent }]}>
+          {busy && <ActivityIndicator color={colours.onAccent} />}
+        </View>
+      </Touchable>
+      <View style={styles.side}>
+        {finishLabel !== null && <Button label={finishLabel} disabled={busy} onPress={onFinish} />}
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { padding: SPACE.s },
+  side: { flex: 1 },
+  gallery: { alignItems: 'center', gap: SPACE.xs },
+  ring: { padding: SPACE.xs, borderWidth: 3, borderRadius: RADIUS.round },
+  shutter: { width: 62, height: 62, borderRadius: RADIUS.round, justifyContent: 'center' },
+});

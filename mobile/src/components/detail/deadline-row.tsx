@@ -1,0 +1,28 @@
+import { dayOf, formatDay } from '@/domain/day';
+import type { DocumentRecord } from '@/domain/document';
+import { DATE_RULES } from '@/domain/upcoming';
+import { useAction } from '@/hooks/use-action';
+import { useApp } from '@/hooks/use-app';
+import { SwitchRow } from '../ui/menu-row';
+
+/** "Paid" for a bill with a due date, "Renewed" for an ID with an expiry; nothing for the rest. */
+export function DeadlineRow({
+  record: { id, type, secondaryDate, settledAt },
+}: {
+  record: DocumentRecord;
+}) {
+  const { filing } = useApp().library;
+  const setSettled = useAction((settled: boolean) => filing.setSettled(id, settled));
+  const done = DATE_RULES[type]?.done;
+  if (!done || secondaryDate === null) return null;
+
+  return (
+    <SwitchRow
+      icon="checkmark-done-outline"
+      label={done.word}
+      hint={settledAt === null ? 'Stops its reminders' : `Marked on ${formatDay(dayOf(settledAt))}`}
+      on={settledAt !== null}
+      onChange={setSettled.run}
+    />
+  );
+}

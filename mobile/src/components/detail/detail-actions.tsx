@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { DocumentRecord } from '@/domain/document';
+import { UNFILED } from '@/domain/folder';
+import { useAction } from '@/hooks/use-action';
+import { useApp } from '@/hooks/use-app';
+import { DeleteDialog } from '../document/delete-dialog';
+import { MoveSheet } from '../folders/move-sheet';
+import { ImageSheet } from '../share/image-sheet';
+import { PdfSheet } from '../share/pdf-sheet';
+import { ActionStrip } from '../ui/actions';
+import { useOverlays } from '../ui/overlay-host';
+
+interface Props {
+  record: DocumentRecord;
+  pageIndex: number;
+}
+
+export function DetailActions({ record, pageIndex }: Props) {
+  const { library } = useApp();
+  const navigation = useNavigation();
+  const { show } = useOverlays();
+  const ids = [record.id];
+
+  const edit = useAction(async () => {
+    await library.drafts.startEdit(record.id);
+    navigation.navigate('DocumentForm', { draftId: record.id });
+  });
+
+  return (
+    <ActionStrip
+      actions={[
+        { icon: 'create-outline', label: 'Edit', onPress: edit.run },
+        {
+          icon: 'folder-outline',
+          label: 'Move',
+          onPress: () =>
+            show(<MoveSheet ids={ids} currentFolderId={record.folderId ?? UNFILED.id} />),
+        },
+        {
+          icon: 'image-outline',
+          label: 'Share image',
+          onPress: () => show(<ImageSheet record={record} pageIndex={pageIndex} />),
+        },
+        {
+          icon: 'document-text-outline',
+          label: 'Share PDF',
+          onPress: () => show(<PdfSheet ids={ids} severalPages={record.pages.length > 1} />),
+        },
+        {
+          icon: 'trash-outline',
+          label: 'Delete',
+          dangerous: true,
+          onPress: () => show(<DeleteDialog ids={ids} onDeleted={() => navigation.goBack()} />),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { RADIUS, ROW_GAP, SPACE } from '@/constants/layout';
+import type { Page } from '@/domain/document';
+import type { Size } from '@/domain/image';
+import { useColours } from '@/hooks/use-theme';
+import { PageImage } from '../document/page-image';
+import { Text } from '../ui/text';
+import { Zoomable } from '../ui/zoomable';
+
+interface Props {
+  pages: Page[];
+  size: Size;
+  index: number;
+  onIndexChange: (index: number) => void;
+}
+
+export function PagePager({ pages, size, index, onIndexChange }: Props) {
+  const colours = useColours();
+  const [firstIndex] = useState(index);
+  const [zoomed, setZoomed] = useState(false);
+  const pageAt = (offset: number) =>
+    Math.max(0, Math.min(pages.length - 1, Math.round(offset / size.width)));
+
+  return (
+    <>
+      <FlatList
+        aria-label="Pages"
+        data={pages}
+        horizontal
+        pagingEnabled
+        scrollEnabled={!zoomed}
+        showsHorizontalScrollIndicator={false}
+        // A decoded page takes 12 MB, so only the one in view and its neighbours are kept.
+        windowSize={3}
+        initialNumToRender={1}
+        initialScrollIndex={firstIndex}
+        getItemLayout={(_, at) => ({ index: at, length: size.width, offset: size.width * at })}
+        onScroll={({ nativeEvent }) => onIndexChange(pageAt(nativeEvent.contentOffset.x))}
+        renderItem={({ item, index: at }) => (
+          <Zoomable size={size} onZoomChange={setZoomed}>
+            <PageImage
+              fileName={item.fileName}
+              accessibilityLabel={`Page ${at + 1}`}
+              allowDownscaling={false}
+              style={size}
+            />
+          </Zoomable>
+        )}
+      />
+      {pages.length > 1 && (
+        <Text kind="meta" style={[styles.counter, { backgroundColor: colours.card }]}>
+          {index + 1} of {pages.length}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: {
+    position: 'absolute',
+    left: SPACE.s,
+    bottom: SPACE.s,
+    paddingHorizontal: ROW_GAP,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+  },
+});

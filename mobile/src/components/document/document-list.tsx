@@ -1,0 +1,76 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { selectionAsync } from 'expo-haptics';
+import { dayOf, formatDay } from '@/domain/day';
+import type { DocumentSummary } from '@/domain/document';
+import type { DocumentQuery } from '@/domain/search';
+import { useAction } from '@/hooks/use-action';
+import { useDocumentList, useFindAll } from '@/hooks/use-documents';
+import { useSelection } from '@/hooks/use-selection';
+import { SelectionBar } from '../selection/selection-bar';
+import { CardList, type CardListProps } from '../ui/card-list';
+import { Loaded } from '../ui/loaded';
+import { DOCUMENT_TEXT_INSET, DocumentRow } from './document-row';
+
+interface Props extends Pick<
+  CardListProps<DocumentSummary>,
+  'header' | 'empty' | 'refreshControl'
+> {
+  query: DocumentQuery;
+}
+
+const monthAdded = ({ createdAt }: DocumentSummary) =>
+  `Added in ${formatDay(dayOf(createdAt), 'MMMM yyyy')}`;
+
+/** A query's documents, newest first. A tap opens one; a long press starts selecting. */
+export function DocumentList({ query, ...list }: Props) {
+  const navigation = useNavigation();
+  const inFront = useIsFocused();
+  const identity = JSON.stringify(query);
+  const { result, loadMore } = useDocumentList(query);
+  const selection = useSelection(identity);
+  const findAll = useFindAll(query);
+  const selectAll = useAction(async () => selection.replace(await findAll()));
+  const selecting = selection.ids.size > 0;
+
+  function toggle(id: string) {
+    void selectionAsync();
+    selection.toggle(id);
+  }
+
+  const renderRow = (summary: DocumentSummary) => (
+    <DocumentRow
+      summary={summary}
+      selected={selecting ? selection.ids.has(summary.id) : undefined}
+      onPress={() =>
+        selecting ? toggle(summary.id) : navigation.navigate('DocumentDetail', { id: summary.id })
+      }
+      onLongPress={() => toggle(summary.id)}
+    />
+  );
+
+  return (
+    <>
+      <Loaded query={result}>
+        {(items) => (
+          <CardList
+            {...list}
+            identity={identity}
+            items={items}
+            keyOf={({ id }) => id}
+            groupOf={monthAdded}
+            renderRow={renderRow}
+            textInset={DOCUMENT_TEXT_INSET}
+            onEndReached={loadMore}
+          />
+        )}
+      </Loaded>
+      {selecting && inFront && (
+        <SelectionBar
+          ids={[...selection.ids]}
+          onSelectAll={selectAll.run}
+          onFinish={selection.clear}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { fromByteArray } from 'base64-js';
+import { Image, type ImageProps } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { thumbnailOf } from '@/domain/document';
+import type { Jpeg } from '@/domain/image';
+import { useApp } from '@/hooks/use-app';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+
+type Props = Pick<ImageProps, 'style' | 'contentFit' | 'accessibilityLabel' | 'allowDownscaling'>;
+
+/** Never cached on disk, where a copy would outlive the document. */
+function PrivateImage({ uri, ...props }: Props & { uri: string }) {
+  return (
+    <Image
+      source={{ uri }}
+      recyclingKey={uri}
+      cachePolicy="memory"
+      accessible={props.accessibilityLabel !== undefined}
+      contentFit="contain"
+      {...props}
+    />
+  );
+}
+
+interface PageProps extends Props {
+  fileName: string | null;
+  thumbnail?: boolean;
+}
+
+export function PageImage({ fileName, thumbnail, ...props }: PageProps) {
+  const { files } = useApp().services;
+  if (fileName === null) {
+    return (
+      <View style={[props.style, styles.missing]}>
+        <Icon name="cloud-offline-outline" tone="muted" />
+        {!thumbnail && (
+          <Text kind="small" tone="muted" centred>
+            This page is missing from the backup
+          </Text>
+        )}
+      </View>
+    );
+  }
+  if (thumbnail)
+    return <PrivateImage uri={files.uri(thumbnailOf(fileName))} contentFit="cover" {...props} />;
+  return <PrivateImage uri={files.uri(fileName)} {...props} />;
+}
+
+/** An image that is only in memory. */
+export function JpegImage({ jpeg, ...props }: Props & { jpeg: Jpeg }) {
+  return <PrivateImage uri={`data:image/jpeg;base64,${fromByteArray(jpeg.bytes)}`} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  missing: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,16 @@
+import { useStartCapture } from '@/hooks/use-drafts';
+import { Button } from '../ui/button';
+import { EmptyState } from '../ui/empty-state';
+
+/** What an empty folder shows, or with no folder given, an empty library. */
+export function CapturePrompt({ folderId }: { folderId: string | null }) {
+  const startCapture = useStartCapture(folderId);
+  return (
+    <EmptyState
+      icon="documents-outline"
+      message={folderId === null ? 'No documents yet' : 'No documents in this folder'}
+    >
+      <Button icon="camera" label="Capture a document" onPress={startCapture} />
+    </EmptyState>
+  );
+}

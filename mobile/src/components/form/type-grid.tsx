@@ -1,0 +1,63 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { DOCUMENT_TYPES, type DocumentType, TYPE_LABELS } from '@/domain/document-types';
+import { useColours } from '@/hooks/use-theme';
+import { TYPE_ICONS } from '../document/type-icons';
+import { useFill } from '../ui/card';
+import { Field } from '../ui/field';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
+
+// On anything narrower, "Warranty/invoice" would break in the middle of a word.
+const WIDTH_FOR_THREE_COLUMNS = 360;
+
+interface Props {
+  value: DocumentType;
+  onChange: (type: DocumentType) => void;
+}
+
+export function TypeGrid({ value, onChange }: Props) {
+  const colours = useColours();
+  const fill = useFill();
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale >= WIDTH_FOR_THREE_COLUMNS ? '30%' : '45%';
+
+  return (
+    <Field label="Type">
+      <View role="radiogroup" aria-label="Type" style={styles.grid}>
+        {DOCUMENT_TYPES.map((type) => {
+          const chosen = type === value;
+          const tone = chosen ? 'onAccent' : 'text';
+          return (
+            <Touchable
+              key={type}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(type)}
+              style={[styles.tile, { flexBasis, backgroundColor: chosen ? colours.accent : fill }]}
+            >
+              <Icon name={TYPE_ICONS[type]} size={22} tone={tone} />
+              <Text kind="tab" tone={tone} centred tight>
+                {TYPE_LABELS[type]}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  tile: {
+    flexGrow: 1,
+    minHeight: 64,
+    alignItems: 'center',
+    gap: SPACE.xxs,
+    paddingVertical: SPACE.xs,
+    paddingHorizontal: SPACE.xxs,
+    borderRadius: RADIUS.control,
+  },
+});

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { describeLeftOut } from '@/domain/filter-form';
+import { countOf } from '@/domain/numbers';
+import type { DocumentQuery } from '@/domain/search';
+import { type ExportFormat, exportResults } from '@/export/export-results';
+import { useAttempt } from '@/hooks/use-action';
+import { useApp } from '@/hooks/use-app';
+import { useResultTally } from '@/hooks/use-documents';
+import { useToday } from '@/hooks/use-today';
+import { Banner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { ErrorText } from '../ui/field';
+import { useOwnLayer } from '../ui/overlay-layer';
+import { SegmentedChoice } from '../ui/segmented-choice';
+import { Sheet } from '../ui/sheet';
+import { Text } from '../ui/text';
+
+const FORMATS = [
+  { value: 'csv', label: 'CSV' },
+  { value: 'json', label: 'JSON' },
+] as const;
+
+const USES: Record<ExportFormat, string> = {
+  csv: 'One row for each document, for Excel or any other spreadsheet.',
+  json: 'A list of the documents with all their details, for other programs.',
+};
+
+export function ExportSheet({ query }: { query: DocumentQuery }) {
+  const { db, services } = useApp();
+  const { close } = useOwnLayer();
+  const today = useToday();
+  const { count = 0, leftOut = 0 } = useResultTally(query).data ?? {};
+  const [format, setFormat] = useState<ExportFormat>('csv');
+
+  const send = useAttempt(async () => {
+    await services.sharing.share(await exportResults(db, query, format, today));
+    close();
+  });
+
+  return (
+    <Sheet
+      title="Export results"
+      footer={
+        <Button
+          label={count > 0 ? `Export ${countOf(count, 'document')}` : 'Nothing to export'}
+          disabled={count === 0}
+          busy={send.busy}
+          onPress={send.run}
+        />
+      }
+    >
+      <SegmentedChoice label="Format" options={FORMATS} value={format} onChange={setFormat} />
+      <Text kind="paragraph" tone="muted">
+        {USES[format]} Images are not included.
+      </Text>
+      {leftOut > 0 && <Banner kind="tip" message={describeLeftOut(query, leftOut)} />}
+      <ErrorText>{send.problem}</ErrorText>
+    </Sheet>
+  );
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { countOf } from '@/domain/numbers';
+import { addTypedTags, toggleTag } from '@/domain/tags';
+import { useAttempt } from '@/hooks/use-action';
+import { useApp } from '@/hooks/use-app';
+import { useTagsOf } from '@/hooks/use-tags';
+import { TagField, type TagInput } from '../tags/tag-field';
+import { Button } from '../ui/button';
+import { Chip, ChipWrap } from '../ui/chip';
+import { Field } from '../ui/field';
+import { useOwnLayer } from '../ui/overlay-layer';
+import { Sheet } from '../ui/sheet';
+
+interface Props {
+  ids: string[];
+  onChanged: () => void;
+}
+
+export function RetagSheet({ ids, onChanged }: Props) {
+  const { library, toasts } = useApp();
+  const { close } = useOwnLayer();
+  const present = useTagsOf(ids);
+  const [added, setAdded] = useState<TagInput>({ tags: [], typedTag: '' });
+  const [remove, setRemove] = useState<string[]>([]);
+
+  const apply = useAttempt(async () => {
+    await library.tagging.change(ids, { add: addTypedTags(added.tags, added.typedTag), remove });
+    toasts.show('Tags updated');
+    close();
+    onChanged();
+  });
+
+  return (
+    <Sheet
+      title={`Tags of ${countOf(ids.length, 'document')}`}
+      footer={<Button label="Apply" busy={apply.busy} onPress={apply.run} />}
+    >
+      <TagField label="Add tags" value={added} error={apply.problem} onChange={setAdded} />
+      {present.length > 0 && (
+        <Field label="Remove tags">
+          <ChipWrap>
+            {present.map((tag) => (
+              <Chip
+                key={tag}
+                label={tag}
+                spokenLabel={`Take off ${tag}`}
+                active={remove.includes(tag)}
+                icon={remove.includes(tag) ? 'trash-outline' : undefined}
+                onPress={() => setRemove(toggleTag(remove, tag))}
+              />
+            ))}
+          </ChipWrap>
+        </Field>
+      )}
+    </Sheet>
+  );
+}

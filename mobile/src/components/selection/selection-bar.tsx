@@ -1,0 +1,70 @@
+import { StyleSheet } from 'react-native';
+import { SPACE } from '@/constants/layout';
+import { groupInLakhs } from '@/domain/numbers';
+import { useBackButton } from '@/hooks/use-back-button';
+import { useColours } from '@/hooks/use-theme';
+import { DeleteDialog } from '../document/delete-dialog';
+import { MoveSheet } from '../folders/move-sheet';
+import { PdfSheet } from '../share/pdf-sheet';
+import { type Action, ActionStrip } from '../ui/actions';
+import { Button } from '../ui/button';
+import { Card } from '../ui/card';
+import { IconButton } from '../ui/icon-button';
+import { Row } from '../ui/layout';
+import { useOverlays } from '../ui/overlay-host';
+import { Text } from '../ui/text';
+import { RetagSheet } from './retag-sheet';
+
+interface Props {
+  ids: string[];
+  onSelectAll: () => void;
+  onFinish: () => void;
+}
+
+export function SelectionBar({ ids, onSelectAll, onFinish }: Props) {
+  const colours = useColours();
+  const { show } = useOverlays();
+  useBackButton(onFinish);
+
+  const actions: Action[] = [
+    {
+      icon: 'folder-outline',
+      label: 'Move',
+      onPress: () => show(<MoveSheet ids={ids} onMoved={onFinish} />),
+    },
+    {
+      icon: 'pricetags-outline',
+      label: 'Tags',
+      onPress: () => show(<RetagSheet ids={ids} onChanged={onFinish} />),
+    },
+    {
+      icon: 'document-text-outline',
+      label: 'Share PDF',
+      onPress: () => show(<PdfSheet ids={ids} severalPages />),
+    },
+    {
+      icon: 'trash-outline',
+      label: 'Delete',
+      dangerous: true,
+      onPress: () => show(<DeleteDialog ids={ids} onDeleted={onFinish} />),
+    },
+  ];
+
+  return (
+    <Card flush style={[styles.bar, { borderColor: colours.accent }]}>
+      <Row gap={0}>
+        <IconButton icon="close" label="Stop selecting" onPress={onFinish} />
+        <Text kind="rowTitle" aria-live="polite" grow>
+          {groupInLakhs(ids.length)} selected
+        </Text>
+        <Button kind="link" label="Select all" onPress={onSelectAll} />
+      </Row>
+      <ActionStrip actions={actions} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The bottom margin clears the tab bar's raised button.
+  bar: { padding: SPACE.xs, marginTop: SPACE.s, marginBottom: SPACE.l, borderWidth: 1 },
+});

@@ -1,0 +1,39 @@
+import { countOf } from '@/domain/numbers';
+import { Problem } from '@/domain/problem';
+import { useApp } from '@/hooks/use-app';
+import { useOnlyOnPhoneCount } from '@/hooks/use-documents';
+import { PromptDialog } from '../ui/prompt-dialog';
+
+const CONFIRMATION = 'DELETE';
+
+function describeLoss(onlyOnPhone: number | undefined): string {
+  if (onlyOnPhone === undefined) return '';
+  if (onlyOnPhone === 0) return 'No document is on this phone alone.';
+  return `${countOf(onlyOnPhone, 'document')} ${onlyOnPhone === 1 ? 'exists' : 'exist'} nowhere else and will be lost for good.`;
+}
+
+export function WipeDialog() {
+  const app = useApp();
+  const onlyOnPhone = useOnlyOnPhoneCount().data;
+
+  async function wipe(typed: string) {
+    if (typed.trim().toUpperCase() !== CONFIRMATION)
+      throw new Problem(`Type ${CONFIRMATION} to go on.`);
+    await app.deleteAllLocalData();
+  }
+
+  return (
+    <PromptDialog
+      title="Delete all local data?"
+      message={`Every document, draft and setting leaves this phone. Your drive is not touched. ${describeLoss(onlyOnPhone)}`}
+      field={{
+        label: `Type ${CONFIRMATION} to confirm`,
+        autoCapitalize: 'characters',
+        autoCorrect: false,
+      }}
+      confirmLabel="Delete all"
+      dangerous
+      onConfirm={wipe}
+    />
+  );
+}

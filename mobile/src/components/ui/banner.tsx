@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, ROW_GAP, SPACE } from '@/constants/layout';
+import { tint } from '@/constants/themes';
+import { useColours } from '@/hooks/use-theme';
+import { Button } from './button';
+import { Icon, type IconName } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
+
+export interface BannerProps {
+  kind: 'problem' | 'tip';
+  message: string;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({ kind, message, icon, action }: BannerProps) {
+  const colours = useColours();
+  const isProblem = kind === 'problem';
+  const surface = isProblem
+    ? { borderWidth: 1, borderColor: colours.danger, backgroundColor: colours.card }
+    : { backgroundColor: tint(colours.accent, 0.15) };
+
+  return (
+    <View style={[styles.banner, surface]}>
+      <Row gap={ROW_GAP} style={styles.message}>
+        <Icon
+          name={icon ?? (isProblem ? 'alert-circle-outline' : 'information-circle-outline')}
+          tone={isProblem ? 'danger' : 'accentText'}
+        />
+        <Text kind="small" grow role={isProblem ? 'alert' : undefined} aria-live="polite">
+          {message}
+        </Text>
+      </Row>
+      {action && (
+        <View style={styles.action}>
+          <Button kind="link" {...action} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** Shows nothing while there is no problem. */
+export function ProblemBanner({ message }: { message?: string }) {
+  return message ? <Banner kind="problem" message={message} /> : null;
+}
+
+const styles = StyleSheet.create({
+  banner: { borderRadius: RADIUS.card, paddingHorizontal: SPACE.m, paddingVertical: ROW_GAP },
+  message: { alignItems: 'flex-start' },
+  action: { alignItems: 'flex-start', marginLeft: SPACE.l, marginBottom: -SPACE.s },
+});

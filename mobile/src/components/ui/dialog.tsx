@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { Animated, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { useAttempt } from '@/hooks/use-action';
+import { Button } from './button';
+import { Card } from './card';
+import { ErrorText } from './field';
+import { useOwnLayer } from './overlay-layer';
+import { SideBySide } from './side-by-side';
+import { Text } from './text';
+
+export interface DialogProps {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  dangerous?: boolean;
+  /** The dialog closes when this succeeds, and shows the problem when it does not. */
+  onConfirm: () => Promise<unknown>;
+  children?: ReactNode;
+}
+
+export function Dialog({ onConfirm, ...props }: DialogProps) {
+  const { close } = useOwnLayer();
+  const confirm = useAttempt(() => onConfirm().then(close));
+  return (
+    <DialogFrame {...props} busy={confirm.busy} onConfirm={confirm.run}>
+      <ErrorText>{confirm.problem}</ErrorText>
+    </DialogFrame>
+  );
+}
+
+interface FrameProps extends Omit<DialogProps, 'onConfirm'> {
+  busy: boolean;
+  onConfirm: () => void;
+}
+
+export function DialogFrame({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  dangerous,
+  busy,
+  onConfirm,
+  children,
+}: FrameProps) {
+  const { presence, close } = useOwnLayer();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Animated.View
+      pointerEvents="box-none"
+      style={[styles.place, { opacity: presence, marginTop: top, marginBottom: bottom }]}
+    >
+      <Card role="dialog" aria-label={title} style={styles.dialog}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          <Text kind="section" role="heading">
+            {title}
+          </Text>
+          {message ? (
+            <Text kind="paragraph" tone="muted">
+              {message}
+            </Text>
+          ) : null}
+          {children}
+        </ScrollView>
+        <SideBySide>
+          <Button kind="secondary" label={cancelLabel} onPress={close} />
+          <Button
+            kind={dangerous ? 'danger' : 'primary'}
+            label={confirmLabel}
+            busy={busy}
+            onPress={onConfirm}
+          />
+        </SideBySide>
+      </Card>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.m },
+  dialog: {
+    width: '100%',
+    maxWidth: 340,
+    flexShrink: 1,
+    padding: SPACE.l,
+    borderRadius: RADIUS.dialog,
+  },
+  body: { gap: SPACE.s },
+});

@@ -1,0 +1,38 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { Dialog } from './dialog';
+import { useOverlays } from './overlay-host';
+
+const WAYS_BACK = ['GO_BACK', 'POP'];
+
+interface Props {
+  when: boolean;
+  title: string;
+  message: string;
+  onDiscard?: () => Promise<void>;
+}
+
+/** Asks before Back loses something. Moving on to another screen is not leaving, and passes. */
+export function LeaveGuard({ when, title, message, onDiscard }: Props) {
+  const navigation = useNavigation();
+  const overlays = useOverlays();
+
+  usePreventRemove(when, ({ data: { action } }) => {
+    if (!WAYS_BACK.includes(action.type)) return navigation.dispatch(action);
+
+    const discardAndLeave = async () => {
+      await onDiscard?.();
+      navigation.dispatch(action);
+    };
+    overlays.show(
+      <Dialog
+        title={title}
+        message={message}
+        cancelLabel="Keep editing"
+        confirmLabel="Discard"
+        dangerous
+        onConfirm={discardAndLeave}
+      />,
+    );
+  });
+  return null;
+}

@@ -1,0 +1,36 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { SPACE } from '@/constants/layout';
+import { describeError } from '@/domain/problem';
+import { useColours } from '@/hooks/use-theme';
+import { Banner } from './banner';
+
+interface Props<Data> {
+  query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => Promise<unknown> };
+  children: (data: Data) => ReactNode;
+}
+
+/** A query's data once there is some; until then a spinner, or what went wrong. */
+export function Loaded<Data>({ query: { data, error, refetch }, children }: Props<Data>) {
+  if (data !== undefined) return children(data);
+  if (!error) return <Spinner />;
+  return (
+    <Banner
+      kind="problem"
+      message={describeError(error)}
+      action={{ label: 'Retry', onPress: () => void refetch() }}
+    />
+  );
+}
+
+export function Spinner() {
+  const colours = useColours();
+  return (
+    <ActivityIndicator aria-label="Loading" color={colours.accentText} style={styles.spinner} />
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { padding: SPACE.xl },
+});

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { IconButton } from './icon-button';
+import { TextField, type TextFieldProps } from './text-field';
+
+export function PasswordField(props: TextFieldProps) {
+  const [shown, setShown] = useState(false);
+  return (
+    <TextField
+      secureTextEntry={!shown}
+      autoCapitalize="none"
+      autoCorrect={false}
+      accessory={
+        <IconButton
+          icon={shown ? 'eye-off-outline' : 'eye-outline'}
+          label={shown ? 'Hide password' : 'Show password'}
+          size={20}
+          tone="muted"
+          onPress={() => setShown(!shown)}
+        />
+      }
+      {...props}
+    />
+  );
+}

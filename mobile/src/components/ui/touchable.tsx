@@ -1,0 +1,37 @@
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import { TOUCH_TARGET } from '@/constants/layout';
+
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  onPress: () => void;
+}
+
+/** Under every control: large enough for a thumb, and dimmed while pressed or disabled. */
+export function Touchable({ style, role = 'button', disabled, onPress, ...props }: Props) {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Day } from '@/domain/day';
+import { DATE_RULES, describeUpcoming, type UpcomingItem } from '@/domain/upcoming';
+import { useMarkDone } from '@/hooks/use-upcoming';
+import { DocumentRow } from '../document/document-row';
+import { Button } from '../ui/button';
+
+export function UpcomingRow({ item, today }: { item: UpcomingItem; today: Day }) {
+  const navigation = useNavigation();
+  const markDone = useMarkDone();
+  const word = DATE_RULES[item.type].done?.word.toLowerCase();
+  return (
+    <DocumentRow
+      summary={item}
+      remark={describeUpcoming(item, today)}
+      remarkTone={item.day < today ? 'danger' : 'accentText'}
+      accessory={
+        word ? (
+          <Button
+            kind="link"
+            label={`Mark ${word}`}
+            spokenLabel={`Mark ${item.name} as ${word}`}
+            onPress={() => markDone({ id: item.id, word })}
+          />
+        ) : null
+      }
+      onPress={() => navigation.navigate('DocumentDetail', { id: item.id })}
+    />
+  );
+}

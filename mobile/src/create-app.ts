@@ -1,0 +1,65 @@
+import { createBackupEngine } from './backup/backup-engine';
+import { createRestorer } from './backup/restorer';
+import { createDatabase } from './db/database';
+import { createLibrary } from './documents/library';
+import { createPageSharing } from './export/page-sharing';
+import { createQueryClient } from './hooks/query-client';
+import { createReminders } from './reminders/reminders';
+import { createScanner } from './scan/scanner';
+import type { Services } from './services';
+import { createLockStore } from './store/lock-store';
+import { createPremium } from './store/premium';
+import { createSessionStore } from './store/session-store';
+import { createSettingsStore } from './store/settings-store';
+import { createToastStore } from './store/toast-store';
+
+export type App = ReturnType<typeof createApp>;
+
+/** Builds the one database, the stores and the capabilities. It starts nothing and touches no service. */
+export function createApp(services: Services) {
+  const toasts = createToastStore();
+  const settings = createSettingsStore(services.preferences);
+  const session = createSessionStore(services.secrets);
+  // The iOS keychain outlives an uninstall, and a fresh install must not inherit its sign-in.
+  const db = createDatabase(services.openSql, { beforeCreating: session.getState().clear });
+
+  const core = { ...services, db, settings, session };
+  const library = createLibrary(db, services);
+  const accounts = services.connectAccounts(session.getState());
+  const premium = createPremium(core);
+  const reminders = createReminders(core);
+  const backup = createBackupEngine({ ...core, accounts, premium });
+  const restorer = createRestorer({ ...core, accounts, backup, pageStore: library.pageStore });
+
+  /** The drive is not touched. Settings go last, since clearing them is what shows Welcome. */
+  async function deleteAllLocalData(): Promise<void> {
+    await restorer.dismiss();
+    await backup.holdDuring(async () => {
+      await library.wipe();
+      await reminders.align();
+      await services.notifications.dismissShown();
+      await session.getState().clear();
+      await settings.clear();
+    });
+    toasts.hide();
+  }
+
+  return {
+    services,
+    db,
+    queryClient: createQueryClient(db),
+    settings,
+    session,
+    toasts,
+    lock: createLockStore({ ...core, warn: toasts.show }),
+    premium,
+    accounts,
+    library,
+    scanner: createScanner({ ...core, library }),
+    pageSharing: createPageSharing(core),
+    reminders,
+    backup,
+    restorer,
+    deleteAllLocalData,
+  };
+}

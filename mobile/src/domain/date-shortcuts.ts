@@ -1,0 +1,33 @@
+import { type Day, shiftDays, shiftMonths } from './day';
+import type { DocumentForm } from './document-form';
+import { countOf } from './numbers';
+
+/** The days most likely to be meant for one of a document's dates. */
+export function dateShortcuts(
+  { type, primaryDate }: DocumentForm,
+  key: 'primaryDate' | 'secondaryDate',
+  today: Day,
+): { label: string; day: Day }[] {
+  const fromToday = (label: string, days: number) => ({ label, day: shiftDays(today, days) });
+
+  if (key === 'primaryDate') {
+    return [
+      fromToday('Today', 0),
+      type === 'ticket' ? fromToday('Tomorrow', 1) : fromToday('Yesterday', -1),
+    ];
+  }
+  if (type === 'warranty_invoice') {
+    // A warranty runs from the purchase, not from the day that it is filed.
+    return [1, 2, 3, 5].map((years) => ({
+      label: countOf(years, 'year'),
+      day: shiftMonths(primaryDate ?? today, 12 * years),
+    }));
+  }
+  if (type === 'personal') {
+    return [1, 5, 10].map((years) => ({
+      label: `In ${countOf(years, 'year')}`,
+      day: shiftMonths(today, 12 * years),
+    }));
+  }
+  return [7, 15, 30].map((days) => fromToday(`In ${days} days`, days));
+}

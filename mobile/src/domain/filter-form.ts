@@ -1,0 +1,76 @@
+import { amountToText, formatAmount, parseAmount } from './amount';
+import { type Day, type DayRange, financialYearOf, formatDay, monthOf, shiftMonths } from './day';
+import { countOf } from './numbers';
+import type { Filters } from './search';
+import type { FieldErrors } from './validation';
+
+/** The filters with their amounts as typed so far. */
+export interface FilterForm extends Omit<Filters, 'minAmount' | 'maxAmount'> {
+  minAmount: string;
+  maxAmount: string;
+}
+
+export function filterFormOf(filters: Filters): FilterForm {
+  return {
+    ...filters,
+    minAmount: amountToText(filters.minAmount),
+    maxAmount: amountToText(filters.maxAmount),
+  };
+}
+
+/** The filters to apply, or null and a message for each field that is wrong. */
+export function readFilterForm(
+  form: FilterForm,
+  currency: string,
+): { filters: Filters | null; errors: FieldErrors<FilterForm> } {
+  const { amount: minAmount = null, error: minError } = parseAmount(form.minAmount, currency);
+  const { amount: maxAmount = null, error: maxError } = parseAmount(form.maxAmount, currency);
+  const amountsReversed = minAmount !== null && maxAmount !== null && minAmount > maxAmount;
+  const datesReversed = form.from !== null && form.to !== null && form.from > form.to;
+
+  const errors = {
+    minAmount: amountsReversed ? 'The minimum is more than the maximum.' : minError,
+    maxAmount: maxError,
+    from: datesReversed ? 'The start date is after the end date.' : undefined,
+  };
+  const valid = Object.values(errors).every((error) => error === undefined);
+  return { filters: valid ? { ...form, minAmount, maxAmount } : null, errors };
+}
+
+export function dateRangeShortcuts(today: Day): { label: string; range: DayRange }[] {
+  return [
+    { label: 'This month', range: monthOf(today) },
+    { label: 'Last month', range: monthOf(shiftMonths(today, -1)) },
+    { label: 'This financial year', range: financialYearOf(today) },
+    { label: 'Last financial year', range: financialYearOf(shiftMonths(today, -12)) },
+  ];
+}
+
+function describeRange<End>(
+  low: End | null,
+  high: End | null,
+  word: (end: End) => string,
+): string | null {
+  if (low !== null && high !== null) return `${word(low)} to ${word(high)}`;
+  if (low !== null) return `From ${word(low)}`;
+  return high !== null ? `Up to ${word(high)}` : null;
+}
+
+export function describeAmountRange(
+  { minAmount, maxAmount }: Filters,
+  currency: string,
+): string | null {
+  return describeRange(minAmount, maxAmount, (amount) => formatAmount(amount, currency));
+}
+
+export function describeDateRange({ from, to }: Filters): string | null {
+  return describeRange(from, to, formatDay);
+}
+
+export function describeLeftOut(
+  { from, to, minAmount, maxAmount }: Filters,
+  count: number,
+): string {
+  const lacking = [(from ?? to) !== null && 'date', (minAmount ?? maxAmount) !== null && 'amount'];
+  return `${countOf(count, 'document')} left out for having no ${lacking.filter(Boolean).join(' or no ')}.`;
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useAttempt } from './use-action';
+import { useApp } from './use-app';
+import { useOnFocus } from './use-on-focus';
+
+type SetupScreen = 'Paywall' | 'SignIn' | 'LinkDrive';
+
+/**
+ * Turning backup on leads through whatever it still needs: premium, a sign-in, a drive. It carries
+ * on each time that the user comes back with a step done, and stops if they come back without.
+ */
+export function useBackupSwitch() {
+  const { backup, premium, session, accounts } = useApp();
+  const navigation = useNavigation();
+  const sentTo = useRef<SetupScreen>(null);
+
+  async function findMissingStep(): Promise<SetupScreen | null> {
+    if (!(await premium.isActive())) return 'Paywall';
+    if (session.getState().status !== 'signed_in') return 'SignIn';
+    return (await accounts.getDriveLink()) ? null : 'LinkDrive';
+  }
+
+  async function turnOn() {
+    const cameBackFrom = sentTo.current;
+    sentTo.current = null;
+    const step = await findMissingStep();
+    if (step === null) return backup.turnOn();
+    if (step === cameBackFrom) return;
+    sentTo.current = step;
+    navigation.navigate(step);
+  }
+
+  const change = useAttempt((on: boolean) => (on ? turnOn() : backup.turnOff()));
+  useOnFocus(() => {
+    if (sentTo.current) change.run(true);
+  });
+  return change;
+}

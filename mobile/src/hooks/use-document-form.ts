@@ -1,0 +1,29 @@
+import { useRef, useState } from 'react';
+import { type DocumentForm, readForm } from '@/domain/document-form';
+import type { Draft } from '@/domain/draft';
+import { describeError } from '@/domain/problem';
+import { useApp } from './use-app';
+
+/** A draft's form, stored at every change. Errors show from the first try at saving. */
+export function useDocumentForm(draft: Draft) {
+  const { library, toasts } = useApp();
+  const [form, setForm] = useState(draft.form);
+  const [showsErrors, setShowsErrors] = useState(false);
+  // An open sheet keeps the `change` that it was given, which must still build on the newest form.
+  const latest = useRef(form);
+
+  const change = (changes: Partial<DocumentForm>) => {
+    latest.current = { ...latest.current, ...changes };
+    setForm(latest.current);
+    library.drafts
+      .keepForm(draft.id, latest.current)
+      .catch((error: unknown) => toasts.show(describeError(error)));
+  };
+
+  const { errors } = readForm(form);
+  const check = () => {
+    setShowsErrors(true);
+    return errors;
+  };
+  return { form, change, check, errors: showsErrors ? errors : {} };
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { listDrafts, readDraft } from '@/db/drafts';
+import { blankForm } from '@/domain/document-form';
+import type { Draft } from '@/domain/draft';
+import { Problem } from '@/domain/problem';
+import { useAction } from './use-action';
+import { useApp, useSetting } from './use-app';
+import { useRead } from './use-database';
+
+/** Once the draft is saved or discarded its last value stays, for the screen that is sliding away. */
+export function useDraft(id: string) {
+  return useRead(['draft', 'one', id], async (sql) => {
+    const draft = await readDraft(sql, id);
+    if (!draft) throw new Problem('This draft has been saved or discarded.');
+    return draft;
+  });
+}
+
+export function useUnfinishedDrafts(): Draft[] {
+  const drafts = useRead(['draft', 'all'], listDrafts).data ?? [];
+  return drafts.filter((draft) => draft.changed);
+}
+
+/** Returns a function that opens the camera on a new document. */
+export function useStartCapture(folderId: string | null = null): () => void {
+  const { library } = useApp();
+  const navigation = useNavigation();
+  const currency = useSetting('defaultCurrency');
+  return useAction(async () => {
+    const draftId = await library.drafts.startNew(blankForm(currency, folderId));
+    navigation.navigate('Capture', { draftId, fromForm: false });
+  }).run;
+}

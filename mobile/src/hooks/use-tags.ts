@@ -1,0 +1,16 @@
+import { listCountedTags, listRecentTags, listTagsOf } from '@/db/tags';
+import { useRead } from './use-database';
+
+export function useRecentTags(): string[] {
+  return useRead(['library', 'recent tags'], listRecentTags).data ?? [];
+}
+
+export function useTagsOf(documentIds: string[]): string[] {
+  return (
+    useRead(['library', 'tags of', documentIds], (sql) => listTagsOf(sql, documentIds)).data ?? []
+  );
+}
+
+export function useCountedTags() {
+  return useRead(['library', 'counted tags'], listCountedTags);
+}

@@ -1,0 +1,49 @@
+import {
+  createStaticNavigation,
+  DefaultTheme,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useOverlays } from '@/components/ui/overlay-host';
+import { useApp } from '@/hooks/use-app';
+import { useColours } from '@/hooks/use-theme';
+import { startApp } from '@/start-app';
+import { RootStack } from './root-stack';
+
+const Navigation = createStaticNavigation(RootStack);
+
+export function AppNavigation() {
+  const app = useApp();
+  const overlays = useOverlays();
+  const { dark, page, card, raised, text, accent } = useColours();
+  const container = useNavigationContainerRef();
+  const [ready, setReady] = useState(false);
+
+  const openFromReminder = useEffectEvent((id: string) => {
+    overlays.closeAll();
+    container.dispatch(StackActions.push('DocumentDetail', { id }));
+  });
+
+  useEffect(() => (ready ? startApp(app) : undefined), [app, ready]);
+  useEffect(
+    () => (ready ? app.services.notifications.onTap((id) => openFromReminder(id)) : undefined),
+    [app, ready],
+  );
+
+  const colors = {
+    background: page,
+    card,
+    border: raised,
+    text,
+    primary: accent,
+    notification: accent,
+  };
+  return (
+    <Navigation
+      ref={container}
+      theme={{ ...DefaultTheme, dark, colors }}
+      onReady={() => setReady(true)}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useSetting } from '@/hooks/use-app';
+import { AccountScreen } from '@/screens/account-screen';
+import { AdjustPageScreen } from '@/screens/adjust-page-screen';
+import { BackupScreen } from '@/screens/backup-screen';
+import { CaptureScreen } from '@/screens/capture-screen';
+import { ComingUpScreen } from '@/screens/coming-up-screen';
+import { CreateAccountScreen } from '@/screens/create-account-screen';
+import { DocumentDetailScreen } from '@/screens/document-detail-screen';
+import { DocumentFormScreen } from '@/screens/document-form-screen';
+import { FolderScreen } from '@/screens/folder-screen';
+import { ForgotPasswordScreen } from '@/screens/forgot-password-screen';
+import { LinkDriveScreen } from '@/screens/link-drive-screen';
+import { PageViewerScreen } from '@/screens/page-viewer-screen';
+import { PaywallScreen } from '@/screens/paywall-screen';
+import { PrivacyScreen } from '@/screens/privacy-screen';
+import { RecentlyDeletedScreen } from '@/screens/recently-deleted-screen';
+import { RestoreScreen } from '@/screens/restore-screen';
+import { SignInScreen } from '@/screens/sign-in-screen';
+import { TagScreen } from '@/screens/tag-screen';
+import { TagsScreen } from '@/screens/tags-screen';
+import { ThemeScreen } from '@/screens/theme-screen';
+import { WelcomeScreen } from '@/screens/welcome-screen';
+import { Tabs } from './tabs';
+
+/** Welcome stands in the tabs' place, so Back from a restore begun there leads to Home. */
+function WelcomeFirst({ children }: { children: ReactNode }) {
+  return useSetting('welcomed') ? children : <WelcomeScreen />;
+}
+
+export const RootStack = createNativeStackNavigator({
+  // Screens are pushed and never presented: on iOS a presented one would lie above the lock.
+  screenOptions: { headerShown: false, animation: 'slide_from_right' },
+  screens: {
+    Tabs: { screen: Tabs, layout: ({ children }) => <WelcomeFirst>{children}</WelcomeFirst> },
+
+    Capture: CaptureScreen,
+    // Dragging a corner to the right must not count as swiping back.
+    AdjustPage: { screen: AdjustPageScreen, options: { gestureEnabled: false } },
+    DocumentForm: DocumentFormScreen,
+    DocumentDetail: DocumentDetailScreen,
+    PageViewer: PageViewerScreen,
+    ComingUp: ComingUpScreen,
+
+    Folder: FolderScreen,
+    Tags: TagsScreen,
+    Tag: TagScreen,
+    RecentlyDeleted: RecentlyDeletedScreen,
+
+    Paywall: PaywallScreen,
+    Backup: BackupScreen,
+    Restore: RestoreScreen,
+    Account: AccountScreen,
+    SignIn: SignInScreen,
+    CreateAccount: CreateAccountScreen,
+    ForgotPassword: ForgotPasswordScreen,
+    LinkDrive: LinkDriveScreen,
+    Theme: ThemeScreen,
+    Privacy: PrivacyScreen,
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+declare module '@react-navigation/core' {
+  interface RootNavigator extends RootStackType {}
+}

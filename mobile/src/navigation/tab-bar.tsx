@@ -1,0 +1,80 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { useStartCapture } from '@/hooks/use-drafts';
+import { useColours } from '@/hooks/use-theme';
+
+const BAR_HEIGHT = 64;
+const CAPTURE_SIZE = 52;
+const CAPTURE_RAISED_BY = 24;
+const OVERHANG = CAPTURE_RAISED_BY - (BAR_HEIGHT - CAPTURE_SIZE) / 2;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const colours = useColours();
+  const startCapture = useStartCapture();
+
+  function tab(name: string, icon: 'home' | 'folder' | 'search' | 'settings') {
+    const active = state.routes[state.index]?.name === name;
+    const tone = active ? 'text' : 'muted';
+    return (
+      <Touchable
+        role="tab"
+        aria-label={name}
+        aria-selected={active}
+        onPress={() => navigation.navigate(name)}
+        style={styles.tab}
+      >
+        <Icon name={active ? icon : `${icon}-outline`} size={24} tone={tone} />
+        <Text kind="tab" tone={tone} tight>
+          {name}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={[styles.bounds, { paddingBottom: insets.bottom }]}>
+      <View style={[styles.bar, { backgroundColor: colours.card, borderColor: colours.raised }]} />
+      {tab('Home', 'home')}
+      {tab('Folders', 'folder')}
+      <Touchable
+        aria-label="Capture"
+        onPress={startCapture}
+        style={[styles.capture, { backgroundColor: colours.accent }]}
+      >
+        <Icon name="camera" size={26} tone="onAccent" />
+      </Touchable>
+      {tab('Search', 'search')}
+      {tab('Settings', 'settings')}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Reaches up over the screen to take in the raised button: Android ignores touches outside a parent.
+  bounds: {
+    flexDirection: 'row',
+    marginTop: -OVERHANG,
+    paddingHorizontal: SPACE.s,
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    position: 'absolute',
+    top: OVERHANG,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  tab: { flex: 1, height: BAR_HEIGHT, marginTop: OVERHANG, alignItems: 'center', gap: SPACE.xxs },
+  capture: {
+    width: CAPTURE_SIZE,
+    height: CAPTURE_SIZE,
+    marginHorizontal: SPACE.s,
+    alignItems: 'center',
+    borderRadius: RADIUS.round,
+  },
+});

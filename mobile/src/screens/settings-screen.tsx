@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { CurrencySheet } from '@/components/settings/currency-sheet';
+import { LibraryCard } from '@/components/settings/library-card';
+import { WipeDialog } from '@/components/settings/wipe-dialog';
+import { AccountRow } from '@/components/account/account-row';
+import { ProblemBanner } from '@/components/ui/banner';
+import { MenuRow, SwitchRow } from '@/components/ui/menu-row';
+import { useOverlays } from '@/components/ui/overlay-host';
+import { ScrollBody } from '@/components/ui/scroll-body';
+import { SectionTitle } from '@/components/ui/section-title';
+import { TabScreen } from '@/components/ui/tab-screen';
+import { RemindersSwitch } from '@/components/upcoming/reminders-switch';
+import { THEMES } from '@/constants/themes';
+import { describeEntitlement } from '@/domain/entitlement';
+import { useAttempt } from '@/hooks/use-action';
+import { useApp, useSetting } from '@/hooks/use-app';
+import { useChangeSettings } from '@/hooks/use-change-settings';
+import { useNow } from '@/hooks/use-today';
+
+export function SettingsScreen() {
+  const { lock } = useApp();
+  const navigation = useNavigation();
+  const { show } = useOverlays();
+  const changeSettings = useChangeSettings();
+  const lockEnabled = useSetting('lockEnabled');
+  const currency = useSetting('defaultCurrency');
+  const theme = useSetting('theme');
+  const premium = describeEntitlement(useSetting('entitlement'), useNow());
+  const setLock = useAttempt((on: boolean) => lock.setEnabled(on));
+
+  const chooseCurrency = () =>
+    show(
+      <CurrencySheet
+        title="Default currency"
+        chosen={currency}
+        onChoose={(defaultCurrency) => changeSettings({ defaultCurrency })}
+      />,
+    );
+
+  return (
+    <TabScreen title="Settings">
+      <ScrollBody>
+        <LibraryCard />
+
+        <SectionTitle>Keep safe</SectionTitle>
+        <SwitchRow
+          icon="finger-print"
+          label="App lock"
+          hint="Asks for your fingerprint or face on opening, and after a minute away"
+          on={lockEnabled}
+          onChange={setLock.run}
+        />
+        <ProblemBanner message={setLock.problem} />
+        <MenuRow
+          icon="cloud-upload-outline"
+          label="Backup"
+          onPress={() => navigation.navigate('Backup')}
+        />
+        <MenuRow
+          icon="cloud-download-outline"
+          label="Restore from backup"
+          onPress={() => navigation.navigate('Restore')}
+        />
+        <AccountRow />
+
+        <SectionTitle>Preferences</SectionTitle>
+        <RemindersSwitch />
+        <MenuRow
+          icon="cash-outline"
+          label="Default currency"
+          value={currency}
+          onPress={chooseCurrency}
+        />
+        <MenuRow
+          icon="color-palette-outline"
+          label="Theme"
+          value={theme === 'system' ? 'Automatic' : THEMES[theme].label}
+          onPress={() => navigation.navigate('Theme')}
+        />
+
+        <SectionTitle>Paperpeti</SectionTitle>
+        <MenuRow
+          icon="star-outline"
+          label="Premium"
+          value={premium}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+        <MenuRow
+          icon="shield-outline"
+          label="Privacy"
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <MenuRow
+          icon="trash-outline"
+          label="Delete all local data"
+          dangerous
+          trailing={null}
+          onPress={() => show(<WipeDialog />)}
+        />
+      </ScrollBody>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import { signInSchema } from '@paperpeti/backend/contract';
+import { useNavigation } from '@react-navigation/native';
+import { EmailField } from '@/components/account/account-fields';
+import { BrandColumn } from '@/components/ui/brand-column';
+import { Button } from '@/components/ui/button';
+import { ErrorText } from '@/components/ui/field';
+import { Column } from '@/components/ui/layout';
+import { PasswordField } from '@/components/ui/password-field';
+import { PushedScreen } from '@/components/ui/pushed-screen';
+import { useSignIn } from '@/hooks/use-account';
+import { useApp } from '@/hooks/use-app';
+import { useFinishScreen } from '@/hooks/use-finish-screen';
+import { useTextForm } from '@/hooks/use-text-form';
+
+export function SignInScreen() {
+  const { accounts } = useApp();
+  const navigation = useNavigation();
+  const finish = useFinishScreen();
+  const lastEmail = useSignIn().email ?? '';
+  const form = useTextForm(signInSchema, { email: lastEmail, password: '' }, (typed) =>
+    accounts.signIn(typed).then(finish),
+  );
+  const { email } = form.values;
+
+  return (
+    <PushedScreen title="Sign in">
+      <BrandColumn
+        title="Paperpeti"
+        message="An account is only for backup and restore. It never holds your documents."
+      >
+        <EmailField {...form.field('email')} />
+        <PasswordField
+          label="Password"
+          autoComplete="current-password"
+          {...form.field('password')}
+          onSubmitEditing={form.submit}
+        />
+        <ErrorText>{form.problem}</ErrorText>
+        <Column>
+          <Button label="Sign in" busy={form.busy} onPress={form.submit} />
+          <Button
+            kind="secondary"
+            label="Create account"
+            onPress={() => navigation.navigate('CreateAccount', { email })}
+          />
+          <Button
+            kind="link"
+            label="Forgot password"
+            onPress={() => navigation.navigate('ForgotPassword', { email })}
+          />
+        </Column>
+      </BrandColumn>
+    </PushedScreen>
+  );
+}

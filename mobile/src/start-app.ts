@@ -1,0 +1,61 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import type { App } from './create-app';
+import { describeError } from './domain/problem';
+import type { Unsubscribe } from './services/system';
+
+/** All that the first screen must wait for. It can be tried again after a failure. */
+export async function openApp({ settings, db }: App): Promise<void> {
+  await settings.load();
+  await db.open();
+}
+
+async function tidyAfterLastRun({ services, library, scanner }: App): Promise<void> {
+  const launchedAt = services.clock.now();
+  const interruptedPick = await services.gallery.takeInterruptedPick();
+  await services.temporaryFiles.sweep({ madeBefore: launchedAt, keep: interruptedPick });
+  await scanner.addToLatestDraft(interruptedPick);
+  await library.drafts.forgetUnchanged(launchedAt);
+  await library.trash.eraseExpired();
+  await library.pageStore.sweepStrays();
+}
+
+async function tidyOnReturn({ services, library }: App): Promise<void> {
+  // A file shared a moment ago may still be being read by the app that received it.
+  await services.temporaryFiles.sweep({
+    madeBefore: services.clock.now() - millisecondsInHour,
+    keep: [],
+  });
+  await library.trash.eraseExpired();
+}
+
+/** All that can wait until the first screen is up, and then goes on for as long as the app is open. */
+export function startApp(app: App): Unsubscribe {
+  const report = (otherwise: string) => (error: unknown) =>
+    app.toasts.show(describeError(error, otherwise));
+  const reportTidying = report('Some old files could not be cleared. Paperpeti will try again.');
+
+  function refreshAccounts() {
+    void app.session.getState().load();
+    void app.premium.verify();
+  }
+
+  refreshAccounts();
+  tidyAfterLastRun(app).catch(reportTidying);
+
+  const subscriptions = [
+    app.services.lifecycle.onChange((phase) => {
+      if (phase !== 'active') return;
+      refreshAccounts();
+      tidyOnReturn(app).catch(reportTidying);
+    }),
+    // "Delete all local data" forgets the entitlement, and the subscription is still the user's.
+    app.settings.subscribe((now, before) => now.welcomed && !before.welcomed && refreshAccounts()),
+    app.services.network.onChange((connection) => {
+      if (connection !== 'none') void app.queryClient.invalidateQueries({ queryKey: ['online'] });
+    }),
+    app.reminders.start(report('Your reminders could not be updated. Paperpeti will try again.')),
+    app.restorer.start(),
+    app.backup.start(),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}

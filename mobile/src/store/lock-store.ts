@@ -1,0 +1,99 @@
+import { createStore } from 'zustand/vanilla';
+import { Problem } from '@/domain/problem';
+import type { Biometrics } from '@/services/security';
+import type { AppPhase, Clock, Lifecycle, Unsubscribe } from '@/services/system';
+import type { SettingsStore } from './settings-store';
+
+const LOCK_AFTER_MS = 60_000;
+
+/** Both matter only while the lock is turned on. */
+interface LockState {
+  locked: boolean;
+  /** The app is not in front, and what it shows may end up in the app switcher. */
+  away: boolean;
+}
+
+interface Dependencies {
+  biometrics: Biometrics;
+  lifecycle: Lifecycle;
+  clock: Clock;
+  settings: SettingsStore;
+  warn: (message: string) => void;
+}
+
+export function createLockStore({ biometrics, lifecycle, clock, settings, warn }: Dependencies) {
+  const { setState, ...store } = createStore<LockState>(() => ({ locked: true, away: false }));
+  const thisMoment = () => ({ now: clock.now(), uptime: clock.uptime() });
+  let left: ReturnType<typeof thisMoment> | null = null;
+  let prompt: Promise<boolean> | null = null;
+  // The prompt itself takes the app out of the front, so asking on every return would never end.
+  let promptOnReturn = true;
+
+  /** The clock can be set back and uptime stops in sleep, so neither is trusted alone. */
+  function wasAwayTooLong(): boolean {
+    if (!left) return false;
+    const byClock = clock.now() - left.now;
+    return byClock < 0 || Math.max(byClock, clock.uptime() - left.uptime) >= LOCK_AFTER_MS;
+  }
+
+  async function askSystem(reason: string): Promise<boolean> {
+    if (await biometrics.hasScreenLock()) return biometrics.authenticate(reason);
+    // No prompt can succeed now, and only someone who knew the passcode could have removed it.
+    warn('This phone has no screen lock. Set one to protect your papers again.');
+    return true;
+  }
+
+  async function confirmOwner(reason: string): Promise<boolean> {
+    prompt ??= askSystem(reason).finally(() => (prompt = null));
+    if (!(await prompt)) return false;
+    // Time spent at the system's passcode screen is not time away.
+    left &&= thisMoment();
+    setState({ locked: false });
+    return true;
+  }
+
+  const unlock = () => confirmOwner('Unlock Paperpeti');
+
+  function enter(phase: AppPhase) {
+    if (phase === 'background') left ??= thisMoment();
+    if (phase !== 'active') return setState({ away: true });
+
+    if (wasAwayTooLong()) {
+      setState({ locked: true });
+      promptOnReturn = true;
+    }
+    left = null;
+    setState({ away: false });
+    if (promptOnReturn && settings.getState().lockEnabled) void unlock();
+    promptOnReturn = false;
+  }
+
+  return {
+    ...store,
+    unlock,
+
+    /** Call it once the settings are loaded. */
+    start(): Unsubscribe {
+      enter(lifecycle.phase());
+      const stopListening = lifecycle.onChange(enter);
+      // Android can close the screens and keep the process. Opening them again is a cold start.
+      return () => {
+        stopListening();
+        promptOnReturn = true;
+        setState({ locked: true });
+      };
+    },
+
+    /** Changes nothing when the prompt is cancelled or fails. */
+    async setEnabled(lockEnabled: boolean): Promise<void> {
+      if (lockEnabled && !(await biometrics.isEnrolled())) {
+        throw new Problem(
+          "App lock needs a fingerprint or face. Set one up in your phone's settings first.",
+        );
+      }
+      if (await confirmOwner(lockEnabled ? 'Turn on app lock' : 'Turn off app lock')) {
+        await settings.update({ lockEnabled });
+      }
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import { createStore } from 'zustand/vanilla';
+
+export interface Toast {
+  message: string;
+  undo?: () => Promise<unknown>;
+}
+
+export function createToastStore() {
+  const { setState, ...store } = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
+  return {
+    ...store,
+    show: (message: string, undo?: Toast['undo']) => setState({ toast: { message, undo } }),
+    hide: () => setState({ toast: null }),
+  };
+}

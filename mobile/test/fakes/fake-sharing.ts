@@ -1,0 +1,13 @@
+import type { SharedFile, Sharing } from '@/services/sharing';
+import type { FakeDisk } from './fake-disk';
+
+export function createFakeSharing(disk: FakeDisk) {
+  const shared: SharedFile[] = [];
+  const sharing: Sharing = {
+    async share(file) {
+      disk.putInCache(file.bytes);
+      shared.push(file);
+    },
+  };
+  return { ...sharing, shared };
+}

@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+import { createPhone } from '../support/test-phone';
+import { listedDocuments, open, tap, type } from '../support/user';
+
+beforeEach(async () => {
+  const phone = await createPhone();
+  const folder = await phone.app.library.filing.createFolder('Bills');
+  await phone.papers.save({ name: 'Gas', folderId: folder.id, tags: ['taxes'] });
+  await phone.papers.save({ name: 'Cinema', tags: ['tax'] });
+  await open(phone);
+  await tap('Folders', 'tab');
+});
+
+test('a free user can open a folder', async () => {
+  await tap('Bills, 1 document');
+
+  expect(listedDocuments()).toEqual(['Gas']);
+});
+
+test('a document captured from inside a folder starts in that folder', async () => {
+  await tap('Bills, 1 document');
+
+  await tap('Capture into this folder');
+  await tap('Take photo');
+  await tap('Next');
+
+  expect(screen.getByRole('button', { name: 'Folder: Bills' })).toBeOnTheScreen();
+});
+
+test('a folder name that is taken gets an error, and stays typed', async () => {
+  await tap('New folder');
+  await type('Folder name', 'bills');
+
+  await tap('Create');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('There is already a folder named Bills.');
+  expect(screen.getByLabelText('Folder name')).toHaveDisplayValue('bills');
+});
+
+test('a renamed folder keeps its documents', async () => {
+  await tap('Actions for Bills');
+  await tap('Rename');
+  await type('Folder name', 'Utilities');
+
+  await tap('Rename');
+
+  expect(screen.getByRole('button', { name: 'Utilities, 1 document' })).toBeOnTheScreen();
+});
+
+test('a tag renamed onto another shows their joint count', async () => {
+  await tap('Tags');
+  await tap('Actions for taxes');
+  await tap('Rename');
+  await type('Tag name', 'Tax');
+
+  await tap('Rename');
+
+  expect(screen.getByRole('button', { name: 'tax, 2 documents' })).toBeOnTheScreen();
+});
