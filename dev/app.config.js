@@ -1,0 +1,11 @@
+const { expo: release } = require('../mobile/app.json');
+
+// The release's plugins stay out: they forbid the plain HTTP that the local API and drive speak.
+const { plugins, icon, ios, android, ...shared } = release;
+
+module.exports = {
+  ...shared,
+  name: 'Paperpeti (dev)',
+  slug: 'paperpeti-dev',
+  web: { output: 'single' },
+};

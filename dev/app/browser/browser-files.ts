@@ -1,0 +1,66 @@
+import { shrinkToFit } from '@/domain/image';
+import type { ImageCompressor } from '@/services/photos';
+import type { Sharing } from '@/services/sharing';
+import type { PageFiles } from '@/services/storage';
+
+const toBlob = (bytes: Uint8Array, type: string) => new Blob([new Uint8Array(bytes)], { type });
+const toBytes = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
+const fetchBlob = async (uri: string) => (await fetch(uri)).blob();
+
+/** Pages are kept in the browser's cache storage, so that they outlive a reload as the database does. */
+export async function openBrowserFiles(): Promise<PageFiles> {
+  const storage = await caches.open('pages');
+  const uris = new Map<string, string>();
+  for (const request of await storage.keys()) {
+    const blob = await (await storage.match(request))?.blob();
+    if (blob) uris.set(new URL(request.url).pathname.slice(1), URL.createObjectURL(blob));
+  }
+  const uri = (name: string) => uris.get(name) ?? 'data:,';
+
+  return {
+    uri,
+    read: async (name) => toBytes(await fetchBlob(uri(name))),
+    list: async () => [...uris.keys()],
+    freeBytes: async () => (await navigator.storage.estimate()).quota ?? 0,
+    async write(name, bytes) {
+      const blob = toBlob(bytes, 'image/jpeg');
+      await storage.put(`/${name}`, new Response(blob));
+      uris.set(name, URL.createObjectURL(blob));
+    },
+    async delete(name) {
+      await storage.delete(`/${name}`);
+      uris.delete(name);
+    },
+  };
+}
+
+export const browserCompressor: ImageCompressor = {
+  async toJpeg(uri, { longestEdge, quality }) {
+    const image = await createImageBitmap(await fetchBlob(uri));
+    const { width, height } = shrinkToFit(image, longestEdge);
+    const canvas = new OffscreenCanvas(width, height);
+    canvas
+      .getContext('bitmaprenderer')
+      ?.transferFromImageBitmap(
+        await createImageBitmap(image, {
+          resizeWidth: width,
+          resizeHeight: height,
+          resizeQuality: 'high',
+        }),
+      );
+    return {
+      width,
+      height,
+      bytes: await toBytes(await canvas.convertToBlob({ type: 'image/jpeg', quality })),
+    };
+  },
+};
+
+export const downloadInsteadOfSharing: Sharing = {
+  async share({ name, bytes, mimeType }) {
+    Object.assign(document.createElement('a'), {
+      download: name,
+      href: URL.createObjectURL(toBlob(bytes, mimeType)),
+    }).click();
+  },
+};

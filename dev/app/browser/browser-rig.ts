@@ -1,0 +1,81 @@
+import { createFakeAccounts } from '@paperpeti/mobile/test/fakes/fake-accounts';
+import { createFakeContacts } from '@paperpeti/mobile/test/fakes/fake-contacts';
+import { createFakeDisk } from '@paperpeti/mobile/test/fakes/fake-disk';
+import { createFakeDrive } from '@paperpeti/mobile/test/fakes/fake-drive';
+import { createFakeDrives } from '@paperpeti/mobile/test/fakes/fake-drives';
+import { createFakeKeyValueStorage } from '@paperpeti/mobile/test/fakes/fake-key-value-storage';
+import { createFakeNotifications } from '@paperpeti/mobile/test/fakes/fake-notifications';
+import {
+  createFakeBiometrics,
+  createFakeScreenPrivacy,
+} from '@paperpeti/mobile/test/fakes/fake-security';
+import {
+  createFakeBackgroundSchedule,
+  createFakeNetwork,
+} from '@paperpeti/mobile/test/fakes/fake-system';
+import { createDeviceServices } from '@/device';
+import { createSkiaImaging } from '@/device/imaging/skia-imaging';
+import { createSessionStore } from '@/store/session-store';
+import { TEST_LOGIN } from '../../api/settings';
+import { createRig, type Rig } from '../rig';
+import { browserCompressor, downloadInsteadOfSharing, openBrowserFiles } from './browser-files';
+import { loadBrowserSkia } from './browser-skia';
+import { driveCommands } from './drive-commands';
+
+/** The browser is only a way to look at screens, so all that is not a screen is a stand-in here. */
+export async function createBrowserRig(): Promise<Rig> {
+  const device = createDeviceServices();
+  const skia = await loadBrowserSkia();
+  const network = createFakeNetwork();
+  const contacts = createFakeContacts();
+  const biometrics = createFakeBiometrics();
+  const notifications = createFakeNotifications();
+  const drive = createFakeDrive();
+  const drives = createFakeDrives([drive], network);
+
+  const backend = createFakeAccounts();
+  const testAccount = backend.connect(createSessionStore(createFakeKeyValueStorage()).getState());
+  await testAccount.register(TEST_LOGIN);
+  await testAccount.setDriveLink(drive.link);
+
+  const isDamaged = location.search.includes('damaged-database');
+  const { app, commands: shared } = createRig(
+    {
+      ...device,
+      openSql: isDamaged
+        ? () => Promise.reject(new Error('file is not a database'))
+        : device.openSql,
+      files: await openBrowserFiles(),
+      temporaryFiles: createFakeDisk(device.clock).temporaryFiles,
+      secrets: createFakeKeyValueStorage(),
+      compressor: browserCompressor,
+      imaging: createSkiaImaging(skia),
+      sharing: downloadInsteadOfSharing,
+      biometrics: { ...biometrics, authenticate: async (reason) => confirm(reason) },
+      screenPrivacy: createFakeScreenPrivacy(),
+      backgroundSchedule: createFakeBackgroundSchedule(),
+      connectAccounts: backend.connect,
+      network,
+      contacts,
+      notifications,
+      drives,
+    },
+    skia,
+  );
+  network.onChange((connection) => backend.setOnline(connection !== 'none'));
+
+  const commands = {
+    ...shared,
+    ...driveCommands(drive, drives),
+    'Network: Wi-Fi': () => network.switchTo('wifi'),
+    'Network: mobile data': () => network.switchTo('mobile'),
+    'Network: none': () => network.switchTo('none'),
+    'Deny contacts': () => contacts.deny(),
+    'Deny notifications': () => notifications.deny(),
+    'Fingerprints: none': () => biometrics.setScreenLock('passcode_only'),
+    'Fingerprints: enrolled': () => biometrics.setScreenLock('fingerprint'),
+  };
+  // For the walk that photographs the screens.
+  Object.assign(globalThis, { devCommands: commands });
+  return { app, commands };
+}

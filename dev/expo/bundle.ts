@@ -1,0 +1,38 @@
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { DEV_ROOT, runExpo } from './run-expo';
+
+const MOBILE_ROOT = path.join(DEV_ROOT, '../mobile');
+const MAX_BYTES = 7_500_000;
+const NEVER_SHIPPED =
+  /^\/?(dev|mobile\/test|backend\/(?!src\/contract))|react-native-web|canvaskit/;
+
+/** Says how large a platform's bundle is, and fails if it is too large or holds what must not ship. */
+function check(platform: string) {
+  const folder = path.join(MOBILE_ROOT, 'dist/_expo/static/js', platform);
+  const [name = ''] = readdirSync(folder).filter((file) => !file.endsWith('.map'));
+  const { size } = statSync(path.join(folder, name));
+  const { sources } = JSON.parse(readFileSync(path.join(folder, `${name}.map`), 'utf8')) as {
+    sources: string[];
+  };
+  const strays = sources.filter((source) => NEVER_SHIPPED.test(source));
+
+  console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB from ${sources.length} modules`);
+  if (size > MAX_BYTES) throw new Error(`The ${platform} bundle is over ${MAX_BYTES / 1e6} MB.`);
+  if (strays.length > 0)
+    throw new Error(`The ${platform} bundle must not hold ${strays.join(', ')}`);
+}
+
+// Hermes has no compiler for Linux on Arm.
+const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+runExpo(MOBILE_ROOT, [
+  'export',
+  '--platform',
+  'android',
+  '--platform',
+  'ios',
+  '--source-maps',
+  ...bytecode,
+]);
+check('android');
+check('ios');

@@ -1,0 +1,42 @@
+import { createFakeDrive } from '@paperpeti/mobile/test/fakes/fake-drive';
+import type { Walker } from '../walker';
+
+export async function account({ tap, type, picture }: Walker) {
+  await tap('Restore from backup');
+  await picture('restore-signed-out');
+  await tap('Sign in');
+  await picture('sign-in');
+  await type('Email', 'family@example.com');
+  await type('Password', 'not the password');
+  await tap('Sign in');
+  await picture('sign-in-refused');
+
+  await tap('Forgot password');
+  await picture('forgot-password');
+  await tap('Send code');
+  await picture('enter-code');
+  await tap('Back');
+
+  await tap('Create account');
+  await type('Password', 'a long password');
+  await picture('create-account');
+  await tap('Create account');
+  await picture('restore-no-drive');
+
+  const { link } = createFakeDrive();
+  await tap('Link your drive');
+  await picture('link-drive');
+  await type('Drive address', link.address);
+  await type('User name', link.username);
+  await type('App password', 'wrong');
+  await tap('Link drive');
+  await picture('link-drive-refused');
+  await type('App password', link.password);
+  await tap('Link drive');
+  await picture('restore-no-backup');
+
+  await tap(/^Account and drive/);
+  await picture('account');
+  await tap('Delete account');
+  await picture('delete-account');
+}

@@ -1,0 +1,78 @@
+import type { Walker } from '../walker';
+
+export async function capture({ page, find, tap, type, see, picture, command }: Walker) {
+  await see('Private, and works offline');
+  await picture('welcome');
+  await tap('Start');
+  await picture('home-empty');
+
+  await tap('Capture');
+  await find('Turn the light on').waitFor();
+  await picture('camera');
+  await tap('Take photo');
+  await find('Adjust').waitFor();
+  await picture('crop-review');
+
+  await tap('Adjust page 1');
+  await picture('adjust-corners');
+  await find('Bottom right corner').hover();
+  await page.mouse.down();
+  await find('Bottom right corner').hover({ position: { x: 26, y: 26 } });
+  await picture('adjust-magnifier');
+  await page.mouse.up();
+  await tap('Black and white', 'radio');
+  await page.getByAltText('The page as it will be saved').waitFor();
+  await picture('adjust-look');
+  await tap('Done');
+
+  await tap('Next');
+  await picture('form-empty');
+  await type('Amount', '444,50');
+  await tap('Save');
+  await picture('form-errors');
+  await type('Name', 'Groceries');
+  await type('Amount', '1,250.50');
+  await tap('Currency: INR');
+  await picture('currency-sheet');
+  await tap('Close');
+  await tap(/^Bill date/);
+  await picture('date-sheet');
+  await tap(/choose a year/);
+  await picture('date-sheet-years');
+  await tap('Today');
+
+  await tap(/^Folder/);
+  await tap('New folder');
+  await type('Folder name', 'Kitchen');
+  await picture('new-folder');
+  await tap('Create');
+  await type('Tags', 'food, monthly, ');
+  await command('Deny contacts');
+  await tap('Link person');
+  await picture('form-filing');
+  await tap('Back');
+  await picture('discard-question');
+  await tap('Keep editing');
+
+  await page.context().clearPermissions();
+  await page.reload();
+  await see('is not saved yet');
+  await picture('home-draft');
+  await tap('Continue');
+  await tap('Add page');
+  await see('not allowed to use the camera');
+  await picture('camera-denied');
+  await tap('Done');
+
+  await tap('Ticket', 'radio');
+  await tap('Save');
+  await picture('unused-fields-question');
+  await tap('Cancel');
+  await tap('Receipt/bill', 'radio');
+  await tap('Save');
+  await picture('saved');
+
+  await page.goto(`${page.url()}?damaged-database`);
+  await see('could not be opened');
+  await picture('database-problem');
+}

@@ -1,0 +1,40 @@
+import type { Walker } from '../walker';
+
+export async function search({ find, tap, longPress, type, picture, command }: Walker) {
+  await tap('Start');
+  await command('Load the sample library');
+  await tap('Search', 'tab');
+  await picture('everything');
+  await type('Search documents', 'passport');
+  await picture('no-match');
+  await type('Search documents', 'tax');
+  await longPress(/^School fees/);
+  await picture('selection');
+  await tap('Stop selecting');
+
+  await command('Store: no connection');
+  await tap('Export');
+  await picture('paywall-offline');
+  await command('Store: refuse');
+  await tap('Retry');
+  await picture('paywall');
+  await tap(/^Buy/);
+  await picture('paywall-refused');
+  await command('Store: sell');
+  await tap(/^Buy/);
+
+  await tap('Filters');
+  await type('Minimum amount', '50000');
+  await type('Maximum amount', '1000');
+  await tap('Apply');
+  await picture('filter-sheet-error');
+  await type('Minimum amount', '1000');
+  await type('Maximum amount', '50000');
+  await tap('This financial year');
+  await find('Apply').hover();
+  await picture('filter-sheet');
+  await tap('Apply');
+  await picture('filtered');
+  await tap('Export');
+  await picture('export-sheet');
+}

@@ -1,0 +1,34 @@
+import type { Walker } from '../walker';
+
+export async function settings({ page, find, tap, see, picture, command }: Walker) {
+  await tap('Start');
+  await command('Load the sample library');
+  await tap('Settings', 'tab');
+  await picture('top');
+
+  await command('Fingerprints: none');
+  await tap(/^App lock/, 'switch');
+  await picture('no-fingerprint');
+  await command('Deny notifications');
+  await tap(/^Reminders/, 'switch');
+  await find('Delete all local data').scrollIntoViewIfNeeded();
+  await picture('notifications-denied');
+
+  await tap(/^Theme/);
+  await picture('theme');
+  await tap('Back');
+  await tap('Privacy');
+  await picture('privacy');
+  await tap('Back');
+  await tap('Delete all local data');
+  await picture('wipe-question');
+  await tap('Cancel');
+
+  await command('Fingerprints: enrolled');
+  page.once('dialog', (prompt) => void prompt.accept());
+  await tap(/^App lock/, 'switch');
+  await page.getByRole('switch', { name: /^App lock/, checked: true }).waitFor();
+  await page.reload();
+  await see('Paperpeti is locked');
+  await picture('locked');
+}

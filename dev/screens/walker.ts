@@ -1,0 +1,43 @@
+import path from 'node:path';
+import type { Page } from 'playwright-core';
+
+type Role = 'button' | 'tab' | 'radio' | 'switch' | 'checkbox';
+type Name = string | RegExp;
+
+// Longer than any sheet or screen takes to slide.
+const ANIMATION_MS = 450;
+
+// A browser outlines what has focus, and mirrors its camera as if for a selfie.
+const AS_ON_A_PHONE =
+  '#dev-tab { display: none } :focus { outline: none } video { transform: none !important }';
+
+export type Walker = ReturnType<typeof createWalker>;
+
+/** Uses the app as a person would, and photographs it. Pictures are numbered in the order taken. */
+export function createWalker(page: Page, folder: string, tour: string) {
+  let pictures = 0;
+  const find = (name: Name, role: Role | 'textbox' | 'searchbox' = 'button') =>
+    page.getByRole(role, { name, exact: true }).last();
+
+  return {
+    page,
+    find,
+    tap: (name: Name, role?: Role) => find(name, role).click(),
+    longPress: (name: Name) => find(name).click({ delay: 700 }),
+    type: (label: string, text: string) =>
+      page.getByLabel(label, { exact: true }).locator('visible=true').last().fill(text),
+    see: (text: Name) => page.getByText(text).locator('visible=true').last().waitFor(),
+
+    /** Runs one of the dev panel's commands. */
+    command: (name: string) => page.evaluate(`devCommands[${JSON.stringify(name)}]()`),
+
+    async picture(name: string) {
+      await page.waitForTimeout(ANIMATION_MS);
+      pictures += 1;
+      await page.screenshot({
+        path: path.join(folder, `${tour}-${String(pictures).padStart(2, '0')}-${name}.png`),
+        style: AS_ON_A_PHONE,
+      });
+    },
+  };
+}
