@@ -6,6 +6,7 @@ import { after, before, type TestContext } from 'node:test';
 import { createSender } from '@/api/webdav/http';
 import type { DriveLink } from '@/services/accounts';
 import type { Drives } from '@/services/cloud-drive';
+import { LINKS } from '../../bench/backup/links';
 import { startProxy } from '../../bench/backup/proxy';
 import { createNodeDrives } from '../../drive/client';
 import type { LocalDrive } from '../../drive/local-drive';
@@ -18,8 +19,6 @@ export interface Subject {
   files: () => Map<string, Uint8Array>;
   dropAfter: (bytes: number) => void;
 }
-
-const QUICK_LINK = { bitsPerSecond: 100_000_000, roundTripMs: 4, speedUp: 1 };
 
 /** Runs one server for the enclosing suite, and gives each test a folder of its own on it. */
 export function subjectsOn(startServer: () => Promise<LocalDrive>) {
@@ -36,7 +35,7 @@ export function subjectsOn(startServer: () => Promise<LocalDrive>) {
     const address = `${server.link.address}${encodeURIComponent(name)}/`;
     await createSender(fetch, server.link)({ method: 'MKCOL', url: address });
 
-    const proxy = await startProxy({ ...server.link, address }, QUICK_LINK, 1);
+    const proxy = await startProxy({ ...server.link, address }, LINKS.quick, 1);
     t.after(proxy.stop);
     return {
       drives: createNodeDrives(),

@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { emptyQueue, queueEdits, requeue } from '@/db/backup/queue';
+import { queueEdits, requeue } from '@/db/backup/queue';
 import type { CheckResult } from '@/domain/backup-status';
 import { Problem } from '@/domain/problem';
 import { watchForBackup } from './backup-triggers';
@@ -11,6 +11,7 @@ import { createTurns } from './turns';
 
 // iOS allows a background task a few minutes, and gives no warning before it ends one.
 const BACKGROUND_LIMIT_MS = 2 * millisecondsInMinute;
+const HELD = 'A restore is under way. Pause it or let it finish, and try again.';
 
 export type BackupEngine = ReturnType<typeof createBackupEngine>;
 
@@ -22,6 +23,7 @@ export function createBackupEngine(dependencies: BackupDependencies) {
   const turns = createTurns();
   let isAskedFor = false;
   let isStarted = false;
+  let holds = 0;
 
   const syncIfDue = () =>
     turns.share(async (signal) => {
@@ -31,42 +33,45 @@ export function createBackupEngine(dependencies: BackupDependencies) {
       await runner.syncIfDue(signal, request);
     });
 
-  function backUpNow(): Promise<void> {
+  /** Resolves when the sync ends, or at once if the sync must wait for a restore. */
+  async function backUpNow(): Promise<void> {
     isAskedFor = true;
-    return syncIfDue();
-  }
-
-  /** Stops the run under way, waits for it, and lets no other begin until the work has ended. */
-  function holdDuring<Result>(work: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
-    turns.interrupt();
-    const result = turns.take(work);
-    if (isStarted) void syncIfDue();
-    return result;
+    const ended = syncIfDue();
+    if (holds === 0) await ended;
   }
 
   async function linkChanged(): Promise<void> {
     if (!settings.getState().backupEnabled) return;
     // Even away from Wi-Fi, nothing may go on showing as backed up to a drive that is not linked.
-    // If this fails, so does the sync that follows, which shows why.
-    await Promise.allSettled([holdDuring(runner.signIn), backUpNow()]);
+    // Every sync signs in too, and reports the failure if there is one.
+    turns.takeOver(runner.signIn).catch(() => null);
+    await backUpNow();
+  }
+
+  async function check(signal: AbortSignal): Promise<CheckResult> {
+    try {
+      const obstacle = await gate.findObstacle();
+      if (obstacle) throw new Problem(OBSTACLE_MESSAGES[obstacle.phase]);
+      return await runner.run(signal, (run) =>
+        checkBackup(run, (progress) => runner.show({ phase: 'checking', ...progress })),
+      );
+    } catch (error) {
+      await runner.showFailure(error);
+      throw error;
+    }
   }
 
   return {
     status: runner.status,
     backUpNow,
-    holdDuring,
     linkChanged,
 
     /** Backs up whenever there is cause to, until the function that it returns is called. */
     start() {
       isStarted = true;
       if (settings.getState().backupEnabled) runner.show({ phase: 'idle' });
-      const stopWatching = watchForBackup(dependencies, {
-        status: runner.status,
-        syncIfDue,
-        linkChanged,
-        interrupt: () => turns.interrupt(),
-      });
+      const engine = { status: runner.status, syncIfDue, linkChanged, interrupt: turns.interrupt };
+      const stopWatching = watchForBackup(dependencies, engine);
       return () => {
         isStarted = false;
         stopWatching();
@@ -76,6 +81,7 @@ export function createBackupEngine(dependencies: BackupDependencies) {
 
     /** Resolves once the drive has taken a trial file and everything is queued. */
     async turnOn(): Promise<void> {
+      if (holds > 0) throw new Problem(HELD);
       if (!(await premium.isActive())) throw new Problem(OBSTACLE_MESSAGES.lapsed);
       await turns.take(async (signal) => {
         const { drive } = await runner.signIn(signal);
@@ -84,16 +90,12 @@ export function createBackupEngine(dependencies: BackupDependencies) {
         await db.write('backup', (sql) => queueEdits(sql, clock.now()));
         runner.show((await gate.findObstacle()) ?? { phase: 'idle' });
       });
-      if (isStarted) void syncIfDue();
     },
 
-    turnOff: () =>
-      holdDuring(async () => {
-        await settings.update({ backupEnabled: false });
-        await db.write('backup', emptyQueue);
-        gate.allowMobileData(false);
-        runner.show({ phase: 'off' });
-      }),
+    async turnOff(): Promise<void> {
+      await settings.update({ backupEnabled: false });
+      await (holds > 0 ? runner.showOff() : turns.takeOver(runner.showOff));
+    },
 
     /** Holds through dropped connections, until everything that waits has been sent. */
     sendOnMobileDataOnce(): Promise<void> {
@@ -106,29 +108,31 @@ export function createBackupEngine(dependencies: BackupDependencies) {
       await backUpNow();
     },
 
-    checkBackup: (): Promise<CheckResult> =>
-      holdDuring(async (signal) => {
-        try {
-          const obstacle = await gate.findObstacle();
-          if (obstacle) throw new Problem(OBSTACLE_MESSAGES[obstacle.phase]);
-          return await runner.run(signal, (run) =>
-            checkBackup(run, (progress) => runner.show({ phase: 'checking', ...progress })),
-          );
-        } catch (error) {
-          await runner.showFailure(error);
-          throw error;
-        }
-      }),
+    async checkBackup(): Promise<CheckResult> {
+      if (holds > 0) throw new Problem(HELD);
+      return turns.takeOver(check);
+    },
+
+    /** Stops the run under way, waits for it, and lets no other begin until the work has ended. */
+    async holdDuring<Result>(work: () => Promise<Result>): Promise<Result> {
+      holds += 1;
+      try {
+        return await turns.takeOver(work);
+      } finally {
+        holds -= 1;
+        if (isStarted) void syncIfDue();
+      }
+    },
 
     /** For the system's background task, which may run with no screen and nothing loaded. */
-    async runInBackground(limitMs = BACKGROUND_LIMIT_MS): Promise<void> {
+    async runInBackground(): Promise<void> {
       const deadline = setTimeout(() => {
         const isInUse = isStarted && lifecycle.phase() === 'active';
         if (!isInUse) turns.interrupt();
-      }, limitMs);
+      }, BACKGROUND_LIMIT_MS);
       try {
         await settings.load();
-        await syncIfDue();
+        if (holds === 0) await syncIfDue();
       } finally {
         clearTimeout(deadline);
       }

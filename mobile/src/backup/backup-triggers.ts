@@ -5,6 +5,7 @@ import type { Unsubscribe } from '@/services/system';
 import type { Settings } from '@/store/settings-store';
 import type { BackupDependencies } from './dependencies';
 import { createRetryTimer } from './retry-timer';
+import { onSignInChange } from './sign-in-changes';
 
 interface Engine {
   status: Pick<StoreApi<BackupStatus>, 'subscribe'>;
@@ -60,10 +61,7 @@ export function watchForBackup(dependencies: BackupDependencies, engine: Engine)
     lifecycle.onChange((phase) => phase === 'active' && sync()),
     network.onChange(() => isOn() && restart()),
     settings.subscribe(onSettings),
-    session.subscribe((now, before) => {
-      const isChanged = now.status !== before.status || now.email !== before.email;
-      if (isChanged && before.status !== 'unknown') void engine.linkChanged();
-    }),
+    onSignInChange(session, () => void engine.linkChanged()),
     engine.status.subscribe(onStatus),
   ];
   keepScheduleInStep();

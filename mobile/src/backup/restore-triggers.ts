@@ -3,6 +3,7 @@ import type { RestoreState } from '@/domain/backup-status';
 import type { Unsubscribe } from '@/services/system';
 import type { SharedDependencies } from './dependencies';
 import { createRetryTimer } from './retry-timer';
+import { onSignInChange } from './sign-in-changes';
 
 interface Restorer {
   state: Pick<StoreApi<RestoreState>, 'getState' | 'subscribe'>;
@@ -20,16 +21,16 @@ export function watchForRestore(
   const carryOn = () => void restorer.carryOn();
   const retryTimer = createRetryTimer(carryOn);
 
+  // A run cannot go on with a connection or a sign-in that has gone.
+  function restart() {
+    if (restorer.state.getState().phase === 'restoring') restorer.interrupt();
+    carryOn();
+  }
+
   const subscriptions = [
     lifecycle.onChange((phase) => phase === 'active' && carryOn()),
-    network.onChange(() => {
-      // A request on a connection that has gone would hang until its time ran out.
-      if (restorer.state.getState().phase === 'restoring') restorer.interrupt();
-      carryOn();
-    }),
-    session.subscribe((now, before) => {
-      if (now.status === 'signed_in' && before.status !== 'signed_in') carryOn();
-    }),
+    network.onChange(restart),
+    onSignInChange(session, restart),
     restorer.state.subscribe((now, before) => {
       if (now.phase === 'interrupted' && now.setback.phase !== 'paused') retryTimer.schedule();
       else if (now.phase !== 'restoring' || bytesDone(now) > bytesDone(before)) retryTimer.reset();

@@ -11,9 +11,9 @@ import type { RestoreProgress, RestoreState } from '@/domain/backup-status';
 import type { Sql } from '@/services/sql';
 import { connect, type DriveRun } from './connect';
 import type { RestoreDependencies } from './dependencies';
-import type { Arrival } from './download';
 import { lookForBackup } from './restore/look';
 import { restore } from './restore/restore';
+import type { PageArrival } from './restore/restore-run';
 import { watchForRestore } from './restore-triggers';
 import { createTurns } from './turns';
 
@@ -28,7 +28,7 @@ export function createRestorer(dependencies: RestoreDependencies) {
   const show = (next: RestoreState) => setState(next, true);
   const showProgress = (progress: RestoreProgress) => show({ phase: 'restoring', progress });
   const turns = createTurns();
-  const arrivals = new Map<string, Arrival>();
+  const arrivals = new Map<string, PageArrival>();
 
   function shownProgress(): RestoreProgress | null {
     const shown = state.getState();
@@ -39,6 +39,8 @@ export function createRestorer(dependencies: RestoreDependencies) {
     backup.holdDuring(async () => work(await connect(dependencies, signal)));
 
   async function look(signal: AbortSignal): Promise<void> {
+    // An unfinished restore may have been picked up while this waited its turn.
+    if (shownProgress()) return;
     show({ phase: 'looking' });
     try {
       const preview = await onDrive(signal, lookForBackup);
@@ -61,7 +63,10 @@ export function createRestorer(dependencies: RestoreDependencies) {
     try {
       if (change) await db.write('backup', change);
       const job = await db.read(readRestoreJob);
-      if (job === 'none') return shownProgress() ? show({ phase: 'idle' }) : undefined;
+      if (job === 'none') {
+        if (shownProgress()) show({ phase: 'idle' });
+        return;
+      }
 
       const progress = shownProgress() ?? (await db.read(readRestoreProgress));
       show({ phase: job === 'paused' ? 'paused' : 'restoring', progress });
@@ -81,34 +86,25 @@ export function createRestorer(dependencies: RestoreDependencies) {
       watchForRestore(dependencies, {
         state,
         carryOn: () => turns.share(carryOn),
-        interrupt: () => turns.interrupt(),
+        interrupt: turns.interrupt,
       }),
 
     /** Finds out what the drive holds. Does nothing while a restore is unfinished. */
     async look(): Promise<void> {
-      if (shownProgress()) return;
-      await turns.take(async (signal) => shownProgress() ?? look(signal));
+      if (!shownProgress()) await turns.take(look);
     },
 
     /** Begins a restore or a merge, or resumes one. Resolves when it stops: the state says why. */
-    restore(): Promise<void> {
-      turns.interrupt();
-      return turns.take((signal) => carryOn(signal, beginOrResumeRestore));
-    },
+    restore: () => turns.takeOver((signal) => carryOn(signal, beginOrResumeRestore)),
 
-    pause(): Promise<void> {
-      turns.interrupt();
-      return turns.take((signal) => carryOn(signal, pauseRestore));
-    },
+    pause: () => turns.takeOver((signal) => carryOn(signal, pauseRestore)),
 
     /** Stops, waits, and forgets the restore. Documents that have arrived stay. */
-    dismiss(): Promise<void> {
-      turns.interrupt();
-      return turns.take(async () => {
+    dismiss: () =>
+      turns.takeOver(async () => {
         await db.write('backup', endRestore);
         arrivals.clear();
         show({ phase: 'idle' });
-      });
-    },
+      }),
   };
 }

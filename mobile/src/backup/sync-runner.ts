@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 import { countFailed } from '@/db/backup/figures';
-import { hasWorkWaiting, queueEdits, requeue } from '@/db/backup/queue';
+import { emptyQueue, hasWorkWaiting, queueEdits, requeue } from '@/db/backup/queue';
 import { setbackOf } from '@/domain/backup-setback';
 import type { BackupStatus } from '@/domain/backup-status';
 import { isDriveError } from '@/domain/drive-error';
@@ -20,9 +20,19 @@ const IDLE_SYNC_GAP_MS = 15 * millisecondsInMinute;
 export function createSyncRunner(dependencies: BackupDependencies, gate: Gate) {
   const { db, settings, clock } = dependencies;
   const { setState, ...status } = createStore<BackupStatus>(() => ({ phase: 'off' }));
-  const show = (next: BackupStatus) => setState(next, true);
   let syncedAt = -Infinity;
   let endedInCut = false;
+
+  function show(next: BackupStatus) {
+    // These can last for days, and leave to use mobile data was given for now.
+    if (['off', 'lapsed', 'paused'].includes(next.phase)) gate.allowMobileData(false);
+    setState(next, true);
+  }
+
+  async function showOff() {
+    await db.write('backup', emptyQueue);
+    show({ phase: 'off' });
+  }
 
   async function signIn(signal: AbortSignal, mayGoOn?: () => Promise<boolean>) {
     const run = await connect(dependencies, signal, mayGoOn);
@@ -30,7 +40,7 @@ export function createSyncRunner(dependencies: BackupDependencies, gate: Gate) {
     return run;
   }
 
-  /** Tells whether anything waits. A run that was stopped or killed leaves documents `uploading`. */
+  /** Tells whether anything waits. A run that was killed leaves documents `uploading`. */
   const settleQueue = () =>
     db.write('backup', async (sql) => {
       await requeue(sql, 'uploading');
@@ -59,17 +69,15 @@ export function createSyncRunner(dependencies: BackupDependencies, gate: Gate) {
       return result;
     } catch (error) {
       endedInCut = pace.hasSeenCut();
-      await settleQueue();
+      await db.write('backup', (sql) => requeue(sql, 'uploading'));
       throw error;
     }
   }
 
   /** The status to show in place of a sync, or null when one should run. */
   async function findReasonToSkip(isAskedFor: boolean): Promise<BackupStatus | null> {
-    const obstacle = await gate.findObstacle();
-    if (obstacle?.phase === 'off') return obstacle;
-
     const isNeeded = (await settleQueue()) || isAskedFor;
+    const obstacle = await gate.findObstacle();
     if (isNeeded || obstacle?.phase === 'lapsed') return obstacle;
     const isRecent = Math.abs(clock.now() - syncedAt) < IDLE_SYNC_GAP_MS;
     return obstacle || isRecent ? { phase: 'idle' } : null;
@@ -78,6 +86,7 @@ export function createSyncRunner(dependencies: BackupDependencies, gate: Gate) {
   return {
     status,
     show,
+    showOff,
     showFailure,
     signIn,
     run,
@@ -85,6 +94,7 @@ export function createSyncRunner(dependencies: BackupDependencies, gate: Gate) {
     /** Never rejects: how it ended is in the status. */
     async syncIfDue(signal: AbortSignal, { isAskedFor }: { isAskedFor: boolean }) {
       try {
+        if (!settings.getState().backupEnabled) return await showOff();
         const reasonToSkip = await findReasonToSkip(isAskedFor);
         if (reasonToSkip) show(reasonToSkip);
         else await run(signal, sync);

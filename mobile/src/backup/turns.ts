@@ -10,23 +10,26 @@ export function createTurns() {
 
   const take = <Result>(work: Work<Result>): Promise<Result> => inTurn(work, stopper.signal);
 
-  return {
-    take,
+  /** Tells the work under way, and all that is waiting, to stop. Later turns still wait for it. */
+  function interrupt(): void {
+    stopper.abort();
+    stopper = new AbortController();
+    shared = null;
+  }
 
-    /** For work that is asked for again and again: all who ask before it begins share one turn. */
-    share(work: Work<void>): Promise<void> {
-      shared ??= take((signal) => {
-        if (!signal.aborted) shared = null;
-        return work(signal);
-      });
-      return shared;
-    },
+  function takeOver<Result>(work: Work<Result>): Promise<Result> {
+    interrupt();
+    return take(work);
+  }
 
-    /** Tells the work under way, and all that is waiting, to stop. Later turns still wait for it. */
-    interrupt(): void {
-      stopper.abort();
-      stopper = new AbortController();
-      shared = null;
-    },
-  };
+  /** For work that is asked for again and again: all who ask before it begins share one turn. */
+  function share(work: Work<void>): Promise<void> {
+    shared ??= take((signal) => {
+      if (!signal.aborted) shared = null;
+      return work(signal);
+    });
+    return shared;
+  }
+
+  return { take, takeOver, share, interrupt };
 }

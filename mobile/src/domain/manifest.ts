@@ -46,7 +46,10 @@ const documentEntry = z
     tags: z.array(z.string().min(1)).transform((tags) => [...new Set(tags)].sort()),
     createdAt: time,
     updatedAt: time,
-    pages: z.array(page).min(1),
+    pages: z
+      .array(page)
+      .min(1)
+      .refine((pages) => new Set(pages.map((each) => each.id)).size === pages.length),
   })
   .refine((entry) =>
     entry.pages.every((each) => each.remoteFileId === pageFileId(entry.id, each.id)),

@@ -210,6 +210,18 @@ describe('a restore', () => {
   });
 });
 
+test('turning backup on during a restore is refused at once, with the reason', async () => {
+  await backUpScans(1);
+  let refusal: unknown;
+  beforeNext(phone, 'download', async () => {
+    refusal = await phone.turnOnBackup().catch((error: unknown) => error);
+  });
+
+  await phone.restoreAll();
+
+  expect(String(refusal)).toContain('A restore is under way');
+});
+
 describe('a restore that loses its connection', () => {
   beforeEach(async () => {
     await backUpScans(10);

@@ -1,4 +1,5 @@
 import { MANIFESTS_FOLDER, pageFileId } from '@/domain/drive-layout';
+import type { Manifest } from '@/domain/manifest';
 import { createFakeAccounts } from '../fakes/fake-accounts';
 import { createFakeDrive } from '../fakes/fake-drive';
 import { createFakeDrives, type DriveCall } from '../fakes/fake-drives';
@@ -34,7 +35,16 @@ export function createWorld() {
     return phone;
   }
 
+  /** The drive as something other than these phones reaches it. */
+  async function openDrive() {
+    const direct = createFakeDrives([drive]).open(async () => drive.link);
+    await direct.signIn();
+    return direct;
+  }
+
   const manifests = () => drive.files(MANIFESTS_FOLDER);
+  const manifestTexts = () =>
+    [...manifests().values()].map((bytes) => new TextDecoder().decode(bytes));
 
   return {
     server,
@@ -42,7 +52,11 @@ export function createWorld() {
     otherDrive,
     newPhone,
     manifestIds: () => [...manifests().keys()],
-    manifestTexts: () => [...manifests().values()].map((bytes) => new TextDecoder().decode(bytes)),
+    manifestTexts,
+    firstManifest: () => JSON.parse(present(manifestTexts()[0])) as Manifest,
+    openDrive,
+    putManifest: async (content: unknown) =>
+      (await openDrive()).putManifest(JSON.stringify(content)),
     dispose: () => phones.forEach((phone) => phone.dispose()),
 
     async phoneWithBackup() {
@@ -56,13 +70,6 @@ export function createWorld() {
       const phone = await newPhone();
       await phone.restoreAll();
       return phone;
-    },
-
-    /** Adds a manifest that no phone of this user wrote. */
-    async putManifest(content: unknown) {
-      const direct = createFakeDrives([drive]).open(async () => drive.link);
-      await direct.signIn();
-      return direct.putManifest(JSON.stringify(content));
     },
   };
 }

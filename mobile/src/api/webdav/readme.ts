@@ -18,5 +18,7 @@ manifests/ has the names, dates, amounts, folders and tags of your documents, as
 A file in it is named <time>-<SHA-256 of its bytes>.
 - Skip any file that does not match the hash in its name.
 - Read all the others. Where an id appears twice, the record with the later updatedAt is right.
+- A record with "deleted":true means that the document or folder was deleted.
+- Times count milliseconds since 1970. Amounts are in hundredths, such as paise.
 - A page's remoteFileId is its folder under pages/.
 `;

@@ -5,6 +5,9 @@ import type { PageEntry } from '@/domain/manifest';
 import { awaitingBytes, downloadRest } from '../download';
 import type { DocumentRun } from './restore-run';
 
+// A file can stay locked or unreadable for good, and must not hold up the rest.
+const WAITS_FOR_A_BUSY_PAGE = 3;
+
 export interface FetchedPage {
   /** It has a file already if this phone holds the same image. */
   page: Page;
@@ -18,14 +21,18 @@ export const isMissing = ({ page, image }: FetchedPage) => !page.fileName && !im
 /** Null when the page is gone from the drive, or damaged, or the drive cannot serve it. */
 async function downloadImage(run: DocumentRun, entry: PageEntry) {
   const { remoteFileId: fileId, sha256 } = entry;
-  const arrival = run.arrivals.get(fileId) ?? awaitingBytes(entry.bytes);
+  const arrival = run.arrivals.get(fileId) ?? { ...awaitingBytes(entry.bytes), busyReplies: 0 };
   run.arrivals.set(fileId, arrival);
   try {
     if (await downloadRest(run, { fileId, sha256 }, arrival, run.onProgress)) return arrival.bytes;
   } catch (error) {
-    if (!isDriveError(error, 'missing', 'unexpected', 'forbidden')) throw error;
+    if (isDriveError(error, 'busy') && arrival.busyReplies < WAITS_FOR_A_BUSY_PAGE) {
+      arrival.busyReplies += 1;
+      throw error;
+    }
+    if (!isDriveError(error, 'missing', 'unexpected', 'forbidden', 'busy')) throw error;
   }
-  run.arrivals.delete(fileId);
+  arrival.held = 0;
   return null;
 }
 

@@ -1,5 +1,5 @@
 import { localFolderId } from '@/db/backup/folder-versions';
-import { markSameAsDrive, takeDeletion } from '@/db/backup/merged-documents';
+import { claimsPageOfAnother, markSameAsDrive, takeDeletion } from '@/db/backup/merged-documents';
 import { forgetRemovedPage } from '@/db/backup/removed-pages';
 import type { RestoreOutcome } from '@/db/backup/restore-job';
 import { noteConfirmedBytes } from '@/db/backup/uploads';
@@ -63,6 +63,9 @@ export async function mergeDocument(
     if (previous) await takeDeletion(sql, incoming, services.clock.now());
     return { wasRestored: false, wasSetAside: wasInLibrary };
   }
+
+  // No phone writes such a record, and storing it would replace the other document's image.
+  if (await claimsPageOfAnother(sql, incoming)) return { wasRestored: false, wasSetAside: false };
 
   const kept = imagesIn(pages);
   const losesPages = imagesIn(previous?.pages ?? []).some((image) => !kept.includes(image));

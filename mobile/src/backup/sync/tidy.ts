@@ -7,6 +7,7 @@ import { packManifests } from '@/domain/manifest-packing';
 import type { Sql } from '@/services/sql';
 import type { DriveRun } from '../connect';
 import { inLanes } from '../lanes';
+import { downloadManifest } from '../manifest-index';
 import { writeManifest } from './write-records';
 
 /**
@@ -40,6 +41,12 @@ export async function tidyManifests(run: DriveRun): Promise<void> {
 
 /** A file that fails its hash may be another phone's upload in progress, so it is given a day. */
 export async function deleteDamagedManifests(run: DriveRun, lastReadAt: number): Promise<void> {
-  const damaged = await run.db.read((sql) => listDamagedSince(sql, lastReadAt - millisecondsInDay));
-  await inLanes(damaged, (fileId) => run.drive.delete(fileId));
+  const { db, drive } = run;
+  const damaged = await db.read((sql) => listDamagedSince(sql, lastReadAt - millisecondsInDay));
+  if (damaged.length === 0) return;
+
+  // If the drive garbles whatever it serves, the files themselves may well be sound.
+  const another = (await drive.findManifest()).find(({ fileId }) => !damaged.includes(fileId));
+  if (!another || (await downloadManifest(run, another)) === null) return;
+  await inLanes(damaged, (fileId) => drive.delete(fileId));
 }

@@ -1,6 +1,7 @@
-import type { Deletion } from '@/domain/manifest';
+import type { Deletion, DocumentEntry } from '@/domain/manifest';
 import type { Sql } from '@/services/sql';
 import { noteRemovedPages } from '../pages';
+import { JSON_LIST, selectNumber } from '../select';
 
 /** Clears what was noted about the version that the drive's has just replaced. */
 export async function markSameAsDrive(sql: Sql, id: string): Promise<void> {
@@ -19,4 +20,12 @@ export async function takeDeletion(sql: Sql, deletion: Deletion, now: number): P
   );
   await noteRemovedPages(sql, [deletion.id]);
   await markSameAsDrive(sql, deletion.id);
+}
+
+export async function claimsPageOfAnother(
+  sql: Sql,
+  { id, pages }: DocumentEntry,
+): Promise<boolean> {
+  const query = `SELECT count(*) AS value FROM pages WHERE id IN ${JSON_LIST} AND document_id <> ?`;
+  return (await selectNumber(sql, query, [JSON.stringify(pages.map((page) => page.id)), id])) > 0;
 }

@@ -27,10 +27,12 @@ export function endRestore(sql: Sql): Promise<void> {
   return sql.exec('DELETE FROM restore_job; DELETE FROM restore_queue');
 }
 
-/** Documents that this restore has already dealt with are not queued again. */
+/** A document that this restore has dealt with is queued again only if it has changed since. */
 export function queueWantedDocuments(sql: Sql): Promise<void> {
   return sql.exec(
-    `INSERT OR IGNORE INTO restore_queue (id, created_at, bytes) ${WANTED_DOCUMENTS}`,
+    `INSERT INTO restore_queue (id, created_at, bytes) ${WANTED_DOCUMENTS}
+     ON CONFLICT (id) DO UPDATE SET is_done = 0, bytes = excluded.bytes
+     WHERE (SELECT backup_state FROM documents WHERE id = excluded.id) IS NOT 'backed_up'`,
   );
 }
 
@@ -43,7 +45,8 @@ export function listDocumentsToRestore(sql: Sql): Promise<{ id: string; bytes: n
 
 export async function markRestored(sql: Sql, id: string, outcome: RestoreOutcome): Promise<void> {
   await sql.run(
-    'UPDATE restore_queue SET is_done = 1, was_restored = ?, was_set_aside = ? WHERE id = ?',
+    `UPDATE restore_queue SET is_done = 1, was_restored = was_restored OR ?, was_set_aside = was_set_aside OR ?
+     WHERE id = ?`,
     [Number(outcome.wasRestored), Number(outcome.wasSetAside), id],
   );
 }

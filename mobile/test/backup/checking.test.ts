@@ -1,0 +1,126 @@
+import { beforeNext, createWorld, pagePath, type Phone, type World } from '../support/backup-world';
+import { present } from '../support/test-library';
+
+let world: World;
+let phone: Phone;
+beforeEach(async () => {
+  world = createWorld();
+  phone = await world.phoneWithBackup();
+});
+afterEach(() => world.dispose());
+
+const TEN_PAGES = Array.from({ length: 10 }, (_, index) => `page ${index + 1}`);
+const restoredContents = async () => (await world.restoredPhone()).contents();
+
+let id: string;
+beforeEach(async () => {
+  id = await phone.save({}, TEN_PAGES);
+  await phone.backup.backUpNow();
+});
+
+describe('ordinary syncs', () => {
+  test('come round to every page, and resend one that is gone', async () => {
+    world.drive.remove(await pagePath(phone, id, 7));
+
+    for (let sync = 0; sync < 4; sync += 1) await phone.backup.backUpNow();
+
+    expect(await restoredContents()).toEqual(await phone.contents());
+  });
+
+  test.each(['pages/', 'manifests/', ''])(
+    'put everything back at once when Paperpeti/%s is deleted from the drive',
+    async (folder) => {
+      await phone.save({}, TEN_PAGES);
+      await phone.backup.backUpNow();
+      world.drive.remove(folder);
+
+      await phone.backup.backUpNow();
+
+      expect(await restoredContents()).toEqual(await phone.contents());
+    },
+  );
+
+  test('check the pages of an edited document before they call it backed up', async () => {
+    world.drive.remove(await pagePath(phone, id, 7));
+    await phone.edit(id, { note: 'Paid' });
+
+    await phone.backup.backUpNow();
+
+    expect(await restoredContents()).toEqual(await phone.contents());
+  });
+});
+
+describe('Check backup', () => {
+  test('confirms every page', async () => {
+    expect(await phone.backup.checkBackup()).toEqual({
+      pagesChecked: 10,
+      pagesResent: 0,
+      pagesMissing: 0,
+    });
+  });
+
+  test('resends the pages that are gone', async () => {
+    world.drive.remove(await pagePath(phone, id, 4));
+    world.drive.remove(await pagePath(phone, id, 8));
+
+    expect(await phone.backup.checkBackup()).toMatchObject({ pagesResent: 2, pagesMissing: 0 });
+    expect(await restoredContents()).toEqual(await phone.contents());
+  });
+
+  test('changes no record when it resends a page', async () => {
+    const before = world.manifestIds();
+    world.drive.remove(await pagePath(phone, id));
+
+    await phone.backup.checkBackup();
+
+    expect(world.manifestIds()).toEqual(before);
+  });
+
+  test('writes the records again when their manifest has been damaged', async () => {
+    world.drive.damage(present(world.manifestIds()[0]));
+
+    await phone.backup.checkBackup();
+
+    expect(await restoredContents()).toEqual(await phone.contents());
+  });
+
+  test('counts a page that neither the drive nor this phone holds', async () => {
+    world.drive.remove(await pagePath(phone, id));
+    const other = await world.restoredPhone();
+    await other.turnOnBackup();
+
+    expect(await other.backup.checkBackup()).toMatchObject({ pagesChecked: 10, pagesMissing: 1 });
+  });
+
+  test('keeps to Wi-Fi only', async () => {
+    phone.network.switchTo('mobile');
+
+    await expect(phone.backup.checkBackup()).rejects.toThrow('Wi-Fi only');
+  });
+});
+
+describe('pages left by a phone that was lost just after it recorded their deletion', () => {
+  let other: Phone;
+  beforeEach(async () => {
+    other = await world.restoredPhone();
+    await other.turnOnBackup();
+    await phone.library.trash.delete([id]);
+    phone.drives.afterCall(({ method }) => method === 'putManifest' && phone.life.killAfter());
+    await phone.backup.backUpNow();
+  });
+
+  test('are deleted by Check backup on another phone', async () => {
+    await other.backup.checkBackup();
+
+    expect(world.drive.files('pages/').size).toBe(0);
+  });
+
+  test('are kept if that phone holds a newer version of the document', async () => {
+    other.clock.advance(60_000);
+    beforeNext(other, 'listPages', () => other.edit(id, { note: 'Still needed' }));
+
+    await other.backup.checkBackup();
+
+    expect(world.drive.files('pages/').size).toBe(10);
+  });
+});

@@ -1,0 +1,204 @@
+import { selectValues } from '@/db/select';
+import { DriveError } from '@/domain/drive-error';
+import { readRecordsByHand } from '../support/backup-by-hand';
+import { beforeNext, createWorld, pagePath, type Phone, type World } from '../support/backup-world';
+
+let world: World;
+let phone: Phone;
+beforeEach(async () => {
+  world = createWorld();
+  phone = await world.phoneWithBackup();
+});
+afterEach(() => world.dispose());
+
+const pagesOnDrive = () => world.drive.files('pages/').size;
+const restoredNames = async () => (await world.restoredPhone()).find();
+
+async function backUp(name: string, pages?: string[]) {
+  const id = await phone.save({ name }, pages);
+  await phone.backup.backUpNow();
+  return id;
+}
+
+const everyStoredRow = () =>
+  phone.db.read(async (sql) => {
+    const tables = await selectValues(
+      sql,
+      "SELECT name AS value FROM sqlite_schema WHERE type = 'table'",
+    );
+    return JSON.stringify(
+      await Promise.all(tables.map((table) => sql.all(`SELECT * FROM ${table}`))),
+    );
+  });
+
+describe('a deleted document', () => {
+  test.each([
+    ['waits in Recently deleted', false],
+    ['is erased before the next sync', true],
+  ])('that %s leaves only an id and a time on the drive', async (_, isErased) => {
+    const id = await backUp('Biopsy report');
+    await phone.library.trash.delete([id]);
+    const { updatedAt } = await phone.read(id);
+    if (isErased) await phone.library.trash.erase([id]);
+
+    await phone.backup.backUpNow();
+
+    expect(readRecordsByHand(world.drive)).toEqual([{ id, updatedAt, deleted: true }]);
+    expect(pagesOnDrive()).toBe(0);
+  });
+
+  test('takes nothing from the documents that shared its manifest', async () => {
+    await phone.save({ name: 'Kept' });
+    await phone.library.trash.delete([await backUp('Deleted')]);
+
+    await phone.backup.backUpNow();
+
+    expect(await restoredNames()).toEqual(['Kept']);
+  });
+
+  test('is deleted from the drive even if it never showed as backed up', async () => {
+    const id = await phone.save();
+    const stopKilling = phone.drives.afterCall(
+      ({ method }) => method === 'putManifest' && phone.relaunch(),
+    );
+    await phone.backup.backUpNow();
+    stopKilling();
+    await phone.library.trash.delete([id]);
+
+    await phone.backup.backUpNow();
+
+    expect(await restoredNames()).toEqual([]);
+  });
+
+  test('leaves nothing behind when it is deleted while its first page is starting', async () => {
+    const id = await phone.save({ name: 'Biopsy report' });
+    beforeNext(phone, 'startUpload', () => phone.library.trash.delete([id]));
+
+    await phone.backup.backUpNow();
+
+    expect(pagesOnDrive()).toBe(0);
+    expect(world.manifestTexts().join()).not.toContain('Biopsy');
+  });
+
+  test('makes room on a full drive before the next page is sent', async () => {
+    await phone.library.trash.delete([await backUp('Old')]);
+    phone.drives.beforeCall(({ method }) => {
+      if (method === 'putChunk' && pagesOnDrive() > 0) throw new DriveError('full');
+    });
+
+    await backUp('New');
+
+    expect(await restoredNames()).toEqual(['New']);
+  });
+
+  test('that is recovered outlives a late request to delete its pages', async () => {
+    const id = await backUp('Passport', ['front']);
+    const oldPath = await pagePath(phone, id);
+    await phone.library.trash.delete([id]);
+    await phone.library.trash.recover([id]);
+    await phone.backup.backUpNow();
+
+    world.drive.remove(oldPath);
+
+    expect(await (await world.restoredPhone()).pagesShown(id)).toEqual(['front']);
+  });
+
+  test('once erased leaves no details on the phone, even while backup is off', async () => {
+    const id = await backUp('Biopsy report');
+    await phone.backup.turnOff();
+    await phone.library.trash.delete([id]);
+
+    await phone.library.trash.erase([id]);
+
+    expect(await everyStoredRow()).not.toContain('Biopsy');
+  });
+
+  test('once erased does not come back into the index with an old manifest', async () => {
+    const id = await backUp('Biopsy report');
+    await phone.library.trash.delete([id]);
+    await phone.library.trash.erase([id]);
+    await world.putManifest(world.firstManifest());
+
+    await phone.restorer.look();
+
+    expect(await everyStoredRow()).not.toContain('Biopsy');
+  });
+});
+
+describe('a removed page', () => {
+  let id: string;
+  beforeEach(async () => {
+    id = await backUp('Lease', ['front', 'back']);
+  });
+
+  test('leaves the drive at the next sync', async () => {
+    await phone.removeFirstPage(id);
+
+    await phone.backup.backUpNow();
+
+    expect(pagesOnDrive()).toBe(1);
+  });
+
+  test('stays until its removal is in a manifest', async () => {
+    await phone.removeFirstPage(id);
+    world.drive.refuse('full');
+
+    await phone.backup.backUpNow();
+
+    expect(pagesOnDrive()).toBe(2);
+  });
+
+  test("stays while another phone's newer version names it", async () => {
+    const other = await world.restoredPhone();
+    await other.turnOnBackup();
+    other.clock.advance(60_000);
+    await other.edit(id, { note: 'Renewed' });
+    await other.backup.backUpNow();
+    await phone.removeFirstPage(id);
+
+    await phone.backup.backUpNow();
+
+    expect(pagesOnDrive()).toBe(2);
+  });
+});
+
+test("a deleted folder's name leaves the drive", async () => {
+  const folder = await phone.library.filing.createFolder('Divorce');
+  await phone.save({ folderId: folder.id });
+  await phone.backup.backUpNow();
+  await phone.library.filing.deleteFolder(folder.id);
+
+  await phone.backup.backUpNow();
+
+  expect(world.manifestTexts().join()).not.toContain('Divorce');
+});
+
+describe('an empty phone never empties the drive', () => {
+  beforeEach(async () => {
+    for (const name of ['One', 'Two', 'Three']) await backUp(name);
+  });
+
+  test('after "Delete all local data" and turning backup on again', async () => {
+    await phone.backup.holdDuring(() =>
+      Promise.all([phone.library.wipe(), phone.settings.clear()]),
+    );
+    await phone.turnOnBackup();
+
+    await phone.backup.checkBackup();
+
+    expect(await (await world.newPhone()).restoreAll()).toMatchObject({
+      restored: 3,
+      incomplete: [],
+    });
+  });
+
+  test('when a new phone skips Restore and saves a document', async () => {
+    const newPhone = await world.phoneWithBackup();
+    newPhone.clock.advance(60_000);
+    await newPhone.save({ name: 'Four' });
+
+    await newPhone.backup.backUpNow();
+
+    expect(await restoredNames()).toEqual(['Four', 'Three', 'Two', 'One']);
+  });
+});

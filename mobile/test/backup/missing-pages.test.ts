@@ -1,0 +1,103 @@
+import { DriveError, type DriveErrorReason } from '@/domain/drive-error';
+import { beforeNext, createWorld, pagePath, type Phone, type World } from '../support/backup-world';
+
+let world: World;
+let oldPhone: Phone;
+let phone: Phone;
+let id: string;
+let lostPath: string;
+
+beforeEach(async () => {
+  world = createWorld();
+  oldPhone = await world.phoneWithBackup();
+  phone = await world.newPhone();
+  for (const name of ['Deed', 'Will', 'Lease']) {
+    id = await oldPhone.save(
+      { name },
+      Array.from({ length: 10 }, (_, index) => `${name} ${index + 1}`),
+    );
+  }
+  await oldPhone.backup.backUpNow();
+  lostPath = await pagePath(oldPhone, id);
+});
+afterEach(() => world.dispose());
+
+const refuseLostPage = (reason: DriveErrorReason) =>
+  phone.drives.beforeCall(({ target }) => {
+    if (target === lostPath) throw new DriveError(reason);
+  });
+
+test.each<[string, () => unknown]>([
+  ['missing', () => world.drive.remove(lostPath)],
+  ['damaged', () => world.drive.damage(lostPath)],
+  ['answered with an error', () => refuseLostPage('unexpected')],
+])('when 1 of 30 pages is %s, 29 come back and the loss is named', async (_, lose) => {
+  lose();
+
+  const result = await phone.restoreAll();
+
+  const pages = (await phone.contents()).flatMap((each) => each.pages);
+  expect(pages.filter((page) => page.image === page.sha256)).toHaveLength(29);
+  expect(result.incomplete).toEqual([{ id, name: 'Lease', missingPages: [1] }]);
+});
+
+test('a page that is locked is waited for, and named as missing only if it stays locked', async () => {
+  refuseLostPage('busy');
+  const phases = [];
+
+  for (let run = 0; run < 4; run += 1) {
+    await phone.restorer.restore();
+    phases.push(phone.restorer.state.getState().phase);
+  }
+
+  expect(phases).toEqual(['interrupted', 'interrupted', 'interrupted', 'done']);
+});
+
+test('a Wi-Fi login page that appears part-way does not pass for missing pages', async () => {
+  await phone.restorer.look();
+  beforeNext(phone, 'download', () => world.drive.refuse('unexpected'));
+
+  await phone.restorer.restore();
+
+  expect(phone.restorer.state.getState().phase).toBe('interrupted');
+  expect(await phone.find()).toEqual([]);
+});
+
+test('a page that another phone removes during the restore leads to the newer record', async () => {
+  await phone.restorer.look();
+  beforeNext(phone, 'download', async () => {
+    await oldPhone.removeFirstPage(id);
+    await oldPhone.backup.backUpNow();
+  });
+
+  await phone.restoreAll();
+
+  expect(await phone.contents()).toEqual(await oldPhone.contents());
+});
+
+test('a missing page keeps its place through an edit, and a later restore fills it', async () => {
+  world.drive.remove(lostPath);
+  await phone.restoreAll();
+  await oldPhone.backup.checkBackup();
+  await phone.turnOnBackup();
+  await phone.edit(id, { note: 'First page missing' });
+  await phone.backup.backUpNow();
+
+  await phone.restoreAll();
+
+  expect(await phone.pagesShown(id)).toEqual(await oldPhone.pagesShown(id));
+  expect(await phone.read(id)).toMatchObject({ note: 'First page missing' });
+});
+
+test('a merge keeps an image that the drive has lost, and the next sync sends it back', async () => {
+  await phone.restoreAll();
+  await oldPhone.edit(id, { note: 'Renewed' });
+  await oldPhone.backup.backUpNow();
+  world.drive.remove(lostPath);
+  await phone.restoreAll();
+  await phone.turnOnBackup();
+
+  await phone.backup.backUpNow();
+
+  expect(await (await world.restoredPhone()).contents()).toEqual(await oldPhone.contents());
+});
