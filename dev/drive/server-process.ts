@@ -40,7 +40,11 @@ export async function startServerProcess(
   const { args, config } = describeLaunch(place);
   await writeFile(place.configFile, config);
 
-  const env = { PATH: `${process.env.PATH}:/usr/sbin`, HOME: place.home };
+  const env = {
+    PATH: `${process.env.PATH}:/usr/sbin`,
+    HOME: place.home,
+    NODE_ENV: process.env.NODE_ENV,
+  };
   const server = spawn(program.command, args, {
     ...user,
     env,

@@ -140,6 +140,17 @@ describe('a sync', () => {
     },
   );
 
+  test('does not record a page that was added meanwhile before it has sent it', async () => {
+    const phone = await world.phoneWithBackup();
+    const id = await phone.save({}, ['front']);
+    beforeNext(phone, 'putChunk', () => phone.addPage(id, 'back'));
+    phone.drives.afterCall(({ method }) => method === 'putManifest' && phone.life.killAfter());
+
+    await phone.backup.backUpNow();
+
+    expect(await (await world.restoredPhone()).pagesShown(id)).toEqual(['front', 'back']);
+  });
+
   test('fails a document whose image is damaged on the phone, and sends the others', async () => {
     const phone = await world.phoneWithBackup();
     const [damaged, sound] = [await phone.save(), await phone.save()];

@@ -92,6 +92,18 @@ describe('Check backup', () => {
     expect(await other.backup.checkBackup()).toMatchObject({ pagesChecked: 10, pagesMissing: 1 });
   });
 
+  test("resends a page that another phone's newer version names, and that phone lacks", async () => {
+    world.drive.remove(await pagePath(phone, id));
+    const other = await world.restoredPhone();
+    await other.turnOnBackup();
+    await other.edit(id, { note: 'First page missing' });
+    await other.backup.backUpNow();
+
+    await phone.backup.checkBackup();
+
+    expect(await (await world.restoredPhone()).pagesShown(id)).toEqual(TEN_PAGES);
+  });
+
   test('keeps to Wi-Fi only', async () => {
     phone.network.switchTo('mobile');
 

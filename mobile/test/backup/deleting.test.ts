@@ -103,6 +103,20 @@ describe('a deleted document', () => {
     expect(await (await world.restoredPhone()).pagesShown(id)).toEqual(['front']);
   });
 
+  test('that is erased during a sync keeps its record until its deletion is written', async () => {
+    const id = await backUp('Passport');
+    beforeNext(phone, 'putChunk', async () => {
+      await phone.library.trash.delete([id]);
+      await phone.library.trash.erase([id]);
+    });
+    const isRecorded: boolean[] = [];
+    phone.drives.afterCall(() => isRecorded.push(world.manifestTexts().join().includes(id)));
+
+    await backUp('Rent receipt');
+
+    expect(isRecorded).not.toContain(false);
+  });
+
   test('once erased leaves no details on the phone, even while backup is off', async () => {
     const id = await backUp('Biopsy report');
     await phone.backup.turnOff();
@@ -148,13 +162,13 @@ describe('a removed page', () => {
     expect(pagesOnDrive()).toBe(2);
   });
 
-  test("stays while another phone's newer version names it", async () => {
+  test('stays when another phone records a newer version that names it, even mid-sync', async () => {
     const other = await world.restoredPhone();
     await other.turnOnBackup();
     other.clock.advance(60_000);
     await other.edit(id, { note: 'Renewed' });
-    await other.backup.backUpNow();
     await phone.removeFirstPage(id);
+    beforeNext(phone, 'putManifest', () => other.backup.backUpNow());
 
     await phone.backup.backUpNow();
 

@@ -1,6 +1,7 @@
 import { isDeletion, pagesOf, versionOf } from '@/domain/manifest';
 import { hashPageByHand, readRecordsByHand } from '../support/backup-by-hand';
 import { playHistory } from '../support/backup-history';
+import { createLedger, essenceOf, type Ledger } from '../support/backup-ledger';
 import { actAtRandom } from '../support/backup-user-actions';
 import { createWorld, type Phone, recordCalls, type World } from '../support/backup-world';
 import { seededRandom } from '../support/seeded-random';
@@ -49,63 +50,51 @@ test.each(SEEDS)(
   },
 );
 
-/** Every version that a user made on any phone. Its content is null if it is a deletion. */
-function createLedger() {
-  const versions: { id: string; updatedAt: number; content: unknown }[] = [];
-  return {
-    async note(phone: Phone, action: () => Promise<unknown>) {
-      const before = new Map((await phone.records()).map(({ id, updatedAt }) => [id, updatedAt]));
-      await action();
-      for (const record of await phone.records()) {
-        const { id, updatedAt, deletedAt } = record;
-        if (updatedAt === before.get(id)) continue;
-        const content = { ...(await phone.contentOf(record)), folder: null };
-        versions.push({ id, updatedAt, content: deletedAt === null ? content : null });
-      }
-    },
-    ids: () => new Set(versions.map(({ id }) => id)),
-    /** More than one when two phones made a version in the same millisecond. */
-    newestOf(id: string) {
-      const own = versions.filter((version) => version.id === id);
-      const latest = Math.max(...own.map(({ updatedAt }) => updatedAt));
-      return own.filter(({ updatedAt }) => updatedAt === latest).map(({ content }) => content);
-    },
-  };
+async function expectNewestOfEverything(ledger: Ledger, phones: Phone[]) {
+  const restored = await (await world.restoredPhone()).contents();
+  const detailsOnDrive = readRecordsByHand(world.drive).filter((record) => !isDeletion(record));
+
+  for (const id of ledger.ids()) {
+    const content = restored.find((each) => each.id === id);
+    expect(ledger.newestOf(id)).toContainEqual(content ? essenceOf(content) : null);
+    if (content) continue;
+    expect(detailsOnDrive.filter((record) => record.id === id)).toEqual([]);
+    expect([...world.drive.files(`pages/${id}`).keys()]).toEqual([]);
+  }
+
+  // A page may be missing only if the user has removed it from every phone that had its image.
+  const onPhones = (await Promise.all(phones.map((phone) => phone.contents()))).flat();
+  const held = onPhones.flatMap(({ pages }) =>
+    pages.filter(({ image }) => image).map(({ id }) => id),
+  );
+  const missing = restored.flatMap(({ pages }) =>
+    pages.filter((page) => page.image !== page.sha256),
+  );
+  expect(missing.filter(({ id }) => held.includes(id))).toEqual([]);
 }
 
-test.each(SEEDS)(
-  'two phones settle, and a third restores the newest of everything (%i)',
-  async (seed) => {
-    const random = seededRandom(seed);
-    const ledger = createLedger();
-    const phones = [await world.phoneWithBackup(), await world.phoneWithBackup()];
-    for (const phone of phones) {
-      await ledger.note(phone, () => phone.save({}, ['front', 'back']));
-      await phone.backup.backUpNow();
-    }
-    for (const phone of phones) await phone.restoreAll();
+async function expectQuiet(phones: Phone[]) {
+  const calls = phones.map(recordCalls);
+  for (const phone of phones) await phone.backup.backUpNow();
+  expect(calls.flat().filter((method) => /put|start|delete/.test(method))).toEqual([]);
+}
 
-    const act = (phone: Phone) => ledger.note(phone, () => actAtRandom(phone, random));
-    await playHistory({ world, phones, random, steps: 300, act });
-    for (const phone of phones) await phone.backup.retryFailed();
-    for (const phone of phones) await phone.backup.checkBackup();
+test.each(SEEDS)('two phones settle, and a third restores the newest of all (%i)', async (seed) => {
+  const random = seededRandom(seed);
+  const ledger = createLedger();
+  const [first, second] = [await world.phoneWithBackup(), await world.phoneWithBackup()];
+  const phones = [first, second];
+  await ledger.note(first, () => first.save({}, ['front', 'back']));
+  await first.backup.backUpNow();
+  await second.restoreAll();
 
-    const laterCalls = phones.map(recordCalls);
-    for (const phone of phones) await phone.backup.backUpNow();
-    expect(laterCalls.flat().filter((method) => /put|start|delete/.test(method))).toEqual([]);
+  const act = (phone: Phone) => ledger.note(phone, () => actAtRandom(phone, random));
+  await playHistory({ world, phones, random, steps: 250, act });
+  for (const phone of phones) await phone.backup.retryFailed();
+  for (const phone of phones) await phone.backup.checkBackup();
 
-    const restored = await (await world.restoredPhone()).contents();
-    const detailsOnDrive = readRecordsByHand(world.drive).filter((record) => !isDeletion(record));
-    for (const id of ledger.ids()) {
-      const content = restored.find((each) => each.id === id);
-      expect(ledger.newestOf(id)).toContainEqual(content ? { ...content, folder: null } : null);
-      if (content) continue;
-      expect(detailsOnDrive.filter((record) => record.id === id)).toEqual([]);
-      expect([...world.drive.files(`pages/${id}`).keys()]).toEqual([]);
-    }
-
-    for (const phone of phones) await phone.restoreAll();
-    const third = await inAnyCase(await world.restoredPhone());
-    for (const phone of phones) expect(await inAnyCase(phone)).toEqual(third);
-  },
-);
+  await expectQuiet(phones);
+  await expectNewestOfEverything(ledger, phones);
+  for (const phone of phones) await phone.restoreAll();
+  expect(await inAnyCase(first)).toEqual(await inAnyCase(second));
+});

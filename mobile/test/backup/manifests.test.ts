@@ -162,7 +162,10 @@ describe('tidying', () => {
 
   test('keeps the old files when the new one does not read back', async () => {
     await backUpOneByOne(19);
-    beforeNext(phone, 'download', () => world.drive.damage(present(world.manifestIds().at(-1))));
+    phone.drives.afterCall(({ method, target }) => {
+      const isRewrite = method === 'putManifest' && target?.includes('Bill 19');
+      if (isRewrite) world.drive.damage(present(world.manifestIds().at(-1)));
+    });
 
     await backUpOneByOne(1);
 

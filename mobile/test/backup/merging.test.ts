@@ -50,6 +50,15 @@ describe("a version that loses to another phone's", () => {
     expect(await hasLost()).toBe(false);
   });
 
+  test('is still not sent after another edit that is earlier too', async () => {
+    await phone.addPage(id, 'annex');
+
+    await phone.backup.backUpNow();
+
+    expect(await phone.stateOf(id)).toBe('local');
+    expect(world.drive.files('pages/').size).toBe(2);
+  });
+
   test('wins again with a later edit', async () => {
     phone.clock.advance(2 * millisecondsInHour);
     await phone.edit(id, { note: 'Latest edit' });

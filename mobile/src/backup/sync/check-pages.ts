@@ -1,7 +1,14 @@
-import { listCheckedLongestAgo, noteConfirmedBytes, type PageOnDrive } from '@/db/backup/uploads';
+import {
+  listCheckedLongestAgo,
+  listSharedUploads,
+  noteConfirmedBytes,
+  type PageOnDrive,
+} from '@/db/backup/uploads';
 import { pageFileId, sessionUrlOf } from '@/domain/drive-layout';
 import type { DriveRun } from '../connect';
 import { inLanes, LANES } from '../lanes';
+import { sendPage } from './send-page';
+import type { SyncRun } from './sync-run';
 
 /** Asks the drive about the pages checked longest ago, and returns the ids of those that are gone. */
 export async function checkPages({ db, drive }: DriveRun, count: number): Promise<string[]> {
@@ -23,4 +30,12 @@ export async function spotCheckPages(run: DriveRun): Promise<void> {
   let gone: string[];
   do gone = await checkPages(run, LANES);
   while (gone.length > 0);
+}
+
+/** A document that has lost is never queued, yet may hold the last copy of a page that the winner names. */
+export async function resendSharedPages(run: SyncRun): Promise<void> {
+  const pages = await run.db.read(listSharedUploads);
+  const left = pages.reduce((sum, page) => sum + page.bytes - page.uploadedBytes, 0);
+  run.meter.expect({ sent: 0, left });
+  await inLanes(pages, (page) => sendPage(run, page));
 }

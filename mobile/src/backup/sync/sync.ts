@@ -1,6 +1,6 @@
 import { hasWorkWaiting, queueEdits, takeDeletions } from '@/db/backup/queue';
 import { refreshIndex } from '../manifest-index';
-import { spotCheckPages } from './check-pages';
+import { resendSharedPages, spotCheckPages } from './check-pages';
 import { deleteRemovedPages } from './delete-pages';
 import { sendBatch } from './send-batch';
 import type { SyncRun } from './sync-run';
@@ -29,6 +29,7 @@ export async function sync(run: SyncRun): Promise<void> {
   }
 
   await deleteRemovedPages(run);
+  await resendSharedPages(run);
   await tidyManifests(run);
   await deleteDamagedManifests(run, listedAt);
 }

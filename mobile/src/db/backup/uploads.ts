@@ -16,15 +16,16 @@ export interface Upload extends PageOnDrive {
   uploadedBytes: number;
 }
 
+const UPLOAD_COLUMNS = `pages.id, document_id AS documentId, bytes, file_name AS fileName, sha256,
+  upload_session_url AS sessionUrl, uploaded_bytes AS uploadedBytes`;
+
 /**
  * Largest first, but each document's pages together, so that documents finish one after another.
  * A page whose image is missing from this phone has nothing to send, and is left out.
  */
 export function listUploads(sql: Sql, documentIds: string[]): Promise<Upload[]> {
   return sql.all(
-    `SELECT id, document_id AS documentId, bytes, file_name AS fileName, sha256,
-       upload_session_url AS sessionUrl, uploaded_bytes AS uploadedBytes
-     FROM pages WHERE document_id IN ${JSON_LIST} AND file_name IS NOT NULL
+    `SELECT ${UPLOAD_COLUMNS} FROM pages WHERE document_id IN ${JSON_LIST} AND file_name IS NOT NULL
      ORDER BY max(bytes) OVER (PARTITION BY document_id) DESC, document_id, bytes DESC`,
     [JSON.stringify(documentIds)],
   );
@@ -58,8 +59,23 @@ export async function noteConfirmedBytes(
   return changes > 0;
 }
 
+// The document has lost to another phone's version, and that version has this page too.
+const SHARED_WITH_WINNER = `losing_version = documents.updated_at AND EXISTS (
+  SELECT 1 FROM manifest_records
+  WHERE kind = 'documents' AND id = document_id AND wins AND instr(body, pages.id))`;
+
+/** Pages that the drive lacks, that this phone holds, and that another phone's record needs. */
+export function listSharedUploads(sql: Sql): Promise<Upload[]> {
+  return sql.all(
+    `SELECT ${UPLOAD_COLUMNS} FROM documents CROSS JOIN pages ON document_id = documents.id
+     WHERE losing_version IS NOT NULL AND deleted_at IS NULL
+       AND remote_file_id IS NULL AND file_name IS NOT NULL AND ${SHARED_WITH_WINNER}`,
+  );
+}
+
 const BACKED_UP_PAGES = `pages CROSS JOIN documents ON documents.id = document_id
-  WHERE check_order IS NOT NULL AND backup_state = 'backed_up' AND deleted_at IS NULL`;
+  WHERE check_order IS NOT NULL AND deleted_at IS NULL
+    AND (backup_state = 'backed_up' OR ${SHARED_WITH_WINNER})`;
 
 export function listCheckedLongestAgo(sql: Sql, count: number): Promise<PageOnDrive[]> {
   return sql.all(

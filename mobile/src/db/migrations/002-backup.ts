@@ -10,6 +10,7 @@ export const backup = `
   ALTER TABLE documents ADD COLUMN losing_version INTEGER;
   CREATE INDEX documents_to_queue ON documents (backup_state)
     WHERE backup_state = 'local' AND losing_version IS NOT updated_at;
+  CREATE INDEX documents_losing ON documents (losing_version) WHERE losing_version IS NOT NULL;
   CREATE INDEX documents_in_queue ON documents (backup_state, deleted_at, created_at, id, queued_at)
     WHERE queued_at IS NOT NULL;
 
