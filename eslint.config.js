@@ -44,7 +44,7 @@ const zones = [
 const PLAIN_TYPESCRIPT = [...CAPABILITIES, 'documents', 'store', 'db', 'domain', 'api'];
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', '{mobile,dev}/{android,ios}', 'dev/screenshots']),
+  globalIgnores(['**/dist', '**/.expo', '{mobile,dev}/{android,ios}', 'dev/{screenshots,public}']),
   expo,
   {
     settings: {
@@ -71,6 +71,10 @@ module.exports = defineConfig([
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unused-vars': [
         'error',

@@ -39,6 +39,7 @@ async function walk(
     viewport,
     deviceScaleFactor: 2,
     permissions: ['camera'],
+    timezoneId: 'Asia/Kolkata',
   });
   await context.addInitScript(`localStorage.settings ??= '{"theme":"${theme}"}'`);
   const page = await context.newPage();

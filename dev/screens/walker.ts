@@ -7,9 +7,12 @@ type Name = string | RegExp;
 // Longer than any sheet or screen takes to slide.
 const ANIMATION_MS = 450;
 
-// A browser outlines what has focus, and mirrors its camera as if for a selfie.
-const AS_ON_A_PHONE =
-  '#dev-tab { display: none } :focus { outline: none } video { transform: none !important }';
+// A browser outlines what has focus, mirrors its camera, and paints the knob of a switch teal.
+const AS_ON_A_PHONE = `
+  #dev-tab { display: none }
+  :focus { outline: none }
+  video { transform: none !important }
+  div:has(+ input[role="switch"]) { background: white !important; transition: none }`;
 
 export type Walker = ReturnType<typeof createWalker>;
 
@@ -31,7 +34,7 @@ export function createWalker(page: Page, folder: string, tour: string) {
     /** Runs one of the dev panel's commands. */
     command: (name: string) => page.evaluate(`devCommands[${JSON.stringify(name)}]()`),
 
-    async picture(name: string) {
+    picture: async (name: string) => {
       await page.waitForTimeout(ANIMATION_MS);
       pictures += 1;
       await page.screenshot({

@@ -2,5 +2,6 @@
 declare namespace NodeJS {
   interface ProcessEnv {
     EXPO_PUBLIC_API_URL?: string;
+    [name: string]: string | undefined;
   }
 }

@@ -34,7 +34,7 @@ export async function backup({ tap, type, see, picture, command }: Walker) {
   await command('Drive: back to normal');
   await command('Drive: slow');
   await tap('Try again');
-  await see(/^\d documents pending/);
+  await see(/pending \(\d+ KB\)/);
   await picture('running');
   await see('Everything is backed up');
   await tap(/^Check backup/);

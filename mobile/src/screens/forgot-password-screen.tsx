@@ -39,7 +39,7 @@ function AskForCode({ email, onSent }: { email: string; onSent: (email: string) 
   return (
     <BrandColumn
       title="Reset by email"
-      message="We will send you a code to set a new password with."
+      message="We will send you a code, with which you can set a new password."
     >
       <Banner
         kind="tip"

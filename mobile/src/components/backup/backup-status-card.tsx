@@ -13,6 +13,7 @@ export function BackupStatusCard() {
   const { status, figures } = useBackupOverview();
   const { pending, pendingBytes } = figures;
   const size = pendingBytes > 0 ? ` (${formatBytes(pendingBytes)})` : '';
+  const working = status.phase === 'running' || status.phase === 'checking';
   const count = pending > 0 ? ` (${groupInLakhs(pending)})` : '';
 
   return (
@@ -39,7 +40,7 @@ export function BackupStatusCard() {
       {!['off', 'lapsed', 'waiting_for_wifi'].includes(status.phase) && (
         <Button
           label={`Back up now${count}`}
-          busy={status.phase === 'running' || status.phase === 'checking'}
+          busy={working}
           onPress={() => void backup.backUpNow()}
         />
       )}

@@ -24,7 +24,7 @@ export function CheckBackupRow() {
     isPending,
     data: result,
     error,
-  } = useMutation({ mutationFn: backup.checkBackup });
+  } = useMutation({ mutationFn: () => backup.checkBackup() });
   return (
     <>
       <MenuRow

@@ -8,9 +8,11 @@ import { useApp } from '@/hooks/use-app';
 import { useColours } from '@/hooks/use-theme';
 import { PageImage } from '../document/page-image';
 import { Card } from '../ui/card';
+import { Dialog } from '../ui/dialog';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { Row } from '../ui/layout';
+import { useOverlays } from '../ui/overlay-host';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
@@ -22,7 +24,7 @@ export function PageStrip({ draft: { id: draftId, pages } }: { draft: Draft }) {
   const move = useAction(({ pageId, to }: { pageId: string; to: number }) =>
     draftPages.move(draftId, pageId, to),
   );
-  const remove = useAction((pageId: string) => draftPages.remove(draftId, pageId));
+  const overlays = useOverlays();
 
   return (
     <ScrollView
@@ -35,6 +37,15 @@ export function PageStrip({ draft: { id: draftId, pages } }: { draft: Draft }) {
       {pages.map(({ page }, index) => {
         const name = `page ${index + 1}`;
         const adjust = () => navigation.navigate('AdjustPage', { draftId, index });
+        const confirmRemoval = () =>
+          overlays.show(
+            <Dialog
+              title={`Remove ${name}?`}
+              confirmLabel="Remove"
+              dangerous
+              onConfirm={() => draftPages.remove(draftId, page.id)}
+            />,
+          );
         return (
           <Card key={page.id} flush>
             <Touchable aria-hidden onPress={adjust} style={{ backgroundColor: colours.raised }}>
@@ -54,7 +65,7 @@ export function PageStrip({ draft: { id: draftId, pages } }: { draft: Draft }) {
                 icon="trash-outline"
                 size={20}
                 label={`Remove ${name}`}
-                onPress={() => remove.run(page.id)}
+                onPress={confirmRemoval}
               />
               {index < pages.length - 1 && (
                 <IconButton

@@ -19,11 +19,12 @@ export function EmptyState({ icon, message, children }: Props) {
       <Text tone="muted" centred>
         {message}
       </Text>
-      {children}
+      {children && <Column style={styles.nextStep}>{children}</Column>}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   empty: { alignItems: 'center', paddingVertical: SPACE.xxl, paddingHorizontal: SPACE.l },
+  nextStep: { minWidth: 180, maxWidth: '100%' },
 });

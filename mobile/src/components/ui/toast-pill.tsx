@@ -10,7 +10,8 @@ import { Button } from './button';
 import { Row } from './layout';
 import { Text } from './text';
 
-const SHOWN_FOR_MS = 6000;
+const TIME_TO_UNDO_MS = 7000;
+const timeToRead = (message: string) => 2000 + 50 * message.length;
 // Clear of the tab bar and its raised button.
 const HEIGHT_ABOVE_INSET = 96;
 
@@ -27,7 +28,7 @@ export function ToastPill() {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(toasts.hide, SHOWN_FOR_MS);
+    const timer = setTimeout(toasts.hide, toast.undo ? TIME_TO_UNDO_MS : timeToRead(toast.message));
     return () => clearTimeout(timer);
   }, [toast, toasts]);
 

@@ -12,8 +12,9 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
 }
 
-/** Under every control: large enough for a thumb, and dimmed while pressed or disabled. */
+/** Under every control: large enough for a thumb, and dimmed while pressed or out of use. */
 export function Touchable({ style, role = 'button', disabled, onPress, ...props }: Props) {
+  const outOfUse = disabled && !props['aria-busy'];
   return (
     <Pressable
       role={role}
@@ -23,7 +24,7 @@ export function Touchable({ style, role = 'button', disabled, onPress, ...props 
         styles.target,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        outOfUse && styles.disabled,
       ]}
       {...props}
     />
