@@ -3,11 +3,10 @@ import type { Outline } from './outlines';
 import { linesOf } from './sides';
 import { spotsRightOf, type Spot } from './spots';
 
-const FINALISTS = 40;
+const FINALISTS = 24;
+/** When this many of the best all cut through print, there is no page to be sure of. */
 const SHORTLIST = 6;
 const PRINT_WEIGHT = 6;
-const COVERAGE_POWER = 1;
-const PURITY_POWER = 0.5;
 
 /** Edges alone cannot tell a page from a box printed on it, or from the mat it lies on. Colour can. */
 export function chooseOutline(outlines: Outline[], spots: Spot[]): Outline | undefined {
@@ -17,15 +16,15 @@ export function chooseOutline(outlines: Outline[], spots: Spot[]): Outline | und
     if (inside.length === 0) return 0;
     const coverage = content(inside) / allContent;
     const purity = inside.reduce((sum, spot) => sum + spot.pageLikelihood, 0) / inside.length;
-    return support * coverage ** COVERAGE_POWER * purity ** PURITY_POWER;
+    return support * coverage * Math.sqrt(purity);
   }
 
   return outlines
     .slice(0, FINALISTS)
-    .map((outline) => ({ ...outline, merit: merit(outline) }))
+    .map((outline) => ({ outline, merit: merit(outline) }))
     .sort((a, b) => b.merit - a.merit)
     .slice(0, SHORTLIST)
-    .find((outline) => !leavesPrintOut(outline, spots));
+    .find(({ outline }) => !leavesPrintOut(outline, spots))?.outline;
 }
 
 /** How much of the page these spots seem to hold. */

@@ -3,10 +3,14 @@ import type { Bitmap } from '@/services/imaging';
 import { clamp, median } from './statistics';
 
 /** One number, with brightness in its top byte, so that `Math.max` picks the brighter colour. */
-export type Colour = number;
+type Colour = number;
 
 /** A change of tint marks a new surface more surely than a change of light does. */
 const TINT_WEIGHT = 1.5;
+const DEEPEST_SHADOW = 0.6;
+const SAME_SURFACE_CONTRAST = 0.15;
+/** Added to the light wherever it divides, or noise in the dark would look like contrast. */
+export const NOISE_FLOOR = 40;
 
 export function colourOf(red: number, green: number, blue: number): Colour {
   return (((red + 2 * green + blue) >> 3) << 24) | (red << 16) | (green << 8) | blue;
@@ -48,7 +52,20 @@ export function usualTone(tones: Tone[]): Tone {
 /** As a share of the light, so that it is the same in a dim room and a bright one. */
 export function contrast(a: Tone, b: Tone): number {
   const tint = Math.abs(a.warmth - b.warmth) + Math.abs(a.greenness - b.greenness);
-  return (Math.abs(a.light - b.light) + TINT_WEIGHT * tint) / (Math.max(a.light, b.light) + 40);
+  return (
+    (Math.abs(a.light - b.light) + TINT_WEIGHT * tint) / (Math.max(a.light, b.light) + NOISE_FLOOR)
+  );
+}
+
+/** Whether `tone` could be the same surface as `lit`, in the same light or in a shadow. */
+export function isShadeOf(lit: Tone, tone: Tone): boolean {
+  const shade = clamp(tone.light / (lit.light + 1), DEEPEST_SHADOW, 1);
+  const shaded = {
+    light: lit.light * shade,
+    warmth: lit.warmth * shade,
+    greenness: lit.greenness * shade,
+  };
+  return contrast(shaded, tone) < SAME_SURFACE_CONTRAST;
 }
 
 /** Paper tends to be both lighter and less colourful than what it lies on. */

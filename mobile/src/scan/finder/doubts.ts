@@ -1,4 +1,4 @@
-import { contrast, usualTone, whiteness } from './colour';
+import { isShadeOf, usualTone, whiteness } from './colour';
 import { area, distanceToRight, reversed, type Polygon } from './geometry';
 import type { Outline } from './outlines';
 import { linesOf, neighbours, stretch } from './sides';
@@ -14,16 +14,18 @@ const EVEN_SHARE = 0.15;
 const SMALLEST_PAGE = 0.04;
 const LEAST_SUPPORT = 0.11;
 /** A side that is only the photo's border proves nothing, so the others must be that much clearer. */
-const SUPPORT_PER_FRAME_SIDE = 0.03;
+const SUPPORT_PER_FRAME_SIDE = 0.045;
 /** An outline that nearly fills the photo gains little, and may be a border printed on the page. */
 const SUPPORT_TO_FILL_FRAME = 0.13;
 
 /** A side as clear as this is believed even when other papers lie beyond it. */
-const SURE_SUPPORT = 0.35;
+const SURE_SUPPORT = 0.4;
 /** In pixels from a side. */
 const NEARBY = 40;
-const SAME_PAPER_CONTRAST = 0.15;
 const STRAY_MARKS = 3;
+/** Of the print just within a side: how much there must be beyond it. */
+const CARRIES_ON_SHARE = 0.4;
+/** Less than this is the grain of a table, not a page of text. */
 const PRINTED_SHARE = 0.15;
 
 /** A screenshot or a scan: whatever was outlined is a panel or a table, and the rest matters too. */
@@ -64,12 +66,12 @@ export function leavesPrintOut({ sides }: Outline, spots: Spot[]): boolean {
     const nearby = spotsRightOf([before.line, after.line], spots).filter(
       (spot) => Math.abs(distanceToRight(side.line, spot)) < NEARBY,
     );
-    const paper = toneOfSpots(spotsRightOf([side.line], nearby));
+    const within = spotsRightOf([side.line], nearby);
+    const paper = toneOfSpots(within);
     const beyond = spotsRightOf([reversed(side.line)], nearby);
-    const print = beyond.filter(
-      (spot) => spot.hasPrint && contrast(spot.tone, paper) < SAME_PAPER_CONTRAST,
-    );
-    return print.length > Math.max(STRAY_MARKS, PRINTED_SHARE * beyond.length);
+    const print = beyond.filter((spot) => spot.hasPrint && isShadeOf(paper, spot.tone));
+    const expected = share(within, (spot) => spot.hasPrint) * beyond.length;
+    return print.length > Math.max(STRAY_MARKS, expected * CARRIES_ON_SHARE);
   });
 }
 

@@ -8,11 +8,11 @@ import type { Surfaces } from './surfaces';
 /** The cosine of the angle by which a band's far edge may differ from its near one. */
 const PARALLEL = 0.98;
 /** In pixels. */
-const NARROWEST_BAND = 6;
+const NARROWEST_BAND = 8;
 /** As a share of the rest of the page. */
 const WIDEST_BAND = 0.4;
 const LEAST_SUPPORT = 0.12;
-const LEAST_CONTRAST = 0.2;
+const LEAST_CONTRAST = 0.25;
 /** In pixels past each end of a band: where it is compared with the ground. */
 const GROUND_PROBES = [4, 7, 10, 14, 18];
 

@@ -24,8 +24,8 @@ const NEARLY_WHOLE = 0.97;
 export function findPage(photo: Bitmap): Corners | null {
   const frame = frameOf(photo);
   const surfaces = wipeOffPrint(photo);
-  const lines = findLines(findEdges(photo, surfaces), photo);
-  const sides = [...lines.flatMap(bothWays), ...frameSides(frame)];
+  const lines = findLines(findEdges(photo), surfaces, photo);
+  const sides = [...lines.flatMap((line) => bothWays(line, surfaces)), ...frameSides(frame)];
   const outlines = findOutlines(sides, photo);
 
   const spots = surveySpots(photo, surfaces);

@@ -13,6 +13,18 @@ import {
 import { best, evenSteps, median } from './statistics';
 import type { Surfaces } from './surfaces';
 
+/** At this share of the way along a side, the paper ends so many pixels outside it. */
+interface PaperEnd {
+  share: number;
+  outside: number;
+}
+
+/** How far each end of a side moves out. */
+interface Move {
+  start: number;
+  end: number;
+}
+
 const PROBES_PER_SIDE = 16;
 /** In pixels: where a probe starts inside the side, and how far outside it gives up. */
 const PROBE_START = 2;
@@ -21,6 +33,8 @@ const PROBE_END = 20;
 const SHIFTS = [0, 1, 2, 3, 5, 7, 10, 14, 19];
 /** Cutting off a strip of paper is this many times worse than keeping a strip of table. */
 const CUT_COST = 4;
+const STEEPEST_BEND = 0.4;
+/** In pixels, for what so small a copy cannot show. */
 const MARGIN = 0.3;
 
 /** Paper curls and creases, so each side moves out until little of the paper lies beyond it. */
@@ -31,6 +45,12 @@ export function leanOutward(corners: Polygon, photo: Bitmap, surfaces: Surfaces)
 function leanSide(from: Point, to: Point, photo: Bitmap, surfaces: Surfaces): Line {
   const side = lineThrough(from, to);
   const length = distance(from, to);
+  const { start, end } = cheapestMove(smoothed(probeSide(side, length, photo, surfaces), length));
+  return lineThrough(pointOn(side, 0, -start - MARGIN), pointOn(side, length, -end - MARGIN));
+}
+
+/** Walks out from the side in several places, until the colour stops being the paper's. */
+function probeSide(side: Line, length: number, photo: Bitmap, surfaces: Surfaces): PaperEnd[] {
   const surfaceAt = ({ x, y }: Point) => surfaces.toneAt(x, y);
   const probes = evenSteps(PROBES_PER_SIDE).map((share) => {
     const at = (outside: number) => pointOn(side, share * length, -outside);
@@ -38,23 +58,34 @@ function leanSide(from: Point, to: Point, photo: Bitmap, surfaces: Surfaces): Li
   });
   const usualStep = median(probes.map(({ at, paper }) => contrast(paper, surfaceAt(at(5)))));
 
-  const bulges = probes.flatMap(({ share, at, paper }) => {
+  return probes.flatMap(({ share, at, paper }) => {
     for (let outside = -PROBE_START; outside <= PROBE_END; outside++) {
       const tone = toneOfPixel(photo, at(outside + 0.5));
-      if (contrast(paper, tone) > usualStep * 0.5) return [{ share, outside }];
+      if (contrast(paper, tone) > usualStep / 2) return [{ share, outside }];
     }
     return [];
   });
+}
 
-  const cost = ({ start, end }: { start: number; end: number }) =>
-    bulges.reduce(
-      (sum, { share, outside }) => {
-        const spare = start + (end - start) * share - outside;
-        return sum + Math.max(0, -spare) * CUT_COST;
-      },
-      (PROBES_PER_SIDE * (start + end)) / 2,
+/** Paper bends gently. A probe that ran much further than its neighbours left it for a pale stripe. */
+function smoothed(ends: PaperEnd[], length: number): PaperEnd[] {
+  return ends.map(({ share }) => {
+    const reaches = ends.map(
+      (end) => Math.max(0, end.outside) + Math.abs(end.share - share) * length * STEEPEST_BEND,
     );
+    return { share, outside: Math.min(...reaches) };
+  });
+}
+
+function cheapestMove(ends: PaperEnd[]): Move {
+  const bulges = ends.filter(({ outside }) => outside > 0);
+  function cost({ start, end }: Move): number {
+    const cutOff = bulges.reduce(
+      (sum, { share, outside }) => sum + Math.max(0, outside - start - (end - start) * share),
+      0,
+    );
+    return (CUT_COST * cutOff) / PROBES_PER_SIDE + (start + end) / 2;
+  }
   const moves = SHIFTS.flatMap((start) => SHIFTS.map((end) => ({ start, end })));
-  const { start, end } = best(moves, (move) => -cost(move)) ?? { start: 0, end: 0 };
-  return lineThrough(pointOn(side, 0, -start - MARGIN), pointOn(side, length, -end - MARGIN));
+  return best(moves, (move) => -cost(move)) ?? { start: 0, end: 0 };
 }

@@ -7,10 +7,14 @@ const OFFSET_STEP = 2;
 /** An edge's own direction is rough, so it also votes this many headings to either side. */
 const HEADING_DOUBT = 3;
 const VOTES_PER_EDGE = 32;
-const FEWEST_VOTES = 1 * VOTES_PER_EDGE;
+const FEWEST_VOTES = VOTES_PER_EDGE;
 
 /** A Hough transform: there is a cell for every line, and each edge votes for those it could lie on. */
-export function countLineVotes(edges: Edge[], { width, height }: Size) {
+export function countLineVotes(
+  edges: Edge[],
+  worth: (edge: Edge) => number,
+  { width, height }: Size,
+) {
   const offsets = 2 * Math.ceil(Math.hypot(width, height) / 2 / OFFSET_STEP);
   const votes = new Int32Array(HEADINGS * offsets);
   const headings = Array.from({ length: HEADINGS }, (_, index) => {
@@ -23,7 +27,7 @@ export function countLineVotes(edges: Edge[], { width, height }: Size) {
   const wrappedAround = [...headings.slice(-HEADING_DOUBT), ...headings, ...headings];
 
   function cast(edge: Edge, sign: 1 | -1) {
-    const weight = sign * Math.round(VOTES_PER_EDGE * Math.max(edge.pageOnLeft, edge.pageOnRight));
+    const weight = sign * Math.round(VOTES_PER_EDGE * worth(edge));
     const own = Math.round((Math.atan2(edge.dy, edge.dx) / Math.PI + 1) * HEADINGS) % HEADINGS;
     wrappedAround.slice(own, own + 2 * HEADING_DOUBT + 1).forEach(({ cellOf, voters }) => {
       const cell = cellOf(edge);

@@ -1,8 +1,10 @@
 import type { Size } from '@/domain/image';
 import { mapEdges, type Trace } from './edge-map';
+import { weighEdge, type Worth } from './edge-worth';
 import type { Edge } from './edges';
 import { slant, type Line } from './geometry';
 import { countLineVotes } from './line-votes';
+import type { Surfaces } from './surfaces';
 
 const MOST_LINES = 28;
 const MOST_TRIES = 120;
@@ -12,22 +14,33 @@ const PARALLEL_SLANT = 0.15;
 const FEWEST_EDGES = 4;
 
 /** The photo's clearest straight lines. */
-export function findLines(edges: Edge[], size: Size): Trace[] {
+export function findLines(edges: Edge[], surfaces: Surfaces, size: Size): Trace[] {
   const { carriesOn, trace } = mapEdges(edges, size);
-  const votes = countLineVotes(edges.filter(carriesOn), size);
+  const worth = rememberWorth(surfaces);
+  const votes = countLineVotes(edges.filter(carriesOn), worth, size);
 
   const traces: Trace[] = [];
   for (let tries = 0; tries < MOST_TRIES && traces.length < MOST_LINES; tries++) {
     const voters = votes.takeLeader();
     if (!voters) break;
-    const rough = bestFit(voters);
+    const rough = bestFit(voters, worth);
     if (!rough || isCrowded(rough, traces)) continue;
-    const found = trace(bestFit(edgesOf(trace(rough))) ?? rough);
+    const found = trace(bestFit(edgesOf(trace(rough)), worth) ?? rough);
     // An edge votes no more once it has its line, or one strong line would be found many times.
     votes.withdraw(edgesOf(found));
     traces.push(found);
   }
   return traces;
+}
+
+/** Most edges are never asked about, and the rest are asked about often. */
+function rememberWorth(surfaces: Surfaces) {
+  const known = new Map<Edge, Worth>();
+  return (edge: Edge) => {
+    const worth = known.get(edge) ?? weighEdge(edge, surfaces);
+    known.set(edge, worth);
+    return Math.max(worth.pageOnLeft, worth.pageOnRight);
+  };
 }
 
 function edgesOf({ stops }: Trace): Edge[] {
@@ -39,11 +52,12 @@ function isCrowded(line: Line, traces: Trace[]): boolean {
 }
 
 /** The line of least squares, in which clear edges count for more. */
-function bestFit(edges: Edge[]): Line | undefined {
+function bestFit(edges: Edge[], worth: (edge: Edge) => number): Line | undefined {
   if (edges.length < FEWEST_EDGES) return undefined;
   let [total, sumX, sumY, sumXX, sumXY, sumYY] = [0, 0, 0, 0, 0, 0];
-  for (const { x, y, pageOnLeft, pageOnRight } of edges) {
-    const weight = pageOnLeft * pageOnRight;
+  for (const edge of edges) {
+    const { x, y } = edge;
+    const weight = worth(edge) ** 2;
     total += weight;
     sumX += weight * x;
     sumY += weight * y;

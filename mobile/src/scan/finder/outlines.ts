@@ -19,7 +19,15 @@ interface Corner {
   leavesAt: number;
   /** How strongly the two sides carry on past the corner, which a page's sides do not. */
   overrun: number;
-  onward: { corner: Corner; support: number; promise: number }[];
+  onward: Leg[];
+}
+
+/** The walk along one side to the next corner. */
+interface Leg {
+  corner: Corner;
+  support: number;
+  /** Grows with length too, since a short stretch is easily well supported by chance. */
+  evidence: number;
 }
 
 /** The sine of the sharpest corner that tilt makes of a right angle. */
@@ -29,17 +37,17 @@ const OVERHANG = 0.2;
 /** In pixels. */
 const SHORTEST_SIDE = 24;
 const OVERRUN = { from: 3, to: 15 };
-const OVERRUN_COST = 0.7;
-const WEAKEST_SIDE = 0.04;
-const WAYS_ONWARD = 6;
+const OVERRUN_COST = 0.9;
+const WEAKEST_SIDE = 0.06;
+const WAYS_ONWARD = 5;
 
 /** Every way to walk clockwise around four sides, the best supported first. */
 export function findOutlines(sides: Side[], size: Size): Outline[] {
   const cornersAhead = new Map(sides.map((side) => [side, rightTurns(side, sides, size)]));
   const corners = [...cornersAhead.values()].flat();
-  for (const corner of corners) {
-    corner.onward = bestOnward(corner, cornersAhead.get(corner.leaving) ?? []);
-  }
+  for (const corner of corners)
+    corner.onward = legsFrom(corner, cornersAhead.get(corner.leaving) ?? []);
+  keepPromisingLegs(corners);
   return corners
     .filter(({ leaving }) => leaving.line.dx > 0.5)
     .flatMap(outlinesFrom)
@@ -65,21 +73,32 @@ function rightTurns(arriving: Side, sides: Side[], { width, height }: Size): Cor
   return corners;
 }
 
-function bestOnward({ leaving, leavesAt }: Corner, ahead: Corner[]): Corner['onward'] {
-  const onward: Corner['onward'] = [];
+function legsFrom({ leaving, leavesAt }: Corner, ahead: Corner[]): Leg[] {
+  const legs: Leg[] = [];
   for (const corner of ahead) {
     const length = corner.arrivesAt - leavesAt;
     if (length < SHORTEST_SIDE) continue;
     const support =
       leaving.support(leavesAt, corner.arrivesAt) * (1 - OVERRUN_COST * corner.overrun);
     if (support >= WEAKEST_SIDE)
-      onward.push({ corner, support, promise: support * Math.sqrt(length) });
+      legs.push({ corner, support, evidence: support * Math.sqrt(length) });
   }
-  return leaving.isFrame
-    ? onward
-    : onward.sort((a, b) => b.promise - a.promise).slice(0, WAYS_ONWARD);
+  return legs;
 }
 
+/** A checked cloth has too many walks to try them all. A leg promises much if the next does too. */
+function keepPromisingLegs(corners: Corner[]) {
+  const bestEvidence = new Map(
+    corners.map((corner) => [corner, Math.max(0, ...corner.onward.map((leg) => leg.evidence))]),
+  );
+  const promise = (leg: Leg) => leg.evidence * (bestEvidence.get(leg.corner) ?? 0);
+  for (const { onward } of corners) {
+    if (onward.length > WAYS_ONWARD)
+      onward.sort((a, b) => promise(b) - promise(a)).splice(WAYS_ONWARD);
+  }
+}
+
+/** The outlines whose top left corner this is. */
 function outlinesFrom(start: Corner): Outline[] {
   const outlines: Outline[] = [];
   for (const top of start.onward) {
@@ -88,6 +107,7 @@ function outlinesFrom(start: Corner): Outline[] {
         const left = bottom.corner.onward.find(({ corner }) => corner === start);
         if (!left) continue;
         const corners = [start, top.corner, right.corner, bottom.corner];
+        if (corners.some(({ leaving }) => leaving.line.dx > start.leaving.line.dx)) continue;
         outlines.push({
           corners: corners.map(({ point }) => point),
           sides: corners.map(({ leaving }) => leaving),

@@ -1,6 +1,6 @@
 import type { Size } from '@/domain/image';
-import type { Tone } from './colour';
-import { evenSteps, median } from './statistics';
+import { NOISE_FLOOR, type Tone } from './colour';
+import { clamp, evenSteps, median } from './statistics';
 
 /** Tones are sorted into a cube of bins, this many to a side. */
 const BINS = 16;
@@ -27,6 +27,7 @@ export function learnPageTones(toneAt: (x: number, y: number) => Tone, { width, 
     evenSteps(80).flatMap((step) => [at(step, 0), at(step, 1), at(0, step), at(1, step)]),
   );
   const likelihoods = middle.map((share, bin) => share / (share + (rim[bin] ?? 0) + RARE));
+  // A clipboard or a mat is in the middle too, but it is darker than the paper on it.
   return (tone: Tone) => (likelihoods[binOf(tone)] ?? 0) * Math.min(1, tone.light / usualLight);
 }
 
@@ -43,8 +44,8 @@ function shareOfEachBin(tones: Tone[]): Float32Array {
 }
 
 function binOf({ light, warmth, greenness }: Tone): number {
-  const step = TINT_STEP * (light + 40 + Math.abs(warmth) + Math.abs(greenness));
-  const warmthBin = (warmth / step + BINS / 2 + 0.5) & (BINS - 1);
-  const greenBin = (greenness / step + BINS / 2 + 0.5) & (BINS - 1);
+  const step = TINT_STEP * (light + NOISE_FLOOR + Math.abs(warmth) + Math.abs(greenness));
+  const warmthBin = clamp(Math.round(warmth / step) + BINS / 2, 0, BINS - 1);
+  const greenBin = clamp(Math.round(greenness / step) + BINS / 2, 0, BINS - 1);
   return (((light / LIGHT_STEP) | 0) * BINS + warmthBin) * BINS + greenBin;
 }

@@ -1,5 +1,7 @@
-import { crossingAlong, pointOn, sidesOf, type Line, type Polygon } from './geometry';
 import type { Trace } from './edge-map';
+import { weighEdge } from './edge-worth';
+import { crossingAlong, pointOn, sidesOf, type Line, type Polygon } from './geometry';
+import type { Surfaces } from './surfaces';
 
 /** A line that might be a side of the page, which would then lie on its right. */
 export interface Side {
@@ -10,7 +12,7 @@ export interface Side {
 }
 
 /** A page may run off the photo, so its border is a side too, though a weaker one than a clear edge. */
-const FRAME_SUPPORT = 0.15;
+const FRAME_SUPPORT = 0.17;
 
 /** For the part of a side that is outside the photo. */
 const UNSEEN_SUPPORT = 0.1;
@@ -20,14 +22,14 @@ export function frameSides(frame: Polygon): Side[] {
 }
 
 /** The page could be on either side of a line, so each line is taken in both directions. */
-export function bothWays({ line, spacing, stops }: Trace): Side[] {
+export function bothWays({ line, spacing, stops }: Trace, surfaces: Surfaces): Side[] {
   const back = { ...pointOn(line, (stops.length - 1) * spacing), dx: -line.dx, dy: -line.dy };
-  const worths = (way: Line) =>
-    stops.map((edge) => {
-      if (!edge) return 0;
-      return edge.dx * way.dx + edge.dy * way.dy > 0 ? edge.pageOnRight : edge.pageOnLeft;
-    });
-  return [sideAlong(line, spacing, worths(line)), sideAlong(back, spacing, worths(back).reverse())];
+  const worths = stops.map(
+    (edge) => edge && weighEdge({ ...line, x: edge.x, y: edge.y }, surfaces),
+  );
+  const forwards = worths.map((worth) => worth?.pageOnRight ?? 0);
+  const backwards = worths.map((worth) => worth?.pageOnLeft ?? 0).reverse();
+  return [sideAlong(line, spacing, forwards), sideAlong(back, spacing, backwards)];
 }
 
 export function linesOf(sides: Side[]): Line[] {
