@@ -134,6 +134,22 @@ describe('a merge', () => {
     expect(await phone.pagesShown(present(setAside).id)).toEqual(['front', 'back', 'only here']);
   });
 
+  test('files a document again in a deleted folder that another phone has brought back', async () => {
+    const folder = await phone.library.filing.createFolder('Bills');
+    await phone.backup.backUpNow();
+    await laterPhone.restoreAll();
+    await laterPhone.library.filing.move([id], folder.id);
+    await phone.library.filing.deleteFolder(folder.id);
+    await syncBoth();
+    await phone.restoreAll();
+    await laterPhone.library.filing.renameFolder(folder.id, 'Home');
+    await syncBoth();
+
+    await phone.restoreAll();
+
+    expect(await phone.find({ text: 'home' })).toEqual(['Lease']);
+  });
+
   test('does not undo an edit made while the document was downloading', async () => {
     await laterPhone.addPage(id, 'annex');
     await syncBoth();

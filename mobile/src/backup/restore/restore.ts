@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { refileAsRecorded } from '@/db/backup/folder-versions';
 import {
   endRestore,
   listDocumentsToRestore,
@@ -35,7 +36,8 @@ export async function restore(
   await db.write('library', mergeFolders);
   await restoreQueued(run, progress, report);
 
-  return db.write('backup', async (sql) => {
+  return db.write('library', async (sql) => {
+    await refileAsRecorded(sql);
     const tally = await readRestoreTally(sql);
     await endRestore(sql);
     return { ...tally, unreadableFiles };

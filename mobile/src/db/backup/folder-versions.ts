@@ -4,6 +4,7 @@ import { mergeVersions, newerThan } from '@/domain/manifest-merge';
 import { caseless } from '@/domain/text';
 import type { Sql } from '@/services/sql';
 import { liveFolderId } from '../folders';
+import { refreshSearchText } from '../search-text';
 import { selectValues } from '../select';
 import { selectWinners } from './manifest-records';
 
@@ -69,4 +70,23 @@ export async function localFolderId(sql: Sql, id: string | null): Promise<string
   const query = 'SELECT into_id AS value FROM joined_folders WHERE id = ?';
   const [intoId] = await selectValues(sql, query, [id]);
   return liveFolderId(sql, intoId ?? id);
+}
+
+/**
+ * Puts each backed up document where a restore would. They can differ once another phone has
+ * brought a deleted folder back, or renamed one that this phone had joined to its own.
+ */
+export async function refileAsRecorded(sql: Sql): Promise<void> {
+  const rows = await sql.all<{ id: string; filedIn: string | null; recorded: string | null }>(
+    `SELECT id, folder_id AS filedIn, min(body) ->> 'folderId' AS recorded
+     FROM manifest_records JOIN documents USING (id)
+     WHERE kind = 'documents' AND wins AND backup_state = 'backed_up' AND deleted_at IS NULL
+     GROUP BY id HAVING recorded IS NOT filedIn`,
+  );
+  for (const { id, filedIn, recorded } of rows) {
+    const folderId = await localFolderId(sql, recorded);
+    if (folderId === filedIn) continue;
+    await sql.run('UPDATE documents SET folder_id = ? WHERE id = ?', [folderId, id]);
+    await refreshSearchText(sql, [id]);
+  }
 }
