@@ -1,19 +1,15 @@
-import { beforeNext, createWorld, pagePath, type Phone, type World } from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { beforeNext, pagePath, type Phone } from '../support/backup-world';
 import { present } from '../support/test-library';
 
-let world: World;
-let phone: Phone;
-beforeEach(async () => {
-  world = createWorld();
-  phone = await world.phoneWithBackup();
-});
-afterEach(() => world.dispose());
-
+const world = worldForEachTest();
 const TEN_PAGES = Array.from({ length: 10 }, (_, index) => `page ${index + 1}`);
 const restoredContents = async () => (await world.restoredPhone()).contents();
 
+let phone: Phone;
 let id: string;
 beforeEach(async () => {
+  phone = await world.phoneWithBackup();
   id = await phone.save({}, TEN_PAGES);
   await phone.backup.backUpNow();
 });

@@ -1,15 +1,14 @@
 import { selectValues } from '@/db/select';
 import { DriveError } from '@/domain/drive-error';
 import { readRecordsByHand } from '../support/backup-by-hand';
-import { beforeNext, createWorld, pagePath, type Phone, type World } from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { beforeNext, pagePath, type Phone } from '../support/backup-world';
 
-let world: World;
+const world = worldForEachTest();
 let phone: Phone;
 beforeEach(async () => {
-  world = createWorld();
   phone = await world.phoneWithBackup();
 });
-afterEach(() => world.dispose());
 
 const pagesOnDrive = () => world.drive.files('pages/').size;
 const restoredNames = async () => (await world.restoredPhone()).find();

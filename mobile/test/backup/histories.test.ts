@@ -1,19 +1,16 @@
 import { isDeletion, pagesOf, versionOf } from '@/domain/manifest';
 import { hashPageByHand, readRecordsByHand } from '../support/backup-by-hand';
+import { worldForEachTest } from '../support/backup-each-test';
 import { playHistory } from '../support/backup-history';
 import { createLedger, essenceOf, type Ledger } from '../support/backup-ledger';
 import { actAtRandom } from '../support/backup-user-actions';
-import { createWorld, type Phone, recordCalls, type World } from '../support/backup-world';
+import { type Phone, recordCalls } from '../support/backup-world';
 import { seededRandom } from '../support/seeded-random';
 
 const HISTORIES = Number(process.env.BACKUP_HISTORIES ?? 10);
 const SEEDS = Array.from({ length: HISTORIES }, (_, index) => index + 1);
 
-let world: World;
-beforeEach(() => {
-  world = createWorld();
-});
-afterEach(() => world.dispose());
+const world = worldForEachTest();
 
 async function expectBackedUpToBeWhole(phone: Phone) {
   const onDrive = readRecordsByHand(world.drive);

@@ -1,22 +1,15 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { MANIFEST_BYTES } from '@/domain/manifest-packing';
 import { readRecordsByHand } from '../support/backup-by-hand';
-import {
-  beforeNext,
-  createWorld,
-  type Phone,
-  recordCalls,
-  type World,
-} from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { beforeNext, type Phone, recordCalls } from '../support/backup-world';
 import { present } from '../support/test-library';
 
-let world: World;
+const world = worldForEachTest();
 let phone: Phone;
 beforeEach(async () => {
-  world = createWorld();
   phone = await world.phoneWithBackup();
 });
-afterEach(() => world.dispose());
 
 const restoredNames = async () => (await world.restoredPhone()).find();
 

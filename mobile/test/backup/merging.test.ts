@@ -1,16 +1,16 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { hasLostToAnotherPhone } from '@/db/backup/figures';
-import { beforeNext, createWorld, type Phone, type World } from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { beforeNext, type Phone } from '../support/backup-world';
 import { present } from '../support/test-library';
 
-let world: World;
+const world = worldForEachTest();
 let phone: Phone;
 /** Its clock is an hour ahead, so its edits are the later ones. */
 let laterPhone: Phone;
 let id: string;
 
 beforeEach(async () => {
-  world = createWorld();
   phone = await world.phoneWithBackup();
   id = await phone.save({ name: 'Lease' }, ['front', 'back']);
   await phone.backup.backUpNow();
@@ -18,7 +18,6 @@ beforeEach(async () => {
   await laterPhone.turnOnBackup();
   laterPhone.clock.advance(millisecondsInHour);
 });
-afterEach(() => world.dispose());
 
 const hasLost = () => phone.db.read((sql) => hasLostToAnotherPhone(sql, id));
 

@@ -1,14 +1,14 @@
 import { DriveError, type DriveErrorReason } from '@/domain/drive-error';
-import { beforeNext, createWorld, pagePath, type Phone, type World } from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { beforeNext, pagePath, type Phone } from '../support/backup-world';
 
-let world: World;
+const world = worldForEachTest();
 let oldPhone: Phone;
 let phone: Phone;
 let id: string;
 let lostPath: string;
 
 beforeEach(async () => {
-  world = createWorld();
   oldPhone = await world.phoneWithBackup();
   phone = await world.newPhone();
   for (const name of ['Deed', 'Will', 'Lease']) {
@@ -20,7 +20,6 @@ beforeEach(async () => {
   await oldPhone.backup.backUpNow();
   lostPath = await pagePath(oldPhone, id);
 });
-afterEach(() => world.dispose());
 
 const refuseLostPage = (reason: DriveErrorReason) =>
   phone.drives.beforeCall(({ target }) => {

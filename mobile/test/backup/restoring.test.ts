@@ -1,40 +1,23 @@
 import { DriveError } from '@/domain/drive-error';
+import { worldForEachTest } from '../support/backup-each-test';
+import { backUpScans, SCAN_BYTES } from '../support/backup-scans';
 import { nextPhase } from '../support/backup-shortcuts';
-import {
-  beforeNext,
-  createWorld,
-  type Phone,
-  recordCalls,
-  type World,
-} from '../support/backup-world';
-import { seededRandom } from '../support/seeded-random';
+import { beforeNext, type Phone, recordCalls } from '../support/backup-world';
 import { present } from '../support/test-library';
 
-let world: World;
+const world = worldForEachTest();
 let oldPhone: Phone;
 let phone: Phone;
 beforeEach(async () => {
-  world = createWorld();
   oldPhone = await world.phoneWithBackup();
   phone = await world.newPhone();
 });
-afterEach(() => world.dispose());
 
-const PAGE_BYTES = 50_000;
 const state = () => phone.restorer.state.getState();
-
-/** Named "Scan 1", "Scan 2" and so on, oldest first. */
-async function backUpScans(count: number) {
-  const random = seededRandom(1);
-  for (let number = 1; number <= count; number += 1) {
-    await oldPhone.saveImage(random.bytes(PAGE_BYTES), `Scan ${number}`);
-  }
-  await oldPhone.backup.backUpNow();
-}
 
 describe('looking for a backup', () => {
   test('shows its count, size and date', async () => {
-    await backUpScans(2);
+    await backUpScans(oldPhone, 2);
 
     await phone.restorer.look();
 
@@ -42,9 +25,9 @@ describe('looking for a backup', () => {
       phase: 'found',
       preview: {
         documents: 2,
-        bytes: 2 * PAGE_BYTES,
+        bytes: 2 * SCAN_BYTES,
         backedUpAt: oldPhone.clock.now(),
-        bytesToDownload: 2 * PAGE_BYTES,
+        bytesToDownload: 2 * SCAN_BYTES,
         bytesShort: 0,
         hasLocalData: false,
       },
@@ -52,7 +35,7 @@ describe('looking for a backup', () => {
   });
 
   test('says when the phone has documents to merge with', async () => {
-    await backUpScans(1);
+    await backUpScans(oldPhone, 1);
     await phone.save();
 
     await phone.restorer.look();
@@ -70,7 +53,7 @@ describe('looking for a backup', () => {
     ['a locked manifest', 'download', 'busy'],
     ['a Wi-Fi login page', 'findManifest', 'unexpected'],
   ] as const)('takes %s for an error, not for an empty drive', async (_, method, reason) => {
-    await backUpScans(1);
+    await backUpScans(oldPhone, 1);
     beforeNext(phone, method, () => Promise.reject(new DriveError(reason)));
 
     await phone.restorer.look();
@@ -79,7 +62,7 @@ describe('looking for a backup', () => {
   });
 
   test('takes manifests that are all damaged for an error, not for an empty drive', async () => {
-    await backUpScans(1);
+    await backUpScans(oldPhone, 1);
     world.drive.damage(present(world.manifestIds()[0]));
 
     await phone.restorer.look();
@@ -154,7 +137,7 @@ describe('a restore', () => {
   });
 
   test('only reads the drive', async () => {
-    await backUpScans(2);
+    await backUpScans(oldPhone, 2);
     const calls = recordCalls(phone);
 
     await phone.restoreAll();
@@ -163,7 +146,7 @@ describe('a restore', () => {
   });
 
   test('leaves nothing to upload again', async () => {
-    await backUpScans(2);
+    await backUpScans(oldPhone, 2);
     await phone.restoreAll();
     await phone.turnOnBackup();
     const before = world.drive.bytesReceived();
@@ -174,8 +157,8 @@ describe('a restore', () => {
   });
 
   test('does not begin on a phone with too little space', async () => {
-    await backUpScans(2);
-    phone.disk.setFreeBytes(PAGE_BYTES);
+    await backUpScans(oldPhone, 2);
+    phone.disk.setFreeBytes(SCAN_BYTES);
 
     await expect(phone.restoreAll()).rejects.toThrow(/Free 20.1 MB on this phone/);
     expect(await phone.find()).toEqual([]);
@@ -193,7 +176,7 @@ describe('a restore', () => {
   });
 
   test('stops a backup that is under way, and lets it carry on afterwards', async () => {
-    await backUpScans(1);
+    await backUpScans(oldPhone, 1);
     const id = await phone.save();
     await phone.turnOnBackup();
     beforeNext(phone, 'startUpload', () => {
@@ -211,7 +194,7 @@ describe('a restore', () => {
 });
 
 test('turning backup on during a restore is refused at once, with the reason', async () => {
-  await backUpScans(1);
+  await backUpScans(oldPhone, 1);
   let refusal: unknown;
   beforeNext(phone, 'download', async () => {
     refusal = await phone.turnOnBackup().catch((error: unknown) => error);
@@ -220,97 +203,4 @@ test('turning backup on during a restore is refused at once, with the reason', a
   await phone.restoreAll();
 
   expect(String(refusal)).toContain('A restore is under way');
-});
-
-describe('a restore that loses its connection', () => {
-  beforeEach(async () => {
-    await backUpScans(10);
-    await phone.restorer.look();
-    world.drive.dropAfter(5.5 * PAGE_BYTES, () => phone.network.switchTo('none'));
-  });
-
-  test('has brought the newest documents first, ready to use', async () => {
-    await phone.restorer.restore();
-
-    expect(state()).toMatchObject({ phase: 'interrupted', setback: { phase: 'offline' } });
-    expect(await phone.find()).toEqual(['Scan 10', 'Scan 9', 'Scan 8', 'Scan 7', 'Scan 6']);
-  });
-
-  test('has told the lists about each of them', async () => {
-    let shown = Promise.resolve<string[]>([]);
-    phone.db.onWrite((topic) => {
-      if (topic === 'library') shown = phone.find();
-    });
-
-    await phone.restorer.restore();
-
-    expect(await shown).toHaveLength(5);
-  });
-
-  test('carries on by itself, and downloads no byte twice', async () => {
-    const before = world.drive.bytesSent();
-    await phone.restorer.restore();
-    phone.start();
-
-    phone.network.switchTo('mobile');
-    await nextPhase(phone.restorer.state, 'done');
-
-    expect(world.drive.bytesSent() - before).toBe(10 * PAGE_BYTES);
-  });
-
-  test('carries on by itself after the app is killed, and counts all that it brought', async () => {
-    await phone.restorer.restore();
-    await phone.relaunch();
-    phone.network.switchTo('wifi');
-
-    phone.start();
-
-    expect(await nextPhase(phone.restorer.state, 'done')).toMatchObject({
-      result: { restored: 10 },
-    });
-    expect(await phone.contents()).toEqual(await oldPhone.contents());
-  });
-
-  test('ends if another drive is linked meanwhile', async () => {
-    await phone.restorer.restore();
-    await phone.accounts.setDriveLink(world.otherDrive.link);
-    phone.network.switchTo('wifi');
-
-    await phone.restorer.restore();
-
-    expect(state()).toEqual({ phase: 'idle' });
-  });
-});
-
-describe('a paused restore', () => {
-  beforeEach(async () => {
-    await backUpScans(5);
-    await phone.restorer.look();
-    beforeNext(phone, 'download', () => void phone.restorer.pause());
-    void phone.restorer.restore();
-    await nextPhase(phone.restorer.state, 'paused');
-  });
-
-  test('is still paused after the app is killed', async () => {
-    await phone.relaunch();
-
-    phone.start();
-
-    expect(await nextPhase(phone.restorer.state, 'paused')).toMatchObject({
-      progress: { documentsTotal: 5, bytesTotal: 5 * PAGE_BYTES },
-    });
-  });
-
-  test('finishes when resumed', async () => {
-    await phone.restoreAll();
-
-    expect(await phone.find()).toHaveLength(5);
-  });
-
-  test('that is dismissed makes way for a new look', async () => {
-    await phone.restorer.dismiss();
-    await phone.restorer.look();
-
-    expect(state().phase).toBe('found');
-  });
 });

@@ -1,22 +1,14 @@
 import { DriveError } from '@/domain/drive-error';
 import { sessionUrlOf } from '@/domain/drive-layout';
-import {
-  beforeNext,
-  createWorld,
-  pagePath,
-  type Phone,
-  recordCalls,
-  type World,
-} from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { beforeNext, pagePath, type Phone, recordCalls } from '../support/backup-world';
 import { seededRandom } from '../support/seeded-random';
 
-let world: World;
+const world = worldForEachTest();
 let phone: Phone;
 beforeEach(async () => {
-  world = createWorld();
   phone = await world.phoneWithBackup();
 });
-afterEach(() => world.dispose());
 
 const KIB = 1024;
 const LARGE_PAGE = seededRandom(1).bytes(5_000_000);

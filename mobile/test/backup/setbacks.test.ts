@@ -1,22 +1,14 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { DriveError } from '@/domain/drive-error';
+import { worldForEachTest } from '../support/backup-each-test';
 import { nextPhase } from '../support/backup-shortcuts';
-import {
-  beforeNext,
-  createWorld,
-  OWNER,
-  type Phone,
-  recordCalls,
-  type World,
-} from '../support/backup-world';
+import { beforeNext, OWNER, type Phone, recordCalls } from '../support/backup-world';
 
-let world: World;
+const world = worldForEachTest();
 let phone: Phone;
 beforeEach(async () => {
-  world = createWorld();
   phone = await world.phoneWithBackup();
 });
-afterEach(() => world.dispose());
 
 describe('a refusal', () => {
   test.each([

@@ -1,13 +1,12 @@
+import { worldForEachTest } from '../support/backup-each-test';
 import { nextPhase } from '../support/backup-shortcuts';
-import { createWorld, type Phone, recordCalls, type World } from '../support/backup-world';
+import { type Phone, recordCalls } from '../support/backup-world';
 
-let world: World;
+const world = worldForEachTest();
 let phone: Phone;
 beforeEach(async () => {
-  world = createWorld();
   phone = await world.phoneWithBackup();
 });
-afterEach(() => world.dispose());
 
 const PAGE_OF_MANY_PARTS = new Uint8Array(2_000_000);
 
