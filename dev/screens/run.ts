@@ -39,7 +39,7 @@ async function walk(
     viewport,
     deviceScaleFactor: 2,
     permissions: ['camera'],
-    timezoneId: 'Asia/Kolkata',
+    colorScheme: theme === 'marigold' ? 'light' : 'dark',
   });
   await context.addInitScript(`localStorage.settings ??= '{"theme":"${theme}"}'`);
   const page = await context.newPage();

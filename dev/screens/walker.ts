@@ -5,7 +5,7 @@ type Role = 'button' | 'tab' | 'radio' | 'switch' | 'checkbox';
 type Name = string | RegExp;
 
 // Longer than any sheet or screen takes to slide.
-const ANIMATION_MS = 450;
+const ANIMATION_MS = 400;
 
 // A browser outlines what has focus, mirrors its camera, and paints the knob of a switch teal.
 const AS_ON_A_PHONE = `
@@ -19,13 +19,14 @@ export type Walker = ReturnType<typeof createWalker>;
 /** Uses the app as a person would, and photographs it. Pictures are numbered in the order taken. */
 export function createWalker(page: Page, folder: string, tour: string) {
   let pictures = 0;
+  const letSlide = () => page.waitForTimeout(ANIMATION_MS);
   const find = (name: Name, role: Role | 'textbox' | 'searchbox' = 'button') =>
     page.getByRole(role, { name, exact: true }).last();
 
   return {
     page,
     find,
-    tap: (name: Name, role?: Role) => find(name, role).click(),
+    tap: (name: Name, role?: Role) => find(name, role).click().then(letSlide),
     longPress: (name: Name) => find(name).click({ delay: 700 }),
     type: (label: string, text: string) =>
       page.getByLabel(label, { exact: true }).locator('visible=true').last().fill(text),
@@ -35,7 +36,7 @@ export function createWalker(page: Page, folder: string, tour: string) {
     command: (name: string) => page.evaluate(`devCommands[${JSON.stringify(name)}]()`),
 
     picture: async (name: string) => {
-      await page.waitForTimeout(ANIMATION_MS);
+      await letSlide();
       pictures += 1;
       await page.screenshot({
         path: path.join(folder, `${tour}-${String(pictures).padStart(2, '0')}-${name}.png`),

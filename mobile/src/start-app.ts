@@ -19,7 +19,9 @@ async function tidyAfterLastRun({ services, library, scanner }: App): Promise<vo
   await library.pageStore.sweepStrays();
 }
 
-async function tidyOnReturn({ services, library }: App): Promise<void> {
+async function tidyOnReturn({ services, library, scanner }: App): Promise<void> {
+  // On iOS a picked photo's copy keeps the photo's own date, so it would look old enough to sweep.
+  await scanner.finishAdding();
   // A file shared a moment ago may still be being read by the app that received it.
   await services.temporaryFiles.sweep({
     madeBefore: services.clock.now() - millisecondsInHour,

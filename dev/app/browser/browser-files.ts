@@ -39,15 +39,13 @@ export const browserCompressor: ImageCompressor = {
     const image = await createImageBitmap(await fetchBlob(uri));
     const { width, height } = shrinkToFit(image, longestEdge);
     const canvas = new OffscreenCanvas(width, height);
-    canvas
-      .getContext('bitmaprenderer')
-      ?.transferFromImageBitmap(
-        await createImageBitmap(image, {
-          resizeWidth: width,
-          resizeHeight: height,
-          resizeQuality: 'high',
-        }),
-      );
+    canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(
+      await createImageBitmap(image, {
+        resizeWidth: width,
+        resizeHeight: height,
+        resizeQuality: 'high',
+      }),
+    );
     return {
       width,
       height,
@@ -63,4 +61,5 @@ export const downloadInsteadOfSharing: Sharing = {
       href: URL.createObjectURL(toBlob(bytes, mimeType)),
     }).click();
   },
+  withdraw: () => undefined,
 };

@@ -32,10 +32,10 @@ export async function backup({ tap, type, see, picture, command }: Walker) {
   await tap('Backup');
 
   await command('Drive: back to normal');
-  await command('Drive: slow');
+  await command('Drive: stall part of the way');
   await tap('Try again');
-  await see(/pending \(\d+ KB\)/);
   await picture('running');
+  await command('Drive: back to normal');
   await see('Everything is backed up');
   await tap(/^Check backup/);
   await see('Your drive has them all');
@@ -49,13 +49,17 @@ export async function backup({ tap, type, see, picture, command }: Walker) {
   await see('Private, and works offline');
   await tap('Restore from backup');
   await tap('Sign in');
+  await command('Drive: stall now');
   await signIn();
   await picture('restore-looking');
+  await command('Drive: back to normal');
   await see('Backup found');
   await picture('restore-found');
+  await command('Drive: stall part of the way');
   await tap('Restore');
-  await see(/^[1-9] of 12 documents/);
+  await picture('restoring');
   await tap('Pause');
+  await command('Drive: back to normal');
   await picture('restore-paused');
   await tap('Resume');
   await see('documents restored');

@@ -52,6 +52,18 @@ export function listDeletedBy(sql: Sql, time: number): Promise<string[]> {
   return selectValues(sql, 'SELECT id AS value FROM documents WHERE deleted_at <= ?', [time]);
 }
 
+/** Gives a new time of deletion to documents whose own lies outside the believable span. */
+export async function correctDeletionTimes(
+  sql: Sql,
+  believable: { from: number; to: number },
+  time: number,
+): Promise<void> {
+  await sql.run(
+    'UPDATE documents SET deleted_at = ? WHERE deleted_at IS NOT NULL AND deleted_at NOT BETWEEN ? AND ?',
+    [time, believable.from, believable.to],
+  );
+}
+
 export function countDeleted(sql: Sql): Promise<number> {
   return selectNumber(sql, 'SELECT count(*) AS value FROM documents WHERE deleted_at IS NOT NULL');
 }

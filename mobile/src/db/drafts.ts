@@ -1,5 +1,6 @@
 import type { Draft } from '@/domain/draft';
 import type { Sql } from '@/services/sql';
+import { findDeleted } from './deleted-documents';
 import { JSON_LIST, selectValues } from './select';
 
 const parseDraft = (json: string) => JSON.parse(json) as Draft;
@@ -16,6 +17,21 @@ export async function listDrafts(sql: Sql): Promise<Draft[]> {
     'SELECT json AS value FROM drafts ORDER BY updated_at DESC, rowid DESC',
   );
   return rows.map(parseDraft);
+}
+
+/** The drafts worth offering again. An edit of a deleted document waits until that is recovered. */
+export async function listUnfinishedDrafts(sql: Sql): Promise<Draft[]> {
+  const drafts = await listDrafts(sql);
+  const deleted = await findDeleted(
+    sql,
+    drafts.map(({ id }) => id),
+  );
+  return drafts.filter(({ id, changed }) => changed && !deleted.includes(id));
+}
+
+export async function touchDraft(sql: Sql, id: string, now: number): Promise<void> {
+  const draft = await readDraft(sql, id);
+  if (draft) await writeDraft(sql, draft, now);
 }
 
 export async function writeDraft(sql: Sql, draft: Draft, now: number): Promise<void> {

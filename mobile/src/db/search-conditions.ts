@@ -48,5 +48,7 @@ export function withinRanges({ minAmount, maxAmount, from, to }: DocumentQuery):
 }
 
 export function matches(query: DocumentQuery): Condition {
-  return allOf([withinRanges(query), matchesApartFromRanges(query)]);
+  const ranges = withinRanges(query);
+  const wanted = query.leftOut ? { ...ranges, text: `(${ranges.text}) IS NULL` } : ranges;
+  return allOf([wanted, matchesApartFromRanges(query)]);
 }

@@ -5,9 +5,9 @@ import { JSON_LIST } from './select';
 /** Call it after any change to a document's text, its tags, its folder or its folder's name. */
 export async function refreshSearchText(sql: Sql, ids: string[]): Promise<void> {
   const rows = await sql.all<{ row: number; text: string }>(
-    `SELECT rowid AS row, concat_ws(' ', name, party, order_id, reference_no, contact_name,
+    `SELECT rowid AS row, concat_ws(char(10), name, party, order_id, reference_no, contact_name,
        (SELECT name FROM folders WHERE id = folder_id),
-       (SELECT group_concat(name, ' ') FROM document_tags JOIN tags ON tags.id = tag_id
+       (SELECT group_concat(name, char(10)) FROM document_tags JOIN tags ON tags.id = tag_id
         WHERE document_id = documents.id),
        note) AS text
      FROM documents WHERE id IN ${JSON_LIST}`,

@@ -33,9 +33,12 @@ function Viewfinder({ ref, torch, onReady, onError }: ViewfinderProps) {
 }
 
 export function createCamera(): Camera {
+  const hasPermission = async () => (await ExpoCamera.getCameraPermissionsAsync()).granted;
   return {
-    hasPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).granted,
-    requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).granted,
+    hasPermission,
+    // Android pauses the app for a request even when it has nothing to ask.
+    requestPermission: async () =>
+      (await hasPermission()) || (await ExpoCamera.requestCameraPermissionsAsync()).granted,
     Viewfinder,
   };
 }

@@ -1,6 +1,9 @@
 import { File, type Directory } from 'expo-file-system';
 import { Problem, STORAGE_FULL } from '@/domain/problem';
 
+/** In the system's cache: where files wait while another app reads them. */
+export const SHARED_FOLDER = 'Shared';
+
 /** Expo's own joining leaves `[`, `]` and `|` as they are, and Android rejects such an address. */
 export function uriIn(folder: Directory, name: string): string {
   if (name.includes('/')) throw new Error('A file name cannot hold a slash.');

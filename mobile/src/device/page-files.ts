@@ -1,4 +1,5 @@
 import { Directory, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import type { PageFiles } from '@/services/storage';
 import { deleteIfPresent, fileIn, uriIn, writeWhole } from './file-access';
 
@@ -32,8 +33,8 @@ export function createPageFiles(): PageFiles {
 
     delete: async (name) => deleteIfPresent(fileIn(folder(), name)),
 
-    // `list()` would make a native object for each of thousands of files.
-    list: async () => folder().info().files ?? [],
+    // The newer calls block JavaScript while they wrap or measure each of thousands of files.
+    list: async () => readDirectoryAsync(folder().uri),
 
     freeBytes: async () => Paths.availableDiskSpace,
   };

@@ -1,8 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import type { TemporaryFiles } from '@/services/storage';
-import { deleteIfPresent } from './file-access';
-import { SHARED_FOLDER } from './sharing';
+import { deleteIfPresent, SHARED_FOLDER } from './file-access';
 
 /** Folders of the system's cache. Expo's modules choose all of these names but the last. */
 const COPY_FOLDERS = ['Camera', 'ImagePicker', 'ImageManipulator', 'Contacts', SHARED_FOLDER];

@@ -1,6 +1,7 @@
 import { readDocument, writeDocument } from '@/db/documents';
 import { deleteDrafts } from '@/db/drafts';
 import { liveFolderId } from '@/db/folders';
+import { catchUp } from '@/domain/catch-up';
 import { dayOf } from '@/domain/day';
 import { type DocumentDetails, type DocumentRecord, nextUpdatedAt } from '@/domain/document';
 import { type DocumentForm, readForm } from '@/domain/document-form';
@@ -8,13 +9,13 @@ import { fileNamesOf } from '@/domain/draft';
 import { Problem } from '@/domain/problem';
 import type { LibraryDependencies } from './dependencies';
 
-/** "Paid" belongs to one deadline: a new date starts afresh. */
+/** "Paid" belongs to one deadline: a new date, or a new kind of date, starts afresh. */
 function deadlineState(
-  { secondaryDate }: DocumentDetails,
+  { type, secondaryDate }: DocumentDetails,
   previous: DocumentRecord | null,
   now: number,
 ) {
-  if (previous && previous.secondaryDate === secondaryDate) {
+  if (previous?.type === type && previous.secondaryDate === secondaryDate) {
     return { deadlineSetOn: previous.deadlineSetOn, settledAt: previous.settledAt };
   }
   return { deadlineSetOn: secondaryDate ? dayOf(now) : null, settledAt: null };
@@ -26,15 +27,17 @@ export async function saveDraft(
   id: string,
   form: DocumentForm,
 ): Promise<void> {
-  const { details, errors } = readForm(form);
-  if (!details) throw new Problem(Object.values(errors).join(' '));
-
   const filesInvolved = await db.write('library', async (sql) => {
     const previous = await readDocument(sql, id);
-    const [draft] = await deleteDrafts(sql, [id]);
+    const [stored] = await deleteDrafts(sql, [id]);
     // A second tap on Save finds the draft gone and the document there.
-    if (!draft && previous) return [];
-    if (!draft?.pages.length) throw new Problem('Add at least one page before saving.');
+    if (!stored && previous) return [];
+    if (!stored) throw new Problem('This draft has been discarded.');
+
+    const draft = catchUp({ ...stored, form }, previous);
+    const { details, errors } = readForm(draft.form);
+    if (!details) throw new Problem(Object.values(errors).join(' '));
+    if (draft.pages.length === 0) throw new Problem('Add at least one page before saving.');
 
     const now = clock.now();
     const record: DocumentRecord = {
@@ -50,7 +53,7 @@ export async function saveDraft(
     };
     await writeDocument(sql, record, () => crypto.randomId());
     return [
-      ...fileNamesOf(draft.pages),
+      ...fileNamesOf(stored.pages),
       ...(previous?.pages ?? []).flatMap((page) => page.fileName ?? []),
     ];
   });

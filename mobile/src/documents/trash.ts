@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { LIMITS } from '@/constants/limits';
 import {
+  correctDeletionTimes,
   eraseDocuments,
   findDeleted,
   listDeletedBy,
@@ -14,6 +15,8 @@ import { fileNamesOf } from '@/domain/draft';
 import type { LibraryDependencies } from './dependencies';
 
 const KEPT_FOR = LIMITS.daysInRecentlyDeleted * millisecondsInDay;
+
+const LONGEST_BELIEVABLE_WAIT = 180 * millisecondsInDay;
 
 export function daysLeftToRecover(deletedAt: number, now: number): number {
   return Math.max(
@@ -29,8 +32,9 @@ export function createTrash({ db, clock, crypto, pageStore }: LibraryDependencie
     const fileNames = await db.write('library', async (sql) => {
       const deleted = await findDeleted(sql, ids);
       const names = await listPageFiles(sql, deleted);
+      const unfinishedEdits = await deleteDrafts(sql, deleted);
       await eraseDocuments(sql, deleted);
-      return names;
+      return [...names, ...unfinishedEdits.flatMap((draft) => fileNamesOf(draft.pages))];
     });
     await db.read(emptyWriteAheadLog);
     await pageStore.release(fileNames);
@@ -44,18 +48,19 @@ export function createTrash({ db, clock, crypto, pageStore }: LibraryDependencie
     );
 
   return {
-    async delete(ids: string[]): Promise<void> {
-      const unfinishedEdits = await db.write('library', async (sql) => {
-        await markDeleted(sql, ids, clock.now());
-        return deleteDrafts(sql, ids);
-      });
-      await pageStore.release(unfinishedEdits.flatMap((draft) => fileNamesOf(draft.pages)));
-    },
+    delete: (ids: string[]) => db.write('library', (sql) => markDeleted(sql, ids, clock.now())),
 
     recover,
     recoverAll: async () => recover(await deletedBy(Number.MAX_SAFE_INTEGER)),
     erase,
     eraseAll: async () => erase(await deletedBy(Number.MAX_SAFE_INTEGER)),
-    eraseExpired: async () => erase(await deletedBy(clock.now() - KEPT_FOR)),
+    async eraseExpired(): Promise<void> {
+      const now = clock.now();
+      // A clock set to the wrong year must not erase anything, so such a wait starts again.
+      await db.write('backup', (sql) =>
+        correctDeletionTimes(sql, { from: now - LONGEST_BELIEVABLE_WAIT, to: now }, now),
+      );
+      await erase(await deletedBy(now - KEPT_FOR));
+    },
   };
 }

@@ -42,3 +42,7 @@ export function moveCorner(adjustment: Adjustment, index: number, by: Point): Ad
   if (corner) corners[index] = { x: inside(corner.x + by.x), y: inside(corner.y + by.y) };
   return { ...adjustment, corners };
 }
+
+export function turnedClockwise(adjustment: Adjustment): Adjustment {
+  return { ...adjustment, quarterTurns: (adjustment.quarterTurns + 1) % 4 };
+}

@@ -9,7 +9,26 @@ export type Amount = number;
 export type ParsedAmount =
   { amount: Amount | null; error?: undefined } | { amount?: undefined; error: string };
 
-const RUPEE_WORDS = /^(rs|re|रु|रू)\.?|(rs\.?|rupees?|रुपये|रुपए)$/g;
+// Longer ones first, so that "rs" cannot match a part of "rupees".
+const RUPEE_WORDS = [
+  'rupees',
+  'rupee',
+  'rs',
+  're',
+  '₨',
+  'रुपये',
+  'रुपए',
+  'रु',
+  'रू',
+  'ரூ',
+  'రూ',
+  'ರೂ',
+  'രൂ',
+  'રૂ',
+];
+const INVISIBLE = /\p{Cf}/gu;
+// "500/-", "500 only", and the full stop of a sentence that the amount was copied from.
+const FLOURISH = /(\/\s*[-=]?)?\s*(only)?\.?$/;
 const PLAIN_NUMBER = /^([\d,]*)(?:\.(\d*))?$/;
 const WELL_GROUPED = /^(\d*|[1-9]\d?(,\d{2})*,\d{3}|[1-9]\d{0,2}(,\d{3})+)$/;
 
@@ -20,12 +39,20 @@ function currencySign(currency: string): string {
 /** Only the chosen currency's marks go, so that "$20" is never saved as twenty rupees. */
 function withoutCurrencyMarks(text: string, currency: string): string {
   const bare = toAsciiDigits(text)
+    .replace(INVISIBLE, '')
     .toLowerCase()
-    .replace(/(\/\s*[-=])?\s*(only)?\s*$/, '')
-    .replace(currency.toLowerCase(), '')
-    .replace(currencySign(currency).toLowerCase(), '')
+    .trim()
+    .replace(FLOURISH, '')
     .trim();
-  return currency === RUPEE ? bare.replace(RUPEE_WORDS, '').trim() : bare;
+  const marks = [currency, currencySign(currency), ...(currency === RUPEE ? RUPEE_WORDS : [])].map(
+    (mark) => mark.toLowerCase(),
+  );
+
+  const before = marks.find((mark) => bare.startsWith(mark)) ?? '';
+  const after = marks.find((mark) => bare.endsWith(mark)) ?? '';
+  const number = bare.slice(before.length, bare.length - after.length).trim();
+  // "Rs.50" and "₹.50" are fifty rupees: that dot ends an abbreviation.
+  return before && currency === RUPEE ? number.replace(/^[.:॰]\s*/, '') : number;
 }
 
 /** Reads an amount as people type it: "1,23,456.50", "₹ 500", "Rs. 500/-". Blank is no amount. */

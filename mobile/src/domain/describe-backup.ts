@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { BackupStatus, PauseReason } from './backup-status';
-import type { BackupState } from './document';
+import type { BackupState, DocumentRecord } from './document';
 import { countOf } from './numbers';
 
 interface Backlog {
@@ -63,13 +63,17 @@ export function findBackupTrouble(
   };
 }
 
-export function describeDocumentBackup(state: BackupState, { phase }: BackupStatus): string {
+export function describeDocumentBackup(
+  { backupState, pages }: DocumentRecord,
+  { phase }: BackupStatus,
+): string {
+  const isWhole = pages.every((page) => page.fileName !== null);
   const descriptions: Record<BackupState, string> = {
     local: 'Not backed up',
     queued: phase === 'waiting_for_wifi' ? 'Queued, waiting for Wi-Fi' : 'Queued',
     uploading: 'Backing up',
-    backed_up: 'Backed up',
+    backed_up: isWhole ? 'Backed up' : 'Backed up, but for what is missing',
     failed: 'Failed',
   };
-  return descriptions[state];
+  return descriptions[backupState];
 }

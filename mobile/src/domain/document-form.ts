@@ -72,7 +72,10 @@ export function formOf(details: DocumentDetails): DocumentForm {
 }
 
 export function changeType(form: DocumentForm, type: DocumentType): DocumentForm {
-  const hiddenFields = [...form.hiddenFields, ...TYPE_FIELDS[form.type]].filter(
+  const shownFields = TYPE_FIELDS[form.type].filter(
+    ({ key }) => !form.hiddenFields.some((hidden) => hidden.key === key),
+  );
+  const hiddenFields = [...form.hiddenFields, ...shownFields].filter(
     ({ key }) => form[key]?.trim() && !typeHasField(type, key),
   );
   return { ...form, type, hiddenFields };

@@ -1,4 +1,4 @@
-import { amountToText, formatAmount, parseAmount } from './amount';
+import { amountToText, parseAmount } from './amount';
 import { type Day, type DayRange, financialYearOf, formatDay, monthOf, shiftMonths } from './day';
 import { countOf } from './numbers';
 import type { Filters } from './search';
@@ -56,11 +56,10 @@ function describeRange<End>(
   return high !== null ? `Up to ${word(high)}` : null;
 }
 
-export function describeAmountRange(
-  { minAmount, maxAmount }: Filters,
-  currency: string,
-): string | null {
-  return describeRange(minAmount, maxAmount, (amount) => formatAmount(amount, currency));
+/** With no currency sign, since a range compares the numbers of every currency alike. */
+export function describeAmountRange({ minAmount, maxAmount }: Filters): string | null {
+  const range = describeRange(minAmount, maxAmount, amountToText);
+  return range && `Amount: ${range.toLowerCase()}`;
 }
 
 export function describeDateRange({ from, to }: Filters): string | null {

@@ -17,6 +17,8 @@ export interface Filters {
 export interface DocumentQuery extends Filters {
   text: string;
   type: DocumentType | null;
+  /** In place of the matches, finds those that the ranges left out for having no date or amount. */
+  leftOut?: true;
 }
 
 export const NO_FILTERS: Filters = {
@@ -40,21 +42,30 @@ export interface ResultTally {
   leftOut: number;
 }
 
-// Latin accents, the nukta (ज़ and ज are typed alike) and invisible joiners. Other marks stay:
+// Latin accents, the nuktas (ज़ and ज are typed alike) and invisible characters. Other marks stay:
 // they are the vowels of Indian scripts, and without them बिल and बाल would be one word.
-const IGNORED_MARKS = /[\u0300-\u036f]|\u093c|[\u200b-\u200f]/g;
+const IGNORED_MARKS = /[\u0300-\u036f]|\u093c|\u09bc|\u0a3c|\u0abc|\u0b3c|\p{Cf}/gu;
+// Numbers are copied with their breaks and typed without: MH-12 AB 1234, 1234 5678 9012, #tax.
+const IGNORED_BREAKS = /[-/#]| (?=\d)|(?<=\d) /g;
+
+// जाँच and जांच are both everyday spellings.
+const CHANDRABINDU = '\u0901';
+const ANUSVARA = '\u0902';
 
 /** Text as search compares it. SQLite cannot do this: it knows the case of ASCII letters only. */
 export function foldForSearch(text: string): string {
   return toAsciiDigits(text.normalize('NFKD').toLowerCase())
     .replace(IGNORED_MARKS, '')
+    .replace(IGNORED_BREAKS, '')
+    .replaceAll(CHANDRABINDU, ANUSVARA)
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"');
 }
 
 export function searchWords(text: string): string[] {
-  return foldForSearch(text)
+  return text
     .split(/\s+/)
+    .map(foldForSearch)
     .filter((word) => word !== '');
 }
 

@@ -27,9 +27,10 @@ export function useLinkedDrive() {
 
 /** Returns a function to call once the drive link has been set or removed. */
 export function useReportLinkChange(): (link: DriveLink | null) => void {
-  const { backup, queryClient } = useApp();
+  const { backup, restorer, queryClient } = useApp();
   return (link) => {
     queryClient.setQueriesData({ queryKey: DRIVE_LINK_KEY }, withoutPassword(link));
     void backup.linkChanged();
+    if (link && restorer.state.getState().phase === 'interrupted') void restorer.restore();
   };
 }

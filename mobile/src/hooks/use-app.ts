@@ -14,3 +14,8 @@ export function useApp(): App {
 export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
   return useStore(useApp().settings, (settings) => settings[key]);
 }
+
+export function useIsLocked(): boolean {
+  const enabled = useSetting('lockEnabled');
+  return useStore(useApp().lock, ({ locked }) => enabled && locked);
+}

@@ -20,8 +20,8 @@ export function useBackupOverview() {
   return { status, figures, trouble, ...describeBackup(status, figures) };
 }
 
-export function useDocumentBackupStatus({ backupState }: DocumentRecord): string {
-  return useStore(useApp().backup.status, (status) => describeDocumentBackup(backupState, status));
+export function useDocumentBackupStatus(record: DocumentRecord): string {
+  return useStore(useApp().backup.status, (status) => describeDocumentBackup(record, status));
 }
 
 export function useHasLostToAnotherPhone(id: string): boolean {

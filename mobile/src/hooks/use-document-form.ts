@@ -7,7 +7,8 @@ import { useApp } from './use-app';
 /** A draft's form, stored at every change. Errors show from the first try at saving. */
 export function useDocumentForm(draft: Draft) {
   const { library, toasts } = useApp();
-  const [form, setForm] = useState(draft.form);
+  const [firstForm] = useState(draft.form);
+  const [form, setForm] = useState(firstForm);
   const [showsErrors, setShowsErrors] = useState(false);
   // An open sheet keeps the `change` that it was given, which must still build on the newest form.
   const latest = useRef(form);
@@ -25,5 +26,5 @@ export function useDocumentForm(draft: Draft) {
     setShowsErrors(true);
     return errors;
   };
-  return { form, change, check, errors: showsErrors ? errors : {} };
+  return { form, hasTyping: form !== firstForm, change, check, errors: showsErrors ? errors : {} };
 }

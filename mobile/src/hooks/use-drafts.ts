@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { listDrafts, readDraft } from '@/db/drafts';
+import { listUnfinishedDrafts, readDraft } from '@/db/drafts';
 import { blankForm } from '@/domain/document-form';
 import type { Draft } from '@/domain/draft';
 import { Problem } from '@/domain/problem';
@@ -17,8 +17,17 @@ export function useDraft(id: string) {
 }
 
 export function useUnfinishedDrafts(): Draft[] {
-  const drafts = useRead(['draft', 'all'], listDrafts).data ?? [];
-  return drafts.filter((draft) => draft.changed);
+  return useRead(['draft', 'unfinished'], listUnfinishedDrafts).data ?? [];
+}
+
+/** Returns a function that opens the form on a saved document. */
+export function useStartEdit(): (documentId: string) => void {
+  const { library } = useApp();
+  const navigation = useNavigation();
+  return useAction(async (documentId: string) => {
+    await library.drafts.startEdit(documentId);
+    navigation.navigate('DocumentForm', { draftId: documentId });
+  }).run;
 }
 
 /** Returns a function that opens the camera on a new document. */

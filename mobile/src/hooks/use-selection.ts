@@ -2,8 +2,11 @@ import { useState } from 'react';
 
 const NOTHING: ReadonlySet<string> = new Set();
 
-/** Ids in the order that they were picked. Another list starts with none, so nothing unseen stays picked. */
-export function useSelection(list: string) {
+/**
+ * Ids in the order that they were picked. They are dropped when the list changes or leaves the
+ * front (null), so that nothing unseen stays picked.
+ */
+export function useSelection(list: string | null) {
   const [picked, setPicked] = useState({ list, ids: NOTHING });
   if (picked.list !== list) setPicked({ list, ids: NOTHING });
 

@@ -21,6 +21,11 @@ export function AppNavigation() {
   const [ready, setReady] = useState(false);
 
   const openFromReminder = useEffectEvent((id: string) => {
+    // A second form for the document could save its draft from under the first.
+    const isBeingEdited = container
+      .getRootState()
+      ?.routes.some(({ params }) => params && 'draftId' in params && params.draftId === id);
+    if (isBeingEdited) return;
     overlays.closeAll();
     container.dispatch(StackActions.push('DocumentDetail', { id }));
   });

@@ -6,8 +6,8 @@ import { useApp, useSetting } from '@/hooks/use-app';
 import { LockScreen } from '@/screens/lock-screen';
 
 /**
- * Hides the app but keeps it mounted, so that unlocking returns to the same place. It is hidden from
- * the moment it leaves the front: by the time it is back, a frame would already have been drawn.
+ * Hides the app but keeps it mounted, so that unlocking returns to the same place. Hiding starts
+ * when the app leaves the front: by the time it is back, a frame would already have been drawn.
  */
 export function LockGate({ children }: { children: ReactNode }) {
   const { lock, services } = useApp();

@@ -12,13 +12,13 @@ import { DocumentFormScreen } from '@/screens/document-form-screen';
 import { FolderScreen } from '@/screens/folder-screen';
 import { ForgotPasswordScreen } from '@/screens/forgot-password-screen';
 import { LinkDriveScreen } from '@/screens/link-drive-screen';
+import { MatchesScreen } from '@/screens/matches-screen';
 import { PageViewerScreen } from '@/screens/page-viewer-screen';
 import { PaywallScreen } from '@/screens/paywall-screen';
 import { PrivacyScreen } from '@/screens/privacy-screen';
 import { RecentlyDeletedScreen } from '@/screens/recently-deleted-screen';
 import { RestoreScreen } from '@/screens/restore-screen';
 import { SignInScreen } from '@/screens/sign-in-screen';
-import { TagScreen } from '@/screens/tag-screen';
 import { TagsScreen } from '@/screens/tags-screen';
 import { ThemeScreen } from '@/screens/theme-screen';
 import { WelcomeScreen } from '@/screens/welcome-screen';
@@ -31,7 +31,12 @@ function WelcomeFirst({ children }: { children: ReactNode }) {
 
 export const RootStack = createNativeStackNavigator({
   // Screens are pushed and never presented: on iOS a presented one would lie above the lock.
-  screenOptions: { headerShown: false, animation: 'slide_from_right' },
+  screenOptions: {
+    headerShown: false,
+    animation: 'slide_from_right',
+    // Swiping back from anywhere but the edge would fight with dragging a zoomed page.
+    fullScreenGestureEnabled: false,
+  },
   screens: {
     Tabs: { screen: Tabs, layout: ({ children }) => <WelcomeFirst>{children}</WelcomeFirst> },
 
@@ -45,7 +50,7 @@ export const RootStack = createNativeStackNavigator({
 
     Folder: FolderScreen,
     Tags: TagsScreen,
-    Tag: TagScreen,
+    Matches: MatchesScreen,
     RecentlyDeleted: RecentlyDeletedScreen,
 
     Paywall: PaywallScreen,

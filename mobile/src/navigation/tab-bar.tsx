@@ -6,6 +6,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useStartCapture } from '@/hooks/use-drafts';
 import { useColours } from '@/hooks/use-theme';
+import type { HomeParams } from '@/screens/home-screen';
 
 const BAR_HEIGHT = 64;
 const CAPTURE_SIZE = 52;
@@ -14,10 +15,13 @@ const OVERHANG = CAPTURE_RAISED_BY - (BAR_HEIGHT - CAPTURE_SIZE) / 2;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const colours = useColours();
-  const startCapture = useStartCapture();
+  const route = state.routes[state.index];
+  // With a folder chosen on Home, a document filed anywhere else would seem to vanish on saving.
+  const { folderId } = (route?.params ?? {}) as HomeParams;
+  const startCapture = useStartCapture(folderId);
 
   function tab(name: string, icon: 'home' | 'folder' | 'search' | 'settings') {
-    const active = state.routes[state.index]?.name === name;
+    const active = route?.name === name;
     const tone = active ? 'text' : 'muted';
     return (
       <Touchable

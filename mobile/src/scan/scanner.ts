@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { listDrafts } from '@/db/drafts';
 import type { Database } from '@/db/database';
 import type { Library } from '@/documents/library';
@@ -21,6 +22,8 @@ interface Dependencies {
 
 /** Turns photos into a draft's pages. */
 export function createScanner({ db, library, imaging, files, temporaryFiles }: Dependencies) {
+  const inTurn = pLimit(1);
+
   function readPhoto({ photo }: DraftPage): Promise<Uint8Array> {
     if (!photo) throw new Problem('This page is missing, so it cannot be adjusted.');
     return files.read(photo.fileName);
@@ -59,16 +62,18 @@ export function createScanner({ db, library, imaging, files, temporaryFiles }: D
   }
 
   return {
-    addPhotos,
     adjust,
+    addPhotos: (draftId: string, uris: string[]) => inTurn(addPhotos, draftId, uris),
+    /** Resolves once every photo handed over so far has become a page. */
+    finishAdding: () => inTurn(() => undefined),
 
     preview: async (page: DraftPage, adjustment: Adjustment) =>
       imaging.render(await readPhoto(page), adjustment, PREVIEW_FORMAT),
 
-    /** For photos chosen while Android had closed the app: they belong to the draft opened last. */
+    /** For photos chosen while Android had closed the app: their draft was marked as the latest. */
     async addToLatestDraft(uris: string[]): Promise<void> {
       const [draft] = await db.read(listDrafts);
-      if (draft) await addPhotos(draft.id, uris);
+      if (draft) await inTurn(addPhotos, draft.id, uris);
     },
   };
 }

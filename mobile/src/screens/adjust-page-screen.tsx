@@ -11,7 +11,13 @@ import { Measured } from '@/components/ui/measured';
 import { PendingScreen } from '@/components/ui/pending-screen';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { SegmentedChoice } from '@/components/ui/segmented-choice';
-import { type Adjustment, type Look, moveCorner, WHOLE_PHOTO } from '@/domain/adjustment';
+import {
+  type Adjustment,
+  type Look,
+  moveCorner,
+  turnedClockwise,
+  WHOLE_PHOTO,
+} from '@/domain/adjustment';
 import type { DraftPage } from '@/domain/draft';
 import { useAttempt } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
@@ -69,7 +75,7 @@ function AdjustPage({ draftId, page }: { draftId: string; page: DraftPage }) {
           {
             icon: 'refresh-outline',
             label: 'Rotate',
-            onPress: () => change({ quarterTurns: (adjustment.quarterTurns + 1) % 4 }, 'result'),
+            onPress: () => change(turnedClockwise(adjustment), 'result'),
           },
           {
             icon: 'scan-outline',

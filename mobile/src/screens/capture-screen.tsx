@@ -21,7 +21,7 @@ import { PushedScreen } from '@/components/ui/pushed-screen';
 import { SPACE } from '@/constants/layout';
 import { LIMITS } from '@/constants/limits';
 import type { Draft } from '@/domain/draft';
-import { useAction, useAttempt } from '@/hooks/use-action';
+import { useAttempt } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useDraft } from '@/hooks/use-drafts';
 import type { Shutter } from '@/services/photos';
@@ -53,18 +53,23 @@ function Capture({ draft, fromForm }: { draft: Draft; fromForm: boolean }) {
 
   const [pagesSeen, setPagesSeen] = useState(pages.length);
   if (pagesSeen > pages.length) setPagesSeen(pages.length);
-  const unseen = pages[pagesSeen]?.page;
+  const unseen = pages[pagesSeen];
 
   async function takePhoto(): Promise<string[]> {
     void impactAsync();
     return shutter.current ? [await shutter.current.takePhoto()] : [];
   }
 
+  async function pickPhotos(): Promise<string[]> {
+    // Android may close the app behind the picker, and the next launch must know whose photos these are.
+    await library.drafts.markAsLatest(draftId);
+    return services.gallery.pick(room);
+  }
+
   const add = useAttempt(async (getPhotos: () => Promise<string[]>) => {
     setPagesSeen(pages.length);
     await scanner.addPhotos(draftId, await getPhotos());
   });
-  const remove = useAction((pageId: string) => library.draftPages.remove(draftId, pageId));
   const adjust = (index: number) => navigation.navigate('AdjustPage', { draftId, index });
   const finish = () =>
     fromForm
@@ -88,9 +93,11 @@ function Capture({ draft, fromForm }: { draft: Draft; fromForm: boolean }) {
         <CameraStage shutterRef={shutter} torch={torch} onReadyChange={setCameraReady}>
           {unseen && inFront && !add.busy && (
             <CropReview
-              page={unseen}
+              draftId={draftId}
+              draftPage={unseen}
+              index={pagesSeen}
               onAdjust={() => adjust(pagesSeen)}
-              onRemove={() => remove.run(unseen.id)}
+
               onSeen={() => setPagesSeen(pagesSeen + 1)}
             />
           )}
@@ -102,7 +109,7 @@ function Capture({ draft, fromForm }: { draft: Draft; fromForm: boolean }) {
           hasRoom={room > 0}
           cameraReady={cameraReady}
           finishLabel={pages.length > 0 ? finishLabel : null}
-          onPick={() => add.run(() => services.gallery.pick(room))}
+          onPick={() => add.run(pickPhotos)}
           onShoot={() => add.run(takePhoto)}
           onFinish={finish}
         />

@@ -61,7 +61,7 @@ export function ComingUpScreen() {
   ) : (
     <EmptyState
       icon="calendar-clear-outline"
-      message="Due dates, warranty ends, expiries and tickets will show here."
+      message="No due date, warranty end, expiry or ticket in the 12 months from here."
     />
   );
 

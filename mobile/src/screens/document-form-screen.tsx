@@ -33,14 +33,15 @@ export function DocumentFormScreen({ route }: StaticScreenProps<{ draftId: strin
 }
 
 function DraftForm({ draft }: { draft: Draft }) {
-  const { library } = useApp();
+  const { library, scanner } = useApp();
   const navigation = useNavigation();
   const overlays = useOverlays();
-  const { form, errors, change, check } = useDocumentForm(draft);
+  const { form, errors, hasTyping, change, check } = useDocumentForm(draft);
   const nameInput = useRef<TextInput>(null);
   const amountInput = useRef<TextInput>(null);
 
   async function saveAndOpen() {
+    await scanner.finishAdding();
     await library.drafts.save(draft.id, form);
     navigation.dispatch(StackActions.popTo('DocumentDetail', { id: draft.id }));
   }
@@ -76,8 +77,8 @@ function DraftForm({ draft }: { draft: Draft }) {
   );
 
   return (
-    <PushedScreen title={draft.isNew ? 'New document' : 'Edit document'} footer={footer}>
-      <DraftGuard draft={draft} />
+    <PushedScreen title={draft.original ? 'Edit document' : 'New document'} footer={footer}>
+      <DraftGuard draft={draft} hasTyping={hasTyping} />
       <ScrollBody>
         <PageStrip draft={draft} />
         <Card>
@@ -85,7 +86,7 @@ function DraftForm({ draft }: { draft: Draft }) {
             ref={nameInput}
             label="Name"
             placeholder="What is this document?"
-            autoFocus={draft.isNew && form.name === ''}
+            autoFocus={form.name === ''}
             returnKeyType="next"
             value={form.name}
             error={errors.name}

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { RefreshControl } from 'react-native';
 import { HomeBackupBanner } from '@/components/backup/home-backup-banner';
 import { DocumentList } from '@/components/document/document-list';
@@ -7,6 +6,7 @@ import { CapturePrompt } from '@/components/folders/capture-prompt';
 import { FolderChips } from '@/components/folders/folder-chips';
 import { ComingUpCard } from '@/components/home/coming-up-card';
 import { DraftBanners } from '@/components/home/draft-banners';
+import { HomeRestoreBanner } from '@/components/restore/home-restore-banner';
 import { ChipLine } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/layout';
@@ -16,24 +16,27 @@ import { useBackUpOnPull } from '@/hooks/use-backup';
 import { useExistingFolderId, useFolders } from '@/hooks/use-folders';
 import { useColours } from '@/hooks/use-theme';
 
-export function HomeScreen() {
+export type HomeParams = { folderId?: string | null };
+
+export function HomeScreen({ route }: StaticScreenProps<HomeParams | undefined>) {
   const navigation = useNavigation();
   const colours = useColours();
   const folders = useFolders();
   const backUp = useBackUpOnPull();
-  const [chosenId, setChosenId] = useState<string | null>(null);
-
-  const existingId = useExistingFolderId(chosenId);
+  const chooseFolder = (id: string | null) =>
+    navigation.dispatch(CommonActions.setParams({ folderId: id }));
+  const existingId = useExistingFolderId(route.params?.folderId ?? null);
   const folderId = folders.length > 0 ? existingId : null;
 
   const header = (
     <Column>
       <HomeBackupBanner />
+      <HomeRestoreBanner />
       <DraftBanners />
       <ComingUpCard />
       {folders.length > 0 && (
         <ChipLine>
-          <FolderChips folders={folders} chosenId={folderId} onChoose={setChosenId} />
+          <FolderChips folders={folders} chosenId={folderId} onChoose={chooseFolder} />
         </ChipLine>
       )}
     </Column>

@@ -8,10 +8,14 @@ import { useApp } from '@/hooks/use-app';
 import { useBackButton } from '@/hooks/use-back-button';
 
 export function LockScreen() {
-  const unlock = useAttempt(useApp().lock.unlock);
-  // Neither Back nor the keyboard may reach the screens that wait underneath.
+  const { lock, services } = useApp();
+  const unlock = useAttempt(lock.unlock);
+  // Back, the keyboard and the share sheet all lie outside the app's window, and could reach under the lock.
   useBackButton(() => BackHandler.exitApp());
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    services.sharing.withdraw();
+  }, [services]);
 
   return (
     <BrandScreen

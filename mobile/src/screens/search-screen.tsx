@@ -15,6 +15,7 @@ import { DOCUMENT_TYPES, type DocumentType, TYPE_LABELS } from '@/domain/documen
 import { type DocumentQuery, isEverything, NO_FILTERS } from '@/domain/search';
 import { useExistingFolderId } from '@/hooks/use-folders';
 import { usePremiumGate, usePremiumStatus } from '@/hooks/use-premium';
+import { useRecentTags } from '@/hooks/use-tags';
 
 export function SearchScreen() {
   const overlays = useOverlays();
@@ -23,8 +24,12 @@ export function SearchScreen() {
   const [type, setType] = useState<DocumentType | null>(null);
   const [chosen, setChosen] = useState(NO_FILTERS);
 
+  // A chosen folder or tag may have been deleted or renamed since.
+  const tags = useRecentTags()
+    .filter((tag) => chosen.tags.includes(tag))
+    .sort();
   const folderId = useExistingFolderId(chosen.folderId);
-  const filters = usePremiumStatus() === 'active' ? { ...chosen, folderId } : NO_FILTERS;
+  const filters = usePremiumStatus() === 'active' ? { ...chosen, tags, folderId } : NO_FILTERS;
   const query: DocumentQuery = { ...filters, text, type };
 
   const openFilters = () =>

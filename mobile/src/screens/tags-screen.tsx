@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Loaded } from '@/components/ui/loaded';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import type { CountedTag } from '@/db/tags';
+import { EVERYTHING } from '@/domain/search';
 import { useCountedTags } from '@/hooks/use-tags';
 
 export function TagsScreen() {
@@ -17,7 +18,12 @@ export function TagsScreen() {
       {...tag}
       icon="pricetag-outline"
       dialogs={{ rename: <RenameTagDialog tag={tag} />, delete: <DeleteTagDialog tag={tag} /> }}
-      onOpen={() => navigation.navigate('Tag', { tag: tag.name })}
+      onOpen={() =>
+        navigation.navigate('Matches', {
+          title: `Tagged ${tag.name}`,
+          query: { ...EVERYTHING, tags: [tag.name] },
+        })
+      }
     />
   );
   const empty = (

@@ -8,4 +8,6 @@ export interface SharedFile {
 export interface Sharing {
   /** Opens the share sheet. Resolves alike whether the user shares or cancels. */
   share(file: SharedFile): Promise<void>;
+  /** Leaves nothing to send from a share sheet that is still open above the app. */
+  withdraw(): void;
 }

@@ -95,3 +95,13 @@ test('a new date clears Paid', async () => {
 
   expect(await papers.onHome()).toEqual(['Bill']);
 });
+
+test('a paid bill that is changed to a warranty speaks up again', async () => {
+  const papers = createPapers();
+  const id = await papers.save({ name: 'Fridge', secondaryDate: inDays(1) });
+  await papers.library.filing.setSettled(id, true);
+
+  await papers.edit(id, { type: 'warranty_invoice' });
+
+  expect(await papers.onHome()).toEqual(['Fridge']);
+});

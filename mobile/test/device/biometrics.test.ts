@@ -1,6 +1,6 @@
 import { createBiometrics } from '@/device/biometrics';
 
-const mockPhone: { level: number; answer: { success: boolean } | Error } = {
+const mockPhone: { level: number; answer: { success: boolean; error?: string } | Error } = {
   level: 0,
   answer: { success: false },
 };
@@ -35,6 +35,14 @@ test.each([
   ['a fingerprint', true, 3],
 ])('a phone with %s set up has a screen lock: %s', async (_guard, expected, level) => {
   mockPhone.level = level;
+  mockPhone.answer = { success: false, error: 'passcode_not_set' };
 
   expect(await createBiometrics().hasScreenLock()).toBe(expected);
+});
+
+test('an iPhone that fails to report its passcode is not taken to have none', async () => {
+  mockPhone.level = 0;
+  mockPhone.answer = { success: false, error: 'system_cancel' };
+
+  expect(await createBiometrics().hasScreenLock()).toBe(true);
 });

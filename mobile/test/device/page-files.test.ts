@@ -3,6 +3,9 @@ import { describeError, STORAGE_FULL } from '@/domain/problem';
 import { disk } from './libraries/expo-file-system';
 
 jest.mock('expo-file-system', () => jest.requireActual<object>('./libraries/expo-file-system'));
+jest.mock('expo-file-system/legacy', () =>
+  jest.requireActual<object>('./libraries/expo-file-system'),
+);
 
 const PAGE = Uint8Array.of(1, 2, 3, 4);
 

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { createSharing } from '@/device/sharing';
 import { STORAGE_FULL } from '@/domain/problem';
 import { disk, File } from './libraries/expo-file-system';
@@ -5,6 +6,7 @@ import { disk, File } from './libraries/expo-file-system';
 const mockReceived: { uri: string; mimeType: string }[] = [];
 
 jest.mock('expo-file-system', () => jest.requireActual<object>('./libraries/expo-file-system'));
+jest.mock('react-native', () => ({ Platform: {} }));
 jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));
 jest.mock('expo-sharing', () => ({
   async shareAsync(uri: string, { mimeType }: { mimeType: string }) {
@@ -51,3 +53,24 @@ test('half a file is never shared', async () => {
   await expect(share('Bill.pdf', 1, 2)).rejects.toThrow(STORAGE_FULL);
   expect(receivedFiles()).toEqual([]);
 });
+
+test.each([
+  ['ios', false],
+  ['android', true],
+] as const)(
+  'on %s, a file withdrawn during its share can still be read: %s',
+  async (system, readable) => {
+    Platform.OS = system;
+    const sharing = createSharing();
+    const sheet = sharing.share({
+      name: 'Bill.pdf',
+      mimeType: 'application/pdf',
+      bytes: Uint8Array.of(1),
+    });
+
+    sharing.withdraw();
+    await sheet;
+
+    expect(mockReceived.map(({ uri }) => new File(uri).exists)).toEqual([readable]);
+  },
+);

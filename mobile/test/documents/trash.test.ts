@@ -65,3 +65,12 @@ test('Delete now spares a document that was recovered meanwhile', async () => {
 
   expect(await papers.find()).toEqual(['Rent']);
 });
+
+test('a clock set a year ahead erases nothing', async () => {
+  const { papers } = await withOneDeleted();
+  papers.clock.advance(365 * millisecondsInDay);
+
+  await papers.library.trash.eraseExpired();
+
+  expect(await papers.db.read(countDeleted)).toBe(1);
+});

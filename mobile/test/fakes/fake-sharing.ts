@@ -8,6 +8,8 @@ export function createFakeSharing(disk: FakeDisk) {
       disk.putInCache(file.bytes);
       shared.push(file);
     },
+    // This sheet closes at once, so there is never a file on offer.
+    withdraw: () => undefined,
   };
   return { ...sharing, shared };
 }

@@ -105,3 +105,25 @@ test('photos picked while Android had closed the app are in the draft afterwards
 
   expect(screen.getByRole('button', { name: 'Remove page 2' })).toBeOnTheScreen();
 });
+
+test('such photos go to the draft that they were picked for, not to one opened since', async () => {
+  const phone = await createPhone();
+  const claim = await phone.papers.startDraft();
+  await phone.app.library.drafts.startEdit(await phone.papers.save({ name: 'Passport' }));
+  await open(phone);
+  for (const step of ['Continue', 'Add page', 'Pick from gallery']) await tap(step);
+  phone.gallery.pickWhileAppIsClosed([fakeImage('two')]);
+
+  await killAndReopen(phone);
+
+  expect((await phone.papers.draft(claim)).pages).toHaveLength(2);
+});
+
+test('Remove in the review names the page before removing it', async () => {
+  await openCapture();
+  await tap('Take photo');
+
+  await tap('Remove');
+
+  expect(screen.getByText('Remove page 1?')).toBeOnTheScreen();
+});

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import type { DocumentForm } from '@/domain/document-form';
-import { createPhone } from '../support/test-phone';
-import { capturePage, killAndReopen, open, tap, type } from '../support/user';
+import { fakeImage } from '../fakes/fake-compressor';
+import { createPhone, reboot } from '../support/test-phone';
+import { capturePage, killAndReopen, open, tap, type, wait } from '../support/user';
 
 async function openNamedForm(earlierDocument?: Partial<DocumentForm>) {
   const phone = await createPhone();
@@ -142,4 +143,35 @@ test('a draft is offered again after the app is killed', async () => {
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Groceries');
   expect(screen.getByRole('button', { name: 'Remove page 1' })).toBeOnTheScreen();
+});
+
+test('Save waits for pages that a slow phone is still adding', async () => {
+  const phone = await createPhone();
+  const id = await phone.papers.save({ name: 'Claim' }, ['one']);
+  const toJpeg: typeof phone.compressor.toJpeg = async (uri, format) => {
+    await new Promise((resolve) => setTimeout(resolve, 1000));
+    return phone.compressor.toJpeg(uri, format);
+  };
+  await open(reboot(phone, { compressor: { toJpeg } }));
+  phone.gallery.willPick([fakeImage('two'), fakeImage('three')]);
+
+  for (const step of [/^Claim/, 'Edit', 'Add page', 'Pick from gallery', 'Back', 'Save'])
+    await tap(step);
+  await wait(10_000);
+
+  expect(await phone.papers.pagesShown(id)).toEqual(['one', 'two', 'three']);
+});
+
+test('Back still asks first when the typing could not be stored', async () => {
+  const phone = await createPhone();
+  await phone.papers.save({ name: 'Rent' });
+  await open(phone);
+  await tap(/^Rent/);
+  await tap('Edit');
+  await phone.app.db.read((sql) => sql.exec('PRAGMA query_only = ON'));
+  await type('Note', 'Not stored');
+
+  await tap('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

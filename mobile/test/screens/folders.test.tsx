@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createPhone } from '../support/test-phone';
-import { listedDocuments, open, tap, type } from '../support/user';
+import { capturePage, listedDocuments, open, tap, type } from '../support/user';
 
 beforeEach(async () => {
   const phone = await createPhone();
@@ -56,4 +56,13 @@ test('a tag renamed onto another shows their joint count', async () => {
   await tap('Rename');
 
   expect(screen.getByRole('button', { name: 'tax, 2 documents' })).toBeOnTheScreen();
+});
+
+test('with a folder chosen on Home, Capture files into that folder', async () => {
+  await tap('Home', 'tab');
+  await tap('Bills');
+
+  await capturePage();
+
+  expect(screen.getByRole('button', { name: 'Folder: Bills' })).toBeOnTheScreen();
 });

@@ -82,6 +82,15 @@ describe('with reminders on', () => {
     expect(screen.getByLabelText('Due date: 1 Jul 2026')).toBeOnTheScreen();
   });
 
+  test('tapping the reminder of the document being edited leaves its form in front', async () => {
+    await happen(() => phone.notifications.tap(billId));
+    await tap('Edit');
+
+    await happen(() => phone.notifications.tap(billId));
+
+    expect(screen.getByRole('heading', { name: 'Edit document' })).toBeOnTheScreen();
+  });
+
   test('a reminder that launches the app opens its document only behind the lock', async () => {
     await turnLockOn();
     phone.notifications.tapWhileAppIsClosed(billId);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { pageFileId } from '@/domain/drive-layout';
 import { present } from '../support/test-library';
 import { createPhone, createPhoneWithBackup, LOGIN, type TestPhone } from '../support/test-phone';
-import { happen, killAndReopen, listedDocuments, open, tap } from '../support/user';
+import { happen, killAndReopen, listedDocuments, open, tap, type } from '../support/user';
 
 let phone: TestPhone;
 let secondPageOnDrive: string;
@@ -107,4 +107,25 @@ test('a paused restore waits for Resume', async () => {
   await tap('Resume');
 
   expect(screen.getByText('1 document restored')).toBeOnTheScreen();
+});
+
+test('a restore that the drive refused carries on once the drive is linked again', async () => {
+  await openRestore();
+  phone.cloud.drive.refuse('revoked');
+  await tap('Restore');
+  phone.cloud.drive.refuse(null);
+
+  await tap('Link your drive again');
+  await type('App password', phone.cloud.drive.link.password);
+  await tap('Link drive');
+
+  expect(screen.getByText('1 document restored')).toBeOnTheScreen();
+});
+
+test('the result says that backup is still off on this phone', async () => {
+  await openRestore();
+
+  await tap('Restore');
+
+  expect(screen.getByText(/Backup is off on this phone/)).toBeOnTheScreen();
 });

@@ -47,6 +47,14 @@ test('a date filter says how many documents it left out for having no date', asy
   expect(screen.getByText('1 document left out for having no date.')).toBeOnTheScreen();
 });
 
+test('the documents that a filter left out are one tap away', async () => {
+  await filterByLastFinancialYear();
+
+  await tap('See which');
+
+  expect(listedDocuments()).toEqual(['Dentist']);
+});
+
 test("tapping a filter's chip removes the filter", async () => {
   await filterByLastFinancialYear();
 

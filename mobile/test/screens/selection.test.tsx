@@ -67,3 +67,12 @@ test('Select all takes every result, loaded or not, and nothing else', async () 
 
   expect(screen.getByText('150 selected')).toBeOnTheScreen();
 });
+
+test('going to another tab ends the selection', async () => {
+  await selectGasAndWater();
+
+  await tap('Search', 'tab');
+  await tap('Home', 'tab');
+
+  expect(screen.queryByText(/selected/)).toBeNull();
+});

@@ -5,13 +5,23 @@ import { PromptDialog } from '../ui/prompt-dialog';
 
 const NOTHING_IS_DELETED = 'The documents on this phone and on your drive stay where they are.';
 
+/** Returns a function that ends all that needs the drive, so that no banner nags about it afterwards. */
+function useLetGoOfDrive(): () => Promise<void> {
+  const { backup, restorer } = useApp();
+  return async () => {
+    await restorer.dismiss();
+    await backup.turnOff();
+  };
+}
+
 export function UnlinkDriveDialog() {
-  const { accounts, backup } = useApp();
+  const { accounts } = useApp();
+  const letGoOfDrive = useLetGoOfDrive();
   const reportLinkChange = useReportLinkChange();
 
   async function unlink() {
     await accounts.removeDriveLink();
-    await backup.turnOff();
+    await letGoOfDrive();
     reportLinkChange(null);
   }
 
@@ -27,10 +37,11 @@ export function UnlinkDriveDialog() {
 }
 
 export function SignOutDialog({ onDone }: { onDone: () => void }) {
-  const { accounts, backup } = useApp();
+  const { accounts } = useApp();
+  const letGoOfDrive = useLetGoOfDrive();
 
   async function signOut() {
-    await backup.turnOff();
+    await letGoOfDrive();
     await accounts.signOut();
     onDone();
   }
@@ -46,11 +57,12 @@ export function SignOutDialog({ onDone }: { onDone: () => void }) {
 }
 
 export function DeleteAccountDialog({ onDone }: { onDone: () => void }) {
-  const { accounts, backup, toasts } = useApp();
+  const { accounts, toasts } = useApp();
+  const letGoOfDrive = useLetGoOfDrive();
 
   async function deleteAccount(password: string) {
     await accounts.deleteAccount(password);
-    await backup.turnOff();
+    await letGoOfDrive();
     toasts.show('Your account has been deleted');
     onDone();
   }

@@ -24,7 +24,13 @@ export function AdjustedPreview({ page, adjustment }: Props) {
   return (
     <Column grow style={[styles.stage, preview.isPlaceholderData && styles.outdated]}>
       <Loaded query={preview}>
-        {(jpeg) => <JpegImage jpeg={jpeg} accessibilityLabel="The page as it will be saved" style={styles.page} />}
+        {(jpeg) => (
+          <JpegImage
+            jpeg={jpeg}
+            accessibilityLabel="The page as it will be saved"
+            style={styles.page}
+          />
+        )}
       </Loaded>
     </Column>
   );

@@ -12,6 +12,9 @@ import { Magnifier } from './magnifier';
 
 const CORNER_NAMES = ['Top left', 'Top right', 'Bottom right', 'Bottom left'];
 
+// On Android, a drag that starts this near the side of the screen means Back.
+const BACK_GESTURE_ZONE = 20;
+
 interface Props {
   photo: Size & { fileName: string };
   room: Size;
@@ -25,7 +28,7 @@ export function CornerEditor({ photo, room, corners, onMoveCorner }: Props) {
   const [heldIndex, setHeldIndex] = useState<number | null>(null);
 
   const scale = Math.min(
-    (room.width - TOUCH_TARGET) / photo.width,
+    (room.width - TOUCH_TARGET - 2 * BACK_GESTURE_ZONE) / photo.width,
     (room.height - TOUCH_TARGET) / photo.height,
   );
   const size = { width: photo.width * scale, height: photo.height * scale };

@@ -12,7 +12,7 @@ export function DocumentBackupBanner({ record }: { record: DocumentRecord }) {
     return (
       <Banner
         kind="problem"
-        message="Another phone has changed this document since. Your drive holds that version, not this one."
+        message="Another phone has since changed or deleted this document, so this version is not on your drive."
         action={{ label: 'Restore', onPress: () => navigation.navigate('Restore') }}
       />
     );

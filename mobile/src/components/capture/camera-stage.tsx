@@ -3,12 +3,15 @@ import { type ReactNode, type Ref, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/constants/layout';
 import { useAction } from '@/hooks/use-action';
-import { useApp } from '@/hooks/use-app';
+import { useApp, useIsLocked } from '@/hooks/use-app';
 import { useCameraPermission } from '@/hooks/use-camera-permission';
 import { useColours } from '@/hooks/use-theme';
 import type { Shutter } from '@/services/photos';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
+
+// iOS crops each photo to the shape of the preview.
+const ASPECT = 3 / 4;
 
 interface Props {
   shutterRef: Ref<Shutter>;
@@ -25,20 +28,24 @@ export function CameraStage({ shutterRef, torch, onReadyChange, children }: Prop
   const permission = useCameraPermission();
   const inFront = useIsFocused();
   const [failed, setFailed] = useState(false);
-  const [height, setHeight] = useState(0);
+  const locked = useIsLocked();
+  const [previewWidth, setPreviewWidth] = useState(0);
   const openSettings = useAction(openSystemSettings);
 
-  const live = permission === 'granted' && inFront && !failed;
+  const live = permission === 'granted' && inFront && !locked && !failed;
   useEffect(() => {
     if (!live) onReadyChange(false);
   }, [live, onReadyChange]);
 
   return (
-    <View style={styles.stage} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <View
+      style={styles.stage}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setPreviewWidth(Math.min(layout.width, layout.height * ASPECT))
+      }
+    >
       {live && (
-        <View
-          style={[styles.preview, { maxWidth: height * ASPECT, backgroundColor: colours.card }]}
-        >
+        <View style={[styles.preview, { width: previewWidth, backgroundColor: colours.card }]}>
           <camera.Viewfinder
             ref={shutterRef}
             torch={torch}
@@ -72,13 +79,9 @@ export function CameraStage({ shutterRef, torch, onReadyChange, children }: Prop
   );
 }
 
-// iOS crops each photo to the shape of the preview.
-const ASPECT = 3 / 4;
-
 const styles = StyleSheet.create({
   stage: { flex: 1, justifyContent: 'center' },
   preview: {
-    width: '100%',
     aspectRatio: ASPECT,
     alignSelf: 'center',
     borderRadius: RADIUS.card,

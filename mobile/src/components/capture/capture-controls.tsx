@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE } from '@/constants/layout';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { useColours } from '@/hooks/use-theme';
 import { Button } from '../ui/button';
 import { Icon } from '../ui/icon';
@@ -57,7 +57,8 @@ export function CaptureControls({
 
 const styles = StyleSheet.create({
   controls: { padding: SPACE.s },
-  side: { flex: 1 },
+  // A minimum width counts towards a side's share, so both need the same to keep the shutter centred.
+  side: { flex: 1, minWidth: TOUCH_TARGET },
   gallery: { alignItems: 'center', gap: SPACE.xs },
   ring: { padding: SPACE.xs, borderWidth: 3, borderRadius: RADIUS.round },
   shutter: { width: 62, height: 62, borderRadius: RADIUS.round, justifyContent: 'center' },

@@ -3,6 +3,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { LIMITS } from '@/constants/limits';
 import type { DraftPage } from '@/domain/draft';
+import { countOf } from '@/domain/numbers';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { PageImage } from '../document/page-image';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
@@ -17,6 +19,7 @@ interface Props {
 
 export function CapturedStrip({ pages, onOpen }: Props) {
   const scroller = useRef<ScrollView>(null);
+  useAnnouncement(countOf(pages.length, 'page'));
   const full = pages.length === LIMITS.pagesPerDocument;
   return (
     <Row style={styles.strip}>
@@ -37,7 +40,7 @@ export function CapturedStrip({ pages, onOpen }: Props) {
           </Touchable>
         ))}
       </ScrollView>
-      <Text kind="small" tone={full ? 'accentText' : 'muted'} aria-live="polite" centred tight>
+      <Text kind="small" tone={full ? 'accentText' : 'muted'} centred tight>
         {pages.length} of {LIMITS.pagesPerDocument}
         {full && '\nPage limit'}
       </Text>

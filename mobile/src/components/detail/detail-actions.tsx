@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { DocumentRecord } from '@/domain/document';
 import { UNFILED } from '@/domain/folder';
-import { useAction } from '@/hooks/use-action';
-import { useApp } from '@/hooks/use-app';
+import { useStartEdit } from '@/hooks/use-drafts';
 import { DeleteDialog } from '../document/delete-dialog';
 import { MoveSheet } from '../folders/move-sheet';
 import { ImageSheet } from '../share/image-sheet';
@@ -16,20 +15,15 @@ interface Props {
 }
 
 export function DetailActions({ record, pageIndex }: Props) {
-  const { library } = useApp();
+  const startEdit = useStartEdit();
   const navigation = useNavigation();
   const { show } = useOverlays();
   const ids = [record.id];
 
-  const edit = useAction(async () => {
-    await library.drafts.startEdit(record.id);
-    navigation.navigate('DocumentForm', { draftId: record.id });
-  });
-
   return (
     <ActionStrip
       actions={[
-        { icon: 'create-outline', label: 'Edit', onPress: edit.run },
+        { icon: 'create-outline', label: 'Edit', onPress: () => startEdit(record.id) },
         {
           icon: 'folder-outline',
           label: 'Move',

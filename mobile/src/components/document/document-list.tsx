@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { selectionAsync } from 'expo-haptics';
+import { Keyboard } from 'react-native';
 import { dayOf, formatDay } from '@/domain/day';
 import type { DocumentSummary } from '@/domain/document';
 import type { DocumentQuery } from '@/domain/search';
@@ -27,12 +28,13 @@ export function DocumentList({ query, ...list }: Props) {
   const inFront = useIsFocused();
   const identity = JSON.stringify(query);
   const { result, loadMore } = useDocumentList(query);
-  const selection = useSelection(identity);
+  const selection = useSelection(inFront ? identity : null);
   const findAll = useFindAll(query);
   const selectAll = useAction(async () => selection.replace(await findAll()));
   const selecting = selection.ids.size > 0;
 
   function toggle(id: string) {
+    Keyboard.dismiss();
     void selectionAsync();
     selection.toggle(id);
   }
@@ -64,7 +66,7 @@ export function DocumentList({ query, ...list }: Props) {
           />
         )}
       </Loaded>
-      {selecting && inFront && (
+      {selecting && (
         <SelectionBar
           ids={[...selection.ids]}
           onSelectAll={selectAll.run}

@@ -8,6 +8,7 @@ import { TYPE_LABELS } from '@/domain/document-types';
 import { useColours } from '@/hooks/use-theme';
 import { Icon } from '../ui/icon';
 import { Column, Row } from '../ui/layout';
+import { Roomy } from '../ui/roomy';
 import { Text, type Tone } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 import { PageImage } from './page-image';
@@ -62,9 +63,11 @@ export function DocumentRow({
         />
         <Column grow gap={SPACE.xxs}>
           <View style={styles.headline}>
-            <Text kind="rowTitle" numberOfLines={2} style={styles.name}>
-              {name}
-            </Text>
+            <Roomy>
+              <Text kind="rowTitle" numberOfLines={2}>
+                {name}
+              </Text>
+            </Roomy>
             {amount !== null && (
               <Text kind="strong" style={styles.amount}>
                 {amount}
@@ -108,7 +111,6 @@ const styles = StyleSheet.create({
   },
   // An amount too wide to leave the name any room drops below it.
   headline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   amount: { flexShrink: 1, fontVariant: ['tabular-nums'] },
   accessory: { maxWidth: '30%', paddingRight: SPACE.s },
 });

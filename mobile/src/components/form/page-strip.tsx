@@ -6,9 +6,9 @@ import type { Draft } from '@/domain/draft';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useColours } from '@/hooks/use-theme';
+import { RemovePageDialog } from '../capture/remove-page-dialog';
 import { PageImage } from '../document/page-image';
 import { Card } from '../ui/card';
-import { Dialog } from '../ui/dialog';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { Row } from '../ui/layout';
@@ -38,14 +38,7 @@ export function PageStrip({ draft: { id: draftId, pages } }: { draft: Draft }) {
         const name = `page ${index + 1}`;
         const adjust = () => navigation.navigate('AdjustPage', { draftId, index });
         const confirmRemoval = () =>
-          overlays.show(
-            <Dialog
-              title={`Remove ${name}?`}
-              confirmLabel="Remove"
-              dangerous
-              onConfirm={() => draftPages.remove(draftId, page.id)}
-            />,
-          );
+          overlays.show(<RemovePageDialog draftId={draftId} pageId={page.id} index={index} />);
         return (
           <Card key={page.id} flush>
             <Touchable aria-hidden onPress={adjust} style={{ backgroundColor: colours.raised }}>

@@ -2,7 +2,6 @@ import type { Ref } from 'react';
 import type { TextInput } from 'react-native';
 import { dateShortcuts } from '@/domain/date-shortcuts';
 import { TYPE_FIELDS } from '@/domain/document-types';
-import { useToday } from '@/hooks/use-today';
 import { DateField } from '../ui/calendar/date-field';
 import { TextField } from '../ui/text-field';
 import { AmountField } from './amount-field';
@@ -15,7 +14,6 @@ export function TypeFields({
   ...section
 }: FormSectionProps & { amountRef: Ref<TextInput> }) {
   const { form, errors, onChange } = section;
-  const today = useToday();
 
   return TYPE_FIELDS[form.type].map(({ kind, key, label }) => {
     if (kind === 'amount') return <AmountField key={key} ref={amountRef} {...section} />;
@@ -25,7 +23,7 @@ export function TypeFields({
           key={key}
           label={label}
           value={form[key]}
-          shortcuts={dateShortcuts(form, key, today)}
+          shortcuts={(today) => dateShortcuts(form, key, today)}
           onChange={(day) => onChange({ [key]: day })}
         />
       );

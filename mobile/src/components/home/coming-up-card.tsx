@@ -39,10 +39,10 @@ export function ComingUpCard() {
           >
             <Icon name={TYPE_ICONS[item.type]} size={18} tone="muted" />
             <View style={styles.words}>
-              <Text kind="small" numberOfLines={1} style={styles.name}>
+              <Text kind="small" numberOfLines={1} style={styles.phrase}>
                 {item.name}
               </Text>
-              <Text kind="small" tone="accentText" style={styles.when}>
+              <Text kind="small" tone="accentText" style={styles.phrase}>
                 {describeUpcoming(item, today)}
               </Text>
             </View>
@@ -69,6 +69,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE.s,
   },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
-  when: { flexShrink: 1 },
+  phrase: { flexShrink: 1 },
 });

@@ -1,11 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import type { RestoreResult } from '@/domain/backup-status';
 import { countOf } from '@/domain/numbers';
-import { ProblemBanner } from '../ui/banner';
+import { useSetting } from '@/hooks/use-app';
+import { Banner, ProblemBanner } from '../ui/banner';
 import { Card } from '../ui/card';
 import { Point } from '../ui/point';
 import { Text } from '../ui/text';
 
 export function RestoreOutcome({ result }: { result: RestoreResult }) {
+  const navigation = useNavigation();
+  const backupEnabled = useSetting('backupEnabled');
   const { restored, movedToRecentlyDeleted, incomplete, unreadableFiles } = result;
   const whole = incomplete.length === 0 && unreadableFiles === 0;
   const gaps = incomplete.map(
@@ -51,6 +55,13 @@ export function RestoreOutcome({ result }: { result: RestoreResult }) {
             {gaps.join('\n')}
           </Text>
         </Card>
+      )}
+      {!backupEnabled && (
+        <Banner
+          kind="tip"
+          message="Backup is off on this phone, so what you add from now on will be only here."
+          action={{ label: 'Open Backup', onPress: () => navigation.navigate('Backup') }}
+        />
       )}
     </>
   );

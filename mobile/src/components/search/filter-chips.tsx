@@ -1,6 +1,5 @@
 import { describeAmountRange, describeDateRange } from '@/domain/filter-form';
 import type { Filters } from '@/domain/search';
-import { useSetting } from '@/hooks/use-app';
 import { useFolderName } from '@/hooks/use-folders';
 import { usePremiumStatus } from '@/hooks/use-premium';
 import { Chip, ChipLine } from '../ui/chip';
@@ -14,14 +13,13 @@ interface Props {
 /** The filters in use, each removed by a tap, and then the others, which open the filter sheet. */
 export function FilterChips({ filters, onChange, onOpen }: Props) {
   const unlocked = usePremiumStatus() === 'active';
-  const currency = useSetting('defaultCurrency');
   const folderName = useFolderName(filters.folderId);
 
   const kinds: { name: string; value: string | null; cleared: Partial<Filters> }[] = [
     { name: 'Date', value: describeDateRange(filters), cleared: { from: null, to: null } },
     {
       name: 'Amount',
-      value: describeAmountRange(filters, currency),
+      value: describeAmountRange(filters),
       cleared: { minAmount: null, maxAmount: null },
     },
     { name: 'Tags', value: filters.tags.join(' + ') || null, cleared: { tags: [] } },

@@ -1,14 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { formatAmount } from '@/domain/amount';
 import { describeLeftOut } from '@/domain/filter-form';
 import { countOf } from '@/domain/numbers';
 import type { DocumentQuery } from '@/domain/search';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useResultTally } from '@/hooks/use-documents';
 import { usePremiumGate } from '@/hooks/use-premium';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
-import { Column, Row } from '../ui/layout';
+import { Row } from '../ui/layout';
 import { useOverlays } from '../ui/overlay-host';
 import { Text } from '../ui/text';
 import { ExportSheet } from './export-sheet';
@@ -18,22 +20,19 @@ export function ResultStrip({ query }: { query: DocumentQuery }) {
   const overlays = useOverlays();
   const withPremium = usePremiumGate();
   const tally = useResultTally(query).data;
+  const navigation = useNavigation();
+  useAnnouncement(tally && countOf(tally.count, 'result'));
   if (!tally) return null;
+
+  const showLeftOut = () =>
+    navigation.navigate('Matches', { title: 'Left out', query: { ...query, leftOut: true } });
 
   return (
     <>
       <Row style={styles.strip}>
-        <Column gap={0} aria-live="polite" style={styles.figures}>
-          <Text kind="rowTitle">{countOf(tally.count, 'result')}</Text>
-          {tally.totals.length > 0 && (
-            <Text kind="small" tone="muted">
-              Total{' '}
-              {tally.totals
-                .map(({ amount, currency }) => formatAmount(amount, currency))
-                .join(' + ')}
-            </Text>
-          )}
-        </Column>
+        <Text kind="rowTitle" grow>
+          {countOf(tally.count, 'result')}
+        </Text>
         <Button
           kind="link"
           icon="download-outline"
@@ -41,12 +40,29 @@ export function ResultStrip({ query }: { query: DocumentQuery }) {
           onPress={() => withPremium(() => overlays.show(<ExportSheet query={query} />))}
         />
       </Row>
-      {tally.leftOut > 0 && <Banner kind="tip" message={describeLeftOut(query, tally.leftOut)} />}
+      {tally.totals.length > 0 && (
+        <Text kind="small" tone="muted" style={styles.totals}>
+          Total{' '}
+          {tally.totals.map(({ amount, currency }) => formatAmount(amount, currency)).join(' + ')}
+        </Text>
+      )}
+      {tally.leftOut > 0 && (
+        <Banner
+          kind="tip"
+          message={describeLeftOut(query, tally.leftOut)}
+          action={{ label: 'See which', onPress: showLeftOut }}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexWrap: 'wrap', paddingLeft: SPACE.s, paddingVertical: SPACE.xs },
-  figures: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  strip: { paddingLeft: SPACE.s },
+  totals: {
+    marginTop: -SPACE.s,
+    marginBottom: SPACE.xs,
+    paddingHorizontal: SPACE.s,
+    pointerEvents: 'none',
+  },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { groupInLakhs } from '@/domain/numbers';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useColours } from '@/hooks/use-theme';
 import { DeleteDialog } from '../document/delete-dialog';
@@ -24,6 +25,8 @@ interface Props {
 export function SelectionBar({ ids, onSelectAll, onFinish }: Props) {
   const colours = useColours();
   const { show } = useOverlays();
+  const tally = `${groupInLakhs(ids.length)} selected`;
+  useAnnouncement(tally);
   useBackButton(onFinish);
 
   const actions: Action[] = [
@@ -54,8 +57,8 @@ export function SelectionBar({ ids, onSelectAll, onFinish }: Props) {
     <Card flush style={[styles.bar, { borderColor: colours.accent }]}>
       <Row gap={0}>
         <IconButton icon="close" label="Stop selecting" onPress={onFinish} />
-        <Text kind="rowTitle" aria-live="polite" grow>
-          {groupInLakhs(ids.length)} selected
+        <Text kind="rowTitle" grow>
+          {tally}
         </Text>
         <Button kind="link" label="Select all" onPress={onSelectAll} />
       </Row>

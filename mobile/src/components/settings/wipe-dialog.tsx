@@ -8,7 +8,7 @@ const CONFIRMATION = 'DELETE';
 
 function describeLoss(onlyOnPhone: number | undefined): string {
   if (onlyOnPhone === undefined) return '';
-  if (onlyOnPhone === 0) return 'No document is on this phone alone.';
+  if (onlyOnPhone === 0) return 'No other document is on this phone alone.';
   return `${countOf(onlyOnPhone, 'document')} ${onlyOnPhone === 1 ? 'exists' : 'exist'} nowhere else and will be lost for good.`;
 }
 
@@ -25,7 +25,7 @@ export function WipeDialog() {
   return (
     <PromptDialog
       title="Delete all local data?"
-      message={`Every document, draft and setting leaves this phone. Your drive is not touched. ${describeLoss(onlyOnPhone)}`}
+      message={`Every document and setting leaves this phone, and drafts and Recently deleted cannot be restored. ${describeLoss(onlyOnPhone)} Your drive is not touched.`}
       field={{
         label: `Type ${CONFIRMATION} to confirm`,
         autoCapitalize: 'characters',

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, ROW_GAP, SPACE } from '@/constants/layout';
 import { tint } from '@/constants/themes';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColours } from '@/hooks/use-theme';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
@@ -17,6 +18,7 @@ export interface BannerProps {
 export function Banner({ kind, message, icon, action }: BannerProps) {
   const colours = useColours();
   const isProblem = kind === 'problem';
+  useAnnouncement(isProblem ? message : undefined);
   const surface = isProblem
     ? { borderWidth: 1, borderColor: colours.danger, backgroundColor: colours.card }
     : { backgroundColor: tint(colours.accent, 0.15) };
@@ -28,7 +30,7 @@ export function Banner({ kind, message, icon, action }: BannerProps) {
           name={icon ?? (isProblem ? 'alert-circle-outline' : 'information-circle-outline')}
           tone={isProblem ? 'danger' : 'accentText'}
         />
-        <Text kind="small" grow role={isProblem ? 'alert' : undefined} aria-live="polite">
+        <Text kind="small" grow role={isProblem ? 'alert' : undefined}>
           {message}
         </Text>
       </Row>

@@ -47,7 +47,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} tone={tone} />
       )}
-      <Text kind="rowTitle" tone={tone} centred style={styles.label}>
+      <Text kind="rowTitle" tone={tone} centred tight={kind === 'link'} style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -30,7 +30,7 @@ export function Chip({ label, spokenLabel, active = false, icon, onPress }: Prop
         gap={SPACE.xs}
         style={[styles.pill, { backgroundColor: active ? colours.accent : colours.raised }]}
       >
-        <Text kind="small" tone={tone} numberOfLines={1} style={styles.label}>
+        <Text kind="small" tone={tone} numberOfLines={2} style={styles.label}>
           {label}
         </Text>
         {icon && <Icon name={icon} size={14} tone={tone} />}

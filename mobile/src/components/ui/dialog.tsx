@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
-import { Animated, ScrollView, StyleSheet } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useAttempt } from '@/hooks/use-action';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useColours } from '@/hooks/use-theme';
 import { Button } from './button';
 import { Card } from './card';
 import { ErrorText } from './field';
 import { useOwnLayer } from './overlay-layer';
+import { ShrinkingScroll } from './shrinking-scroll';
 import { SideBySide } from './side-by-side';
 import { Text } from './text';
 
@@ -48,13 +51,19 @@ export function DialogFrame({
 }: FrameProps) {
   const { presence, close } = useOwnLayer();
   const { top, bottom } = useSafeAreaInsets();
+  const colours = useColours();
+  useAnnouncement(title);
   return (
     <Animated.View
       pointerEvents="box-none"
       style={[styles.place, { opacity: presence, marginTop: top, marginBottom: bottom }]}
     >
-      <Card role="dialog" aria-label={title} style={styles.dialog}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+      <Card
+        role="dialog"
+        aria-label={title}
+        style={[styles.dialog, { borderColor: colours.raised }]}
+      >
+        <ShrinkingScroll style={styles.body}>
           <Text kind="section" role="heading">
             {title}
           </Text>
@@ -64,9 +73,9 @@ export function DialogFrame({
             </Text>
           ) : null}
           {children}
-        </ScrollView>
+        </ShrinkingScroll>
         <SideBySide>
-          <Button kind="secondary" label={cancelLabel} onPress={close} />
+          <Button kind="secondary" label={cancelLabel} disabled={busy} onPress={close} />
           <Button
             kind={dangerous ? 'danger' : 'primary'}
             label={confirmLabel}
@@ -86,6 +95,7 @@ const styles = StyleSheet.create({
     maxWidth: 340,
     flexShrink: 1,
     padding: SPACE.l,
+    borderWidth: 1,
     borderRadius: RADIUS.dialog,
   },
   body: { gap: SPACE.s },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColours } from '@/hooks/use-theme';
 import { useFill } from './card';
 import { Column, Row } from './layout';
@@ -32,9 +33,10 @@ export function Field({ label, hint, error, children }: Props) {
 }
 
 export function ErrorText({ children }: { children?: string }) {
+  useAnnouncement(children);
   if (!children) return null;
   return (
-    <Text kind="small" tone="danger" role="alert" aria-live="polite">
+    <Text kind="small" tone="danger" role="alert">
       {children}
     </Text>
   );

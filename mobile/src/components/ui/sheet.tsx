@@ -1,13 +1,15 @@
 import { type ReactNode, useState } from 'react';
-import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, ROW_GAP, SPACE } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColours } from '@/hooks/use-theme';
 import { Card } from './card';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
 import { useOwnLayer } from './overlay-layer';
+import { ShrinkingScroll } from './shrinking-scroll';
 import { Text } from './text';
 
 const PULL_TO_CLOSE = 80;
@@ -24,6 +26,7 @@ export function Sheet({ title, footer, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const [pulled] = useState(() => new Animated.Value(0));
+  useAnnouncement(title);
 
   const slide = presence.interpolate({ inputRange: [0, 1], outputRange: [height, 0] });
   const pullDown = Gesture.Pan()
@@ -57,9 +60,7 @@ export function Sheet({ title, footer, children }: Props) {
               </Row>
             </View>
           </GestureDetector>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
+          <ShrinkingScroll style={styles.body}>{children}</ShrinkingScroll>
           {footer && <Column style={styles.footer}>{footer}</Column>}
         </Card>
       </Animated.View>

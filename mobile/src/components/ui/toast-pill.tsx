@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { CONTROL_HEIGHT, SPACE } from '@/constants/layout';
 import { useAction } from '@/hooks/use-action';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useApp } from '@/hooks/use-app';
 import { useColours } from '@/hooks/use-theme';
 import { Button } from './button';
@@ -20,40 +22,43 @@ export function ToastPill() {
   const { toast } = useStore(toasts);
   const colours = useColours();
   const { bottom } = useSafeAreaInsets();
-  const undo = useAction((work: () => Promise<unknown>) => {
+  const undo = useAction(async () => {
     toasts.hide();
-    return work();
+    await toast?.undo?.();
   });
 
+  useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(toasts.hide, toast.undo ? TIME_TO_UNDO_MS : timeToRead(toast.message));
     return () => clearTimeout(timer);
   }, [toast, toasts]);
 
-  if (!toast) return null;
-  const work = toast.undo;
   return (
-    <View style={[styles.place, { bottom: bottom + HEIGHT_ABOVE_INSET }]}>
-      <Row style={[styles.pill, !work && styles.untouchable, { backgroundColor: colours.raised }]}>
-        <Text kind="small" style={styles.message}>
-          {toast.message}
-        </Text>
-        {work && <Button kind="link" label="Undo" onPress={() => undo.run(work)} />}
-      </Row>
-    </View>
+    <KeyboardStickyView
+      pointerEvents="box-none"
+      style={[styles.place, { bottom: bottom + HEIGHT_ABOVE_INSET }]}
+    >
+      {toast && (
+        <Row
+          style={[
+            styles.pill,
+            !toast.undo && styles.untouchable,
+            { backgroundColor: colours.raised },
+          ]}
+        >
+          <Text kind="small" style={styles.message}>
+            {toast.message}
+          </Text>
+          {toast.undo && <Button kind="link" label="Undo" onPress={undo.run} />}
+        </Row>
+      )}
+    </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
-  place: {
-    position: 'absolute',
-    left: SPACE.m,
-    right: SPACE.m,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  place: { position: 'absolute', left: SPACE.m, right: SPACE.m, alignItems: 'center' },
   pill: {
     minHeight: CONTROL_HEIGHT,
     maxWidth: '100%',

@@ -18,7 +18,8 @@ export function Touchable({ style, role = 'button', disabled, onPress, ...props 
   return (
     <Pressable
       role={role}
-      disabled={disabled}
+      // Android keeps a view disabled when this goes from true to undefined.
+      disabled={disabled ?? false}
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.target,

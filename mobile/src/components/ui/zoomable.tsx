@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -12,6 +12,8 @@ import type { Size } from '@/domain/image';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
+// Android waits for the fingers to spread, by when the list around the page has taken them.
+const PINCH_STARTS_LATE = Platform.OS === 'android';
 
 /** The nearest shift that leaves no gap between the scaled content and the edges of its frame. */
 function withinFrame(shift: number, length: number, scale: number): number {
@@ -52,6 +54,9 @@ export function Zoomable({ size: { width, height }, onZoomChange, children }: Pr
   };
 
   const pinch = Gesture.Pinch()
+    .onTouchesDown(({ numberOfTouches }, gesture) => {
+      if (PINCH_STARTS_LATE && numberOfTouches === 2) gesture.activate();
+    })
     .onChange(({ scaleChange, focalX, focalY }) => {
       const from = scale.get();
       const to = clamp(from * scaleChange, 1, MAX_SCALE);

@@ -141,11 +141,11 @@ export class Directory extends Location {
         return bytes ? new File(this, name) : new Directory(this, name);
       });
   }
-
-  override info() {
-    return { ...super.info(), files: this.list().map((entry) => entry.name) };
-  }
 }
+
+/** From the legacy module. */
+export const readDirectoryAsync = async (uri: string) =>
+  new Directory(uri).list().map((entry) => entry.name);
 
 export const FileMode = { ReadOnly: 'r' };
 

@@ -13,7 +13,8 @@ import { Calendar } from './calendar';
 interface Props {
   label: string;
   value: Day | null;
-  shortcuts?: { label: string; day: Day }[];
+  /** Given the day on which the sheet opens, which can be later than the day the form did. */
+  shortcuts?: (today: Day) => { label: string; day: Day }[];
   error?: string;
   onChange: (day: Day | null) => void;
 }
@@ -33,7 +34,7 @@ export function DateField(props: Props) {
   );
 }
 
-function DateSheet({ label, value, shortcuts = [], onChange }: Props) {
+function DateSheet({ label, value, shortcuts, onChange }: Props) {
   const { close } = useOwnLayer();
   const today = useToday();
   const [month, setMonth] = useState(value ?? today);
@@ -46,7 +47,7 @@ function DateSheet({ label, value, shortcuts = [], onChange }: Props) {
   return (
     <Sheet title={label}>
       <ChipLine>
-        {shortcuts.map((shortcut) => (
+        {shortcuts?.(today).map((shortcut) => (
           <Chip
             key={shortcut.label}
             label={shortcut.label}
