@@ -6,10 +6,11 @@ type Colour = [red: number, green: number, blue: number];
 const DEEPEST_SHADOW = 0.35;
 /** Out of 255. A page darker than this, such as a screenshot in dark mode, is not brightened. */
 const DARKEST_PAPER = 50;
-/** How far a shadow can change the paper's tint. */
+/** How far a shadow can change white paper's tint. Coloured paper varies more. */
 const SHADOW_TINT = 0.16;
 
 const brightness = (colour: Colour) => Math.max(1, ...colour);
+const saturation = (colour: Colour) => 1 - Math.min(...colour) / brightness(colour);
 
 /**
  * How a white sheet would look in the page's light, from a copy that has lost its small print.
@@ -53,7 +54,7 @@ function isShadeOf(paper: Colour, colour: Colour): boolean {
   return (
     brightness(colour) >= DARKEST_PAPER &&
     shade >= DEEPEST_SHADOW &&
-    tintChange <= SHADOW_TINT * brightness(colour)
+    tintChange <= (SHADOW_TINT + saturation(paper) / 2) * brightness(colour)
   );
 }
 

@@ -5,6 +5,9 @@ import { resized, sizeOf, type Darkroom } from './darkroom';
 import { flatSize, flatteningMatrix } from './perspective';
 import { BLEND_PIXELS, CLAMP, NO_MIPMAP } from './skia-api';
 
+/** A warp blends only neighbouring pixels, so shrinking by more would drop thin strokes. */
+const MOST_WARP_REDUCTION = 2.2;
+
 /** Cuts the page out of the photo and lays it flat. */
 export function straighten(
   darkroom: Darkroom,
@@ -15,11 +18,9 @@ export function straighten(
   const fullSize = flatSize(corners, sizeOf(photo));
   const size = shrinkToFit(fullSize, longestEdge);
   const reduction = Math.max(fullSize.width, fullSize.height) / longestEdge;
-
-  // A warp blends only neighbouring pixels, so past a half it would drop thin strokes.
-  if (reduction <= 2) return warp(darkroom, photo, corners, size);
-  const source = reduction <= 4 ? photo : shrink(darkroom, photo, 2 / reduction);
-  return shrink(darkroom, warp(darkroom, source, corners, scaled(size, 2)), 1 / 2);
+  const halvings = Math.ceil(Math.log2(reduction / MOST_WARP_REDUCTION));
+  const source = halvings > 0 ? shrink(darkroom, photo, 2 ** halvings) : photo;
+  return warp(darkroom, source, corners, size);
 }
 
 function warp(darkroom: Darkroom, photo: SkImage, corners: Corners, size: Size): SkImage {
@@ -30,11 +31,10 @@ function warp(darkroom: Darkroom, photo: SkImage, corners: Corners, size: Size):
   });
 }
 
-function shrink(darkroom: Darkroom, image: SkImage, scale: number): SkImage {
-  const size = scaled(sizeOf(image), scale);
+function shrink(darkroom: Darkroom, image: SkImage, times: number): SkImage {
+  const size = {
+    width: Math.ceil(image.width() / times),
+    height: Math.ceil(image.height() / times),
+  };
   return darkroom.drawImage(size, resized(image, size));
-}
-
-function scaled({ width, height }: Size, scale: number): Size {
-  return { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
 }

@@ -38,6 +38,9 @@ function createBrush({ skia, own }: Darkroom, canvas: SkCanvas) {
   const typeface = skia.Typeface.MakeFreeTypeFaceFromData(fontData);
   if (!typeface) throw new Error(`Could not load ${FONT_FILE}.`);
   const font = own(skia.Font(own(typeface)));
+  // Text is set in millimetres, where hinting would round each letter's width to a whole one.
+  font.setLinearMetrics(true);
+  font.setSubpixel(true);
 
   function paint(colour: Float32Array, blur = 0): SkPaint {
     const made = own(skia.Paint());
