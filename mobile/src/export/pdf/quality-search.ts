@@ -10,12 +10,16 @@ const AIM = 0.95;
 const CLOSE_ENOUGH = 0.88;
 const MOST_TRIALS = 7;
 /** A page's bytes roughly double with each such rise in quality. */
-const DOUBLING_STEP = 0.2;
+const TYPICAL_DOUBLING_STEP = 0.2;
 
-/** The quality at which a typical page would go from the trial's size to just within the budget. */
-export function guessQuality({ quality, byteCount }: Trial, budget: number): number {
+/** The quality at which the pages should go from the trial's size to just within the budget. */
+export function guessQuality(
+  { quality, byteCount }: Trial,
+  budget: number,
+  doublingStep = TYPICAL_DOUBLING_STEP,
+): number {
   const doublings = Math.log2((Math.max(1, budget) * AIM) / byteCount);
-  return Math.min(1, Math.max(LOWEST_QUALITY, quality + doublings * DOUBLING_STEP));
+  return Math.min(1, Math.max(LOWEST_QUALITY, quality + doublings * doublingStep));
 }
 
 /** The best trial within the budget or, when none is, the one at the lowest quality. */
@@ -30,6 +34,8 @@ export async function searchQuality<Result extends Trial>(
 
   for (let count = 0; count < MOST_TRIALS; count++) {
     const trial = await encode(quality);
+    // The trial on the budget's other side tells most, but any earlier one gives a slope.
+    const other = trial.byteCount > budget ? (fitting ?? tooBig) : (tooBig ?? fitting);
     if (trial.byteCount > budget) {
       if (quality === LOWEST_QUALITY) return trial;
       tooBig = { quality, byteCount: trial.byteCount };
@@ -37,12 +43,12 @@ export async function searchQuality<Result extends Trial>(
       if (quality === 1 || trial.byteCount >= budget * CLOSE_ENOUGH) return trial;
       fitting = trial;
     }
-    quality = fitting && tooBig ? between(fitting, tooBig, budget) : guessQuality(trial, budget);
+    quality = other ? guessFromTwo(trial, other, budget) : guessQuality(trial, budget);
   }
   return fitting ?? encode(LOWEST_QUALITY);
 }
 
-function between(low: Trial, high: Trial, budget: number): number {
-  const share = Math.log((budget * AIM) / low.byteCount) / Math.log(high.byteCount / low.byteCount);
-  return low.quality + (high.quality - low.quality) * share;
+function guessFromTwo(trial: Trial, other: Trial, budget: number): number {
+  const step = (trial.quality - other.quality) / Math.log2(trial.byteCount / other.byteCount);
+  return guessQuality(trial, budget, step > 0 && step < Infinity ? step : TYPICAL_DOUBLING_STEP);
 }

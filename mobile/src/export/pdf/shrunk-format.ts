@@ -1,6 +1,6 @@
 import type { JpegFormat, Size } from '@/domain/image';
 
-export const LOWEST_QUALITY = 0.3;
+export const LOWEST_QUALITY = 0.25;
 /** Print gains more from pixels than from finer JPEG, so a page is at its largest by here. */
 const FULL_SIZE_QUALITY = 0.65;
 /** At exactly its old size a JPEG's blocks line up again, and its byte count moves in jumps. */
