@@ -12,7 +12,7 @@ export const SCAN_SPACING = 3;
 /** A row keeps the edges that cross it at this sine or more, and leaves the rest to the columns. */
 const STEEP_CROSSING = 0.6;
 /** Summed over red, green and blue. Anything fainter is noise. */
-const FAINTEST_CHANGE = 10;
+const FAINTEST_CHANGE = 12;
 
 export function findEdges(photo: Bitmap): Edge[] {
   const { width, height } = photo;
@@ -56,18 +56,18 @@ function sharpestChanges({ pixels }: Bitmap, first: number, stride: number, leng
 function edgeAt({ pixels, width }: Bitmap, x: number, y: number, isOnRow: boolean): Edge {
   const row = width * 4;
   const red = y * row + x * 4;
-  const edge = { x: x + 0.5, y: y + 0.5, dx: 0, dy: 0, isOnRow };
-  let steepest = 0;
+  let dx = 0;
+  let dy = 0;
   for (let at = red; at < red + 3; at++) {
     const falling = (pixels[at + row + 4] ?? 0) - (pixels[at - row - 4] ?? 0);
     const rising = (pixels[at - row + 4] ?? 0) - (pixels[at + row - 4] ?? 0);
     const across = 2 * ((pixels[at + 4] ?? 0) - (pixels[at - 4] ?? 0)) + falling + rising;
     const down = 2 * ((pixels[at + row] ?? 0) - (pixels[at - row] ?? 0)) + falling - rising;
-    const slope = Math.sqrt(across * across + down * down);
-    if (slope <= steepest) continue;
-    steepest = slope;
-    edge.dx = down / slope;
-    edge.dy = -across / slope;
+    if (across * across + down * down > dx * dx + dy * dy) {
+      dx = down;
+      dy = -across;
+    }
   }
-  return edge;
+  const slope = Math.sqrt(dx * dx + dy * dy) || 1;
+  return { x: x + 0.5, y: y + 0.5, dx: dx / slope, dy: dy / slope, isOnRow };
 }

@@ -29,7 +29,7 @@ export function findPage(photo: Bitmap): Corners | null {
   const outlines = findOutlines(sides, photo);
 
   const spots = surveySpots(photo, surfaces);
-  const outline = chooseOutline(outlines, spots);
+  const outline = chooseOutline(outlines, spots, surfaces);
   if (!outline || isUnconvincing(outline, frame)) return null;
   if (isAlreadyFlat(outline, spots) || isPictureOnPage(outline, spots)) return null;
 

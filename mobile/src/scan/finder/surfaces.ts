@@ -14,26 +14,25 @@ export function wipeOffPrint(photo: Bitmap): Surfaces {
   const width = photo.width >> 1;
   const height = photo.height >> 1;
   // Growing the light parts swallows thin dark marks, and shrinking them puts wider shapes back.
-  const grown = spread(brightestOfEachFour(photo, width, height), width, Math.max);
-  const tones = Array.from(spread(grown, width, Math.min), toneOf);
-  const black = toneOf(0);
+  const grown = spread(halved(photo, width, height), width, Math.max);
+  const colours = spread(grown, width, Math.min);
 
   function toneAt(x: number, y: number): Tone {
     const column = x < 0 ? 0 : Math.min(x >> 1, width - 1);
     const row = y < 0 ? 0 : Math.min(y >> 1, height - 1);
-    return tones[row * width + column] ?? black;
+    return toneOf(colours[row * width + column] ?? 0);
   }
   return { toneAt, pageLikelihood: learnPageTones(toneAt, photo) };
 }
 
-function brightestOfEachFour({ pixels, width: fullWidth }: Bitmap, width: number, height: number) {
+/** Surfaces need little detail. Of two pixels on a diagonal, the brighter stands for its square. */
+function halved({ pixels, width: fullWidth }: Bitmap, width: number, height: number) {
   const colours = new Int32Array(width * height);
-  const brighter = (a: number, b: number) => ((pixels[a + 1] ?? 0) > (pixels[b + 1] ?? 0) ? a : b);
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
-      const upper = (y * fullWidth + x) * 8;
-      const lower = upper + fullWidth * 4;
-      const at = brighter(brighter(upper, upper + 4), brighter(lower, lower + 4));
+      const upper = (2 * y * fullWidth + 2 * x) * 4;
+      const lower = upper + (fullWidth + 1) * 4;
+      const at = (pixels[upper + 1] ?? 0) > (pixels[lower + 1] ?? 0) ? upper : lower;
       colours[y * width + x] = colourOf(pixels[at] ?? 0, pixels[at + 1] ?? 0, pixels[at + 2] ?? 0);
     }
   }

@@ -1,0 +1,169 @@
+import type { SkiaApi } from '@/device/imaging/skia-api';
+import { createSkiaImaging } from '@/device/imaging/skia-imaging';
+import { flatSize, outlinesPage } from '@/device/imaging/perspective';
+import { WHOLE_PHOTO } from '@/domain/adjustment';
+import type { Jpeg } from '@/domain/image';
+import { findPage, SAMPLE_EDGE } from '@/scan/finder/find-page';
+import { loadNodeSkia } from '../../support/node-skia';
+import { grey, paintJpeg, type Brush } from '../../support/scenes/brush';
+import { scoreCrop } from '../../support/scenes/crop-score';
+import { drawFlatScan, drawScreenshot } from '../../support/scenes/flat-images';
+import { PAPERS, print } from '../../support/scenes/papers';
+import { drawScene, type Setting } from '../../support/scenes/scene';
+import { seededRandom } from '../../support/seeded-random';
+
+let skia: SkiaApi;
+
+beforeAll(async () => {
+  skia = await loadNodeSkia();
+});
+
+async function find({ bytes }: Jpeg) {
+  return findPage(await createSkiaImaging(skia).sample(bytes, SAMPLE_EDGE));
+}
+
+function onDarkDesk(draw: (brush: Brush) => void): Jpeg {
+  return paintJpeg(skia, { width: 600, height: 800 }, (brush) => {
+    brush.fill(grey(0.2));
+    draw(brush);
+    brush.glow(0, 0, 1000, grey(0, 0.3));
+  });
+}
+
+test.each<Setting>([
+  { paper: 'letter', ground: 'wood', hazards: [] },
+  { paper: 'letter', ground: 'a pale desk', hazards: [] },
+  { paper: 'letter', ground: 'stone tiles', hazards: ['a clipboard'] },
+  { paper: 'bill', ground: 'a flowered bedsheet', hazards: ['a shadow'] },
+  { paper: 'receipt', ground: 'a checked cloth', hazards: [] },
+  { paper: 'card', ground: 'planks', hazards: [] },
+  { paper: 'ticket', ground: 'the edge of a table', hazards: ['a thumb', 'clutter'] },
+  { paper: 'passbook', ground: 'a striped sheet', hazards: [] },
+])('a $paper on $ground is found, and next to none of it is lost $hazards', async (setting) => {
+  const { photo, corners } = drawScene(skia, setting, 1);
+
+  const { overlap, pageLoss } = scoreCrop(await find(photo), corners);
+
+  expect(overlap).toBeGreaterThan(0.9);
+  expect(pageLoss).toBeLessThan(0.03);
+});
+
+test('corners come clockwise from the top left, as fractions of the photo', async () => {
+  const photo = onDarkDesk((brush) => brush.box([120, 80, 360, 560], grey(0.9)));
+
+  const corners = await find(photo);
+
+  expect(corners?.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`)).toEqual([
+    '0.2 0.1',
+    '0.8 0.1',
+    '0.8 0.8',
+    '0.2 0.8',
+  ]);
+});
+
+test.each([-30, -5, 5, 30])(
+  'a page turned by %i degrees is not laid on its side',
+  async (degrees) => {
+    const photo = onDarkDesk((brush) =>
+      brush.placed(300, 400, (degrees * Math.PI) / 180, () =>
+        brush.box([-150, -210, 300, 420], grey(0.9)),
+      ),
+    );
+
+    const { width, height } = flatSize((await find(photo)) ?? WHOLE_PHOTO, photo);
+
+    expect(height / width).toBeCloseTo(420 / 300, 1);
+  },
+);
+
+test('when glare hides one side of a card, the crop is loose rather than cut', async () => {
+  const { photo, corners } = drawScene(
+    skia,
+    { paper: 'card', ground: 'planks', hazards: ['glare'] },
+    1,
+  );
+
+  expect(scoreCrop(await find(photo), corners).pageLoss).toBeLessThan(0.03);
+});
+
+test('a receipt that runs off the photo is kept to the bottom, total and all', async () => {
+  const photo = onDarkDesk((brush) =>
+    brush.placed(160, 60, 0.04, () =>
+      brush.zoomed(4, () => PAPERS.receipt.draw(brush, seededRandom(1))),
+    ),
+  );
+
+  const corners = await find(photo);
+
+  expect(corners?.slice(2).map(({ y }) => y)).toEqual([1, 1]);
+});
+
+test('the portrait stays on a card that runs off the photo', async () => {
+  const photo = onDarkDesk((brush) => {
+    brush.box([0, 200, 540, 400], grey(0.9));
+    brush.box([0, 250, 170, 300], grey(0.2));
+  });
+
+  const corners = await find(photo);
+
+  expect(corners?.[0].x).toBe(0);
+});
+
+test('a dark heading that reaches the edges of the paper stays on the page', async () => {
+  const photo = onDarkDesk((brush) => {
+    brush.box([120, 80, 360, 560], grey(0.9));
+    brush.box([120, 80, 360, 100], grey(0.4));
+  });
+
+  const corners = await find(photo);
+
+  expect(corners?.[0].y).toBeCloseTo(0.1, 1);
+});
+
+test.each([1, 2, 3, 4])('screenshot %i stays whole', async (seed) => {
+  expect(await find(drawScreenshot(skia, seed))).toBeNull();
+});
+
+test.each(Object.entries(PAPERS))('a flat scan of a %s stays whole', async (_, paper) => {
+  expect(await find(drawFlatScan(skia, paper, 1))).toBeNull();
+});
+
+test('a picture in a close-up of a page is not taken for the page', async () => {
+  const photo = onDarkDesk((brush) => {
+    brush.fill(grey(0.9));
+    brush.placed(20, 0, 0.05, () => {
+      print(brush, seededRandom(1), [20, 20, 550, 740], 14);
+      brush.box([150, 250, 300, 280], grey(0.3));
+    });
+  });
+
+  expect(await find(photo)).toBeNull();
+});
+
+test.each([
+  [192, 256],
+  [256, 3],
+  [1, 256],
+  [1, 1],
+])('a blank %i by %i image stays whole', (width, height) => {
+  const pixels = new Uint8Array(width * height * 4);
+
+  expect(findPage({ width, height, pixels })).toBeNull();
+});
+
+test('pure noise stays whole', () => {
+  const pixels = seededRandom(1).bytes(192 * 256 * 4);
+
+  expect(findPage({ width: 192, height: 256, pixels })).toBeNull();
+});
+
+test('a page with a corner off the photo gets corners that can be dragged and straightened', async () => {
+  const photo = onDarkDesk((brush) =>
+    brush.placed(80, 100, 0.25, () => brush.box([0, 0, 400, 560], grey(0.9))),
+  );
+
+  const corners = await find(photo);
+
+  expect(corners?.every(({ x, y }) => x >= 0 && x <= 1 && y >= 0 && y <= 1)).toBe(true);
+  expect(corners && outlinesPage(corners)).toBe(true);
+});
