@@ -17,10 +17,11 @@ export function sizeOf(image: SkImage): Size {
 
 /** Fills `size` with the image. The mipmap averages pixels, so thin print is not skipped over. */
 export function resized(image: SkImage, size: Size): Drawing {
-  const from = { x: 0, y: 0, ...sizeOf(image) };
-  const to = { x: 0, y: 0, ...size };
-  return (canvas, paint) =>
-    canvas.drawImageRectOptions(image, from, to, BLEND_PIXELS, NEAREST_MIPMAP, paint);
+  return (canvas, paint) => {
+    // Drawing from one rectangle to another would silently turn the mipmap off.
+    canvas.scale(size.width / image.width(), size.height / image.height());
+    canvas.drawImageOptions(image, 0, 0, BLEND_PIXELS, NEAREST_MIPMAP, paint);
+  };
 }
 
 /** The Skia objects of one job. They hold tens of megabytes, so `close` frees them all at once. */

@@ -9,7 +9,8 @@ const FINALISTS = 20;
 const SHORTLIST = 6;
 /** Of all that looks like page in the photo. An outline that holds less is around something else. */
 const LEAST_COVERAGE = 0.45;
-const PRINT_WEIGHT = 6;
+/** A spot with print counts as this many without, since a pale desk has the colour of paper. */
+const PRINT_WEIGHT = 15;
 
 /** Edges alone cannot tell a page from a box printed on it, or from the mat it lies on. Colour can. */
 export function chooseOutline(

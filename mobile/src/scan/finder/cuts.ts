@@ -1,4 +1,4 @@
-import { contrast, isShadeOf } from './colour';
+import { contrast, isShadeOf, type Tone } from './colour';
 import { crossingAlong, distanceToRight, pointOn, reversed } from './geometry';
 import type { Outline } from './outlines';
 import { neighbours, stretch, type Side } from './sides';
@@ -19,6 +19,8 @@ const DENSE_PRINT = 0.4;
 /** In pixels: how far inside a side its margin is looked at, and at which distances past a corner. */
 const MARGIN_DEPTH = 3;
 const MARGIN_PROBES = [6, 15, 24];
+/** The paper's colour this far outside as well means a pale stripe of the ground, not a margin. */
+const GROUND_PROBES = [6, 12, 18, 24, 30];
 const MARGIN_CONTRAST = 0.08;
 const MARGIN_SUPPORT = 0.3;
 
@@ -46,15 +48,17 @@ export function leavesPrintOut({ sides }: Outline, spots: Spot[]): boolean {
 export function cutsAcrossPaper({ sides }: Outline, surfaces: Surfaces): boolean {
   function runsOn(side: Side, crossing: Side, direction: 1 | -1): boolean {
     const corner = crossingAlong(side.line, crossing.line);
-    const marginAt = (past: number) => {
-      const { x, y } = pointOn(side.line, corner + past * direction, MARGIN_DEPTH);
+    const toneAt = (past: number, depth = MARGIN_DEPTH) => {
+      const { x, y } = pointOn(side.line, corner + past * direction, depth);
       return surfaces.toneAt(x, y);
     };
-    const paper = marginAt(-MARGIN_DEPTH);
+    const paper = toneAt(-MARGIN_DEPTH);
+    const isPaper = (tone: Tone) => contrast(paper, tone) < MARGIN_CONTRAST;
     const end = corner + Math.max(...MARGIN_PROBES) * direction;
     return (
       side.support(Math.min(corner, end), Math.max(corner, end)) >= MARGIN_SUPPORT &&
-      MARGIN_PROBES.every((past) => contrast(paper, marginAt(past)) < MARGIN_CONTRAST)
+      MARGIN_PROBES.every((past) => isPaper(toneAt(past))) &&
+      !GROUND_PROBES.some((outside) => isPaper(toneAt(0, -outside)))
     );
   }
   return neighbours(sides).some(

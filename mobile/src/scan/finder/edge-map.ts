@@ -15,7 +15,7 @@ export interface Trace {
 /** Paper is seldom quite straight, so an edge may lie this many pixels off its line. */
 const MOST_STRAY = 2;
 /** The sine of the angle by which an edge may differ from its line. */
-const MOST_SLANT = 0.35;
+const MOST_SLANT = 0.3;
 
 /** Looks edges up by where they are. */
 export function mapEdges(edges: Edge[], { width, height }: Size) {

@@ -12,7 +12,7 @@ export const SCAN_SPACING = 3;
 /** A row keeps the edges that cross it at this sine or more, and leaves the rest to the columns. */
 const STEEP_CROSSING = 0.6;
 /** Summed over red, green and blue. Anything fainter is noise. */
-const FAINTEST_CHANGE = 12;
+const FAINTEST_CHANGE = 9;
 
 export function findEdges(photo: Bitmap): Edge[] {
   const { width, height } = photo;

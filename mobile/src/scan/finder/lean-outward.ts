@@ -32,7 +32,7 @@ const PROBE_END = 20;
 /** The distances by which either end of a side may move out. */
 const SHIFTS = [0, 1, 2, 3, 5, 7, 10, 14, 19];
 /** Cutting off a strip of paper is this many times worse than keeping a strip of table. */
-const CUT_COST = 4;
+const CUT_COST = 6;
 const STEEPEST_BEND = 0.4;
 /** In pixels, for what so small a copy cannot show. */
 const MARGIN = 0.3;

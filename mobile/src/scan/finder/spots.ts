@@ -13,7 +13,7 @@ export interface Spot extends Point {
 
 const SPOT_SIZE = 10;
 /** Ink is at most this bright, as a share of the paper under it. */
-const PALEST_INK = 0.8;
+const PALEST_INK = 0.85;
 /** And darker by this many levels more, so that the grain of a dark table is not ink. */
 const GRAIN = 5;
 

@@ -115,6 +115,18 @@ test.each([230, 70])(
   },
 );
 
+test('a small sample averages thin lines, and does not skip over them', async () => {
+  const photo = paintJpeg(skia, { width: 800, height: 800 }, (brush) => {
+    brush.fill(grey(1));
+    for (let x = 0; x < 800; x += 8) brush.box([x, 0, 2, 800], grey(0));
+  });
+
+  const { pixels } = await imaging.sample(photo.bytes, 70);
+
+  const greens = pixels.filter((_, index) => index % 4 === 1);
+  expect(Math.max(...greens) - Math.min(...greens)).toBeLessThan(10);
+});
+
 test('crossed corners are refused in words', async () => {
   const [a, b, c, d] = WHOLE_PHOTO;
 
