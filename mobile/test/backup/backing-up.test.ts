@@ -40,6 +40,7 @@ describe('turning backup on', () => {
       pending: 1,
       pendingBytes: 5000,
       failed: 0,
+      changedElsewhere: 0,
       waitingSince: phone.clock.now(),
     });
   });

@@ -42,6 +42,10 @@ describe("a version that loses to another phone's", () => {
     expect(await hasLost()).toBe(true);
   });
 
+  test('is counted as changed elsewhere, not as pending', async () => {
+    expect(await phone.figures()).toMatchObject({ changedElsewhere: 1, pending: 0 });
+  });
+
   test('gives way at a merge', async () => {
     await phone.restoreAll();
 

@@ -8,6 +8,8 @@ export interface BackupFigures {
   /** What is left to send of their pages. */
   pendingBytes: number;
   failed: number;
+  /** Documents whose version has lost to another phone's, and so is not backed up. */
+  changedElsewhere: number;
   /** When the pending document that has waited longest was queued. */
   waitingSince: number | null;
 }
@@ -37,6 +39,11 @@ export async function readBackupFigures(sql: Sql): Promise<BackupFigures> {
     pending: await selectNumber(sql, `SELECT count(*) AS value FROM documents WHERE ${PENDING}`),
     pendingBytes: (await readPendingBytes(sql)).left,
     failed: await countFailed(sql),
+    changedElsewhere: await selectNumber(
+      sql,
+      `SELECT count(*) AS value FROM documents INDEXED BY documents_losing
+       WHERE losing_version = updated_at AND deleted_at IS NULL`,
+    ),
     waitingSince,
   };
 }
