@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 
 import type { Clock } from './config/time';
 import type { Repositories } from './db/repositories';
-import { createAttemptLimit } from './middleware/attempt-limits';
+import { createAttemptLimits } from './middleware/attempt-limits';
 import { jsonBody } from './middleware/json-body';
 import { logRequests } from './middleware/log-requests';
 import { reply, replyToErrors } from './middleware/replies';
@@ -32,7 +32,7 @@ export function createApp(options: AppOptions) {
   const { repositories, logger, now, trustedProxies = 0, allowHttpDrives = false } = options;
   const keyedHash = createKeyedHash(options.tokenSecret);
   const services = createServices({ ...options, keyedHash });
-  const limit = createAttemptLimit({ attempts: repositories.attempts, keyedHash, logger, now });
+  const limits = createAttemptLimits({ attempts: repositories.attempts, keyedHash, logger, now });
 
   const app = express();
   app.set('trust proxy', trustedProxies);
@@ -47,7 +47,7 @@ export function createApp(options: AppOptions) {
   app.use(jsonBody());
 
   app.get('/health', reply(services.checkHealth));
-  app.use(authRoutes(services, limit));
+  app.use(authRoutes(services, limits));
   app.use(driveLinkRoutes(services, allowHttpDrives));
 
   app.use((_request, _response, next) => next(new Refusal('not_found')));

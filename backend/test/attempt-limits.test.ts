@@ -54,6 +54,15 @@ test('signing in with the right password uses up no attempts', async () => {
   assert.equal((await api.signIn(email)).outcome, 'ok');
 });
 
+test('resetting the password ends the wait', async () => {
+  const email = await lockedOutEmail();
+  await api.askForCode(email);
+
+  await api.resetPassword(email, api.mailedCode(email));
+
+  assert.equal((await api.signIn(email, 'a guess')).outcome, 'wrong_credentials');
+});
+
 test('copies of the server share one count', async (t) => {
   const copies = await times(2, () => startApi({ sharedDatabase: api.database }));
   copies.forEach((copy) => t.after(copy.stop));

@@ -16,14 +16,17 @@ const address = (request: Request) => ipKeyGenerator(request.ip ?? '');
 // A carrier puts thousands of users behind one address, so the tight limits go by account. The
 // address has only a ceiling, against one machine working through many accounts.
 const RULES = {
-  signIn: { by: email, limit: 10, windowMs: 15 * MINUTE, failuresOnly: true },
-  sendCode: { by: email, limit: 5, windowMs: HOUR, failuresOnly: false },
-  enterCode: { by: email, limit: 20, windowMs: DAY, failuresOnly: true },
-  confirmPassword: { by: account, limit: 10, windowMs: 15 * MINUTE, failuresOnly: true },
-  address: { by: address, limit: 2000, windowMs: 15 * MINUTE, failuresOnly: false },
+  signIn: { by: email, limit: 10, windowMs: 15 * MINUTE },
+  sendCode: { by: email, limit: 5, windowMs: HOUR },
+  enterCode: { by: email, limit: 20, windowMs: DAY },
+  confirmPassword: { by: account, limit: 10, windowMs: 15 * MINUTE },
+  address: { by: address, limit: 2000, windowMs: 15 * MINUTE },
 };
 
-export type AttemptLimit = (rule: keyof typeof RULES) => RequestHandler;
+type Rule = keyof typeof RULES;
+type Action = (request: Request) => Promise<unknown>;
+
+export type AttemptLimits = ReturnType<typeof createAttemptLimits>;
 
 function describeWait(seconds: number): string {
   const words = new Intl.RelativeTimeFormat('en');
@@ -34,12 +37,12 @@ function describeWait(seconds: number): string {
 }
 
 /** The counts live in the repository, so that they hold across every copy of the server. */
-export function createAttemptLimit(deps: {
+export function createAttemptLimits(deps: {
   attempts: AttemptRepository;
   keyedHash: KeyedHash;
   logger: Logger;
   now: Clock;
-}): AttemptLimit {
+}) {
   const { attempts, keyedHash, logger, now } = deps;
 
   const createStore = (windowMs: number): Store => ({
@@ -56,17 +59,19 @@ export function createAttemptLimit(deps: {
     return Math.max(1, Math.ceil((opensAt.getTime() - now().getTime()) / 1000));
   }
 
-  return (rule) => {
-    const { by, limit, windowMs, failuresOnly } = RULES[rule];
+  const keyOf = (rule: Rule, request: Request) =>
+    keyedHash('attempt', `${rule}:${RULES[rule].by(request)}`);
+
+  function limitBy(rule: Rule): RequestHandler {
+    const { limit, windowMs } = RULES[rule];
     return rateLimit({
       limit,
       windowMs,
       logger,
       store: createStore(windowMs),
-      skipSuccessfulRequests: failuresOnly,
       // A count of attempts left would tell a stranger when someone else is using the account.
       legacyHeaders: false,
-      keyGenerator: (request) => keyedHash('attempt', `${rule}:${by(request)}`),
+      keyGenerator: (request) => keyOf(rule, request),
       handler(request, response, next) {
         const seconds = secondsToWait(request);
         const message = `Too many attempts. Try again ${describeWait(seconds)}.`;
@@ -74,5 +79,16 @@ export function createAttemptLimit(deps: {
         next(new Refusal('too_many_attempts', message));
       },
     });
-  };
+  }
+
+  /** Success clears these counts before the reply is sent, since on a bad link it may never arrive. */
+  function clearing(rules: Rule[], action: Action): Action {
+    return async (request) => {
+      const result = await action(request);
+      for (const rule of rules) await attempts.clear(keyOf(rule, request));
+      return result;
+    };
+  }
+
+  return { limit: limitBy, clearing };
 }
