@@ -38,6 +38,8 @@ export function createApp(services: Services) {
       await library.wipe();
       await reminders.align();
       await services.notifications.dismissShown();
+      // The server is told if it can be reached, but the wipe does not wait for the network.
+      void Promise.allSettled([accounts.signOut()]);
       await session.getState().clear();
       await settings.clear();
     });

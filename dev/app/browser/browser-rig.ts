@@ -13,6 +13,7 @@ import {
   createFakeBackgroundSchedule,
   createFakeNetwork,
 } from '@paperpeti/mobile/test/fakes/fake-system';
+import { LogBox } from 'react-native';
 import { createDeviceServices } from '@/device';
 import { createSkiaImaging } from '@/device/imaging/skia-imaging';
 import { createSessionStore } from '@/store/session-store';
@@ -24,6 +25,7 @@ import { driveCommands } from './drive-commands';
 
 /** The browser is only a way to look at screens, so all that is not a screen is a stand-in here. */
 export async function createBrowserRig(): Promise<Rig> {
+  LogBox.ignoreLogs(['BackHandler is not supported on web']);
   const device = createDeviceServices();
   const skia = await loadBrowserSkia();
   const network = createFakeNetwork();

@@ -13,6 +13,8 @@ export interface Database {
   read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
   /** One transaction. `work` must use the `sql` that it is given: a nested call would wait for ever. */
   write<Result>(topic: Topic, work: (sql: Sql) => Promise<Result>): Promise<Result>;
+  /** Tells the listeners, as a write under this topic does. */
+  announce(topic: Topic): void;
   onWrite(listener: (topic: Topic) => void): Unsubscribe;
 }
 
@@ -56,12 +58,15 @@ export function createDatabase(
       return work(connection);
     });
 
+  const announce = (topic: Topic) => listeners.forEach((listener) => listener(topic));
+
   return {
+    announce,
     open: () => read(async () => undefined),
     read,
     async write(topic, work) {
       const result = await read((sql) => inTransaction(sql, () => work(sql)));
-      listeners.forEach((listener) => listener(topic));
+      announce(topic);
       return result;
     },
     onWrite(listener) {

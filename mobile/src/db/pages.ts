@@ -42,7 +42,10 @@ export async function writePages(sql: Sql, documentId: string, pages: Page[]): P
   );
 }
 
-/** Makes the documents' pages new ones, never sent to the drive. Their files stay as they are. */
+/**
+ * Makes the documents' pages new ones, never sent to the drive. Their files stay as they are. A
+ * missing page keeps its id, since the drive may hold the only copy of it under that.
+ */
 export async function renewPageIds(
   sql: Sql,
   documentIds: string[],
@@ -50,7 +53,7 @@ export async function renewPageIds(
 ): Promise<void> {
   const oldIds = await selectValues(
     sql,
-    `SELECT id AS value FROM pages WHERE document_id IN ${JSON_LIST}`,
+    `SELECT id AS value FROM pages WHERE document_id IN ${JSON_LIST} AND file_name IS NOT NULL`,
     [JSON.stringify(documentIds)],
   );
   await sql.run(

@@ -19,13 +19,17 @@ const LAST_BYTES = {
 /** Notes a native image, to be freed as soon as the job is over. */
 type Own = <Native extends { release(): void }>(native: Native) => Native;
 
-export function createImageCompressor(skia: SkiaApi): ImageCompressor {
+export function createImageCompressor(loadSkia: () => SkiaApi): ImageCompressor {
   // Even a shrunken photo holds tens of megabytes.
   const oneAtATime = pLimit(1);
-  return { toJpeg: (uri, format) => oneAtATime(() => compress(skia, uri, format)) };
+  return { toJpeg: (uri, format) => oneAtATime(() => compress(loadSkia, uri, format)) };
 }
 
-async function compress(skia: SkiaApi, uri: string, { longestEdge, quality }: JpegFormat) {
+async function compress(
+  loadSkia: () => SkiaApi,
+  uri: string,
+  { longestEdge, quality }: JpegFormat,
+) {
   const owned: { release(): void }[] = [];
   const own: Own = (native) => {
     owned.push(native);
@@ -36,7 +40,7 @@ async function compress(skia: SkiaApi, uri: string, { longestEdge, quality }: Jp
     const image = await loadUpright(uri, longestEdge, own);
     if (!mayBeTransparent(uri)) return await encode(image, SaveFormat.JPEG, quality);
     const png = await encode(image, SaveFormat.PNG, 1);
-    return layOnWhite(skia, png.bytes, quality);
+    return layOnWhite(loadSkia(), png.bytes, quality);
   } finally {
     owned.forEach((native) => native.release());
     // Loading always leaves a copy there.

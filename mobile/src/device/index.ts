@@ -1,4 +1,3 @@
-import { Skia } from '@shopify/react-native-skia';
 import { Linking } from 'react-native';
 import { createBackgroundSchedule } from './background-backup';
 import { createBilling } from './billing';
@@ -9,7 +8,6 @@ import { createContacts } from './contacts';
 import { createCrypto } from './crypto';
 import { createGallery } from './gallery';
 import { createImageCompressor } from './image-compressor';
-import { createSkiaImaging } from './imaging/skia-imaging';
 import { createPreferences, createSecrets } from './key-value-storage';
 import { createLifecycle } from './lifecycle';
 import { createNetwork } from './network';
@@ -17,6 +15,7 @@ import { createNotifications } from './notifications';
 import { createPageFiles } from './page-files';
 import { createScreenPrivacy } from './screen-privacy';
 import { createSharing } from './sharing';
+import { createImaging, loadSkia } from './skia';
 import { openSqlConnection } from './sql-connection';
 import { createTemporaryFiles } from './temporary-files';
 
@@ -37,8 +36,8 @@ export function createDeviceServices() {
     backgroundSchedule: createBackgroundSchedule(),
     camera: createCamera(),
     gallery: createGallery(),
-    compressor: createImageCompressor(Skia),
-    imaging: createSkiaImaging(Skia),
+    compressor: createImageCompressor(loadSkia),
+    imaging: createImaging(),
     contacts: createContacts(),
     sharing: createSharing(),
     biometrics: createBiometrics(),

@@ -9,13 +9,13 @@ export type Amount = number;
 export type ParsedAmount =
   { amount: Amount | null; error?: undefined } | { amount?: undefined; error: string };
 
-// Longer ones first, so that "rs" cannot match a part of "rupees".
+// Longer ones first, since the first that fits is taken.
 const RUPEE_WORDS = [
   'rupees',
   'rupee',
   'rs',
   're',
-  '₨',
+
   'रुपये',
   'रुपए',
   'रु',
@@ -38,7 +38,7 @@ function currencySign(currency: string): string {
 
 /** Only the chosen currency's marks go, so that "$20" is never saved as twenty rupees. */
 function withoutCurrencyMarks(text: string, currency: string): string {
-  const bare = toAsciiDigits(text)
+  const bare = toAsciiDigits(text.normalize('NFKC'))
     .replace(INVISIBLE, '')
     .toLowerCase()
     .trim()

@@ -6,12 +6,13 @@ import { countOf } from './numbers';
 interface Backlog {
   pending: number;
   failed: number;
+  changedElsewhere: number;
   waitingSince: number | null;
 }
 
 /** Something that stops backup until the user acts. */
 export interface BackupTrouble {
-  cause: PauseReason | 'lapsed' | 'failed' | 'waiting';
+  cause: PauseReason | 'lapsed' | 'failed' | 'changed_elsewhere' | 'waiting';
   message: string;
 }
 
@@ -31,18 +32,18 @@ const PHASE_TITLES: Record<BackupStatus['phase'], string> = {
 
 export function describeBackup(
   { phase }: BackupStatus,
-  { pending, failed }: Backlog,
+  { pending, failed, changedElsewhere }: Backlog,
 ): { title: string; safe: boolean } {
   const isResting = phase === 'idle' && pending === 0;
   if (!isResting) return { title: PHASE_TITLES[phase], safe: false };
-  return failed > 0
+  return failed + changedElsewhere > 0
     ? { title: 'Backup is incomplete', safe: false }
     : { title: 'Everything is backed up', safe: true };
 }
 
 export function findBackupTrouble(
   status: BackupStatus,
-  { pending, failed, waitingSince }: Backlog,
+  { pending, failed, changedElsewhere, waitingSince }: Backlog,
   now: number,
 ): BackupTrouble | null {
   if (status.phase === 'off') return null;
@@ -54,6 +55,12 @@ export function findBackupTrouble(
     };
   if (failed > 0)
     return { cause: 'failed', message: `${countOf(failed, 'document')} could not be backed up.` };
+  if (changedElsewhere > 0) {
+    return {
+      cause: 'changed_elsewhere',
+      message: `Another phone has changed or deleted ${countOf(changedElsewhere, 'document')}. Restore to bring this phone up to date.`,
+    };
+  }
 
   const days = Math.floor((now - (waitingSince ?? now)) / millisecondsInDay);
   if (days < DAYS_BEFORE_WARNING || status.phase === 'running') return null;

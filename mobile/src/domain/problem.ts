@@ -5,7 +5,7 @@ export const STORAGE_FULL = "This phone's storage is full. Free some space and t
 export const NO_CONNECTION = 'No connection. Try again when you are back online.';
 
 // SQLite, Android and iOS report a full disk only in the text of their errors.
-const FULL_DISK_TEXT = /disk is full|ENOSPC|no space left|out of space|enough space/i;
+const FULL_DISK_TEXT = /(disk|storage) is full|ENOSPC|no space left|out of space|enough space/i;
 
 export function isStorageFull(error: unknown): boolean {
   return FULL_DISK_TEXT.test(String(error));

@@ -11,7 +11,13 @@ import { useApp } from './use-app';
 import { useRead } from './use-database';
 import { useNow } from './use-today';
 
-const NO_FIGURES: BackupFigures = { pending: 0, pendingBytes: 0, failed: 0, waitingSince: null };
+const NO_FIGURES: BackupFigures = {
+  pending: 0,
+  pendingBytes: 0,
+  failed: 0,
+  changedElsewhere: 0,
+  waitingSince: null,
+};
 
 export function useBackupOverview() {
   const status = useStore(useApp().backup.status);

@@ -24,7 +24,7 @@ beforeEach(async () => {
   disk.reset();
   images.mostPixelsAtOnce = 0;
   skia = await sharedSkia();
-  compressor = createImageCompressor(skia);
+  compressor = createImageCompressor(() => skia);
 });
 
 const photo = (width: number, height: number) =>

@@ -5,6 +5,7 @@ import { images } from './libraries/expo-image';
 
 jest.mock('expo-file-system', () => jest.requireActual<object>('./libraries/expo-file-system'));
 jest.mock('expo-image', () => jest.requireActual<object>('./libraries/expo-image'));
+jest.mock('react-native', () => ({ Platform: {} }));
 jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));
 jest.mock('expo-sharing', () => ({ shareAsync: async () => {} }));
 

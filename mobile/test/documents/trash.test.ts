@@ -74,3 +74,13 @@ test('a clock set a year ahead erases nothing', async () => {
 
   expect(await papers.db.read(countDeleted)).toBe(1);
 });
+
+test('a missing page keeps its id through recovery, so that a restore can still fill it', async () => {
+  const { papers, id } = await withOneDeleted();
+  await papers.db.write('library', (sql) => sql.run('UPDATE pages SET file_name = NULL'));
+  const before = await papers.read(id);
+
+  await papers.library.trash.recover([id]);
+
+  expect((await papers.read(id)).pages).toEqual(before.pages);
+});

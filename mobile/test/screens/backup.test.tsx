@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { createPhone, createPhoneWithBackup, LOGIN, type TestPhone } from '../support/test-phone';
+import {
+  createPhone,
+  createPhoneWithBackup,
+  createPremiumPhone,
+  LOGIN,
+  type TestPhone,
+} from '../support/test-phone';
 import { leaveFor, open, signIn, tap, type } from '../support/user';
 
 async function openBackupScreen() {
@@ -111,4 +117,26 @@ test('Home speaks up when backup has been waiting for days', async () => {
   await leaveFor(phone, 3 * 24 * 3600);
 
   expect(screen.getByRole('alert')).toHaveTextContent(/waiting for 3 days/);
+});
+
+test('a document that another phone deleted is not counted as backed up', async () => {
+  const phone = await createPhoneWithBackup();
+  const id = await phone.papers.save();
+  await phone.app.backup.backUpNow();
+  const { app: other } = await createPremiumPhone({ seed: 2, cloud: phone.cloud });
+  await other.accounts.signIn(LOGIN);
+  await other.restorer.look();
+  await other.restorer.restore();
+  await other.library.trash.delete([id]);
+  await other.backup.turnOn();
+  await other.backup.backUpNow();
+  await open(phone);
+  await openBackupScreen();
+
+  await tap('Back up now');
+
+  expect(screen.getByText('Backup is incomplete')).toBeOnTheScreen();
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /Another phone has changed or deleted 1 document/,
+  );
 });

@@ -17,6 +17,7 @@ export function TroubleBanner({ trouble }: { trouble: BackupTrouble }) {
     not_linked: { label: 'Link your drive', onPress: () => navigation.navigate('LinkDrive') },
     expired: { label: 'Sign in again', onPress: () => navigation.navigate('SignIn') },
     lapsed: { label: 'Renew Premium', onPress: () => navigation.navigate('Paywall') },
+    changed_elsewhere: { label: 'Restore', onPress: () => navigation.navigate('Restore') },
     waiting: { label: 'Open Backup', onPress: () => navigation.navigate('Backup') },
   };
   return (
