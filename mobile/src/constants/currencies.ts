@@ -1,4 +1,4 @@
-export interface Currency {
+interface Currency {
   code: string;
   name: string;
   /** Written straight before the number. */

@@ -3,7 +3,7 @@ import { type DocumentQuery, searchWords } from '@/domain/search';
 import type { SqlValue } from '@/services/sql';
 import { TAGGED_DOCUMENTS } from './tags';
 
-export interface Condition {
+interface Condition {
   text: string;
   values: SqlValue[];
 }

@@ -1,7 +1,7 @@
 import type { Sql } from '@/services/sql';
 import { selectNumber, selectValues } from './select';
 
-export interface LibraryFigures {
+interface LibraryFigures {
   documents: number;
   pages: number;
   /** Pages, those in Recently deleted included, and the database. */

@@ -13,7 +13,7 @@ import { parseOrRefuse } from '@/domain/validation';
 import type { Sql } from '@/services/sql';
 import type { LibraryDependencies } from './dependencies';
 
-export interface TagChanges {
+interface TagChanges {
   add: string[];
   remove: string[];
 }

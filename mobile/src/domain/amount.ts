@@ -6,7 +6,7 @@ import { toAsciiDigits } from './text';
 /** Money in whole hundredths (paise, cents), so that sums and comparisons are exact. */
 export type Amount = number;
 
-export type ParsedAmount =
+type ParsedAmount =
   { amount: Amount | null; error?: undefined } | { amount?: undefined; error: string };
 
 // Longer ones first, since the first that fits is taken.

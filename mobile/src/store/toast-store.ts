@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-export interface Toast {
+interface Toast {
   message: string;
   undo?: () => Promise<unknown>;
 }

@@ -26,7 +26,7 @@ import { libraryShortcuts } from './test-library';
 export const LOGIN = { email: 'owner@example.com', password: 'a long password' };
 
 /** Our backend and the user's drive. Phones that share one can back up and restore through it. */
-export function createCloud() {
+function createCloud() {
   return { accounts: createFakeAccounts(), drive: createFakeDrive() };
 }
 

@@ -6,7 +6,7 @@ import { reboot, type TestPhone } from './test-phone';
 type Role = 'button' | 'tab' | 'radio' | 'switch' | 'checkbox';
 
 /** Lets what is under way finish. A query can reveal a screen with queries of its own, hence the rounds. */
-export async function settle(): Promise<void> {
+async function settle(): Promise<void> {
   for (let round = 0; round < 5; round++) await act(() => jest.advanceTimersByTimeAsync(100));
 }
 

@@ -4,7 +4,7 @@ import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
 import { Text, type Tone } from './text';
 
-export interface PointProps {
+interface PointProps {
   icon: IconName;
   tone?: Tone;
   title: string;

@@ -2,7 +2,7 @@ import type { Jpeg } from '@/domain/image';
 import type { Imaging } from '@/services/imaging';
 import { fitPages, type FitOptions, type SourcePage } from './fit-pages';
 
-export interface FittedImage extends Jpeg {
+interface FittedImage extends Jpeg {
   /** False when the limit would make it unreadable: this is then the smallest readable image. */
   fits: boolean;
 }

@@ -4,14 +4,14 @@ import { fitPages, type FitOptions, type SourcePage } from './fit-pages';
 import { layOutSheets, type Sheet } from './sheets';
 import { pdfOverhead, writePdf } from './write-pdf';
 
-export const MAX_PDF_PAGES = 100;
+const MAX_PDF_PAGES = 100;
 
 export interface PdfOptions extends FitOptions {
   /** Takes the pages in twos, as the front and back of a card. */
   bothSidesOnOneSheet?: boolean;
 }
 
-export interface FittedPdf {
+interface FittedPdf {
   bytes: Uint8Array;
   /** False when the limit would make it unreadable: this is then the smallest readable PDF. */
   fits: boolean;
