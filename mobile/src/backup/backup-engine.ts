@@ -1,5 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { clearPause } from '@/db/backup/pause';
 import { queueEdits, requeue } from '@/db/backup/queue';
+import { forgetTarget } from '@/db/backup/target';
+import { emptyWriteAheadLog } from '@/db/upkeep';
 import type { CheckResult } from '@/domain/backup-status';
 import { Problem } from '@/domain/problem';
 import { watchForBackup } from './backup-triggers';
@@ -40,12 +43,21 @@ export function createBackupEngine(dependencies: BackupDependencies) {
     if (holds === 0) await ended;
   }
 
+  async function adoptLink(signal: AbortSignal): Promise<void> {
+    await runner.signIn(signal);
+    await db.write('backup', clearPause);
+  }
+
+  /** Even with backup off or away from Wi-Fi, nothing may show as backed up to an earlier drive. */
   async function linkChanged(): Promise<void> {
-    if (!settings.getState().backupEnabled) return;
-    // Even away from Wi-Fi, nothing may go on showing as backed up to a drive that is not linked.
     // Every sync signs in too, and reports the failure if there is one.
-    turns.takeOver(runner.signIn).catch(() => null);
+    turns.takeOver(adoptLink).catch(() => null);
     await backUpNow();
+  }
+
+  async function turnOff(): Promise<void> {
+    await settings.update({ backupEnabled: false });
+    await (holds > 0 ? runner.showOff() : turns.takeOver(runner.showOff));
   }
 
   async function check(signal: AbortSignal): Promise<CheckResult> {
@@ -65,6 +77,7 @@ export function createBackupEngine(dependencies: BackupDependencies) {
     status: runner.status,
     backUpNow,
     linkChanged,
+    turnOff,
 
     /** Backs up whenever there is cause to, until the function that it returns is called. */
     start() {
@@ -92,9 +105,12 @@ export function createBackupEngine(dependencies: BackupDependencies) {
       });
     },
 
-    async turnOff(): Promise<void> {
-      await settings.update({ backupEnabled: false });
-      await (holds > 0 ? runner.showOff() : turns.takeOver(runner.showOff));
+    /** Turns backup off, and keeps nothing that was learnt from the drive. Dismiss any restore first. */
+    async forgetDrive(): Promise<void> {
+      await turnOff();
+      await turns.takeOver(() => db.write('backup', forgetTarget));
+      await settings.update({ lastBackupAt: null });
+      await db.read(emptyWriteAheadLog);
     },
 
     /** Holds through dropped connections, until everything that waits has been sent. */

@@ -61,7 +61,7 @@ export function watchForBackup(dependencies: BackupDependencies, engine: Engine)
     lifecycle.onChange((phase) => phase === 'active' && sync()),
     network.onChange(() => isOn() && restart()),
     settings.subscribe(onSettings),
-    onSignInChange(session, () => void engine.linkChanged()),
+    onSignInChange(session, () => isOn() && void engine.linkChanged()),
     engine.status.subscribe(onStatus),
   ];
   keepScheduleInStep();

@@ -11,9 +11,9 @@ import type { RestoreProgress, RestoreState } from '@/domain/backup-status';
 import type { Sql } from '@/services/sql';
 import { connect, type DriveRun } from './connect';
 import type { RestoreDependencies } from './dependencies';
+import type { Arrival } from './download';
 import { lookForBackup } from './restore/look';
 import { restore } from './restore/restore';
-import type { PageArrival } from './restore/restore-run';
 import { watchForRestore } from './restore-triggers';
 import { createTurns } from './turns';
 
@@ -28,7 +28,8 @@ export function createRestorer(dependencies: RestoreDependencies) {
   const show = (next: RestoreState) => setState(next, true);
   const showProgress = (progress: RestoreProgress) => show({ phase: 'restoring', progress });
   const turns = createTurns();
-  const arrivals = new Map<string, PageArrival>();
+  const arrivals = new Map<string, Arrival>();
+  const busyReplies = new Map<string, number>();
 
   function shownProgress(): RestoreProgress | null {
     const shown = state.getState();
@@ -55,7 +56,10 @@ export function createRestorer(dependencies: RestoreDependencies) {
   async function finishRestore(run: DriveRun): Promise<RestoreState> {
     // Signing in to another account or drive has ended it.
     if ((await db.read(readRestoreJob)) === 'none') return { phase: 'idle' };
-    return { phase: 'done', result: await restore({ ...run, pageStore, arrivals }, showProgress) };
+    return {
+      phase: 'done',
+      result: await restore({ ...run, pageStore, arrivals, busyReplies }, showProgress),
+    };
   }
 
   /** Makes the change, if any, to the stored restore, and then does what that restore calls for. */
@@ -104,6 +108,7 @@ export function createRestorer(dependencies: RestoreDependencies) {
       turns.takeOver(async () => {
         await db.write('backup', endRestore);
         arrivals.clear();
+        busyReplies.clear();
         show({ phase: 'idle' });
       }),
   };

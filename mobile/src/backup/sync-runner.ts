@@ -1,7 +1,7 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 import { countFailed } from '@/db/backup/figures';
-import { emptyQueue, hasWorkWaiting, queueEdits, requeue } from '@/db/backup/queue';
+import { clearPause, writePause } from '@/db/backup/pause';
+import { emptyQueue, queueEdits, requeue } from '@/db/backup/queue';
 import { setbackOf } from '@/domain/backup-setback';
 import type { BackupStatus } from '@/domain/backup-status';
 import { isDriveError } from '@/domain/drive-error';
@@ -10,13 +10,17 @@ import type { BackupDependencies } from './dependencies';
 import type { Gate } from './gate';
 import { createPace } from './sync/pace';
 import { sync } from './sync/sync';
-import type { SyncRun } from './sync/sync-run';
+import { createSyncRun, type SyncRun } from './sync/sync-run';
 import { createUploadMeter } from './sync/upload-meter';
+import { findReasonToSkip } from './when-to-sync';
 
-// With nothing to send, the drive is asked for news no more often than this.
-const IDLE_SYNC_GAP_MS = 15 * millisecondsInMinute;
+const NOT_ALL_DELETED: BackupStatus = {
+  phase: 'error',
+  message:
+    'Your drive would not delete some old files. If this goes on, check that they are not locked and that this user may delete.',
+};
 
-/** Decides whether a sync should run, runs it, and keeps the status. Its caller takes the turns. */
+/** Runs syncs and keeps the status. Its caller takes the turns. */
 export function createSyncRunner(dependencies: BackupDependencies, gate: Gate) {
   const { db, settings, clock } = dependencies;
   const { setState, ...status } = createStore<BackupStatus>(() => ({ phase: 'off' }));
@@ -31,6 +35,7 @@ export function createSyncRunner(dependencies: BackupDependencies, gate: Gate) {
 
   async function showOff() {
     await db.write('backup', emptyQueue);
+    await db.write('backup', clearPause);
     show({ phase: 'off' });
   }
 
@@ -40,17 +45,13 @@ export function createSyncRunner(dependencies: BackupDependencies, gate: Gate) {
     return run;
   }
 
-  /** Tells whether anything waits. A run that was killed leaves documents `uploading`. */
-  const settleQueue = () =>
-    db.write('backup', async (sql) => {
-      await requeue(sql, 'uploading');
-      await queueEdits(sql, clock.now());
-      return hasWorkWaiting(sql);
-    });
-
   async function showFailure(error: unknown) {
-    const wasStopped = isDriveError(error, 'aborted');
-    show((await gate.findObstacle()) ?? (wasStopped ? { phase: 'idle' } : setbackOf(error)));
+    const setback = isDriveError(error, 'aborted') ? null : setbackOf(error);
+    if (setback?.phase === 'paused') {
+      // If it cannot be stored, the next run meets the same refusal.
+      await db.write('backup', (sql) => writePause(sql, setback, clock.now())).catch(() => null);
+    }
+    show((await gate.findObstacle()) ?? setback ?? { phase: 'idle' });
   }
 
   /** Does work that ends in a whole sync, and shows its progress. */
@@ -60,27 +61,22 @@ export function createSyncRunner(dependencies: BackupDependencies, gate: Gate) {
     show({ phase: 'running', bytesDone: 0, bytesTotal: 0 });
     syncedAt = -Infinity;
     try {
-      const result = await work({ ...(await signIn(signal, gate.isOpen)), pace, meter });
+      await db.write('backup', clearPause);
+      const syncRun = createSyncRun(await signIn(signal, gate.isOpen), pace, meter);
+      const result = await work(syncRun);
       if ((await db.read(countFailed)) === 0) await settings.update({ lastBackupAt: clock.now() });
-      syncedAt = clock.now();
       endedInCut = false;
       gate.allowMobileData(false);
-      show({ phase: 'idle' });
+
+      const isFinished = syncRun.undeleted.errors().length === 0;
+      if (isFinished) syncedAt = clock.now();
+      show(isFinished ? { phase: 'idle' } : NOT_ALL_DELETED);
       return result;
     } catch (error) {
       endedInCut = pace.hasSeenCut();
       await db.write('backup', (sql) => requeue(sql, 'uploading'));
       throw error;
     }
-  }
-
-  /** The status to show in place of a sync, or null when one should run. */
-  async function findReasonToSkip(isAskedFor: boolean): Promise<BackupStatus | null> {
-    const isNeeded = (await settleQueue()) || isAskedFor;
-    const obstacle = await gate.findObstacle();
-    if (isNeeded || obstacle?.phase === 'lapsed') return obstacle;
-    const isRecent = Math.abs(clock.now() - syncedAt) < IDLE_SYNC_GAP_MS;
-    return obstacle || isRecent ? { phase: 'idle' } : null;
   }
 
   return {
@@ -95,7 +91,13 @@ export function createSyncRunner(dependencies: BackupDependencies, gate: Gate) {
     async syncIfDue(signal: AbortSignal, { isAskedFor }: { isAskedFor: boolean }) {
       try {
         if (!settings.getState().backupEnabled) return await showOff();
-        const reasonToSkip = await findReasonToSkip(isAskedFor);
+        const obstacle = await gate.findObstacle();
+        const reasonToSkip = await db.write('backup', async (sql) => {
+          // A run that was killed leaves documents `uploading`.
+          await requeue(sql, 'uploading');
+          await queueEdits(sql, clock.now());
+          return findReasonToSkip(sql, { isAskedFor, obstacle, syncedAt, now: clock.now() });
+        });
         if (reasonToSkip) show(reasonToSkip);
         else await run(signal, sync);
       } catch (error) {

@@ -20,9 +20,9 @@ export type BackupStatus =
 
 export interface CheckResult {
   pagesChecked: number;
-  /** Were gone from the drive, and are back on it. */
+  /** Were gone from the drive or damaged there, and are back on it. */
   pagesResent: number;
-  /** Still not on the drive: their upload failed, or this phone has no image to send. */
+  /** Their upload failed, this phone has no image to send, or the drive would not show them. */
   pagesMissing: number;
 }
 

@@ -1,4 +1,4 @@
-export interface FolderEntry {
+export interface ListedEntry {
   name: string;
   /** Null for a folder. */
   size: number | null;
@@ -11,7 +11,8 @@ interface Part {
   end: number;
 }
 
-const PART_NAME = /^(\d+)-(\d+)-[0-9a-f]+\.(?:part|jpg)$/;
+// Not .part, which Nextcloud and ownCloud keep for their own uploads and refuse.
+const PART_NAME = /^(\d+)-(\d+)-[0-9a-f]+\.(?:bin|jpg)$/;
 // Padded so that any file manager lists a page's parts in order.
 const OFFSET_DIGITS = 8;
 
@@ -20,11 +21,11 @@ export function partName(
   random: string,
 ) {
   const offset = String(part.offset).padStart(OFFSET_DIGITS, '0');
-  return `${offset}-${part.length}-${random}.${part.length === part.pageSize ? 'jpg' : 'part'}`;
+  return `${offset}-${part.length}-${random}.${part.length === part.pageSize ? 'jpg' : 'bin'}`;
 }
 
 /** The parts that hold a page from its first byte with no gap. A late part can overlap others. */
-export function chainParts(entries: FolderEntry[]): { parts: Part[]; end: number } {
+export function chainParts(entries: ListedEntry[]): { parts: Part[]; end: number } {
   const furthestFirst = entries.flatMap(wholePart).sort((a, b) => b.end - a.end);
   const covering = (byte: number) =>
     furthestFirst.find((part) => part.offset <= byte && byte < part.end);
@@ -39,7 +40,7 @@ export function chainParts(entries: FolderEntry[]): { parts: Part[]; end: number
 }
 
 // Some drives keep a cut upload, so a part counts only when it is as long as its name says.
-function wholePart({ name, size }: FolderEntry): Part[] {
+function wholePart({ name, size }: ListedEntry): Part[] {
   const [, offset, length] = PART_NAME.exec(name) ?? [];
   if (size !== Number(length)) return [];
   return [{ name, offset: Number(offset), end: Number(offset) + size }];

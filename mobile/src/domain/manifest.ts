@@ -1,4 +1,4 @@
-import { maxTime } from 'date-fns/constants';
+import { maxTime, minTime } from 'date-fns/constants';
 import { z } from 'zod';
 import { LIMITS } from '@/constants/limits';
 import type { DocumentRecord } from './document';
@@ -12,7 +12,7 @@ export const MANIFEST_VERSION = 1;
 const LARGEST_PAGE_BYTES = 64 * 1024 * 1024;
 
 const id = z.guid().lowercase();
-const time = z.int().min(0).max(maxTime);
+const time = z.int().min(minTime).max(maxTime);
 const day = z.iso.date().nullable();
 const text = z.string().nullable();
 
@@ -102,6 +102,11 @@ export function versionOf({ deletedAt, backupState, ...record }: DocumentRecord)
       remoteFileId: pageFileId(record.id, each.id),
     })),
   };
+}
+
+/** False for a document that a restore would refuse. */
+export function isRecordable(version: DocumentVersion): boolean {
+  return isDeletion(version) || documentEntry.safeParse(version).success;
 }
 
 function parseJson(json: string): unknown {

@@ -3,8 +3,6 @@ import type { DriveLink } from './accounts';
 export interface DriveIdentity {
   /** Changes with the address or the user name, but not with the password. */
   id: string;
-  address: string;
-  username: string;
 }
 
 export interface ManifestFile {

@@ -79,9 +79,11 @@ describe('while backup is off', () => {
   test('a run that was under way sends no more', async () => {
     const phone = await world.phoneWithBackup();
     await phone.save();
-    beforeNext(phone, 'startUpload', () => void phone.backup.turnOff());
 
-    await phone.backup.backUpNow();
+    await new Promise((turnedOff) => {
+      beforeNext(phone, 'startUpload', () => turnedOff(phone.backup.turnOff()));
+      void phone.backup.backUpNow();
+    });
 
     expect(world.drive.files('pages/').size).toBe(0);
   });

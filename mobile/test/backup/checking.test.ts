@@ -63,6 +63,34 @@ describe('Check backup', () => {
     expect(await restoredContents()).toEqual(await phone.contents());
   });
 
+  test('replaces a page that is damaged but has kept its size', async () => {
+    world.drive.damage(await pagePath(phone, id, 4));
+
+    expect(await phone.backup.checkBackup()).toMatchObject({ pagesResent: 1, pagesMissing: 0 });
+    expect(await restoredContents()).toEqual(await phone.contents());
+  });
+
+  test('keeps a damaged page, and fails its document, when the phone has no better copy', async () => {
+    world.drive.damage(await pagePath(phone, id));
+    await phone.disk.files.delete(present((await phone.read(id)).pages[0]?.fileName));
+
+    await phone.backup.checkBackup();
+
+    expect(world.drive.files('pages/').size).toBe(10);
+    expect(await phone.stateOf(id)).toBe('failed');
+  });
+
+  test('clears text that was edited out from the drive and from the index', async () => {
+    await phone.edit(id, { note: 'PIN 4321' });
+    await phone.backup.backUpNow();
+    await phone.edit(id, { note: '' });
+
+    await phone.backup.checkBackup();
+
+    expect(world.manifestTexts().join()).not.toContain('PIN 4321');
+    expect(await phone.everyStoredRow()).not.toContain('PIN 4321');
+  });
+
   test('changes no record when it resends a page', async () => {
     const before = world.manifestIds();
     world.drive.remove(await pagePath(phone, id));

@@ -1,4 +1,3 @@
-import { selectValues } from '@/db/select';
 import { DriveError } from '@/domain/drive-error';
 import { readRecordsByHand } from '../support/backup-by-hand';
 import { worldForEachTest } from '../support/backup-each-test';
@@ -18,17 +17,6 @@ async function backUp(name: string, pages?: string[]) {
   await phone.backup.backUpNow();
   return id;
 }
-
-const everyStoredRow = () =>
-  phone.db.read(async (sql) => {
-    const tables = await selectValues(
-      sql,
-      "SELECT name AS value FROM sqlite_schema WHERE type = 'table'",
-    );
-    return JSON.stringify(
-      await Promise.all(tables.map((table) => sql.all(`SELECT * FROM ${table}`))),
-    );
-  });
 
 describe('a deleted document', () => {
   test.each([
@@ -123,7 +111,7 @@ describe('a deleted document', () => {
 
     await phone.library.trash.erase([id]);
 
-    expect(await everyStoredRow()).not.toContain('Biopsy');
+    expect(await phone.everyStoredRow()).not.toContain('Biopsy');
   });
 
   test('once erased does not come back into the index with an old manifest', async () => {
@@ -134,7 +122,7 @@ describe('a deleted document', () => {
 
     await phone.restorer.look();
 
-    expect(await everyStoredRow()).not.toContain('Biopsy');
+    expect(await phone.everyStoredRow()).not.toContain('Biopsy');
   });
 });
 

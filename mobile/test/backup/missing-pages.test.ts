@@ -1,6 +1,7 @@
 import { DriveError, type DriveErrorReason } from '@/domain/drive-error';
 import { worldForEachTest } from '../support/backup-each-test';
-import { beforeNext, pagePath, type Phone } from '../support/backup-world';
+import { beforeNext, pagePath, type Phone, recordCalls } from '../support/backup-world';
+import { present } from '../support/test-library';
 
 const world = worldForEachTest();
 let oldPhone: Phone;
@@ -99,4 +100,22 @@ test('a merge keeps an image that the drive has lost, and the next sync sends it
   await phone.backup.backUpNow();
 
   expect(await (await world.restoredPhone()).contents()).toEqual(await oldPhone.contents());
+});
+
+test('a restore brings back an image whose file has gone from the phone', async () => {
+  const before = await oldPhone.contents();
+  await oldPhone.disk.files.delete(present((await oldPhone.read(id)).pages[0]?.fileName));
+
+  await oldPhone.restoreAll();
+
+  expect(await oldPhone.contents()).toEqual(before);
+});
+
+test('many documents with missing pages cost one more listing, not one each', async () => {
+  world.drive.remove('pages/');
+  const calls = recordCalls(phone);
+
+  await phone.restoreAll();
+
+  expect(calls.filter((method) => method === 'findManifest')).toHaveLength(2);
 });

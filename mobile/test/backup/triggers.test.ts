@@ -20,7 +20,7 @@ describe('backup runs by itself', () => {
   test('on return to the app', async () => {
     const phone = await world.phoneWithBackup();
     const id = await phone.save();
-    world.drive.refuse('full');
+    world.drive.refuse('revoked');
     phone.start();
     await nextPhase(phone.backup.status, 'paused');
     world.drive.refuse(null);

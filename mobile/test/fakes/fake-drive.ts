@@ -73,6 +73,8 @@ export function createFakeDrive(address = 'https://drive.example.com/dav/') {
     makeFolder: async (path) => makeFolder(path),
     async write(path, bytes) {
       if (refusal) throw new DriveError(refusal);
+      // As Nextcloud and ownCloud do.
+      if (path.endsWith('.part')) throw new DriveError('unexpected');
       if (bytes.length > largestFile) throw new DriveError('too_large');
       const entries = folders.get(parentOf(path));
       if (!entries) throw new DriveError('missing');

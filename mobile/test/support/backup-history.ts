@@ -19,14 +19,12 @@ interface History {
  * runs interleave in any order, and a killed app's request can still arrive long afterwards.
  */
 export async function playHistory({ world, phones, random, steps, act, afterEachStep }: History) {
-  const requests: { send: () => void; cut: () => void }[] = [];
+  const requests: { send: () => void; fail: (error: DriveError) => void }[] = [];
   const cut = () => new DriveError('offline');
   let losesReply = false;
 
   const hooks = phones.flatMap(({ drives }) => [
-    drives.beforeCall(
-      () => new Promise<void>((send, reject) => requests.push({ send, cut: () => reject(cut()) })),
-    ),
+    drives.beforeCall(() => new Promise<void>((send, fail) => requests.push({ send, fail }))),
     drives.afterCall(() => (losesReply ? Promise.reject(cut()) : null)),
   ]);
   const anyRequest = () => requests.splice(random.fraction() * requests.length, 1)[0];
@@ -50,7 +48,8 @@ export async function playHistory({ world, phones, random, steps, act, afterEach
 
   const eventsByWeight: [number, (phone: Phone) => unknown][] = [
     [130, () => anyRequest()?.send()],
-    [8, () => anyRequest()?.cut()],
+    [8, () => anyRequest()?.fail(cut())],
+    [2, () => anyRequest()?.fail(new DriveError('busy'))],
     [8, loseReply],
     [4, () => world.drive.dropAfter(random.pick([20, 400, 40_000]))],
     [22, act],

@@ -42,6 +42,17 @@ export function backupShortcuts(app: App) {
       readDocuments(sql, await selectValues(sql, 'SELECT id AS value FROM documents ORDER BY id')),
     );
 
+  const everyStoredRow = () =>
+    db.read(async (sql) => {
+      const tables = await selectValues(
+        sql,
+        "SELECT name AS value FROM sqlite_schema WHERE type = 'table'",
+      );
+      return JSON.stringify(
+        await Promise.all(tables.map((table) => sql.all(`SELECT * FROM ${table}`))),
+      );
+    });
+
   const withImageHash = async ({ fileName, ...page }: Page) => ({
     ...page,
     image: fileName && (await crypto.sha256(await disk.files.read(fileName))),
@@ -62,6 +73,7 @@ export function backupShortcuts(app: App) {
   return {
     ...shortcuts,
     records,
+    everyStoredRow,
     contentOf,
     editPages,
     stateOf: async (id: string) => (await shortcuts.read(id)).backupState,

@@ -59,7 +59,7 @@ export function createCloudDrive({ getLink, openFolder, clock, crypto }: Depende
       if (!link) throw new DriveError('not_linked');
       opened = openFolder(link);
       const { address, username } = link;
-      return { id: await crypto.sha256(utf8(`${address}\n${username}`)), address, username };
+      return { id: await crypto.sha256(utf8(`${address}\n${username}`)) };
     },
 
     async prepare() {

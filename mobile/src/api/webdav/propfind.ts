@@ -1,7 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 import { DriveError } from '@/domain/drive-error';
-import type { FolderEntry } from '@/domain/drive-parts';
+import type { ListedEntry } from '@/domain/drive-parts';
 import type { DriveRequest, Reply } from './http';
 
 const QUERY =
@@ -28,7 +28,7 @@ export function propfind(url: string, depth: 0 | 1): DriveRequest {
   return { method: 'PROPFIND', url, headers, body: QUERY };
 }
 
-export function readEntries({ pieces }: Reply): FolderEntry[] {
+export function readEntries({ pieces }: Reply): ListedEntry[] {
   const decoder = new TextDecoder();
   const xml = pieces.map((piece) => decoder.decode(piece, { stream: true })).join('');
   // The parser forgives a cut listing, which would then look like fewer files.
@@ -46,7 +46,7 @@ export function readEntries({ pieces }: Reply): FolderEntry[] {
   }
 }
 
-function toEntry({ href, propstat }: z.output<typeof response>): FolderEntry {
+function toEntry({ href, propstat }: z.output<typeof response>): ListedEntry {
   const isFolder = propstat.some(({ prop }) => prop?.resourcetype?.collection !== undefined);
   const length = propstat.map(({ prop }) => prop?.getcontentlength).find(Boolean);
   return { name: nameIn(href), size: length && !isFolder ? Number(length) : null };

@@ -11,7 +11,7 @@ pages/ has a folder for each page, named <document id>-<page id>.
 A file in it is named <offset>-<length>-<random>.
 - Skip any file whose size is not the <length> in its name. Its upload was cut short.
 - A .jpg file is the whole page.
-- Each .part file holds the page's bytes from <offset> on. Write every part at its offset
+- Each .bin file holds the page's bytes from <offset> on. Write every part at its offset
   into one file, and that file is the page's JPEG. Parts can overlap.
 
 manifests/ has the names, dates, amounts, folders and tags of your documents, as JSON.

@@ -1,10 +1,10 @@
-import type { FolderEntry } from '@/domain/drive-parts';
+import type { ListedEntry } from '@/domain/drive-parts';
 import type { Download } from '@/services/cloud-drive';
 
 /** The Paperpeti folder on a drive, as plain files. The path of a folder in it ends in a slash. */
 export interface RemoteFolder {
   /** Null when there is no such folder. */
-  list(folder: string): Promise<FolderEntry[] | null>;
+  list(folder: string): Promise<ListedEntry[] | null>;
   /** Makes the folders above it too. Does nothing when it is already there. */
   makeFolder(folder: string): Promise<void>;
   /** Rejects with `missing` when the file's folder is not there. */

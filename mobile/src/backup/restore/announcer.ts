@@ -10,16 +10,11 @@ export function createAnnouncer(db: Database) {
   let quietTime: ReturnType<typeof setTimeout> | undefined;
   let hasNews = false;
 
-  async function announce() {
-    hasNews = false;
-    // If the database is failing, the restore's own next write reports it.
-    await db.write('library', async () => undefined).catch(() => null);
-  }
-
   function announceAndWait() {
     quietTime = undefined;
     if (!hasNews) return;
-    void announce();
+    hasNews = false;
+    db.announce('library');
     quietTime = setTimeout(announceAndWait, QUIET_MS);
   }
 
@@ -28,9 +23,9 @@ export function createAnnouncer(db: Database) {
       hasNews = true;
       if (quietTime === undefined) announceAndWait();
     },
-    async finish() {
+    finish() {
       clearTimeout(quietTime);
-      if (hasNews) await announce();
+      if (hasNews) db.announce('library');
     },
   };
 }

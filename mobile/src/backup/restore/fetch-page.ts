@@ -21,18 +21,19 @@ export const isMissing = ({ page, image }: FetchedPage) => !page.fileName && !im
 /** Null when the page is gone from the drive, or damaged, or the drive cannot serve it. */
 async function downloadImage(run: DocumentRun, entry: PageEntry) {
   const { remoteFileId: fileId, sha256 } = entry;
-  const arrival = run.arrivals.get(fileId) ?? { ...awaitingBytes(entry.bytes), busyReplies: 0 };
+  const arrival = run.arrivals.get(fileId) ?? awaitingBytes(entry.bytes);
   run.arrivals.set(fileId, arrival);
   try {
     if (await downloadRest(run, { fileId, sha256 }, arrival, run.onProgress)) return arrival.bytes;
   } catch (error) {
-    if (isDriveError(error, 'busy') && arrival.busyReplies < WAITS_FOR_A_BUSY_PAGE) {
-      arrival.busyReplies += 1;
+    const waits = run.busyReplies.get(fileId) ?? 0;
+    if (isDriveError(error, 'busy') && waits < WAITS_FOR_A_BUSY_PAGE) {
+      run.busyReplies.set(fileId, waits + 1);
       throw error;
     }
     if (!isDriveError(error, 'missing', 'unexpected', 'forbidden', 'busy')) throw error;
   }
-  arrival.held = 0;
+  run.arrivals.delete(fileId);
   return null;
 }
 

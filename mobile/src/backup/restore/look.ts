@@ -1,3 +1,4 @@
+import { markPagesMissingUnlessIn } from '@/db/backup/merged-documents';
 import { summariseBackup } from '@/db/backup/restore-preview';
 import type { RestorePreview } from '@/domain/backup-status';
 import { Problem } from '@/domain/problem';
@@ -14,6 +15,11 @@ export async function measureShortfall({ files }: DriveRun, pageBytes: number): 
   return Math.max(0, needed - (await files.freeBytes()));
 }
 
+/** Lists inside the transaction, so that a page being saved just now is not taken for lost. */
+export function noteLostImages({ db, files }: DriveRun): Promise<void> {
+  return db.write('library', async (sql) => markPagesMissingUnlessIn(sql, await files.list()));
+}
+
 /** Null only when the drive itself says that it holds no manifest. */
 export async function lookForBackup(run: DriveRun): Promise<RestorePreview | null> {
   const { readableFiles, unreadableFiles } = await refreshIndex(run);
@@ -24,6 +30,7 @@ export async function lookForBackup(run: DriveRun): Promise<RestorePreview | nul
     );
   }
 
+  await noteLostImages(run);
   const summary = await run.db.read(summariseBackup);
   return { ...summary, bytesShort: await measureShortfall(run, summary.bytesToDownload) };
 }

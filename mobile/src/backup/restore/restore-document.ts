@@ -1,9 +1,8 @@
-import { markRestored } from '@/db/backup/restore-job';
+import { markIncomplete, markRestored, type QueuedDocument } from '@/db/backup/restore-job';
 import { readStandings } from '@/db/backup/standings';
 import { readDocument } from '@/db/documents';
 import { parsePageFileId } from '@/domain/drive-layout';
-import { type DocumentVersion, pagesOf } from '@/domain/manifest';
-import { compareVersions } from '@/domain/manifest-merge';
+import { pagesOf } from '@/domain/manifest';
 import { isStorageFull } from '@/domain/problem';
 import type { Sql } from '@/services/sql';
 import { type FetchedPage, fetchPage, isMissing } from './fetch-page';
@@ -17,22 +16,25 @@ async function planMerge(sql: Sql, id: string) {
   return { previous: await readDocument(sql, id), incoming, winner };
 }
 
-/** Fetches the pages of whichever version wins. If this phone's does, that fills any it is missing. */
-async function fetchWinner(run: DocumentRun, id: string): Promise<Merge> {
-  let triedBefore: DocumentVersion | null = null;
-  for (;;) {
-    const { previous, incoming, winner } = await run.db.read((sql) => planMerge(sql, id));
-    const pages: FetchedPage[] = [];
-    for (const entry of pagesOf(winner)) {
-      pages.push(await fetchPage(run, entry, previous?.pages ?? []));
-    }
-    const isSecondTry = compareVersions(winner, triedBefore) === 0;
-    if (isSecondTry || !pages.some(isMissing)) return { id, previous, incoming, pages };
-
-    // Another phone may have replaced the page since the manifests were listed.
-    triedBefore = winner;
-    await run.listAgain();
+/**
+ * Fetches the pages of whichever version wins. If this phone's does, that fills any it is missing.
+ * Null the first time that a version lacks a page, since another phone may just have replaced it.
+ */
+async function fetchWinner(
+  run: DocumentRun,
+  { id, incompleteVersion }: QueuedDocument,
+): Promise<Merge | null> {
+  const { previous, incoming, winner } = await run.db.read((sql) => planMerge(sql, id));
+  const pages: FetchedPage[] = [];
+  for (const entry of pagesOf(winner)) {
+    pages.push(await fetchPage(run, entry, previous?.pages ?? []));
   }
+
+  if (winner && pages.some(isMissing) && winner.updatedAt !== incompleteVersion) {
+    await run.db.write('backup', (sql) => markIncomplete(sql, winner));
+    return null;
+  }
+  return { id, previous, incoming, pages };
 }
 
 /** An image that this phone cannot decode stays missing, so that it cannot hold up the rest. */
@@ -46,10 +48,10 @@ async function storeImages({ pageStore }: DocumentRun, pages: FetchedPage[]): Pr
   }
 }
 
-/** False when the user changed the document meanwhile: it stays queued, to be weighed again. */
-export async function restoreDocument(run: DocumentRun, id: string): Promise<boolean> {
-  const { db, pageStore, arrivals } = run;
-  const merge = await fetchWinner(run, id);
+/** False when the user has changed the document meanwhile. */
+async function store(run: DocumentRun, merge: Merge): Promise<boolean> {
+  const { db, pageStore } = run;
+  const { id } = merge;
   try {
     await storeImages(run, merge.pages);
     return await db.write('backup', async (sql) => {
@@ -61,8 +63,15 @@ export async function restoreDocument(run: DocumentRun, id: string): Promise<boo
   } finally {
     const involved = [...merge.pages.map(({ page }) => page), ...(merge.previous?.pages ?? [])];
     await pageStore.release(involved.flatMap((page) => page.fileName ?? []));
-    for (const fileId of arrivals.keys()) {
-      if (parsePageFileId(fileId)?.documentId === id) arrivals.delete(fileId);
-    }
   }
+}
+
+/** False when the document stays queued, to be weighed again once the manifests have been listed anew. */
+export async function restoreDocument(run: DocumentRun, queued: QueuedDocument): Promise<boolean> {
+  const merge = await fetchWinner(run, queued);
+  const isRestored = merge !== null && (await store(run, merge));
+  for (const fileId of run.arrivals.keys()) {
+    if (parsePageFileId(fileId)?.documentId === queued.id) run.arrivals.delete(fileId);
+  }
+  return isRestored;
 }

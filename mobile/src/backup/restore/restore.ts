@@ -1,8 +1,8 @@
-import pLimit from 'p-limit';
 import { refileAsRecorded } from '@/db/backup/folder-versions';
 import {
   endRestore,
   listDocumentsToRestore,
+  type QueuedDocument,
   queueWantedDocuments,
   readRestoreProgress,
   readRestoreTally,
@@ -13,7 +13,7 @@ import { Problem } from '@/domain/problem';
 import { inLanes } from '../lanes';
 import { refreshIndex } from '../manifest-index';
 import { createAnnouncer } from './announcer';
-import { measureShortfall } from './look';
+import { measureShortfall, noteLostImages } from './look';
 import { mergeFolders } from './merge-folders';
 import { restoreDocument } from './restore-document';
 import type { RestoreRun } from './restore-run';
@@ -25,6 +25,7 @@ export async function restore(
 ): Promise<RestoreResult> {
   const { db } = run;
   const { unreadableFiles } = await refreshIndex(run);
+  await noteLostImages(run);
   await db.write('backup', queueWantedDocuments);
 
   const progress = await db.read(readRestoreProgress);
@@ -52,23 +53,15 @@ async function restoreQueued(
   const announcer = createAnnouncer(run.db);
   const nextDocuments = () => run.db.read(listDocumentsToRestore);
 
-  const inTurn = pLimit(1);
-  const listAgain = () =>
-    inTurn(async () => {
-      await refreshIndex(run);
-      await run.db.write('backup', mergeFolders);
-      announcer.noteChange();
-    });
-
   function onProgress() {
     const bytesHeld = [...run.arrivals.values()].reduce((sum, { held }) => sum + held, bytesDone);
     report({ ...totals, documentsDone, bytesDone: Math.min(bytesHeld, totals.bytesTotal) });
   }
 
-  async function restoreAndCount({ id, bytes }: { id: string; bytes: number }) {
-    if (!(await restoreDocument({ ...run, onProgress, listAgain }, id))) return;
+  async function restoreAndCount(queued: QueuedDocument) {
+    if (!(await restoreDocument({ ...run, onProgress }, queued))) return;
     documentsDone += 1;
-    bytesDone += bytes;
+    bytesDone += queued.bytes;
     onProgress();
     announcer.noteChange();
   }
@@ -76,9 +69,14 @@ async function restoreQueued(
   try {
     onProgress();
     for (let next = await nextDocuments(); next.length > 0; next = await nextDocuments()) {
+      const doneIfAllArrive = documentsDone + next.length;
       await inLanes(next, restoreAndCount);
+      if (documentsDone === doneIfAllArrive) continue;
+
+      await refreshIndex(run);
+      await run.db.write('library', mergeFolders);
     }
   } finally {
-    await announcer.finish();
+    announcer.finish();
   }
 }

@@ -2,34 +2,67 @@ import {
   listCheckedLongestAgo,
   listSharedUploads,
   noteConfirmedBytes,
-  type PageOnDrive,
+  setDamagedOnDrive,
+  type Upload,
 } from '@/db/backup/uploads';
+import { isDriveError } from '@/domain/drive-error';
 import { pageFileId, sessionUrlOf } from '@/domain/drive-layout';
 import type { DriveRun } from '../connect';
+import { awaitingBytes, downloadRest } from '../download';
 import { inLanes, LANES } from '../lanes';
 import { sendPage } from './send-page';
+import { ONE_FILES_TROUBLE } from './stuck-files';
 import type { SyncRun } from './sync-run';
 
-/** Asks the drive about the pages checked longest ago, and returns the ids of those that are gone. */
-export async function checkPages({ db, drive }: DriveRun, count: number): Promise<string[]> {
-  const gone: string[] = [];
+type Finding = 'sound' | 'gone' | 'damaged' | 'unanswered';
+type Inspection = (run: DriveRun, page: Upload) => Promise<Finding>;
 
-  async function check(page: PageOnDrive) {
-    const sessionUrl = sessionUrlOf(pageFileId(page.documentId, page.id), page.bytes);
-    const confirmed = (await drive.queryOffset(sessionUrl)) ?? 0;
-    if (confirmed !== page.bytes) gone.push(page.id);
-    await db.write('backup', (sql) => noteConfirmedBytes(sql, page, confirmed));
-  }
+const bySize: Inspection = async ({ drive }, { id, documentId, bytes }) => {
+  const confirmed = await drive.queryOffset(sessionUrlOf(pageFileId(documentId, id), bytes));
+  return confirmed === bytes ? 'sound' : 'gone';
+};
 
-  await inLanes(await db.read((sql) => listCheckedLongestAgo(sql, count)), check);
-  return gone;
+export const byHash: Inspection = async (run, page) => {
+  const file = { fileId: pageFileId(page.documentId, page.id), sha256: page.sha256 };
+  const readsBack = () =>
+    downloadRest(run, file, awaitingBytes(page.bytes)).catch((error: unknown) => {
+      if (isDriveError(error, 'missing', ...ONE_FILES_TROUBLE)) return false;
+      throw error;
+    });
+
+  if (await readsBack()) return 'sound';
+  if ((await bySize(run, page)) === 'gone') return 'gone';
+  // A damaged page will be deleted, so one bad read is not enough.
+  return (await readsBack()) ? 'sound' : 'damaged';
+};
+
+/** Inspects the pages checked longest ago. Each goes to the back of the line, even if unanswered. */
+export async function checkPages(run: DriveRun, count: number, inspect: Inspection) {
+  const { db } = run;
+  const lostIds: string[] = [];
+  let unanswered = 0;
+
+  await inLanes(await db.read((sql) => listCheckedLongestAgo(sql, count)), async (page) => {
+    const finding = await inspect(run, page).catch((error: unknown): Finding => {
+      if (isDriveError(error, ...ONE_FILES_TROUBLE)) return 'unanswered';
+      throw error;
+    });
+    const isLost = finding === 'gone' || finding === 'damaged';
+    if (isLost) lostIds.push(page.id);
+    if (finding === 'unanswered') unanswered += 1;
+    await db.write('backup', async (sql) => {
+      await noteConfirmedBytes(sql, page, isLost ? 0 : page.bytes);
+      await setDamagedOnDrive(sql, page.id, finding === 'damaged');
+    });
+  });
+  return { lostIds, unanswered };
 }
 
 /** Checks a few pages, and goes on for as long as it finds losses, since they seldom come alone. */
 export async function spotCheckPages(run: DriveRun): Promise<void> {
-  let gone: string[];
-  do gone = await checkPages(run, LANES);
-  while (gone.length > 0);
+  let lostIds: string[];
+  do ({ lostIds } = await checkPages(run, LANES, bySize));
+  while (lostIds.length > 0);
 }
 
 /** A document that has lost is never queued, yet may hold the last copy of a page that the winner names. */

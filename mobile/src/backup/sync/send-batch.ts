@@ -1,5 +1,5 @@
 import { readPendingBytes } from '@/db/backup/figures';
-import { setState, takeBatch } from '@/db/backup/queue';
+import { markVersions, takeBatch } from '@/db/backup/queue';
 import { listUploads, type Upload } from '@/db/backup/uploads';
 import { inLanes } from '../lanes';
 import { sendPage } from './send-page';
@@ -39,9 +39,10 @@ export async function sendBatch(run: SyncRun): Promise<void> {
 
   async function send(page: Upload) {
     const owner = versions.filter(({ id }) => id === page.documentId);
-    await db.write('backup', (sql) => setState(sql, owner, 'uploading'));
-    if (await sendPage(run, page)) unsent.delete(page);
-    else await db.write('backup', (sql) => setState(sql, owner, 'failed'));
+    await db.write('backup', (sql) => markVersions(sql, owner, 'uploading'));
+    const outcome = await sendPage(run, page);
+    if (outcome === 'sent') unsent.delete(page);
+    if (outcome === 'failed') await db.write('backup', (sql) => markVersions(sql, owner, 'failed'));
 
     bytesSinceManifest += page.bytes - page.uploadedBytes;
     if (bytesSinceManifest >= PAGE_BYTES_PER_MANIFEST) await recordFinishedDocuments();

@@ -1,8 +1,9 @@
-import type { Upload } from '@/db/backup/uploads';
+import { setDamagedOnDrive, type Upload } from '@/db/backup/uploads';
 import { DriveError } from '@/domain/drive-error';
+import { pageFileId } from '@/domain/drive-layout';
 import { SMALLEST_PART } from './pace';
 import { openUpload } from './page-upload';
-import type { SyncRun } from './sync-run';
+import { type SyncRun, tryToDelete } from './sync-run';
 
 const RESUME_FAILURES = 3;
 
@@ -12,11 +13,14 @@ async function readIntactImage({ files, crypto }: SyncRun, page: Upload) {
   return image && (await crypto.sha256(image)) === page.sha256 ? image : null;
 }
 
-/**
- * Gets a page onto the drive, from the byte that the drive confirms. False when the page has
- * failed, or when the user has removed it meanwhile. Trouble that is not this page's own is thrown.
- */
-export async function sendPage(run: SyncRun, page: Upload): Promise<boolean> {
+/** Its parts have the right sizes, so the drive would go on confirming them. */
+async function clearDamagedCopy(run: SyncRun, page: Upload, fileId: string): Promise<boolean> {
+  if (!(await readIntactImage(run, page)) || !(await tryToDelete(run, fileId))) return false;
+  await run.db.write('backup', (sql) => setDamagedOnDrive(sql, page.id, false));
+  return true;
+}
+
+async function sendParts(run: SyncRun, page: Upload): Promise<boolean> {
   const { pace } = run;
   const upload = await openUpload(run, page);
   if (upload.confirmed === page.bytes) return true;
@@ -47,4 +51,16 @@ export async function sendPage(run: SyncRun, page: Upload): Promise<boolean> {
     }
   }
   return upload.confirmed === page.bytes;
+}
+
+/**
+ * Gets a page onto the drive, from the byte that the drive confirms. A page that is `stuck` waits
+ * for the next run, and one that has `failed` for Retry, unless the user has removed it meanwhile.
+ */
+export function sendPage(run: SyncRun, page: Upload): Promise<'sent' | 'failed' | 'stuck'> {
+  const fileId = pageFileId(page.documentId, page.id);
+  return run.unsent.attempt(fileId, async () => {
+    if (page.isDamagedOnDrive && !(await clearDamagedCopy(run, page, fileId))) return 'failed';
+    return (await sendParts(run, page)) ? 'sent' : 'failed';
+  });
 }

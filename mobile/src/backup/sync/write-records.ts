@@ -1,6 +1,6 @@
 import { readFolderStandings } from '@/db/backup/folder-versions';
 import { indexManifest } from '@/db/backup/manifest-files';
-import { setState } from '@/db/backup/queue';
+import { markVersions } from '@/db/backup/queue';
 import { readStandings } from '@/db/backup/standings';
 import { DriveError } from '@/domain/drive-error';
 import { type DocumentVersion, type Manifest, parseManifest } from '@/domain/manifest';
@@ -50,5 +50,5 @@ export async function writeRecords(run: DriveRun, versions: DocumentVersion[]): 
   });
 
   for (const manifest of manifests) await writeManifest(run, manifest);
-  await db.write('backup', (sql) => setState(sql, versions, 'backed_up'));
+  await db.write('backup', (sql) => markVersions(sql, versions, 'backed_up'));
 }

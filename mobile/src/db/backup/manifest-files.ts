@@ -1,9 +1,10 @@
 import type { Manifest } from '@/domain/manifest';
+import { compareVersions, mergeVersions } from '@/domain/manifest-merge';
 import type { ManifestFile } from '@/services/cloud-drive';
 import type { Sql } from '@/services/sql';
 import { selectNumber, selectValues } from '../select';
 import { addRecords, rankRecords, type RecordKind, removeRecords } from './manifest-records';
-import { reviseStates } from './standings';
+import { readErasures, reviseStates } from './standings';
 
 /** Each indexed file's size, by its id. */
 export async function readIndexedSizes(sql: Sql): Promise<Map<string, number>> {
@@ -24,19 +25,36 @@ export async function indexManifest(
   { fileId, size }: ManifestFile,
   manifest: Manifest,
 ): Promise<void> {
+  const erasures = mergeVersions(
+    await readErasures(
+      sql,
+      manifest.documents.map(({ id }) => id),
+    ),
+  );
+  const documents = manifest.documents.filter(
+    (version) => compareVersions(version, erasures.get(version.id) ?? null) >= 0,
+  );
+  const holdsErased = documents.length < manifest.documents.length;
+
   const fileKey = await selectNumber(
     sql,
-    `INSERT INTO manifest_files (file_id, size, exported_at) VALUES (?, ?, ?)
+    `INSERT INTO manifest_files (file_id, size, exported_at, holds_erased) VALUES (?, ?, ?, ?)
      ON CONFLICT (file_id) DO UPDATE SET size = excluded.size RETURNING file_key AS value`,
-    [fileId, size, manifest.exportedAt],
+    [fileId, size, manifest.exportedAt, Number(holdsErased)],
   );
   await addRecords(sql, fileKey, 'folders', manifest.folders);
-  await addRecords(sql, fileKey, 'documents', manifest.documents);
+  await addRecords(sql, fileKey, 'documents', documents);
   await mergeAgain(sql, (kind) => manifest[kind].map(({ id }) => id));
 }
 
 /** A document whose version was only in this file is no longer backed up. */
 export async function forgetManifest(sql: Sql, fileId: string): Promise<void> {
+  // A file that went without being replaced may have been the replacement for others.
+  await sql.run(
+    `UPDATE manifest_files SET is_replaced = 0
+     WHERE is_replaced AND NOT (SELECT is_replaced FROM manifest_files WHERE file_id = ?)`,
+    [fileId],
+  );
   const gone = await removeRecords(sql, fileId);
   await sql.run('DELETE FROM manifest_files WHERE file_id = ?', [fileId]);
   await mergeAgain(sql, (kind) => gone.filter((each) => each.kind === kind).map(({ id }) => id));

@@ -29,3 +29,10 @@ export async function claimsPageOfAnother(
   const query = `SELECT count(*) AS value FROM pages WHERE id IN ${JSON_LIST} AND document_id <> ?`;
   return (await selectNumber(sql, query, [JSON.stringify(pages.map((page) => page.id)), id])) > 0;
 }
+
+/** A page whose file has gone from the phone becomes a missing one, which a restore fills. */
+export async function markPagesMissingUnlessIn(sql: Sql, fileNames: string[]): Promise<void> {
+  await sql.run(`UPDATE pages SET file_name = NULL WHERE file_name NOT IN ${JSON_LIST}`, [
+    JSON.stringify(fileNames),
+  ]);
+}

@@ -1,5 +1,5 @@
 import type { BackupState } from '@/domain/document';
-import type { DocumentVersion } from '@/domain/manifest';
+import { type DocumentVersion, isRecordable } from '@/domain/manifest';
 import type { Sql } from '@/services/sql';
 import { selectNumber, selectValues } from '../select';
 import { readFolderStandings } from './folder-versions';
@@ -40,19 +40,28 @@ export async function hasWorkWaiting(sql: Sql): Promise<boolean> {
   return hasDocuments === 1 || (await readFolderStandings(sql)).newerOnPhone.length > 0;
 }
 
-/** A version that loses to the drive's leaves the queue here, so it is never written. */
+/** A version that loses to the drive's, or that no manifest can hold, leaves the queue here. */
 async function takeVersions(sql: Sql, query: string): Promise<DocumentVersion[]> {
   const ids = await selectValues(sql, `${query} LIMIT ${DOCUMENTS_PER_BATCH}`);
   const standings = await reviseStates(sql, ids);
-  return standings.flatMap(({ local, newer }) => (local && newer !== 'drive' ? [local] : []));
+  const versions = standings.flatMap(({ local, newer }) =>
+    local && newer !== 'drive' ? [local] : [],
+  );
+  const unfit = versions.filter((version) => !isRecordable(version));
+  await markVersions(sql, unfit, 'failed');
+  return versions.filter((version) => !unfit.includes(version));
+}
+
+const WAITING_DELETIONS = `
+  SELECT id AS value FROM documents WHERE ${inQueueAs('queued')} AND deleted_at IS NOT NULL
+  UNION ALL SELECT id FROM erased_documents WHERE is_sent = 0`;
+
+export async function hasDeletionsWaiting(sql: Sql): Promise<boolean> {
+  return (await selectNumber(sql, `SELECT EXISTS (${WAITING_DELETIONS}) AS value`)) === 1;
 }
 
 export function takeDeletions(sql: Sql): Promise<DocumentVersion[]> {
-  return takeVersions(
-    sql,
-    `SELECT id AS value FROM documents WHERE ${inQueueAs('queued')} AND deleted_at IS NOT NULL
-     UNION ALL SELECT id FROM erased_documents WHERE is_sent = 0`,
-  );
+  return takeVersions(sql, WAITING_DELETIONS);
 }
 
 /** The newest documents go first. */
@@ -65,7 +74,7 @@ export function takeBatch(sql: Sql): Promise<DocumentVersion[]> {
 }
 
 /** Passes over a document that has failed, or been edited, since it was taken from the queue. */
-export async function setState(
+export async function markVersions(
   sql: Sql,
   versions: DocumentVersion[],
   state: 'uploading' | 'backed_up' | 'failed',

@@ -1,4 +1,5 @@
 import type { IncompleteDocument, RestoreProgress } from '@/domain/backup-status';
+import type { DocumentVersion } from '@/domain/manifest';
 import type { Sql } from '@/services/sql';
 import { selectNumber, selectValues } from '../select';
 import { WANTED_DOCUMENTS } from './restore-preview';
@@ -36,11 +37,22 @@ export function queueWantedDocuments(sql: Sql): Promise<void> {
   );
 }
 
+export interface QueuedDocument {
+  id: string;
+  bytes: number;
+  incompleteVersion: number | null;
+}
+
 /** Newest first. */
-export function listDocumentsToRestore(sql: Sql): Promise<{ id: string; bytes: number }[]> {
+export function listDocumentsToRestore(sql: Sql): Promise<QueuedDocument[]> {
   return sql.all(
-    'SELECT id, bytes FROM restore_queue WHERE is_done = 0 ORDER BY created_at DESC LIMIT 200',
+    `SELECT id, bytes, incomplete_version AS incompleteVersion FROM restore_queue
+     WHERE is_done = 0 ORDER BY created_at DESC LIMIT 200`,
   );
+}
+
+export async function markIncomplete(sql: Sql, { id, updatedAt }: DocumentVersion): Promise<void> {
+  await sql.run('UPDATE restore_queue SET incomplete_version = ? WHERE id = ?', [updatedAt, id]);
 }
 
 export async function markRestored(sql: Sql, id: string, outcome: RestoreOutcome): Promise<void> {

@@ -1,4 +1,4 @@
-import { deletionOf, type DocumentVersion, versionOf } from '@/domain/manifest';
+import { type Deletion, deletionOf, type DocumentVersion, versionOf } from '@/domain/manifest';
 import { compareVersions, mergeVersions } from '@/domain/manifest-merge';
 import type { Sql } from '@/services/sql';
 import { readDocuments } from '../documents';
@@ -18,13 +18,18 @@ function whichIsNewer(comparison: number): Standing['newer'] {
   return comparison > 0 ? 'phone' : 'drive';
 }
 
-export async function readStandings(sql: Sql, ids: string[]): Promise<Standing[]> {
-  const list = [JSON.stringify(ids)];
+export async function readErasures(sql: Sql, ids: string[]): Promise<Deletion[]> {
   const erased = await sql.all<{ id: string; updatedAt: number }>(
     `SELECT id, updated_at AS updatedAt FROM erased_documents WHERE id IN ${JSON_LIST}`,
-    list,
+    [JSON.stringify(ids)],
   );
-  const versions = [...erased.map(deletionOf), ...(await readDocuments(sql, ids)).map(versionOf)];
+  return erased.map(deletionOf);
+}
+
+export async function readStandings(sql: Sql, ids: string[]): Promise<Standing[]> {
+  const list = [JSON.stringify(ids)];
+  const records = await readDocuments(sql, ids);
+  const versions = [...(await readErasures(sql, ids)), ...records.map(versionOf)];
   const onPhone = new Map(versions.map((version) => [version.id, version]));
   const winners = mergeVersions(await selectWinners(sql, 'documents', `id IN ${JSON_LIST}`, list));
 
@@ -59,10 +64,10 @@ export async function reviseStates(sql: Sql, ids: string[]): Promise<Standing[]>
     `UPDATE documents SET backup_state = 'local' WHERE id IN ${JSON_LIST} AND backup_state = 'backed_up'`,
     whereNewerIs('phone'),
   );
-  // Storing an erasure again runs the trigger that weighs it against the index.
   await sql.run(
-    `REPLACE INTO erased_documents (id, updated_at)
-     SELECT id, updated_at FROM erased_documents WHERE id IN ${JSON_LIST}`,
+    `UPDATE erased_documents SET is_sent = EXISTS (
+       SELECT 1 FROM manifest_records WHERE kind = 'documents' AND id = erased_documents.id)
+     WHERE id IN ${JSON_LIST}`,
     [JSON.stringify(ids)],
   );
   return standings;

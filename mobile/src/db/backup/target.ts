@@ -33,3 +33,8 @@ export async function adoptTarget(sql: Sql, target: Target): Promise<boolean> {
   await sql.run('INSERT INTO backup_target VALUES (?, ?)', values);
   return true;
 }
+
+export async function forgetTarget(sql: Sql): Promise<void> {
+  await endRestore(sql);
+  await sql.exec(START_AFRESH);
+}

@@ -2,7 +2,7 @@ import { pageFileId, sessionUrlOf } from '@/domain/drive-layout';
 import type { Sql } from '@/services/sql';
 import { JSON_LIST, selectNumber } from '../select';
 
-export interface PageOnDrive {
+interface PageOnDrive {
   id: string;
   documentId: string;
   bytes: number;
@@ -14,10 +14,12 @@ export interface Upload extends PageOnDrive {
   /** Null until the page has been started. */
   sessionUrl: string | null;
   uploadedBytes: number;
+  isDamagedOnDrive: 0 | 1;
 }
 
 const UPLOAD_COLUMNS = `pages.id, document_id AS documentId, bytes, file_name AS fileName, sha256,
-  upload_session_url AS sessionUrl, uploaded_bytes AS uploadedBytes`;
+  upload_session_url AS sessionUrl, uploaded_bytes AS uploadedBytes,
+  is_damaged_on_drive AS isDamagedOnDrive`;
 
 /**
  * Largest first, but each document's pages together, so that documents finish one after another.
@@ -59,10 +61,21 @@ export async function noteConfirmedBytes(
   return changes > 0;
 }
 
+export async function setDamagedOnDrive(
+  sql: Sql,
+  pageId: string,
+  isDamaged: boolean,
+): Promise<void> {
+  await sql.run('UPDATE pages SET is_damaged_on_drive = ? WHERE id = ?', [
+    Number(isDamaged),
+    pageId,
+  ]);
+}
+
 // The document has lost to another phone's version, and that version has this page too.
 const SHARED_WITH_WINNER = `losing_version = documents.updated_at AND EXISTS (
-  SELECT 1 FROM manifest_records
-  WHERE kind = 'documents' AND id = document_id AND wins AND instr(body, pages.id))`;
+  SELECT 1 FROM manifest_records AS winner, json_each(body, '$.pages') AS named
+  WHERE kind = 'documents' AND winner.id = document_id AND wins AND named.value ->> 'id' = pages.id)`;
 
 /** Pages that the drive lacks, that this phone holds, and that another phone's record needs. */
 export function listSharedUploads(sql: Sql): Promise<Upload[]> {
@@ -74,12 +87,12 @@ export function listSharedUploads(sql: Sql): Promise<Upload[]> {
 }
 
 const BACKED_UP_PAGES = `pages CROSS JOIN documents ON documents.id = document_id
-  WHERE check_order IS NOT NULL AND deleted_at IS NULL
+  WHERE check_order IS NOT NULL AND file_name IS NOT NULL AND deleted_at IS NULL
     AND (backup_state = 'backed_up' OR ${SHARED_WITH_WINNER})`;
 
-export function listCheckedLongestAgo(sql: Sql, count: number): Promise<PageOnDrive[]> {
+export function listCheckedLongestAgo(sql: Sql, count: number): Promise<Upload[]> {
   return sql.all(
-    `SELECT pages.id, document_id AS documentId, bytes FROM ${BACKED_UP_PAGES}
+    `SELECT ${UPLOAD_COLUMNS} FROM ${BACKED_UP_PAGES}
      ORDER BY check_order LIMIT ?`,
     [count],
   );

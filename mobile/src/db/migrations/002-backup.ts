@@ -5,6 +5,13 @@ export const backup = `
     cloud_account_email_hash TEXT NOT NULL
   ) STRICT;
 
+  -- One row while backup is paused, so that the pause outlives the app.
+  CREATE TABLE backup_pause (
+    reason TEXT NOT NULL,
+    message TEXT NOT NULL,
+    paused_at INTEGER NOT NULL
+  ) STRICT;
+
   ALTER TABLE documents ADD COLUMN queued_at INTEGER;
   -- The updated_at that lost to another phone's version, so the next edit lifts the mark.
   ALTER TABLE documents ADD COLUMN losing_version INTEGER;
@@ -14,6 +21,7 @@ export const backup = `
   CREATE INDEX documents_in_queue ON documents (backup_state, deleted_at, created_at, id, queued_at)
     WHERE queued_at IS NOT NULL;
 
+  ALTER TABLE pages ADD COLUMN is_damaged_on_drive INTEGER NOT NULL DEFAULT 0;
   -- Counts up as pages are confirmed on the drive. A time would go wrong with the clock.
   ALTER TABLE pages ADD COLUMN check_order INTEGER;
   CREATE INDEX pages_by_check ON pages (check_order) WHERE check_order IS NOT NULL;
@@ -27,7 +35,8 @@ export const backup = `
     file_id TEXT NOT NULL UNIQUE,
     size INTEGER NOT NULL,
     exported_at INTEGER NOT NULL,
-    holds_erased INTEGER NOT NULL DEFAULT 0
+    holds_erased INTEGER NOT NULL,
+    is_replaced INTEGER NOT NULL DEFAULT 0
   ) STRICT;
 
   CREATE TABLE manifest_records (
@@ -90,6 +99,8 @@ export const backup = `
     id TEXT PRIMARY KEY,
     created_at INTEGER,
     bytes INTEGER NOT NULL,
+    -- The updated_at of the version that was found to have a page missing.
+    incomplete_version INTEGER,
     is_done INTEGER NOT NULL DEFAULT 0,
     was_restored INTEGER NOT NULL DEFAULT 0,
     was_set_aside INTEGER NOT NULL DEFAULT 0
