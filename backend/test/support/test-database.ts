@@ -37,7 +37,13 @@ export async function createTestDatabase() {
     query: <Row extends QueryResultRow>(text: string, values?: unknown[]) =>
       queryOnce<Row>(url, text, values),
     async drop() {
-      await queryOnce(SERVER_URL, `drop database if exists ${name} with (force)`);
+      // Not "with (force)", which fails for an ordinary user whenever autovacuum is connected.
+      await queryOnce(
+        SERVER_URL,
+        'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user',
+        [name],
+      );
+      await queryOnce(SERVER_URL, `drop database if exists ${name}`);
     },
   };
 }

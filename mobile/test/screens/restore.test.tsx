@@ -129,3 +129,11 @@ test('the result says that backup is still off on this phone', async () => {
 
   expect(screen.getByText(/Backup is off on this phone/)).toBeOnTheScreen();
 });
+
+test('looking at a backup and then signing out leaves none of its details on the phone', async () => {
+  await openRestore();
+
+  for (const step of [/Account and drive/, 'Sign out', 'Sign out']) await tap(step);
+
+  expect(await phone.app.db.read((sql) => sql.all('SELECT * FROM manifest_records'))).toEqual([]);
+});

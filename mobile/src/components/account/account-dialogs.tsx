@@ -5,12 +5,12 @@ import { PromptDialog } from '../ui/prompt-dialog';
 
 const NOTHING_IS_DELETED = 'The documents on this phone and on your drive stay where they are.';
 
-/** Returns a function that ends all that needs the drive, so that no banner nags about it afterwards. */
+/** Returns a function that ends all that needs the drive, and forgets what was read from it. */
 function useLetGoOfDrive(): () => Promise<void> {
   const { backup, restorer } = useApp();
   return async () => {
     await restorer.dismiss();
-    await backup.turnOff();
+    await backup.forgetDrive();
   };
 }
 

@@ -33,7 +33,7 @@ export function CheckBackupRow() {
         hint={
           isPending
             ? 'Checking every page'
-            : 'Confirms every page on your drive, and sends again any that is gone'
+            : 'Downloads and checks every page on your drive, and sends again any that is gone or damaged'
         }
         trailing={null}
         disabled={isPending}

@@ -1,0 +1,61 @@
+PRAGMA foreign_keys = OFF;
+BEGIN TRANSACTION;
+CREATE TABLE backup_pause ( reason TEXT NOT NULL, message TEXT NOT NULL, paused_at INTEGER NOT NULL ) STRICT;
+CREATE TABLE backup_target ( remote_folder_id TEXT NOT NULL, cloud_account_email_hash TEXT NOT NULL ) STRICT;
+INSERT INTO "backup_target" VALUES('a03a246b40cecc3604ea6985fa25496fb0bc31ea0fba3c06e10ad7ffe60a87ac','ea4e36a829983d27e865b649cd10fcb61f2f1bcd857b47ab709e7adbe941ab68');
+CREATE TABLE damaged_manifests ( file_id TEXT NOT NULL, size INTEGER NOT NULL, first_failed_at INTEGER NOT NULL, PRIMARY KEY (file_id, size) ) STRICT;
+CREATE TABLE document_tags ( document_id TEXT NOT NULL REFERENCES documents ON DELETE CASCADE, tag_id TEXT NOT NULL REFERENCES tags ON DELETE CASCADE, PRIMARY KEY (document_id, tag_id) ) STRICT, WITHOUT ROWID;
+INSERT INTO "document_tags" VALUES('1e3a5b78-11b6-4edb-878d-1eb483021c95','df6a83b7-b034-49b0-887c-6e29dbd2da51');
+CREATE TABLE documents ( id TEXT PRIMARY KEY, name TEXT NOT NULL, type TEXT NOT NULL, folder_id TEXT REFERENCES folders, amount INTEGER, currency TEXT NOT NULL, primary_date TEXT, secondary_date TEXT, deadline_set_on TEXT, settled_at INTEGER, order_id TEXT, reference_no TEXT, party TEXT, contact_id TEXT, contact_name TEXT, created_at INTEGER NOT NULL, updated_at INTEGER NOT NULL, deleted_at INTEGER, backup_state TEXT NOT NULL, note TEXT NOT NULL, search_text TEXT NOT NULL DEFAULT '', upcoming_on TEXT GENERATED ALWAYS AS ( CASE WHEN type = 'ticket' THEN primary_date WHEN secondary_date >= deadline_set_on THEN secondary_date END ) STORED , queued_at INTEGER, losing_version INTEGER) STRICT;
+INSERT INTO "documents" VALUES('1e3a5b78-11b6-4edb-878d-1eb483021c95','बिजली बिल','receipt_bill','afd45de6-077e-4795-8187-98fcb08b062f',125050,'INR','2026-06-01','2026-06-20','2026-06-15',NULL,NULL,NULL,'City Power',NULL,'Amma',1781524801000,1781524801000,NULL,'backed_up','Second floor','बिजली बिल
+city power
+amma
+घर
+tax
+second floor',NULL,NULL);
+CREATE TABLE drafts ( id TEXT PRIMARY KEY, json TEXT NOT NULL, updated_at INTEGER NOT NULL ) STRICT;
+INSERT INTO "drafts" VALUES('a335f2fe-835e-44fa-8058-437c493b35d0','{"id":"a335f2fe-835e-44fa-8058-437c493b35d0","original":null,"changed":true,"form":{"name":"Unfinished","type":"receipt_bill","folderId":null,"amount":"","currency":"INR","primaryDate":null,"secondaryDate":null,"orderId":"","referenceNo":"","party":"","note":"","contactId":null,"contactName":"","tags":[],"typedTag":"","hiddenFields":[]},"pages":[{"page":{"id":"fc898e81-20bc-439a-8db8-bdc961151713","fileName":"c4b4b827-323e-48ca-8bb0-a12fe629322c.jpg","width":1500,"height":2000,"bytes":46,"sha256":"0f2963b91d3e475a28163ec04398608517cefc14becf53db2b6a6bc19eb4954d"},"photo":{"fileName":"8a18690c-3470-47db-8cfb-d5974f963959.jpg","width":1500,"height":2000},"adjustment":{"corners":[{"x":0,"y":0},{"x":1,"y":0},{"x":1,"y":1},{"x":0,"y":1}],"quarterTurns":0,"look":"original"}}]}',1781524801000);
+CREATE TABLE erased_documents ( id TEXT PRIMARY KEY, updated_at INTEGER NOT NULL , is_sent INTEGER NOT NULL DEFAULT 0) STRICT, WITHOUT ROWID;
+CREATE TABLE folders ( id TEXT PRIMARY KEY, name TEXT, caseless_name TEXT UNIQUE, created_at INTEGER NOT NULL, updated_at INTEGER NOT NULL, deleted_at INTEGER ) STRICT;
+INSERT INTO "folders" VALUES('afd45de6-077e-4795-8187-98fcb08b062f','घर','घर',1781524800000,1781524800000,NULL);
+CREATE TABLE joined_folders ( id TEXT PRIMARY KEY, into_id TEXT NOT NULL, name TEXT, created_at INTEGER NOT NULL, updated_at INTEGER NOT NULL ) STRICT;
+CREATE TABLE manifest_contents ( file_key INTEGER NOT NULL REFERENCES manifest_files ON DELETE CASCADE, record_key INTEGER NOT NULL REFERENCES manifest_records ON DELETE CASCADE, PRIMARY KEY (file_key, record_key) ) STRICT, WITHOUT ROWID;
+INSERT INTO "manifest_contents" VALUES(1,1);
+INSERT INTO "manifest_contents" VALUES(2,1);
+INSERT INTO "manifest_contents" VALUES(2,2);
+CREATE TABLE manifest_files ( file_key INTEGER PRIMARY KEY, file_id TEXT NOT NULL UNIQUE, size INTEGER NOT NULL, exported_at INTEGER NOT NULL, holds_erased INTEGER NOT NULL, is_replaced INTEGER NOT NULL DEFAULT 0 ) STRICT;
+INSERT INTO "manifest_files" VALUES(1,'manifests/19700101T000000001Z-fdd7f14d6bcf4d1fa897efaa8b5524fc52155837718c9e25cbf64f8eac010f6f.json',191,1781524801000,0,0);
+INSERT INTO "manifest_files" VALUES(2,'manifests/19700101T000000004Z-62ac9b42d16fe343119f2c14d0f5aa74c42fb38650c239ddb5e5429ec37fc5c7.json',1189,1781524801000,0,0);
+CREATE TABLE manifest_records ( record_key INTEGER PRIMARY KEY, kind TEXT NOT NULL, id TEXT NOT NULL, updated_at INTEGER NOT NULL, is_deletion INTEGER NOT NULL, wins INTEGER NOT NULL DEFAULT 1, body TEXT NOT NULL ) STRICT;
+INSERT INTO "manifest_records" VALUES(1,'folders','afd45de6-077e-4795-8187-98fcb08b062f',1781524800000,0,1,'{"id":"afd45de6-077e-4795-8187-98fcb08b062f","name":"घर","createdAt":1781524800000,"updatedAt":1781524800000}');
+INSERT INTO "manifest_records" VALUES(2,'documents','1e3a5b78-11b6-4edb-878d-1eb483021c95',1781524801000,0,1,'{"id":"1e3a5b78-11b6-4edb-878d-1eb483021c95","name":"बिजली बिल","type":"receipt_bill","folderId":"afd45de6-077e-4795-8187-98fcb08b062f","amount":125050,"currency":"INR","primaryDate":"2026-06-01","secondaryDate":"2026-06-20","deadlineSetOn":"2026-06-15","settledAt":null,"orderId":null,"referenceNo":null,"party":"City Power","note":"Second floor","contactId":null,"contactName":"Amma","tags":["tax"],"createdAt":1781524801000,"updatedAt":1781524801000,"pages":[{"id":"56ccf977-af69-426a-8072-7dbab4ca8059","remoteFileId":"pages/1e3a5b78-11b6-4edb-878d-1eb483021c95-56ccf977-af69-426a-8072-7dbab4ca8059","width":1500,"height":2000,"bytes":44,"sha256":"385d2597fdcd38931afc2ffd7022f0763db86f199bf7e48f2971ebdff184bf44"},{"id":"879231f7-e21e-4a94-8b55-7b01325f1f1b","remoteFileId":"pages/1e3a5b78-11b6-4edb-878d-1eb483021c95-879231f7-e21e-4a94-8b55-7b01325f1f1b","width":1500,"height":2000,"bytes":43,"sha256":"9a529fb93bcc0e77061a8f7da67e3da308f520b93b93ae29ac2fd3f40837c80f"}]}');
+CREATE TABLE pages ( id TEXT PRIMARY KEY, document_id TEXT NOT NULL REFERENCES documents ON DELETE CASCADE, position INTEGER NOT NULL, file_name TEXT, width INTEGER NOT NULL, height INTEGER NOT NULL, bytes INTEGER NOT NULL, sha256 TEXT NOT NULL, remote_file_id TEXT, upload_session_url TEXT, uploaded_bytes INTEGER NOT NULL DEFAULT 0 , is_damaged_on_drive INTEGER NOT NULL DEFAULT 0, check_order INTEGER) STRICT;
+INSERT INTO "pages" VALUES('56ccf977-af69-426a-8072-7dbab4ca8059','1e3a5b78-11b6-4edb-878d-1eb483021c95',0,'e944b457-0e56-4451-8509-e1ee63e89504.jpg',1500,2000,44,'385d2597fdcd38931afc2ffd7022f0763db86f199bf7e48f2971ebdff184bf44','pages/1e3a5b78-11b6-4edb-878d-1eb483021c95-56ccf977-af69-426a-8072-7dbab4ca8059','pages/1e3a5b78-11b6-4edb-878d-1eb483021c95-56ccf977-af69-426a-8072-7dbab4ca8059/?size=44',44,0,1);
+INSERT INTO "pages" VALUES('879231f7-e21e-4a94-8b55-7b01325f1f1b','1e3a5b78-11b6-4edb-878d-1eb483021c95',1,'66d8798f-e874-4301-887a-bd0a8fe9c651.jpg',1500,2000,43,'9a529fb93bcc0e77061a8f7da67e3da308f520b93b93ae29ac2fd3f40837c80f','pages/1e3a5b78-11b6-4edb-878d-1eb483021c95-879231f7-e21e-4a94-8b55-7b01325f1f1b','pages/1e3a5b78-11b6-4edb-878d-1eb483021c95-879231f7-e21e-4a94-8b55-7b01325f1f1b/?size=43',43,0,2);
+CREATE TABLE removed_pages ( page_id TEXT PRIMARY KEY, document_id TEXT NOT NULL ) STRICT, WITHOUT ROWID ;
+CREATE TABLE restore_job (is_paused INTEGER NOT NULL) STRICT;
+CREATE TABLE restore_queue ( id TEXT PRIMARY KEY, created_at INTEGER, bytes INTEGER NOT NULL, incomplete_version INTEGER, is_done INTEGER NOT NULL DEFAULT 0, was_restored INTEGER NOT NULL DEFAULT 0, was_set_aside INTEGER NOT NULL DEFAULT 0 ) STRICT;
+CREATE TABLE tags ( id TEXT PRIMARY KEY, name TEXT NOT NULL UNIQUE, last_used_at INTEGER NOT NULL ) STRICT;
+INSERT INTO "tags" VALUES('df6a83b7-b034-49b0-887c-6e29dbd2da51','tax',1781524801000);
+CREATE INDEX documents_for_totals ON documents (currency, amount, primary_date, type, search_text, deleted_at) WHERE deleted_at IS NULL;
+CREATE INDEX documents_for_search ON documents (created_at, id, search_text, type, amount, currency, primary_date, folder_id, deleted_at) WHERE deleted_at IS NULL;
+CREATE INDEX documents_by_folder ON documents (folder_id, deleted_at, created_at, id);
+CREATE INDEX documents_by_party ON documents (type, party, created_at, deleted_at) WHERE deleted_at IS NULL AND party IS NOT NULL;
+CREATE INDEX documents_upcoming ON documents (type, settled_at, upcoming_on) WHERE deleted_at IS NULL AND upcoming_on IS NOT NULL;
+CREATE INDEX documents_deleted ON documents (deleted_at, id) WHERE deleted_at IS NOT NULL;
+CREATE INDEX pages_by_document ON pages (document_id, position);
+CREATE INDEX pages_by_file ON pages (file_name);
+CREATE INDEX document_tags_by_tag ON document_tags (tag_id);
+CREATE INDEX documents_to_queue ON documents (backup_state) WHERE backup_state = 'local' AND losing_version IS NOT updated_at;
+CREATE INDEX documents_losing ON documents (losing_version) WHERE losing_version IS NOT NULL;
+CREATE INDEX documents_in_queue ON documents (backup_state, deleted_at, created_at, id, queued_at) WHERE queued_at IS NOT NULL;
+CREATE INDEX pages_by_check ON pages (check_order) WHERE check_order IS NOT NULL;
+CREATE INDEX erased_documents_unsent ON erased_documents (is_sent) WHERE is_sent = 0;
+CREATE INDEX manifest_records_by_id ON manifest_records (kind, id);
+CREATE INDEX manifest_records_losing ON manifest_records (wins) WHERE wins = 0;
+CREATE INDEX manifest_contents_by_record ON manifest_contents (record_key);
+CREATE INDEX restore_queue_in_order ON restore_queue (is_done, created_at) ;
+CREATE TRIGGER erase_from_index AFTER INSERT ON erased_documents BEGIN UPDATE manifest_files SET holds_erased = 1 WHERE file_key IN ( SELECT file_key FROM manifest_records JOIN manifest_contents USING (record_key) WHERE kind = 'documents' AND id = NEW.id AND updated_at < NEW.updated_at); DELETE FROM manifest_records WHERE kind = 'documents' AND id = NEW.id AND updated_at < NEW.updated_at; UPDATE erased_documents SET is_sent = EXISTS (SELECT 1 FROM manifest_records WHERE kind = 'documents' AND id = NEW.id) WHERE id = NEW.id; END;
+CREATE TRIGGER edit_joined_folders AFTER UPDATE OF updated_at ON folders BEGIN UPDATE joined_folders SET name = NEW.name, updated_at = max(NEW.updated_at, updated_at + 1) WHERE into_id = NEW.id; END;
+COMMIT;
+PRAGMA user_version = 2;
