@@ -1,6 +1,6 @@
 import type { Point } from '@/domain/adjustment';
 import type { Bitmap } from '@/services/imaging';
-import { clamp, median } from './statistics';
+import { clamp, median, share } from './statistics';
 
 /** One number, with brightness in its top byte, so that `Math.max` picks the brighter colour. */
 type Colour = number;
@@ -57,6 +57,10 @@ export function contrast(a: Tone, b: Tone): number {
   );
 }
 
+export function isSameTone(a: Tone, b: Tone): boolean {
+  return contrast(a, b) < SAME_SURFACE_CONTRAST;
+}
+
 /** Whether `tone` could be the same surface as `lit`, in the same light or in a shadow. */
 export function isShadeOf(lit: Tone, tone: Tone): boolean {
   const shade = clamp(tone.light / (lit.light + 1), DEEPEST_SHADOW, 1);
@@ -65,7 +69,14 @@ export function isShadeOf(lit: Tone, tone: Tone): boolean {
     warmth: lit.warmth * shade,
     greenness: lit.greenness * shade,
   };
-  return contrast(shaded, tone) < SAME_SURFACE_CONTRAST;
+  return isSameTone(shaded, tone);
+}
+
+/** The share of the others that could be the same surface as this tone, lit or shaded. */
+export function shareLike(tone: Tone, others: Tone[]): number {
+  return share(others, (other) =>
+    tone.light > other.light ? isShadeOf(tone, other) : isShadeOf(other, tone),
+  );
 }
 
 /** Paper tends to be both lighter and less colourful than what it lies on. */

@@ -1,8 +1,9 @@
 import type { Point } from '@/domain/adjustment';
-import { contrast, usualTone } from './colour';
-import { distance, lineThrough, pointOn } from './geometry';
+import { contrast, usualTone, type Tone } from './colour';
+import { lineThrough, pointOn } from './geometry';
+import { groundElsewhere, isRareIn, repeatsIn, tonesAlong, tonesInView } from './ground';
 import { neighbours, stretch, type Side } from './sides';
-import { best, evenSteps } from './statistics';
+import { best } from './statistics';
 import type { Surfaces } from './surfaces';
 
 /** The cosine of the angle by which a band's far edge may differ from its near one. */
@@ -11,7 +12,8 @@ const PARALLEL = 0.98;
 const NARROWEST_BAND = 8;
 /** As a share of the rest of the page. */
 const WIDEST_BAND = 0.4;
-const LEAST_SUPPORT = 0.12;
+/** Low enough to pass an edge that is off the photo, which cannot be seen to be missing. */
+const LEAST_SUPPORT = 0.09;
 const LEAST_CONTRAST = 0.25;
 /** In pixels past each end of a band: where it is compared with the ground. */
 const GROUND_PROBES = [4, 7, 10, 14, 18];
@@ -21,36 +23,33 @@ const GROUND_PROBES = [4, 7, 10, 14, 18];
  * it carry on to a further edge, around a band that stands out from the ground, the page ends there.
  */
 export function extendOverBands(outline: Side[], allSides: Side[], surfaces: Surfaces): Side[] {
-  return neighbours(outline).map(({ before, side, after, opposite }) => {
+  return neighbours(outline).map((place) => {
+    const { before, side, after, opposite } = place;
     if (before.isFrame && after.isFrame) return side;
     const widest = stretch(opposite, before, side).length * WIDEST_BAND;
+    const ground = groundElsewhere(place, surfaces);
 
     function endsBand(far: Side): boolean {
       if (side.line.dx * far.line.dx + side.line.dy * far.line.dy < PARALLEL) return false;
       const [start, end] = [stretch(side, before, far), stretch(far, after, side)];
-      return (
+      const isOutlined =
         [start, end].every(({ length }) => length >= NARROWEST_BAND && length <= widest) &&
-        [start, end, stretch(before, far, after)].every(
-          ({ support }) => support >= LEAST_SUPPORT,
-        ) &&
-        (before.isFrame || standsOut(start.middle, end.middle, surfaces)) &&
-        (after.isFrame || standsOut(end.middle, start.middle, surfaces))
+        [start, end, stretch(before, far, after)].every(({ support }) => support >= LEAST_SUPPORT);
+      return (
+        isOutlined && standsOut(start.middle, end.middle) && standsOut(end.middle, start.middle)
       );
+    }
+
+    /** A stripe of the cloth would run on past this end, and a check would repeat around the page. */
+    function standsOut(end: Point, otherEnd: Point): boolean {
+      const line = lineThrough(end, otherEnd);
+      const band = usualTone(tonesAlong(before.line, line, after.line, surfaces));
+      const probes = GROUND_PROBES.map((past) => pointOn(line, -past));
+      const pastEnd = tonesInView(probes, surfaces);
+      if (pastEnd.length === 0) return isRareIn(ground, band);
+      return contrast(band, usualTone(pastEnd)) >= LEAST_CONTRAST && !repeatsIn(ground, band);
     }
 
     return best(allSides.filter(endsBand), (far) => stretch(side, before, far).length) ?? side;
   });
-}
-
-/** Whether the band between two points differs from the ground behind the first. */
-function standsOut(start: Point, end: Point, surfaces: Surfaces): boolean {
-  const line = lineThrough(start, end);
-  const length = distance(start, end);
-  const toneAlong = (distances: number[]) =>
-    usualTone(
-      distances.map((along) => pointOn(line, along)).map(({ x, y }) => surfaces.toneAt(x, y)),
-    );
-  const band = toneAlong(evenSteps(9).map((share) => share * length));
-  const ground = toneAlong(GROUND_PROBES.map((past) => -past));
-  return contrast(band, ground) >= LEAST_CONTRAST;
 }

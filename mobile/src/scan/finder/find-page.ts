@@ -9,6 +9,7 @@ import { area, cornersOf, frameOf, sidesOf, type Polygon } from './geometry';
 import { leanOutward } from './lean-outward';
 import { findLines } from './lines';
 import { findOutlines } from './outlines';
+import { reachGround } from './reach-ground';
 import { bothWays, frameSides, linesOf } from './sides';
 import { surveySpots } from './spots';
 import { wipeOffPrint } from './surfaces';
@@ -33,7 +34,8 @@ export function findPage(photo: Bitmap): Corners | null {
   if (!outline || isUnconvincing(outline, frame)) return null;
   if (isAlreadyFlat(outline, spots) || isPictureOnPage(outline, spots)) return null;
 
-  const page = cornersOf(linesOf(extendOverBands(outline.sides, sides, surfaces)));
+  const withBands = extendOverBands(outline.sides, sides, surfaces);
+  const page = cornersOf(linesOf(reachGround(withBands, surfaces)));
   const crop = keepWithinFrame(leanOutward(page, photo, surfaces), photo);
   return area(crop) > area(frame) * NEARLY_WHOLE ? null : fromTopLeft(crop, photo);
 }

@@ -32,6 +32,11 @@ export function reversed({ x, y, dx, dy }: Line): Line {
   return { x, y, dx: -dx, dy: -dy };
 }
 
+/** For a side of a polygon, left is outwards. */
+export function movedLeft({ x, y, dx, dy }: Line, by: number): Line {
+  return { x: x + dy * by, y: y - dx * by, dx, dy };
+}
+
 /** Negative for a point on the left. */
 export function distanceToRight(line: Line, { x, y }: Point): number {
   return (y - line.y) * line.dx - (x - line.x) * line.dy;

@@ -44,8 +44,10 @@ export function stretch(from: Side, side: Side, to: Side) {
   return { length: end - start, middle, support: side.support(start, end) };
 }
 
+export type SideInOutline = Record<'before' | 'side' | 'after' | 'opposite', Side>;
+
 /** Each of an outline's four sides, with the other three. */
-export function neighbours(outline: Side[]) {
+export function neighbours(outline: Side[]): SideInOutline[] {
   return outline.map((side, index) => {
     const [after = side, opposite = side, before = side] = [...outline, ...outline].slice(
       index + 1,

@@ -1,9 +1,10 @@
+import type { Size } from '@/domain/image';
 import type { Bitmap } from '@/services/imaging';
 import { colourOf, toneOf, type Tone } from './colour';
 import { learnPageTones } from './palette';
 
 /** The photo with its print wiped off: bare paper, and whatever lies around it. */
-export interface Surfaces {
+export interface Surfaces extends Size {
   /** Past the photo's border, this is the tone at the border. */
   toneAt(x: number, y: number): Tone;
   /** From 0 to 1: how likely this tone is to belong to the page. */
@@ -22,7 +23,8 @@ export function wipeOffPrint(photo: Bitmap): Surfaces {
     const row = y < 0 ? 0 : Math.min(y >> 1, height - 1);
     return toneOf(colours[row * width + column] ?? 0);
   }
-  return { toneAt, pageLikelihood: learnPageTones(toneAt, photo) };
+  const pageLikelihood = learnPageTones(toneAt, photo);
+  return { width: photo.width, height: photo.height, toneAt, pageLikelihood };
 }
 
 /** Surfaces need little detail. Of two pixels on a diagonal, the brighter stands for its square. */

@@ -5,12 +5,14 @@ import { WHOLE_PHOTO } from '@/domain/adjustment';
 import type { Jpeg } from '@/domain/image';
 import { findPage, SAMPLE_EDGE } from '@/scan/finder/find-page';
 import { loadNodeSkia } from '../../support/node-skia';
-import { grey, paintJpeg, type Brush } from '../../support/scenes/brush';
+import { grey, hsl, paintJpeg, type Brush } from '../../support/scenes/brush';
 import { scoreCrop } from '../../support/scenes/crop-score';
 import { drawFlatScan, drawScreenshot } from '../../support/scenes/flat-images';
 import { PAPERS, print } from '../../support/scenes/papers';
 import { drawScene, type Setting } from '../../support/scenes/scene';
 import { seededRandom } from '../../support/seeded-random';
+
+const NAVY = hsl(240, 0.8, 0.35);
 
 let skia: SkiaApi;
 
@@ -118,6 +120,70 @@ test('a dark heading that reaches the edges of the paper stays on the page', asy
   const corners = await find(photo);
 
   expect(corners?.[0].y).toBeCloseTo(0.1, 1);
+});
+
+test('a coloured heading a third as tall as the page stays on it', async () => {
+  const photo = onDarkDesk((brush) => {
+    brush.box([120, 80, 360, 560], grey(0.9));
+    brush.box([120, 80, 360, 200], NAVY);
+  });
+
+  const corners = await find(photo);
+
+  expect(corners?.[0].y).toBeCloseTo(0.1, 1);
+});
+
+test('a coloured heading stays on a turned page whose corners are off the photo', async () => {
+  const photo = onDarkDesk((brush) =>
+    brush.placed(300, 400, 0.25, () => {
+      brush.box([-290, -370, 580, 700], grey(0.9));
+      brush.box([-290, -370, 580, 90], NAVY);
+    }),
+  );
+
+  const [, topRight] = (await find(photo)) ?? WHOLE_PHOTO;
+
+  expect(topRight.y).toBeLessThan(0.13);
+});
+
+test('a tinted box of totals that runs off the photo is not taken for the desk', async () => {
+  const photo = onDarkDesk((brush) => {
+    brush.box([0, 100, 600, 700], grey(0.9));
+    brush.box([0, 660, 600, 140], hsl(130, 0.5, 0.5));
+  });
+
+  const corners = (await find(photo)) ?? WHOLE_PHOTO;
+
+  expect(corners.slice(2).map(({ y }) => y)).toEqual([1, 1]);
+});
+
+test('an open passbook keeps the half that lies in shadow', async () => {
+  const { photo, corners } = drawScene(
+    skia,
+    { paper: 'passbook', ground: 'wood', hazards: ['a shadow', 'a thumb', 'no room'] },
+    100_041,
+  );
+
+  expect(scoreCrop(await find(photo), corners).pageLoss).toBeLessThan(0.03);
+});
+
+test('the desk is cropped off above and below a page that is wider than the photo', async () => {
+  const photo = onDarkDesk((brush) => brush.box([0, 160, 600, 480], grey(0.9)));
+
+  const corners = await find(photo);
+
+  expect(corners?.map(({ y }) => y.toFixed(1))).toEqual(['0.2', '0.2', '0.8', '0.8']);
+});
+
+test('a book that lies against the page is not taken for its heading', async () => {
+  const photo = onDarkDesk((brush) => {
+    brush.box([40, 0, 520, 240], NAVY);
+    brush.box([120, 240, 360, 480], grey(0.9));
+  });
+
+  const corners = await find(photo);
+
+  expect(corners?.[0].y).toBeCloseTo(0.3, 1);
 });
 
 test.each([1, 2, 3, 4])('screenshot %i stays whole', async (seed) => {
