@@ -1,5 +1,5 @@
 import type { Point } from '@/domain/adjustment';
-import { contrast, usualTone, type Tone } from './colour';
+import { contrast, usualTone } from './colour';
 import { lineThrough, pointOn } from './geometry';
 import { groundElsewhere, isRareIn, repeatsIn, tonesAlong, tonesInView } from './ground';
 import { neighbours, stretch, type Side } from './sides';
@@ -9,7 +9,7 @@ import type { Surfaces } from './surfaces';
 /** The cosine of the angle by which a band's far edge may differ from its near one. */
 const PARALLEL = 0.98;
 /** In pixels. */
-const NARROWEST_BAND = 8;
+const NARROWEST_BAND = 5;
 /** As a share of the rest of the page. */
 const WIDEST_BAND = 0.4;
 /** Low enough to pass an edge that is off the photo, which cannot be seen to be missing. */

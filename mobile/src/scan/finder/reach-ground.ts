@@ -1,4 +1,4 @@
-import { shareLike, usualTone, type Tone } from './colour';
+import { shareLike, usualTone } from './colour';
 import { crossingAlong, movedLeft } from './geometry';
 import { groundElsewhere, isRareIn, tonesAlong } from './ground';
 import { neighbours, stretch, type Side, type SideInOutline } from './sides';
