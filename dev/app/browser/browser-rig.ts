@@ -40,6 +40,7 @@ export async function createBrowserRig(): Promise<Rig> {
   await testAccount.register(TEST_LOGIN);
   await testAccount.setDriveLink(drive.link);
 
+  // Opening the page with ?damaged-database shows what a database that will not open looks like.
   const isDamaged = location.search.includes('damaged-database');
   const { app, commands: shared } = createRig(
     {

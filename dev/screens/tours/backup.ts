@@ -38,6 +38,8 @@ export async function backup({ tap, type, see, picture, command }: Walker) {
   await command('Drive: back to normal');
   await see('Everything is backed up');
   await tap(/^Check backup/);
+  await picture('check-question');
+  await tap('Check');
   await see('Your drive has them all');
   await picture('checked');
   await tap('Back');

@@ -76,6 +76,7 @@ test('Check backup reports a page that it had to send again', async () => {
   phone.cloud.drive.remove('pages/');
 
   await tap(/Check backup/);
+  await tap('Check');
 
   expect(
     screen.getByText('Checked 1 page. Sent 1 again. Your drive has them all.'),

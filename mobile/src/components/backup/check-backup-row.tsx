@@ -1,10 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import type { CheckResult } from '@/domain/backup-status';
-import { countOf } from '@/domain/numbers';
+import { countOf, formatBytes } from '@/domain/numbers';
 import { describeError } from '@/domain/problem';
 import { useApp } from '@/hooks/use-app';
+import { useLibraryFigures } from '@/hooks/use-documents';
 import { Banner, ProblemBanner } from '../ui/banner';
+import { Dialog } from '../ui/dialog';
 import { MenuRow } from '../ui/menu-row';
+import { useOverlays } from '../ui/overlay-host';
 
 function describeCheck({ pagesChecked, pagesResent, pagesMissing }: CheckResult): string {
   const sentences = [
@@ -17,7 +20,20 @@ function describeCheck({ pagesChecked, pagesResent, pagesMissing }: CheckResult)
   return sentences.filter(Boolean).join(' ');
 }
 
+function CheckDialog({ onStart }: { onStart: () => void }) {
+  const bytes = useLibraryFigures().data?.bytes ?? 0;
+  return (
+    <Dialog
+      title="Check every page?"
+      message={`This downloads your backup once, about ${formatBytes(bytes)}, to be sure that it can be restored.`}
+      confirmLabel="Check"
+      onConfirm={async () => onStart()}
+    />
+  );
+}
+
 export function CheckBackupRow() {
+  const overlays = useOverlays();
   const { backup } = useApp();
   const {
     mutate,
@@ -33,11 +49,11 @@ export function CheckBackupRow() {
         hint={
           isPending
             ? 'Checking every page'
-            : 'Downloads and checks every page on your drive, and sends again any that is gone or damaged'
+            : 'Confirms every page on your drive, and sends again any that is gone or damaged'
         }
         trailing={null}
         disabled={isPending}
-        onPress={mutate}
+        onPress={() => overlays.show(<CheckDialog onStart={mutate} />)}
       />
       {error && <ProblemBanner message={describeError(error)} />}
       {result && (
