@@ -32,7 +32,7 @@ const COLUMNS: Record<OwnField, string> = {
 const FIELDS = Object.keys(COLUMNS) as OwnField[];
 const COLUMN_NAMES = Object.values(COLUMNS);
 
-// One JSON value a row crosses from SQLite to JavaScript several times faster than its columns would.
+// One JSON value a row crosses from SQLite to JavaScript faster than its columns would.
 const SELECT_RECORDS = `
   SELECT json_object(${FIELDS.map((field) => `'${field}', documents.${COLUMNS[field]}`).join(', ')},
     'tags', json(${TAGS_AS_JSON}), 'pages', json(${PAGES_AS_JSON})) AS value
