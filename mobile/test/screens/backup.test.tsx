@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { DriveError } from '@/domain/drive-error';
 import {
   createPhone,
   createPhoneWithBackup,
@@ -6,7 +8,7 @@ import {
   LOGIN,
   type TestPhone,
 } from '../support/test-phone';
-import { leaveFor, open, signIn, tap, type } from '../support/user';
+import { happen, leaveFor, open, signIn, tap, type } from '../support/user';
 
 async function openBackupScreen() {
   await tap('Settings', 'tab');
@@ -140,4 +142,29 @@ test('a document that another phone deleted is not counted as backed up', async 
   expect(screen.getByRole('alert')).toHaveTextContent(
     /Another phone has changed or deleted 1 document/,
   );
+});
+
+test('a document whose upload kept failing is backed up by Retry on the banner', async () => {
+  let uploadsFail = true;
+  const phone = await openWith(({ drives }) =>
+    drives.beforeCall(({ method }) => {
+      if (uploadsFail && method === 'putChunk') throw new DriveError('offline');
+    }),
+  );
+  expect(screen.getByRole('alert')).toHaveTextContent('1 document could not be backed up.');
+  uploadsFail = false;
+
+  await tap('Retry');
+
+  expect(await phone.backupState()).toBe('backed_up');
+});
+
+test('pulling Home down backs up', async () => {
+  const phone = await openWith(({ cloud }) => cloud.drive.refuse('full'));
+  phone.cloud.drive.refuse(null);
+
+  // A refresh control has no role or label to be found by.
+  await happen(() => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+
+  expect(await phone.backupState()).toBe('backed_up');
 });

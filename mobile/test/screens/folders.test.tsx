@@ -66,3 +66,22 @@ test('with a folder chosen on Home, Capture files into that folder', async () =>
 
   expect(screen.getByRole('button', { name: 'Folder: Bills' })).toBeOnTheScreen();
 });
+
+test('opening a tag lists its documents', async () => {
+  await tap('Tags');
+
+  await tap('tax, 1 document');
+
+  expect(listedDocuments()).toEqual(['Cinema']);
+});
+
+test('a deleted tag leaves the list of tags', async () => {
+  await tap('Tags');
+  await tap('Actions for taxes');
+  await tap('Delete');
+
+  await tap('Delete');
+
+  expect(screen.getByText('tax')).toBeOnTheScreen();
+  expect(screen.queryByText('taxes')).toBeNull();
+});
