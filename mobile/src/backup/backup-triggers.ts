@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { queueEdits } from '@/db/backup/queue';
+import { hasTarget } from '@/db/backup/target';
 import type { BackupStatus } from '@/domain/backup-status';
 import type { Unsubscribe } from '@/services/system';
 import type { Settings } from '@/store/settings-store';
@@ -40,6 +41,10 @@ export function watchForBackup(dependencies: BackupDependencies, engine: Engine)
     sync();
   }
 
+  async function onSignIn() {
+    if (await db.read(hasTarget)) await engine.linkChanged();
+  }
+
   function onSettings(now: Settings, before: Settings) {
     const isSwitched = now.backupEnabled !== before.backupEnabled;
     const isPremiumChanged =
@@ -61,7 +66,7 @@ export function watchForBackup(dependencies: BackupDependencies, engine: Engine)
     lifecycle.onChange((phase) => phase === 'active' && sync()),
     network.onChange(() => isOn() && restart()),
     settings.subscribe(onSettings),
-    onSignInChange(session, () => isOn() && void engine.linkChanged()),
+    onSignInChange(session, () => void onSignIn().catch(() => null)),
     engine.status.subscribe(onStatus),
   ];
   keepScheduleInStep();

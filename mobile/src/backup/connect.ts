@@ -1,4 +1,4 @@
-import { adoptTarget } from '@/db/backup/target';
+import { adoptTarget, isCurrentTarget } from '@/db/backup/target';
 import { DriveError } from '@/domain/drive-error';
 import type { CloudDrive } from '@/services/cloud-drive';
 import type { SharedDependencies } from './dependencies';
@@ -14,8 +14,8 @@ export async function connect(
   dependencies: SharedDependencies,
   signal: AbortSignal,
   mayGoOn = async () => true,
-): Promise<DriveRun & { isNewTarget: boolean }> {
-  const { db, files, clock, crypto, drives, accounts, session, network } = dependencies;
+): Promise<DriveRun> {
+  const { db, files, clock, crypto, drives, accounts, session, network, settings } = dependencies;
 
   const drive = persistentDrive(
     drives.open(() => accounts.getDriveLink(), signal),
@@ -29,6 +29,10 @@ export async function connect(
   const { id: remoteFolderId } = await drive.signIn();
   const email = new TextEncoder().encode(session.getState().email ?? '');
   const target = { remoteFolderId, cloudAccountEmailHash: await crypto.sha256(email) };
-  const isNewTarget = await db.write('backup', (sql) => adoptTarget(sql, target));
-  return { db, files, clock, crypto, drive, isNewTarget };
+  if (!(await db.read((sql) => isCurrentTarget(sql, target)))) {
+    // Off first, so that a kill cannot leave backup on for a drive that nobody agreed to.
+    await settings.update({ backupEnabled: false, lastBackupAt: null });
+    await db.write('backup', (sql) => adoptTarget(sql, target));
+  }
+  return { db, files, clock, crypto, drive };
 }

@@ -10,6 +10,7 @@ import type { SettingsStore } from '@/store/settings-store';
 
 export interface SharedDependencies {
   db: Database;
+  settings: SettingsStore;
   session: SessionStore;
   accounts: Pick<Accounts, 'getDriveLink'>;
   drives: Pick<Drives, 'open'>;
@@ -21,7 +22,6 @@ export interface SharedDependencies {
 }
 
 export interface BackupDependencies extends SharedDependencies {
-  settings: SettingsStore;
   premium: Pick<Premium, 'isActive'>;
   backgroundSchedule: BackgroundSchedule;
 }

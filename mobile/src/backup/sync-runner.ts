@@ -39,11 +39,8 @@ export function createSyncRunner(dependencies: BackupDependencies, gate: Gate) {
     show({ phase: 'off' });
   }
 
-  async function signIn(signal: AbortSignal, mayGoOn?: () => Promise<boolean>) {
-    const run = await connect(dependencies, signal, mayGoOn);
-    if (run.isNewTarget) await settings.update({ lastBackupAt: null });
-    return run;
-  }
+  const signIn = (signal: AbortSignal, mayGoOn?: () => Promise<boolean>) =>
+    connect(dependencies, signal, mayGoOn);
 
   async function showFailure(error: unknown) {
     const setback = isDriveError(error, 'aborted') ? null : setbackOf(error);

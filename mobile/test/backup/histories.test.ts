@@ -37,9 +37,11 @@ test.each(SEEDS)(
       if (random.integer(1, 30) > 1) return actAtRandom(phone, random);
       await phone.relaunch();
       await phone.library.wipe();
+      void phone.backup.turnOn().catch(() => null);
     }
     const afterEachStep = () => expectBackedUpToBeWhole(phone);
     await playHistory({ world, phones: [phone], random, steps: 150, act, afterEachStep });
+    await phone.backup.turnOn();
     await phone.backup.retryFailed();
 
     const restored = await inAnyCase(await world.restoredPhone());

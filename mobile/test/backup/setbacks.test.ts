@@ -117,13 +117,13 @@ describe('switching', () => {
     await phone.backup.backUpNow();
   });
 
-  test('to another drive queues everything again, even away from Wi-Fi', async () => {
+  test('to another drive leaves nothing backed up, even away from Wi-Fi', async () => {
     phone.network.switchTo('mobile');
     await phone.accounts.setDriveLink(world.otherDrive.link);
 
     await phone.backup.linkChanged();
 
-    expect(await phone.stateOf(id)).toBe('queued');
+    expect(await phone.stateOf(id)).toBe('local');
     expect(phone.settings.getState().lastBackupAt).toBeNull();
   });
 
@@ -131,7 +131,8 @@ describe('switching', () => {
     const before = world.drive.files();
     await phone.accounts.setDriveLink(world.otherDrive.link);
 
-    await phone.backup.linkChanged();
+    await phone.backup.turnOn();
+    await phone.backup.backUpNow();
 
     expect(await (await world.restoredPhone()).contents()).toEqual(await phone.contents());
     expect(world.drive.files()).toEqual(before);
@@ -142,7 +143,8 @@ describe('switching', () => {
     await phone.accounts.setDriveLink(world.drive.link);
     const calls = recordCalls(phone);
 
-    await phone.backup.linkChanged();
+    await phone.backup.turnOn();
+    await phone.backup.backUpNow();
 
     expect(calls.filter((method) => method.startsWith('put'))).toEqual([]);
     expect(await phone.stateOf(id)).toBe('backed_up');

@@ -18,20 +18,27 @@ const START_AFRESH = `
   UPDATE pages SET remote_file_id = NULL, uploaded_bytes = 0, check_order = NULL
     WHERE upload_session_url IS NOT NULL`;
 
-/** True when it is another account or drive than before, where nothing counts as backed up. */
-export async function adoptTarget(sql: Sql, target: Target): Promise<boolean> {
-  const values = [target.remoteFolderId, target.cloudAccountEmailHash];
-  const [previous] = await sql.all<{ isSame: number }>(
-    'SELECT remote_folder_id = ? AND cloud_account_email_hash = ? AS isSame FROM backup_target',
-    values,
-  );
-  if (previous?.isSame) return false;
+export async function hasTarget(sql: Sql): Promise<boolean> {
+  return (await sql.all('SELECT 1 FROM backup_target')).length > 0;
+}
 
+export async function isCurrentTarget(sql: Sql, target: Target): Promise<boolean> {
+  const rows = await sql.all(
+    'SELECT 1 FROM backup_target WHERE remote_folder_id = ? AND cloud_account_email_hash = ?',
+    [target.remoteFolderId, target.cloudAccountEmailHash],
+  );
+  return rows.length > 0;
+}
+
+/** Nothing counts as backed up to another account or drive. */
+export async function adoptTarget(sql: Sql, target: Target): Promise<void> {
   // The user agreed to restore the other drive's backup, not this one's.
-  if (previous) await endRestore(sql);
+  if (await hasTarget(sql)) await endRestore(sql);
   await sql.exec(START_AFRESH);
-  await sql.run('INSERT INTO backup_target VALUES (?, ?)', values);
-  return true;
+  await sql.run('INSERT INTO backup_target VALUES (?, ?)', [
+    target.remoteFolderId,
+    target.cloudAccountEmailHash,
+  ]);
 }
 
 export async function forgetTarget(sql: Sql): Promise<void> {
