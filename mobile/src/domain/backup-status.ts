@@ -22,8 +22,10 @@ export interface CheckResult {
   pagesChecked: number;
   /** Were gone from the drive or damaged there, and are back on it. */
   pagesResent: number;
-  /** Their upload failed, this phone has no image to send, or the drive would not show them. */
+  /** Their upload failed, or this phone has no image to send. */
   pagesMissing: number;
+  /** The drive would not serve them, which says nothing about the pages. */
+  pagesUnchecked: number;
 }
 
 export interface RestorePreview {

@@ -1,3 +1,4 @@
+import { DriveError } from '@/domain/drive-error';
 import { worldForEachTest } from '../support/backup-each-test';
 import { beforeNext, pagePath, type Phone } from '../support/backup-world';
 import { present } from '../support/test-library';
@@ -52,6 +53,7 @@ describe('Check backup', () => {
       pagesChecked: 10,
       pagesResent: 0,
       pagesMissing: 0,
+      pagesUnchecked: 0,
     });
   });
 
@@ -127,6 +129,19 @@ describe('Check backup', () => {
 
     expect(await (await world.restoredPhone()).pagesShown(id)).toEqual(TEN_PAGES);
   });
+
+  test.each(['busy', 'unexpected'] as const)(
+    'deletes nothing when downloads fail as %s',
+    async (reason) => {
+      const before = world.drive.files('pages/');
+      phone.drives.beforeCall(({ method, target }) => {
+        if (method === 'download' && target?.startsWith('pages/')) throw new DriveError(reason);
+      });
+
+      expect(await phone.backup.checkBackup()).toMatchObject({ pagesUnchecked: 10 });
+      expect(world.drive.files('pages/')).toEqual(before);
+    },
+  );
 
   test('keeps to Wi-Fi only', async () => {
     phone.network.switchTo('mobile');

@@ -69,7 +69,7 @@ describe('a page whose folder the drive will not list', () => {
   });
 
   test('does not pass Check backup', async () => {
-    expect(await phone.backup.checkBackup()).toMatchObject({ pagesChecked: 1, pagesMissing: 1 });
+    expect(await phone.backup.checkBackup()).toMatchObject({ pagesUnchecked: 1 });
   });
 });
 

@@ -41,7 +41,8 @@ export async function checkBackup(
     return {
       pagesChecked: (await countBackedUpPages(sql)) + pagesMissing,
       pagesResent: await countSent(sql, lostIds),
-      pagesMissing: pagesMissing + unanswered,
+      pagesMissing,
+      pagesUnchecked: unanswered,
     };
   });
 }

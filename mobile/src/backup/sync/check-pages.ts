@@ -26,7 +26,7 @@ export const byHash: Inspection = async (run, page) => {
   const file = { fileId: pageFileId(page.documentId, page.id), sha256: page.sha256 };
   const readsBack = () =>
     downloadRest(run, file, awaitingBytes(page.bytes)).catch((error: unknown) => {
-      if (isDriveError(error, 'missing', ...ONE_FILES_TROUBLE)) return false;
+      if (isDriveError(error, 'missing')) return false;
       throw error;
     });
 

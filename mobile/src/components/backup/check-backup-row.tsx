@@ -9,7 +9,10 @@ import { Dialog } from '../ui/dialog';
 import { MenuRow } from '../ui/menu-row';
 import { useOverlays } from '../ui/overlay-host';
 
-function describeCheck({ pagesChecked, pagesResent, pagesMissing }: CheckResult): string {
+function describeCheck(result: CheckResult): string {
+  const { pagesChecked, pagesResent, pagesMissing, pagesUnchecked } = result;
+  if (pagesUnchecked > 0)
+    return `Could not check ${countOf(pagesUnchecked, 'page')}. Try again later.`;
   const sentences = [
     `Checked ${countOf(pagesChecked, 'page')}.`,
     pagesResent > 0 && `Sent ${pagesResent} again.`,
@@ -58,7 +61,7 @@ export function CheckBackupRow() {
       {error && <ProblemBanner message={describeError(error)} />}
       {result && (
         <Banner
-          kind={result.pagesMissing > 0 ? 'problem' : 'tip'}
+          kind={result.pagesMissing + result.pagesUnchecked > 0 ? 'problem' : 'tip'}
           message={describeCheck(result)}
         />
       )}
