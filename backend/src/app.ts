@@ -13,7 +13,7 @@ import { driveLinkRoutes } from './routes/drive-link-routes';
 import { createServices } from './services';
 import { createKeyedHash } from './services/keyed-hash';
 import type { Mailer } from './services/mailer';
-import { Refusal } from './services/refusal';
+import { ApiError } from './services/api-error';
 
 export interface AppOptions {
   repositories: Repositories;
@@ -50,7 +50,7 @@ export function createApp(options: AppOptions) {
   app.use(authRoutes(services, limits));
   app.use(driveLinkRoutes(services, allowHttpDrives));
 
-  app.use((_request, _response, next) => next(new Refusal('not_found')));
+  app.use((_request, _response, next) => next(new ApiError('not_found')));
   app.use(replyToErrors(logger));
   return app;
 }

@@ -1,6 +1,6 @@
 import { later } from '@paperpeti/backend/src/config/time';
 import type {
-  AccountRow,
+  SignInRow,
   AttemptRow,
   Repositories,
   ResetCodeRow,
@@ -17,7 +17,7 @@ function deleteFrom<Row>(table: Map<string, Row>, matches: (row: Row) => boolean
 
 /** No method awaits anything, which makes each one a transaction. */
 export function createMemoryRepositories(): Repositories {
-  const accounts = new Map<string, AccountRow>();
+  const accounts = new Map<string, SignInRow>();
   const sessions = new Map<string, SessionRow>();
   const resetCodes = new Map<string, ResetCodeRow>();
   const driveLinks = new Map<string, string>();

@@ -11,7 +11,7 @@ import { writeCameraFeed } from './camera-feed';
 import { TOURS } from './tours';
 import { createWalker, type Walker } from './walker';
 
-const LOOKS = [
+const VARIANTS = [
   { theme: 'marigold', viewport: { width: 390, height: 844 } },
   { theme: 'brass', viewport: { width: 390, height: 844 } },
   { theme: 'jamun', viewport: { width: 320, height: 640 } },
@@ -31,7 +31,7 @@ function findChromium(): string {
 async function walk(
   browser: Browser,
   url: string,
-  { theme, viewport }: (typeof LOOKS)[number],
+  { theme, viewport }: (typeof VARIANTS)[number],
   name: string,
   tour: (walker: Walker) => Promise<void>,
 ) {
@@ -80,9 +80,9 @@ async function main() {
     executablePath,
     args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${feed}`],
   });
-  for (const look of LOOKS.filter(({ theme }) => theme === (only.theme ?? theme))) {
+  for (const variant of VARIANTS.filter(({ theme }) => theme === (only.theme ?? theme))) {
     for (const [name, tour] of Object.entries(TOURS)) {
-      if (name === (only.tour ?? name)) await walk(browser, url, look, name, tour);
+      if (name === (only.tour ?? name)) await walk(browser, url, variant, name, tour);
     }
   }
   await browser.close();

@@ -52,7 +52,7 @@ test('calls made together, and those after them, share one refresh', async () =>
   assert.equal(api.network.pathsRequested.filter((path) => path === REFRESH).length, 1);
 });
 
-for (const [fault, reason] of [
+for (const [fault, code] of [
   ['no signal', 'offline'],
   ['a lost reply', 'offline'],
   ['a Wi-Fi login page', 'offline'],
@@ -64,7 +64,7 @@ for (const [fault, reason] of [
     const { accounts } = await phoneAnHourLater();
     api.network.setFault(fault, REFRESH);
 
-    await assert.rejects(accounts.getDriveLink(), { reason });
+    await assert.rejects(accounts.getDriveLink(), { code });
 
     api.network.setFault(null);
     assert.deepEqual(await accounts.getDriveLink(), LINK);
@@ -76,7 +76,7 @@ test('a Wi-Fi login page is never taken for a deleted account', async () => {
 
   api.network.setFault('a Wi-Fi login page');
 
-  await assert.rejects(accounts.deleteAccount(PASSWORD), { reason: 'offline' });
+  await assert.rejects(accounts.deleteAccount(PASSWORD), { code: 'offline' });
 });
 
 test('a reply that never ends is given up as no connection', async () => {
@@ -85,7 +85,7 @@ test('a reply that never ends is given up as no connection', async () => {
 
   api.network.setFault('a reply that never ends');
 
-  await assert.rejects(accounts.getDriveLink(), { reason: 'offline' });
+  await assert.rejects(accounts.getDriveLink(), { code: 'offline' });
 });
 
 test('signing out makes a copy of the tokens useless', async () => {
@@ -105,7 +105,7 @@ test("one user's unfinished call never lands in the next user's account", async 
 
   await keeper.begin(nextUser);
 
-  await assert.rejects(unfinished, { reason: 'signed_out' });
+  await assert.rejects(unfinished, { code: 'signed_out' });
   assert.equal(await accounts.getDriveLink(), null);
 });
 

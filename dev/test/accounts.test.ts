@@ -74,7 +74,7 @@ for (const [name, start] of Object.entries(BACKENDS)) {
 
       const attempt = newPhone().signIn({ email, password: 'wrong' });
 
-      await assert.rejects(attempt, { reason: 'wrong_credentials', message: /do not match/ });
+      await assert.rejects(attempt, { code: 'wrong_credentials', message: /do not match/ });
     });
 
     test('an email cannot be registered twice', async () => {
@@ -82,13 +82,13 @@ for (const [name, start] of Object.entries(BACKENDS)) {
 
       const attempt = newPhone().register({ email, password: PASSWORD });
 
-      await assert.rejects(attempt, { reason: 'email_taken' });
+      await assert.rejects(attempt, { code: 'email_taken' });
     });
 
     test('input that breaks a rule is refused with that rule', async () => {
       const attempt = newPhone().register({ email: newEmail(), password: 'short' });
 
-      await assert.rejects(attempt, { reason: 'invalid_input', message: /at least 8 characters/ });
+      await assert.rejects(attempt, { code: 'invalid_input', message: /at least 8 characters/ });
     });
 
     test('a drive address typed without https:// is completed', async () => {
@@ -112,7 +112,7 @@ for (const [name, start] of Object.entries(BACKENDS)) {
 
       await phone.signOut();
 
-      await assert.rejects(phone.getDriveLink(), { reason: 'signed_out' });
+      await assert.rejects(phone.getDriveLink(), { code: 'signed_out' });
     });
 
     test('with no connection the user is told so and stays signed in', async (t) => {
@@ -120,7 +120,7 @@ for (const [name, start] of Object.entries(BACKENDS)) {
       backend.setOnline(false);
       t.after(() => backend.setOnline(true));
 
-      await assert.rejects(phone.getDriveLink(), { reason: 'offline', message: /^No connection/ });
+      await assert.rejects(phone.getDriveLink(), { code: 'offline', message: /^No connection/ });
 
       assert.equal(phone.shown().status, 'signed_in');
     });
@@ -139,7 +139,7 @@ for (const [name, start] of Object.entries(BACKENDS)) {
       const { phone } = await newUser();
       backend.expireSignIns();
 
-      await assert.rejects(phone.getDriveLink(), { reason: 'signed_out' });
+      await assert.rejects(phone.getDriveLink(), { code: 'signed_out' });
 
       assert.equal(phone.shown().status, 'expired');
     });
@@ -158,7 +158,7 @@ for (const [name, start] of Object.entries(BACKENDS)) {
 
       await newPhone().resetPassword(await askForReset(email));
 
-      await assert.rejects(phone.getDriveLink(), { reason: 'signed_out' });
+      await assert.rejects(phone.getDriveLink(), { code: 'signed_out' });
     });
 
     test('a reset code works once', async () => {
@@ -167,7 +167,7 @@ for (const [name, start] of Object.entries(BACKENDS)) {
 
       await phone.resetPassword(reset);
 
-      await assert.rejects(phone.resetPassword(reset), { reason: 'wrong_code' });
+      await assert.rejects(phone.resetPassword(reset), { code: 'wrong_code' });
     });
 
     test('five wrong tries use a reset code up', async () => {
@@ -177,13 +177,13 @@ for (const [name, start] of Object.entries(BACKENDS)) {
 
       await times(5, () => assert.rejects(phone.resetPassword({ ...reset, code })));
 
-      await assert.rejects(phone.resetPassword(reset), { reason: 'wrong_code' });
+      await assert.rejects(phone.resetPassword(reset), { code: 'wrong_code' });
     });
 
     test('deleting the account with a wrong password changes nothing', async () => {
       const { phone } = await newUser();
 
-      await assert.rejects(phone.deleteAccount('wrong'), { reason: 'wrong_password' });
+      await assert.rejects(phone.deleteAccount('wrong'), { code: 'wrong_password' });
 
       assert.deepEqual(await phone.getDriveLink(), LINK);
     });

@@ -214,7 +214,7 @@ for (const [name, open] of Object.entries(TEST_STORES)) {
       });
     }
 
-    test('tidying keeps whatever is still in date', async () => {
+    test('cleaning up keeps whatever is still in date', async () => {
       const { session, whatIsKept } = await newUser();
 
       await store.deleteExpired(NOW);
@@ -227,7 +227,7 @@ for (const [name, open] of Object.entries(TEST_STORES)) {
       });
     });
 
-    test('tidying deletes expired sessions and codes', async () => {
+    test('cleaning up deletes expired sessions and codes', async () => {
       const { whatIsKept } = await newUser();
 
       await store.deleteExpired(EXPIRY);

@@ -20,7 +20,7 @@ import { AppContext, useApp } from './hooks/use-app';
 import { ThemeContext, useChosenTheme } from './hooks/use-theme';
 import { AppNavigation } from './navigation/app-navigation';
 import { LockGate } from './navigation/lock-gate';
-import { StartupProblemScreen } from './screens/startup-problem-screen';
+import { StartupErrorScreen } from './screens/startup-error-screen';
 import { openApp } from './start-app';
 
 const FONT_FILES = {
@@ -67,7 +67,7 @@ function Launch() {
     <ThemeContext value={theme}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
       {opening.isError ? (
-        <StartupProblemScreen error={opening.error} onRetry={() => void opening.refetch()} />
+        <StartupErrorScreen error={opening.error} onRetry={() => void opening.refetch()} />
       ) : (
         <LockGate>
           <OverlayHost>

@@ -1,6 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import type { App } from './create-app';
-import { describeError } from './domain/problem';
+import { errorMessage } from './domain/errors/user-error';
 import type { Unsubscribe } from './services/system';
 
 /** All that the first screen must wait for. It can be tried again after a failure. */
@@ -9,17 +9,17 @@ export async function openApp({ settings, db }: App): Promise<void> {
   await db.open();
 }
 
-async function tidyAfterLastRun({ services, library, scanner }: App): Promise<void> {
+async function cleanUpAfterLastRun({ services, library, scanner }: App): Promise<void> {
   const launchedAt = services.clock.now();
   const interruptedPick = await services.gallery.takeInterruptedPick();
   await services.temporaryFiles.sweep({ madeBefore: launchedAt, keep: interruptedPick });
   await scanner.addToLatestDraft(interruptedPick);
-  await library.drafts.forgetUnchanged(launchedAt);
+  await library.drafts.deleteUnchanged(launchedAt);
   await library.trash.eraseExpired();
   await library.pageStore.sweepStrays();
 }
 
-async function tidyOnReturn({ services, library, scanner }: App): Promise<void> {
+async function cleanUpOnReturn({ services, library, scanner }: App): Promise<void> {
   // On iOS a picked photo's copy keeps the photo's own date, so it would look old enough to sweep.
   await scanner.finishAdding();
   // A file shared a moment ago may still be being read by the app that received it.
@@ -33,8 +33,8 @@ async function tidyOnReturn({ services, library, scanner }: App): Promise<void> 
 /** All that can wait until the first screen is up, and then goes on for as long as the app is open. */
 export function startApp(app: App): Unsubscribe {
   const report = (otherwise: string) => (error: unknown) =>
-    app.toasts.show(describeError(error, otherwise));
-  const reportTidying = report('Some old files could not be cleared. Paperpeti will try again.');
+    app.toasts.show(errorMessage(error, otherwise));
+  const reportCleanUp = report('Some old files could not be cleared. Paperpeti will try again.');
 
   function refreshAccounts() {
     void app.session.getState().load();
@@ -42,13 +42,13 @@ export function startApp(app: App): Unsubscribe {
   }
 
   refreshAccounts();
-  tidyAfterLastRun(app).catch(reportTidying);
+  cleanUpAfterLastRun(app).catch(reportCleanUp);
 
   const subscriptions = [
     app.services.lifecycle.onChange((phase) => {
       if (phase !== 'active') return;
       refreshAccounts();
-      tidyOnReturn(app).catch(reportTidying);
+      cleanUpOnReturn(app).catch(reportCleanUp);
     }),
     // "Delete all local data" forgets the entitlement, and the subscription is still the user's.
     app.settings.subscribe((now, before) => now.welcomed && !before.welcomed && refreshAccounts()),

@@ -42,10 +42,10 @@ export async function openPostgres(
     statement_timeout: DEADLINE_MS,
   });
   // With no listener, a database restart ends the process. The pool reports idle connections only.
-  const noteLoss = (error: Error) => logger.warn({ err: error }, 'Lost a database connection');
-  pool.on('error', noteLoss);
-  pool.on('acquire', (client) => client.on('error', noteLoss));
-  pool.on('release', (_error, client) => client.off('error', noteLoss));
+  const logLoss = (error: Error) => logger.warn({ err: error }, 'Lost a database connection');
+  pool.on('error', logLoss);
+  pool.on('acquire', (client) => client.on('error', logLoss));
+  pool.on('release', (_error, client) => client.off('error', logLoss));
   const db = drizzle(pool);
 
   return {

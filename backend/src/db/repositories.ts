@@ -1,15 +1,15 @@
 import type { accounts, attempts, resetCodes, sessions } from './schema';
 
-export type AccountRow = typeof accounts.$inferSelect;
+export type SignInRow = typeof accounts.$inferSelect;
 export type SessionRow = typeof sessions.$inferSelect;
 export type ResetCodeRow = typeof resetCodes.$inferSelect;
 export type AttemptRow = typeof attempts.$inferSelect;
 
 export interface AccountRepository {
   /** False when the email is taken. */
-  create(account: AccountRow): Promise<boolean>;
-  findById(id: string): Promise<AccountRow | null>;
-  findByEmail(email: string): Promise<AccountRow | null>;
+  create(account: SignInRow): Promise<boolean>;
+  findById(id: string): Promise<SignInRow | null>;
+  findByEmail(email: string): Promise<SignInRow | null>;
   /**
    * In one step: uses the code up, sets the password, ends every session and drops the drive link.
    * False, with nothing changed, when the account does not hold that code.

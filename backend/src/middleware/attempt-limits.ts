@@ -6,7 +6,7 @@ import { type Clock, DAY, HOUR, MINUTE } from '../config/time';
 import { resetRequestSchema } from '../contract';
 import type { AttemptRepository } from '../db/repositories';
 import type { KeyedHash } from '../services/keyed-hash';
-import { Refusal } from '../services/refusal';
+import { ApiError } from '../services/api-error';
 import { sessionOf } from './authenticate';
 
 const email = (request: Request) => resetRequestSchema.parse(request.body).email;
@@ -76,7 +76,7 @@ export function createAttemptLimits(deps: {
         const seconds = secondsToWait(request);
         const message = `Too many attempts. Try again ${describeWait(seconds)}.`;
         response.set('Retry-After', String(seconds));
-        next(new Refusal('too_many_attempts', message));
+        next(new ApiError('too_many_attempts', message));
       },
     });
   }

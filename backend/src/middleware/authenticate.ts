@@ -1,7 +1,7 @@
 import type { Request, RequestHandler } from 'express';
 
 import type { SessionRow } from '../db/repositories';
-import { Refusal } from '../services/refusal';
+import { ApiError } from '../services/api-error';
 import type { SessionService } from '../services/session-service';
 
 declare module 'express-serve-static-core' {
@@ -13,7 +13,7 @@ declare module 'express-serve-static-core' {
 export function authenticate(sessions: SessionService): RequestHandler {
   return async (request, _response, next) => {
     const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
-    if (!token) throw new Refusal('signed_out');
+    if (!token) throw new ApiError('signed_out');
     request.session = await sessions.authenticate(token);
     next();
   };

@@ -1,19 +1,19 @@
 import { json, type RequestHandler } from 'express';
 
-import { Refusal } from '../services/refusal';
+import { ApiError } from '../services/api-error';
 
 // Room for the longest drive link, and for no photo.
 const BODY_LIMIT = '16kb';
 
-function toRefusal(error: unknown): Refusal {
+function toApiError(error: unknown): ApiError {
   return error instanceof Error && 'status' in error && error.status === 413
-    ? new Refusal('too_large')
-    : new Refusal('invalid_input', 'The request is not valid JSON.');
+    ? new ApiError('too_large')
+    : new ApiError('invalid_input', 'The request is not valid JSON.');
 }
 
 /** The parser's own errors quote the body, so they go no further than this. */
 export function jsonBody(): RequestHandler {
   const parse = json({ limit: BODY_LIMIT, inflate: false });
   return (request, response, next) =>
-    parse(request, response, (error: unknown) => next(error ? toRefusal(error) : undefined));
+    parse(request, response, (error: unknown) => next(error ? toApiError(error) : undefined));
 }

@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import { ZodError } from 'zod';
 
 import type { ErrorCode, Reply } from '../contract';
-import { Refusal } from '../services/refusal';
+import { ApiError } from '../services/api-error';
 
 const STATUS: Record<ErrorCode, number> = {
   invalid_input: 400,
@@ -31,15 +31,15 @@ export function reply(
 
 /** The one place where a failure becomes a reply. */
 export function replyToErrors(logger: Logger): ErrorRequestHandler {
-  function toRefusal(error: unknown): Refusal {
-    if (error instanceof Refusal) return error;
-    if (error instanceof ZodError) return new Refusal('invalid_input', error.issues[0]?.message);
+  function toApiError(error: unknown): ApiError {
+    if (error instanceof ApiError) return error;
+    if (error instanceof ZodError) return new ApiError('invalid_input', error.issues[0]?.message);
     logger.error({ err: error }, 'A request failed');
-    return new Refusal('unavailable');
+    return new ApiError('unavailable');
   }
 
   return (error, _request, response, _next) => {
-    const { code, message } = toRefusal(error);
+    const { code, message } = toApiError(error);
     const body: Reply = { success: false, data: null, error: { code, message } };
     response.status(STATUS[code]).json(body);
   };

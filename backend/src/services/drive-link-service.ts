@@ -1,6 +1,6 @@
 import type { DriveLink } from '../contract';
 import type { DriveLinkRepository, SessionRow } from '../db/repositories';
-import { Refusal } from './refusal';
+import { ApiError } from './api-error';
 import { seal, unseal } from './sealing';
 
 /** Keeps the link and hands it back. Only phones ever contact the drive. */
@@ -13,7 +13,7 @@ export function createDriveLinkService(driveLinks: DriveLinkRepository, key: Buf
 
     async set(session: SessionRow, link: DriveLink) {
       const sealed = seal(key, session.accountId, JSON.stringify(link));
-      if (!(await driveLinks.save(session, sealed))) throw new Refusal('signed_out');
+      if (!(await driveLinks.save(session, sealed))) throw new ApiError('signed_out');
     },
 
     remove: ({ accountId }: SessionRow) => driveLinks.delete(accountId),

@@ -13,7 +13,7 @@ import type { AccountRepository, ResetCodeRepository } from '../db/repositories'
 import type { KeyedHash } from './keyed-hash';
 import type { Mail, Mailer } from './mailer';
 import { hashPassword } from './passwords';
-import { Refusal } from './refusal';
+import { ApiError } from './api-error';
 import type { SessionService } from './session-service';
 
 function resetMail(to: string, code: string): Mail {
@@ -59,15 +59,15 @@ export function createPasswordResetService(deps: {
 
     async complete({ email, code, password }: PasswordReset) {
       const account = await accounts.findByEmail(email);
-      if (!account) throw new Refusal('wrong_code');
+      if (!account) throw new ApiError('wrong_code');
 
       const { id } = account;
       const codeHash = hashOf(id, code);
-      if ((await resetCodes.spendTry(id, now())) !== codeHash) throw new Refusal('wrong_code');
+      if ((await resetCodes.spendTry(id, now())) !== codeHash) throw new ApiError('wrong_code');
 
       const passwordHash = await hashPassword(password);
       const wasUnused = await accounts.resetPassword({ id, codeHash, passwordHash });
-      if (!wasUnused) throw new Refusal('wrong_code');
+      if (!wasUnused) throw new ApiError('wrong_code');
       return sessions.begin({ ...account, passwordHash });
     },
   };

@@ -2,10 +2,10 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import { type Clock, DAY, later } from '../config/time';
 import type { Session, Tokens } from '../contract';
-import type { AccountRow, SessionRepository, SessionRow } from '../db/repositories';
+import type { SignInRow, SessionRepository, SessionRow } from '../db/repositories';
 import { createAccessTokens } from './access-tokens';
 import type { KeyedHash } from './keyed-hash';
-import { Refusal } from './refusal';
+import { ApiError } from './api-error';
 
 const REFRESH_TOKEN_LIFE = 30 * DAY;
 
@@ -31,17 +31,17 @@ export function createSessionService(deps: {
   const hashesStoodForBy = (token: string) => [token, successorOf(token)].map(hashOf);
 
   return {
-    async begin({ id: accountId, email, passwordHash }: AccountRow): Promise<Session> {
+    async begin({ id: accountId, email, passwordHash }: SignInRow): Promise<Session> {
       const refreshToken = randomBytes(32).toString('base64url');
       const session = { id: randomUUID(), accountId, ...toStored(refreshToken) };
-      if (!(await sessions.create(session, passwordHash))) throw new Refusal('wrong_credentials');
+      if (!(await sessions.create(session, passwordHash))) throw new ApiError('wrong_credentials');
       return { email, accessToken: accessTokens.issue(session.id), refreshToken };
     },
 
     async renew(token: string): Promise<Tokens> {
       const refreshToken = successorOf(token);
       const session = await sessions.renew(hashesStoodForBy(token), toStored(refreshToken), now());
-      if (!session) throw new Refusal('signed_out');
+      if (!session) throw new ApiError('signed_out');
       return { accessToken: accessTokens.issue(session.id), refreshToken };
     },
 
@@ -51,7 +51,7 @@ export function createSessionService(deps: {
     async authenticate(accessToken: string): Promise<SessionRow> {
       const sessionId = accessTokens.readSessionId(accessToken);
       const session = sessionId && (await sessions.findById(sessionId));
-      if (!session) throw new Refusal('signed_out');
+      if (!session) throw new ApiError('signed_out');
       return session;
     },
   };

@@ -1,6 +1,6 @@
 import type { SkTypeface } from '@shopify/react-native-skia';
 import { seededRandom } from '@paperpeti/mobile/test/support/seeded-random';
-import { openDarkroom } from '@/device/imaging/darkroom';
+import { openSkiaScope } from '@/device/imaging/skia-scope';
 import type { SkiaApi } from '@/device/imaging/skia-api';
 import { formatDay } from '@/domain/day';
 import { TYPE_FIELDS } from '@/domain/document-types';
@@ -29,20 +29,20 @@ export function drawPage(
   sample: Sample,
   pageNumber: number,
 ): Jpeg {
-  const darkroom = openDarkroom(skia);
+  const scope = openSkiaScope(skia);
   const random = seededRandom(sample.heading.length);
   const ink = random.pick(INKS);
   const size = sample.type === 'personal' ? CARD : A4;
 
-  const page = darkroom.drawImage(size, (canvas) => {
-    const paint = darkroom.own(skia.Paint());
+  const page = scope.drawImage(size, (canvas) => {
+    const paint = scope.own(skia.Paint());
     function box(colour: string, x: number, y: number, width: number, height: number) {
       paint.setColor(skia.Color(colour));
       canvas.drawRect({ x, y, width, height }, paint);
     }
     function write(text: string, x: number, y: number, fontSize: number, colour = '#222222') {
       paint.setColor(skia.Color(colour));
-      canvas.drawText(text, x, y, paint, darkroom.own(skia.Font(typeface, fontSize)));
+      canvas.drawText(text, x, y, paint, scope.own(skia.Font(typeface, fontSize)));
     }
 
     box('#FCFBF7', 0, 0, size.width, size.height);
@@ -75,7 +75,7 @@ export function drawPage(
     }
   });
 
-  const jpeg = darkroom.encode(page, PAGE_FORMAT.quality);
-  darkroom.close();
+  const jpeg = scope.encode(page, PAGE_FORMAT.quality);
+  scope.close();
   return jpeg;
 }

@@ -74,5 +74,5 @@ export async function capture({ page, find, tap, type, see, picture, command }: 
 
   await page.goto(`${page.url()}?damaged-database`);
   await see('could not be opened');
-  await picture('database-problem');
+  await picture('database-error');
 }

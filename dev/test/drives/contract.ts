@@ -82,7 +82,7 @@ export function testDriveContract(makeSubject: (t: TestContext) => Promise<Subje
     const { drive, upload, put, download, dropAfter } = await setUp(t);
     await upload([0, 500_000]);
     dropAfter(200_000);
-    await assert.rejects(put(500_000, PAGE.length), { reason: 'offline' });
+    await assert.rejects(put(500_000, PAGE.length), { code: 'offline' });
 
     assert.equal(await drive.queryOffset(SESSION), 500_000);
     await put(500_000, PAGE.length);
@@ -94,7 +94,7 @@ export function testDriveContract(makeSubject: (t: TestContext) => Promise<Subje
     await upload([0, 300_000], [300_000, PAGE.length]);
     const held: Uint8Array[] = [];
     dropAfter(700_000);
-    await assert.rejects(download(PAGE_ID, PAGE.length, held), { reason: 'offline' });
+    await assert.rejects(download(PAGE_ID, PAGE.length, held), { code: 'offline' });
 
     assert(Buffer.concat(held).length >= 300_000);
     assert(PAGE.equals(await download(PAGE_ID, PAGE.length, held)));
@@ -109,7 +109,7 @@ export function testDriveContract(makeSubject: (t: TestContext) => Promise<Subje
   test('a page that was only partly sent is missing', async (t) => {
     const { upload, download } = await setUp(t);
     await upload([0, 1000]);
-    await assert.rejects(download(PAGE_ID, PAGE.length), { reason: 'missing' });
+    await assert.rejects(download(PAGE_ID, PAGE.length), { code: 'missing' });
   });
 
   test('an upload whose page was deleted must be started again', async (t) => {
@@ -117,7 +117,7 @@ export function testDriveContract(makeSubject: (t: TestContext) => Promise<Subje
     await upload([0, 1000]);
     await drive.delete(PAGE_ID);
     assert.equal(await drive.queryOffset(SESSION), null);
-    await assert.rejects(put(1000, 2000), { reason: 'missing' });
+    await assert.rejects(put(1000, 2000), { code: 'missing' });
   });
 
   test('deleting a page that is not there does nothing', async (t) => {
@@ -150,7 +150,7 @@ export function testDriveContract(makeSubject: (t: TestContext) => Promise<Subje
     const { drive, dropAfter } = await setUp(t);
     const earlier = await drive.putManifest(MANIFEST);
     dropAfter(20_000);
-    await assert.rejects(drive.putManifest(MANIFEST.repeat(1000)), { reason: 'offline' });
+    await assert.rejects(drive.putManifest(MANIFEST.repeat(1000)), { code: 'offline' });
     assert.deepEqual((await drive.findManifest())[0], earlier);
   });
 
@@ -158,13 +158,13 @@ export function testDriveContract(makeSubject: (t: TestContext) => Promise<Subje
     const { drive, download } = await setUp(t);
     const { fileId, size } = await drive.putManifest(MANIFEST);
     await drive.delete(fileId);
-    await assert.rejects(download(fileId, size), { reason: 'missing' });
+    await assert.rejects(download(fileId, size), { code: 'missing' });
   });
 
   test('a stopped backup sends nothing more', async (t) => {
     const { drive, stop, files } = await setUp(t);
     stop.abort();
-    await assert.rejects(drive.putManifest(MANIFEST), { reason: 'aborted' });
+    await assert.rejects(drive.putManifest(MANIFEST), { code: 'aborted' });
     assert.equal(files().size, 0);
   });
 
@@ -172,7 +172,7 @@ export function testDriveContract(makeSubject: (t: TestContext) => Promise<Subje
     const { drives, link } = await setUp(t);
     const drive = drives.open(async () => ({ ...link, password: 'withdrawn' }));
     await drive.signIn();
-    await assert.rejects(drive.findManifest(), { reason: 'revoked' });
+    await assert.rejects(drive.findManifest(), { code: 'revoked' });
   });
 
   test('linking accepts the right login, and writes nothing', async (t) => {
@@ -184,7 +184,7 @@ export function testDriveContract(makeSubject: (t: TestContext) => Promise<Subje
   test('linking names a wrong password', async (t) => {
     const { drives, link } = await setUp(t);
     await assert.rejects(drives.check({ ...link, password: 'mistyped' }), {
-      reason: 'wrong_login',
+      code: 'wrong_login',
     });
   });
 }

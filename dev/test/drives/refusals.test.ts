@@ -15,7 +15,7 @@ async function signInTo(t: TestContext, startServer: () => Promise<LocalDrive>) 
 
 test('nginx on its defaults refuses a file above 1 MiB as too large', async (t) => {
   const { drive } = await signInTo(t, startNginx);
-  await assert.rejects(drive.putManifest(' '.repeat(2 ** 20 + 1)), { reason: 'too_large' });
+  await assert.rejects(drive.putManifest(' '.repeat(2 ** 20 + 1)), { code: 'file_too_large' });
 });
 
 for (const [name, startServer] of Object.entries({
@@ -26,6 +26,6 @@ for (const [name, startServer] of Object.entries({
   test(`backup cannot be turned on in a folder that ${name} may only read`, async (t) => {
     const { drive, folder } = await signInTo(t, startServer);
     await chmod(folder, 0o555);
-    await assert.rejects(drive.prepare(), { reason: /^(read_only|refused)$/ });
+    await assert.rejects(drive.prepare(), { code: /^(read_only|refused)$/ });
   });
 }

@@ -7,7 +7,7 @@ import {
 import axios, { type AxiosResponse } from 'axios';
 import { z } from 'zod';
 
-import { AccountError } from '@/domain/account-error';
+import { AccountError } from '@/domain/errors/account-error';
 import type { Accounts, Session, SessionKeeper } from '@/services/accounts';
 
 interface Call<Data> {
@@ -18,8 +18,7 @@ interface Call<Data> {
 }
 
 const DEADLINE_MS = 20_000;
-const SERVER_TROUBLE = [500, 502, 503, 504];
-const NO_SERVER = 'This version of Paperpeti has no server to sign in to. Update the app.';
+const SERVER_ERRORS = [500, 502, 503, 504];
 const noData = z.null();
 
 const post = <Data>(path: string, body: object, reply: z.ZodType<Data>): Call<Data> => ({
@@ -30,14 +29,14 @@ const post = <Data>(path: string, body: object, reply: z.ZodType<Data>): Call<Da
 });
 
 const isRefusedToken = (error: unknown) =>
-  error instanceof AccountError && error.reason === 'signed_out';
+  error instanceof AccountError && error.code === 'signed_out';
 
 function readReply<Data>(response: AxiosResponse<unknown>, expected: z.ZodType<Data>): Data {
   const { data: reply } = replyEnvelope.safeParse(response.data);
   // Something else answered: a gateway whose server is down, or a Wi-Fi login page.
   if (!reply)
-    throw new AccountError(SERVER_TROUBLE.includes(response.status) ? 'unavailable' : 'offline');
-  if (!reply.success) throw new AccountError(reply.error.code, reply.error.message);
+    throw new AccountError(SERVER_ERRORS.includes(response.status) ? 'unavailable' : 'offline');
+  if (!reply.success) throw new AccountError(reply.error.code, reply.error);
 
   const content = expected.safeParse(reply.data);
   if (!content.success) throw new AccountError('unavailable');
@@ -55,7 +54,7 @@ export function createAccountsClient(options: {
   const renewalsUnderWay = new Map<string, Promise<string>>();
 
   async function send<Data>(call: Call<Data>, accessToken?: string): Promise<Data> {
-    if (!baseUrl) throw new AccountError('unavailable', NO_SERVER);
+    if (!baseUrl) throw new AccountError('no_server');
     // A timer of our own, since a platform's timeout can start again with every byte that arrives.
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), deadlineMs);

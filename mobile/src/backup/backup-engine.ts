@@ -4,7 +4,7 @@ import { queueEdits, requeue } from '@/db/backup/queue';
 import { forgetTarget } from '@/db/backup/target';
 import { emptyWriteAheadLog } from '@/db/upkeep';
 import type { CheckResult } from '@/domain/backup-status';
-import { Problem } from '@/domain/problem';
+import { UserError } from '@/domain/errors/user-error';
 import { watchForBackup } from './backup-triggers';
 import type { BackupDependencies } from './dependencies';
 import { createGate, OBSTACLE_MESSAGES } from './gate';
@@ -14,7 +14,6 @@ import { createTurns } from './turns';
 
 // iOS allows a background task a few minutes, and gives no warning before it ends one.
 const BACKGROUND_LIMIT_MS = 2 * millisecondsInMinute;
-const HELD = 'A restore is under way. Pause it or let it finish, and try again.';
 
 export type BackupEngine = ReturnType<typeof createBackupEngine>;
 
@@ -63,7 +62,7 @@ export function createBackupEngine(dependencies: BackupDependencies) {
   async function check(signal: AbortSignal): Promise<CheckResult> {
     try {
       const obstacle = await gate.findObstacle();
-      if (obstacle) throw new Problem(OBSTACLE_MESSAGES[obstacle.phase]);
+      if (obstacle) throw new UserError(OBSTACLE_MESSAGES[obstacle.phase]);
       return await runner.run(signal, (run) =>
         checkBackup(run, (progress) => runner.show({ phase: 'checking', ...progress })),
       );
@@ -94,8 +93,8 @@ export function createBackupEngine(dependencies: BackupDependencies) {
 
     /** Resolves once the drive has taken a trial file and everything is queued. */
     async turnOn(): Promise<void> {
-      if (holds > 0) throw new Problem(HELD);
-      if (!(await premium.isActive())) throw new Problem(OBSTACLE_MESSAGES.lapsed);
+      if (holds > 0) throw new UserError('restore_under_way');
+      if (!(await premium.isActive())) throw new UserError(OBSTACLE_MESSAGES.lapsed);
       await turns.take(async (signal) => {
         const { drive } = await runner.signIn(signal);
         await drive.prepare();
@@ -125,7 +124,7 @@ export function createBackupEngine(dependencies: BackupDependencies) {
     },
 
     async checkBackup(): Promise<CheckResult> {
-      if (holds > 0) throw new Problem(HELD);
+      if (holds > 0) throw new UserError('restore_under_way');
       return turns.takeOver(check);
     },
 

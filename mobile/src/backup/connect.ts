@@ -1,5 +1,5 @@
 import { adoptTarget, isCurrentTarget } from '@/db/backup/target';
-import { DriveError } from '@/domain/drive-error';
+import { DriveError } from '@/domain/errors/drive-error';
 import type { CloudDrive } from '@/services/cloud-drive';
 import type { SharedDependencies } from './dependencies';
 import { persistentDrive } from './persistent-drive';

@@ -1,16 +1,16 @@
 import type { BackupStatus } from '@/domain/backup-status';
-import { NO_CONNECTION } from '@/domain/problem';
+import { errorMessage, UserError } from '@/domain/errors/user-error';
 import type { BackupDependencies } from './dependencies';
 
 export type Gate = ReturnType<typeof createGate>;
 type Obstacle = Extract<BackupStatus, { phase: keyof typeof OBSTACLE_MESSAGES }>;
 
 export const OBSTACLE_MESSAGES = {
-  off: 'Turn backup on first.',
-  lapsed: 'Backup needs Premium. Subscribe to back up your documents.',
-  offline: NO_CONNECTION,
-  waiting_for_wifi: 'Backup is set to Wi-Fi only. Connect to Wi-Fi, or turn that off.',
-};
+  off: 'backup_off',
+  lapsed: 'needs_premium',
+  offline: 'offline',
+  waiting_for_wifi: 'needs_wifi',
+} as const;
 
 /** Says whether backup may use the network at this moment. */
 export function createGate({ settings, premium, network }: BackupDependencies) {
@@ -22,7 +22,8 @@ export function createGate({ settings, premium, network }: BackupDependencies) {
     if (!(await premium.isActive())) return { phase: 'lapsed' };
 
     const connection = await network.connection();
-    if (connection === 'none') return { phase: 'offline', message: NO_CONNECTION };
+    if (connection === 'none')
+      return { phase: 'offline', message: errorMessage(new UserError('offline')) };
     const mustWait = connection === 'mobile' && wifiOnly && !isMobileDataAllowed;
     return mustWait ? { phase: 'waiting_for_wifi' } : null;
   }

@@ -4,7 +4,7 @@ import {
   noteDamagedManifests,
   readIndexedSizes,
 } from '@/db/backup/manifest-files';
-import { DriveError, isDriveError } from '@/domain/drive-error';
+import { DriveError, isDriveError } from '@/domain/errors/drive-error';
 import { parseManifest } from '@/domain/manifest';
 import type { ManifestFile } from '@/services/cloud-drive';
 import type { DriveRun } from './connect';

@@ -1,4 +1,4 @@
-import { isDriveError } from '@/domain/drive-error';
+import { isDriveError } from '@/domain/errors/drive-error';
 import type { CloudDrive, Download } from '@/services/cloud-drive';
 
 // So many cuts in a row mean that there is no connection, whatever the phone says.

@@ -4,7 +4,7 @@ import { clearPause, writePause } from '@/db/backup/pause';
 import { emptyQueue, queueEdits, requeue } from '@/db/backup/queue';
 import { setbackOf } from '@/domain/backup-setback';
 import type { BackupStatus } from '@/domain/backup-status';
-import { isDriveError } from '@/domain/drive-error';
+import { isDriveError } from '@/domain/errors/drive-error';
 import { connect } from './connect';
 import type { BackupDependencies } from './dependencies';
 import type { Gate } from './gate';

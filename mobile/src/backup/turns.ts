@@ -4,11 +4,11 @@ type Work<Result> = (signal: AbortSignal) => Promise<Result>;
 
 /** Runs one piece of work at a time. */
 export function createTurns() {
-  const inTurn = pLimit(1);
+  const enqueue = pLimit(1);
   let stopper = new AbortController();
   let shared: Promise<void> | null = null;
 
-  const take = <Result>(work: Work<Result>): Promise<Result> => inTurn(work, stopper.signal);
+  const take = <Result>(work: Work<Result>): Promise<Result> => enqueue(work, stopper.signal);
 
   /** Tells the work under way, and all that is waiting, to stop. Later turns still wait for it. */
   function interrupt(): void {

@@ -35,7 +35,7 @@ export function createDatabase(
   openSql: () => Promise<SqlConnection>,
   { beforeCreating }: { beforeCreating?: () => Promise<void> } = {},
 ): Database {
-  const inTurn = pLimit(1);
+  const enqueue = pLimit(1);
   const listeners = new Set<(topic: Topic) => void>();
   let connection: SqlConnection | undefined;
 
@@ -53,7 +53,7 @@ export function createDatabase(
   }
 
   const read: Database['read'] = (work) =>
-    inTurn(async () => {
+    enqueue(async () => {
       connection ??= await connect();
       return work(connection);
     });

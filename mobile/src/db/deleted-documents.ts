@@ -1,7 +1,7 @@
 import type { DocumentSummary } from '@/domain/document';
 import type { Sql } from '@/services/sql';
 import { editDocuments } from './document-edits';
-import { noteRemovedPages, renewPageIds } from './pages';
+import { recordRemovedPages, renewPageIds } from './pages';
 import { ROWS_PER_FETCH, SUMMARY_COLUMNS } from './search';
 import { refreshSearchText } from './search-text';
 import { JSON_LIST, selectNumber, selectValues } from './select';
@@ -13,7 +13,7 @@ export interface DeletedSummary extends DocumentSummary {
 
 export async function markDeleted(sql: Sql, ids: string[], now: number): Promise<void> {
   await editDocuments(sql, ids, now, { deleted_at: now });
-  await noteRemovedPages(sql, ids);
+  await recordRemovedPages(sql, ids);
 }
 
 export async function markRecovered(

@@ -1,4 +1,4 @@
-import { Problem } from '@/domain/problem';
+import { UserError } from '@/domain/errors/user-error';
 import type { Sql } from '@/services/sql';
 import { MIGRATIONS } from './migrations';
 import { selectNumber } from './select';
@@ -13,7 +13,7 @@ export function readVersion(sql: Sql): Promise<number> {
 export async function migrate(sql: Sql, migrations: readonly string[] = MIGRATIONS): Promise<void> {
   const applied = await readVersion(sql);
   if (applied > migrations.length) {
-    throw new Problem('Your papers were saved by a newer Paperpeti. Update the app to open them.');
+    throw new UserError('newer_database');
   }
   for (const [index, migration] of migrations.entries()) {
     if (index < applied) continue;

@@ -9,7 +9,7 @@ export const PAGES_AS_JSON = `(
   FROM pages WHERE document_id = documents.id)`;
 
 /** Tells backup that the documents' pages, other than those kept, should leave the drive. */
-export async function noteRemovedPages(
+export async function recordRemovedPages(
   sql: Sql,
   documentIds: string[],
   keptPageIds: string[] = [],
@@ -25,7 +25,7 @@ export async function noteRemovedPages(
 
 export async function writePages(sql: Sql, documentId: string, pages: Page[]): Promise<void> {
   const pageIds = pages.map((page) => page.id);
-  await noteRemovedPages(sql, [documentId], pageIds);
+  await recordRemovedPages(sql, [documentId], pageIds);
   await sql.run(`DELETE FROM pages WHERE document_id = ? AND id NOT IN ${JSON_LIST}`, [
     documentId,
     JSON.stringify(pageIds),

@@ -106,7 +106,7 @@ export function listCountedTags(sql: Sql): Promise<CountedTag[]> {
   );
 }
 
-export function listRecentTags(sql: Sql): Promise<string[]> {
+export function listTagsByLastUse(sql: Sql): Promise<string[]> {
   return selectValues(
     sql,
     `SELECT name AS value FROM tags

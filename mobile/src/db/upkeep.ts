@@ -1,7 +1,7 @@
 import type { Sql } from '@/services/sql';
 import { selectNumber, selectValues } from './select';
 
-interface LibraryFigures {
+interface LibraryStats {
   documents: number;
   pages: number;
   /** Pages, those in Recently deleted included, and the database. */
@@ -15,7 +15,7 @@ export function countOnlyOnPhone(sql: Sql): Promise<number> {
   return selectNumber(sql, `${COUNT_LIVE} AND backup_state <> 'backed_up'`);
 }
 
-export async function readLibraryFigures(sql: Sql): Promise<LibraryFigures> {
+export async function readLibraryStats(sql: Sql): Promise<LibraryStats> {
   return {
     documents: await selectNumber(sql, COUNT_LIVE),
     pages: await selectNumber(

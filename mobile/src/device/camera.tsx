@@ -2,7 +2,7 @@ import { CameraView, Camera as ExpoCamera } from 'expo-camera';
 import { useImperativeHandle, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { DRAFT_PHOTO_FORMAT } from '@/domain/image';
-import { Problem } from '@/domain/problem';
+import { UserError } from '@/domain/errors/user-error';
 import type { Camera, ViewfinderProps } from '@/services/photos';
 
 // Android would use the whole sensor, 50 MP or more. iOS takes only its own presets.
@@ -14,7 +14,7 @@ function Viewfinder({ ref, torch, onReady, onError }: ViewfinderProps) {
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       const photo = await view.current?.takePictureAsync({ quality: DRAFT_PHOTO_FORMAT.quality });
-      if (!photo) throw new Problem('The camera closed before it took the photo. Try again.');
+      if (!photo) throw new UserError('camera_closed');
       return photo.uri;
     },
   }));

@@ -1,5 +1,5 @@
 import { File, type Directory } from 'expo-file-system';
-import { Problem, STORAGE_FULL } from '@/domain/problem';
+import { UserError } from '@/domain/errors/user-error';
 
 /** In the system's cache: where files wait while another app reads them. */
 export const SHARED_FOLDER = 'Shared';
@@ -23,7 +23,7 @@ export function writeWhole(file: File, bytes: Uint8Array): void {
   try {
     file.write(bytes);
     // On a nearly full disk, Android writes what fits and reports no error.
-    if (file.size !== bytes.length) throw new Problem(STORAGE_FULL);
+    if (file.size !== bytes.length) throw new UserError('storage_full');
   } catch (error) {
     deleteIfPresent(file);
     throw error;

@@ -3,13 +3,11 @@ import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import pLimit from 'p-limit';
 import { shrinkToFit, type JpegFormat } from '@/domain/image';
-import { Problem, STORAGE_FULL } from '@/domain/problem';
+import { UserError } from '@/domain/errors/user-error';
 import type { ImageCompressor } from '@/services/photos';
 import { deleteIfPresent } from './file-access';
 import type { SkiaApi } from './imaging/skia-api';
 import { layOnWhite, mayBeTransparent } from './transparency';
-
-const UNREADABLE = 'This image could not be opened. Choose another, or take a photo.';
 
 const LAST_BYTES = {
   [SaveFormat.JPEG]: [0xff, 0xd9],
@@ -60,7 +58,7 @@ async function loadUpright(uri: string, longestEdge: number, own: Own): Promise<
     if (Math.max(image.width, image.height) <= longestEdge) return image;
     return own(await context.resize(shrinkToFit(image, longestEdge)).renderAsync());
   } catch (cause) {
-    throw new Problem(UNREADABLE, { cause });
+    throw new UserError('image_not_opened');
   }
 }
 
@@ -70,7 +68,7 @@ async function encode(image: ImageRef, format: keyof typeof LAST_BYTES, quality:
   const copy = new File(uri);
   const bytes = await copy.bytes().finally(() => deleteIfPresent(copy));
   // When the disk fills up, Android hands back half an image and reports no error.
-  if (!endsWith(bytes, LAST_BYTES[format])) throw new Problem(STORAGE_FULL);
+  if (!endsWith(bytes, LAST_BYTES[format])) throw new UserError('storage_full');
   return { bytes, width, height };
 }
 

@@ -1,6 +1,6 @@
 import { File, FileMode } from 'expo-file-system';
 import type { Jpeg } from '@/domain/image';
-import { openDarkroom, sizeOf } from './imaging/darkroom';
+import { openSkiaScope, sizeOf } from './imaging/skia-scope';
 import type { SkiaApi } from './imaging/skia-api';
 
 /** How PNG, WebP and GIF files begin. The extension that the gallery gives cannot be trusted. */
@@ -17,15 +17,15 @@ export function mayBeTransparent(uri: string): boolean {
 
 /** Android's JPEG encoder turns a clear background black, which would hide black print. */
 export function layOnWhite(skia: SkiaApi, png: Uint8Array, quality: number): Jpeg {
-  const darkroom = openDarkroom(skia);
+  const scope = openSkiaScope(skia);
   try {
-    const image = darkroom.decode(png);
-    const onWhite = darkroom.drawImage(sizeOf(image), (canvas) => {
+    const image = scope.decode(png);
+    const onWhite = scope.drawImage(sizeOf(image), (canvas) => {
       canvas.drawColor(skia.Color('white'));
       canvas.drawImage(image, 0, 0);
     });
-    return darkroom.encode(onWhite, quality);
+    return scope.encode(onWhite, quality);
   } finally {
-    darkroom.close();
+    scope.close();
   }
 }

@@ -2,7 +2,7 @@ import { LIMITS } from '@/constants/limits';
 import { type Adjustment, NO_ADJUSTMENT } from '@/domain/adjustment';
 import { type DraftPage, fileNamesOf } from '@/domain/draft';
 import { DRAFT_PHOTO_FORMAT, type Jpeg, PAGE_FORMAT } from '@/domain/image';
-import { isStorageFull, Problem } from '@/domain/problem';
+import { isStorageFull, UserError } from '@/domain/errors/user-error';
 import { changeDraft } from './change-draft';
 import type { LibraryDependencies } from './dependencies';
 
@@ -31,10 +31,7 @@ export function createDraftPages(dependencies: LibraryDependencies) {
       return await compressor.toJpeg(uri, DRAFT_PHOTO_FORMAT);
     } catch (error) {
       if (isStorageFull(error)) throw error;
-      throw new Problem(
-        'That image could not be read. Try another one, or take a photo of the page.',
-        { cause: error },
-      );
+      throw new UserError('image_unreadable');
     } finally {
       await temporaryFiles.discard(uri);
     }
@@ -58,8 +55,7 @@ export function createDraftPages(dependencies: LibraryDependencies) {
     async add(draftId: string, uri: string): Promise<DraftPage> {
       const added = await storeAsPage(await readPhoto(uri));
       const append = (pages: DraftPage[]) => {
-        if (pages.length >= LIMITS.pagesPerDocument)
-          throw new Problem(`A document can have at most ${LIMITS.pagesPerDocument} pages.`);
+        if (pages.length >= LIMITS.pagesPerDocument) throw new UserError('too_many_pages');
         return [...pages, added];
       };
       await changePages(draftId, append, [added]);

@@ -9,7 +9,7 @@ import {
 import { catchUp } from '@/domain/catch-up';
 import type { DocumentForm } from '@/domain/document-form';
 import { draftOf, fileNamesOf } from '@/domain/draft';
-import { Problem } from '@/domain/problem';
+import { UserError } from '@/domain/errors/user-error';
 import { changeDraft } from './change-draft';
 import type { LibraryDependencies } from './dependencies';
 import { saveDraft } from './save-draft';
@@ -29,7 +29,7 @@ export function createDrafts(dependencies: LibraryDependencies) {
     startEdit(documentId: string): Promise<void> {
       return db.write('draft', async (sql) => {
         const record = await readDocument(sql, documentId);
-        if (!record) throw new Problem('This document has been deleted.');
+        if (!record) throw new UserError('document_deleted');
         const unfinished = await readDraft(sql, documentId);
         await writeDraft(
           sql,
@@ -46,7 +46,7 @@ export function createDrafts(dependencies: LibraryDependencies) {
     save: (id: string, form: DocumentForm) => saveDraft(dependencies, id, form),
 
     /** Drops the drafts that were opened and left with nothing in them worth keeping. */
-    forgetUnchanged: (openedBefore: number) =>
+    deleteUnchanged: (openedBefore: number) =>
       db.write('draft', (sql) => deleteUnchangedDrafts(sql, openedBefore)),
 
     async discard(id: string): Promise<void> {

@@ -9,16 +9,15 @@ import {
 } from '@/db/folders';
 import { refreshSearchText } from '@/db/search-text';
 import { type Folder, folderNameSchema } from '@/domain/folder';
-import { Problem } from '@/domain/problem';
-import { parseOrRefuse } from '@/domain/validation';
+import { UserError } from '@/domain/errors/user-error';
+import { parseOrThrow } from '@/domain/validation';
 import type { Sql } from '@/services/sql';
 import type { LibraryDependencies } from './dependencies';
 
 async function nameFolder(sql: Sql, id: string, typedName: string): Promise<Folder> {
-  const name = parseOrRefuse(folderNameSchema, typedName);
+  const name = parseOrThrow(folderNameSchema, typedName);
   const namesake = await findFolderNamed(sql, name);
-  if (namesake && namesake.id !== id)
-    throw new Problem(`There is already a folder named ${namesake.name}.`);
+  if (namesake && namesake.id !== id) throw new UserError('folder_exists', { name: namesake.name });
   return { id, name };
 }
 

@@ -6,7 +6,7 @@ import { dayOf } from '@/domain/day';
 import { type DocumentDetails, type DocumentRecord, nextUpdatedAt } from '@/domain/document';
 import { type DocumentForm, readForm } from '@/domain/document-form';
 import { fileNamesOf } from '@/domain/draft';
-import { Problem } from '@/domain/problem';
+import { UserError } from '@/domain/errors/user-error';
 import type { LibraryDependencies } from './dependencies';
 
 /** "Paid" belongs to one deadline: a new date, or a new kind of date, starts afresh. */
@@ -32,12 +32,12 @@ export async function saveDraft(
     const [stored] = await deleteDrafts(sql, [id]);
     // A second tap on Save finds the draft gone and the document there.
     if (!stored && previous) return [];
-    if (!stored) throw new Problem('This draft has been discarded.');
+    if (!stored) throw new UserError('draft_gone');
 
     const draft = catchUp({ ...stored, form }, previous);
     const { details, errors } = readForm(draft.form);
-    if (!details) throw new Problem(Object.values(errors).join(' '));
-    if (draft.pages.length === 0) throw new Problem('Add at least one page before saving.');
+    if (!details) throw new UserError('broken_rule', { rule: Object.values(errors)[0] ?? '' });
+    if (draft.pages.length === 0) throw new UserError('no_pages');
 
     const now = clock.now();
     const record: DocumentRecord = {

@@ -6,10 +6,9 @@ import {
   detachTags,
   listTaggedDocuments,
 } from '@/db/tags';
-import { countOf } from '@/domain/numbers';
-import { Problem } from '@/domain/problem';
+import { UserError } from '@/domain/errors/user-error';
 import { singleTagSchema, tagListSchema } from '@/domain/tags';
-import { parseOrRefuse } from '@/domain/validation';
+import { parseOrThrow } from '@/domain/validation';
 import type { Sql } from '@/services/sql';
 import type { LibraryDependencies } from './dependencies';
 
@@ -22,16 +21,14 @@ export function createTagging({ db, clock, crypto }: LibraryDependencies) {
   async function retag(sql: Sql, ids: string[], { add, remove }: TagChanges): Promise<void> {
     const now = clock.now();
     const lostTags = await detachTags(sql, ids, remove);
-    await attachTags(sql, ids, parseOrRefuse(tagListSchema, add), {
+    await attachTags(sql, ids, parseOrThrow(tagListSchema, add), {
       now,
       randomId: () => crypto.randomId(),
     });
 
     const overfull = await countDocumentsWithMoreTagsThan(sql, ids, LIMITS.tagsPerDocument);
     if (overfull > 0) {
-      throw new Problem(
-        `${countOf(overfull, 'document')} would have more than ${LIMITS.tagsPerDocument} tags, so nothing was changed.`,
-      );
+      throw new UserError('too_many_tags', { documents: overfull });
     }
     await markRetagged(sql, add.length > 0 ? ids : lostTags, now);
   }
@@ -47,7 +44,7 @@ export function createTagging({ db, clock, crypto }: LibraryDependencies) {
 
     /** Renaming onto another tag's name makes the two one. */
     async rename(name: string, typedName: string): Promise<void> {
-      const newName = parseOrRefuse(singleTagSchema, typedName);
+      const newName = parseOrThrow(singleTagSchema, typedName);
       if (newName !== name) await replaceEverywhere(name, [newName]);
     },
 

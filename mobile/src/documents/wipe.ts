@@ -1,5 +1,5 @@
 import { deleteEveryRow, shrinkFiles } from '@/db/upkeep';
-import { isStorageFull } from '@/domain/problem';
+import { isStorageFull } from '@/domain/errors/user-error';
 import type { LibraryDependencies } from './dependencies';
 
 /** Leaves no row, file or trace of deleted text. It records no deletion, so the drive is untouched. */

@@ -11,14 +11,14 @@ export type Corners = readonly [
   bottomLeft: Point,
 ];
 
-export type Look = 'original' | 'clean' | 'black_and_white';
+export type PageFilter = 'original' | 'clean' | 'black_and_white';
 
-/** How a photo becomes a page: cut out along the corners, then turned, then given a look. */
+/** How a photo becomes a page: cut out along the corners, then turned, then given a filter. */
 export interface Adjustment {
   corners: Corners;
   /** Clockwise, from 0 to 3. */
   quarterTurns: number;
-  look: Look;
+  filter: PageFilter;
 }
 
 export const WHOLE_PHOTO: Corners = [
@@ -31,7 +31,7 @@ export const WHOLE_PHOTO: Corners = [
 export const NO_ADJUSTMENT: Adjustment = {
   corners: WHOLE_PHOTO,
   quarterTurns: 0,
-  look: 'original',
+  filter: 'original',
 };
 
 /** Moves one corner, and stops it at the edge of the photo. */

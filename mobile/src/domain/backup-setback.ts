@@ -1,8 +1,8 @@
 import type { PauseReason, Setback } from './backup-status';
-import { DriveError, type DriveErrorReason } from './drive-error';
-import { describeError } from './problem';
+import { DriveError, type DriveErrorCode } from './errors/drive-error';
+import { errorMessage } from './errors/user-error';
 
-const PAUSE_REASONS: Partial<Record<DriveErrorReason, PauseReason>> = {
+const PAUSE_REASONS: Partial<Record<DriveErrorCode, PauseReason>> = {
   full: 'full',
   refused: 'full',
   revoked: 'revoked',
@@ -14,10 +14,10 @@ const PAUSE_REASONS: Partial<Record<DriveErrorReason, PauseReason>> = {
 };
 
 export function setbackOf(error: unknown): Setback {
-  const message = describeError(error);
+  const message = errorMessage(error);
   if (!(error instanceof DriveError)) return { phase: 'error', message };
-  if (error.reason === 'offline') return { phase: 'offline', message };
+  if (error.code === 'offline') return { phase: 'offline', message };
 
-  const reason = PAUSE_REASONS[error.reason];
+  const reason = PAUSE_REASONS[error.code];
   return reason ? { phase: 'paused', reason, message } : { phase: 'error', message };
 }

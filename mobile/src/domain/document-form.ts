@@ -5,7 +5,7 @@ import type { Day } from './day';
 import type { DocumentDetails } from './document';
 import { type DocumentType, TYPE_FIELDS, type TypeField, typeHasField } from './document-types';
 import { addTypedTags, tagListSchema } from './tags';
-import { textUpTo, tidyParagraphs } from './text';
+import { textUpTo, normaliseParagraphs } from './text';
 import { type FieldErrors, findFieldErrors } from './validation';
 
 /** A document's details exactly as typed so far. */
@@ -89,7 +89,7 @@ const typedTextSchema = z.object({
   referenceNo: optionalLine,
   party: optionalLine,
   contactName: optionalLine,
-  note: textUpTo(LIMITS.note, tidyParagraphs),
+  note: textUpTo(LIMITS.note, normaliseParagraphs),
   tags: tagListSchema,
 });
 

@@ -1,4 +1,4 @@
-import { tidyLine } from './text';
+import { normaliseLine } from './text';
 
 // What Android, iOS or Windows forbid in a name, what a file address would misread, and the
 // invisible marks that can make a name read backwards.
@@ -7,7 +7,7 @@ const UNSAFE = /[/\\:*?"<>|#%\u202a-\u202e\u2066-\u2069]/g;
 const MAX_CHARACTERS = 60;
 
 export function safeFileName(title: string, extension: string): string {
-  const characters = [...tidyLine(title).replace(UNSAFE, '-')].slice(0, MAX_CHARACTERS);
+  const characters = [...normaliseLine(title).replace(UNSAFE, '-')].slice(0, MAX_CHARACTERS);
   const stem = characters.join('').replace(/^[.\s-]+|[.\s]+$/g, '');
   return `${stem || 'Document'}.${extension}`;
 }

@@ -4,7 +4,7 @@ import { LIMITS } from '@/constants/limits';
 import type { DocumentRecord } from './document';
 import { DOCUMENT_TYPES } from './document-types';
 import { pageFileId } from './drive-layout';
-import { Problem } from './problem';
+import { UserError } from './errors/user-error';
 
 export const MANIFEST_VERSION = 1;
 
@@ -121,7 +121,7 @@ function parseJson(json: string): unknown {
 export function parseManifest(json: string): Manifest | null {
   const content = parseJson(json);
   if (newerManifest.safeParse(content).success) {
-    throw new Problem('This backup was made by a newer Paperpeti. Update the app to use it.');
+    throw new UserError('newer_backup');
   }
   return manifest.safeParse(content).data ?? null;
 }

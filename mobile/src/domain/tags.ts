@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '@/constants/limits';
-import { caseless, countCharacters, tidyLine } from './text';
+import { caseless, countCharacters, normaliseLine } from './text';
 
 /** A tag never holds one of these, which keeps the list of tags in an export unambiguous. */
 export const TAG_SEPARATOR = /[,;\n]/;
@@ -9,7 +9,7 @@ export const TAG_SEPARATOR = /[,;\n]/;
 export function addTypedTags(tags: string[], typed: string): string[] {
   const typedTags = typed
     .split(TAG_SEPARATOR)
-    .map((tag) => caseless(tidyLine(tag)).replace(/^[#\s]+/, ''))
+    .map((tag) => caseless(normaliseLine(tag)).replace(/^[#\s]+/, ''))
     .filter((tag) => tag !== '');
   return [...new Set([...tags, ...typedTags])];
 }

@@ -8,12 +8,12 @@ export function toAsciiDigits(text: string): string {
   return text.replace(INDIC_DIGITS, (digit) => String((digit.charCodeAt(0) % 16) - 6));
 }
 
-export function tidyParagraphs(text: string): string {
+export function normaliseParagraphs(text: string): string {
   return text.replace(CONTROLS_EXCEPT_SPACING, '').trim();
 }
 
-export function tidyLine(text: string): string {
-  return tidyParagraphs(text).replace(/\s+/g, ' ');
+export function normaliseLine(text: string): string {
+  return normaliseParagraphs(text).replace(/\s+/g, ' ');
 }
 
 /** The form in which two names that differ only in case are equal. */
@@ -25,9 +25,9 @@ export function countCharacters(text: string): number {
   return [...text].length;
 }
 
-export function textUpTo(limit: number, tidy = tidyLine) {
+export function textUpTo(limit: number, normalise = normaliseLine) {
   return z
     .string()
-    .transform(tidy)
+    .transform(normalise)
     .refine((text) => countCharacters(text) <= limit, `Use at most ${limit} characters.`);
 }

@@ -1,10 +1,11 @@
 import type { z } from 'zod';
-import { Problem } from './problem';
+import { UserError } from './errors/user-error';
 
-/** The valid value, or a `Problem` that carries the first broken rule's message. */
-export function parseOrRefuse<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+/** The valid value, or a `UserError` that carries the first broken rule's message. */
+export function parseOrThrow<Value>(schema: z.ZodType<Value>, input: unknown): Value {
   const result = schema.safeParse(input);
-  if (!result.success) throw new Problem(result.error.issues[0]?.message);
+  if (!result.success)
+    throw new UserError('broken_rule', { rule: result.error.issues[0]?.message ?? '' });
   return result.data;
 }
 

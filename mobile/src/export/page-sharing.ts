@@ -2,7 +2,7 @@ import type { Database } from '@/db/database';
 import { readDocuments } from '@/db/documents';
 import type { DocumentRecord } from '@/domain/document';
 import { safeFileName } from '@/domain/file-name';
-import { Problem } from '@/domain/problem';
+import { UserError } from '@/domain/errors/user-error';
 import type { Imaging } from '@/services/imaging';
 import type { SharedFile } from '@/services/sharing';
 import type { PageFiles } from '@/services/storage';
@@ -30,8 +30,7 @@ export function createPageSharing({ db, files, imaging }: Dependencies) {
   function sourceOf({ name, pages }: DocumentRecord, index: number): SourcePage {
     const page = pages[index];
     const fileName = page?.fileName;
-    if (!fileName)
-      throw new Problem(`Page ${index + 1} of ${name} is missing. Restore it or remove it first.`);
+    if (!fileName) throw new UserError('page_missing', { number: index + 1, name });
     return {
       width: page.width,
       height: page.height,

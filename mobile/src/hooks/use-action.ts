@@ -1,18 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { describeError } from '@/domain/problem';
+import { errorMessage } from '@/domain/errors/user-error';
 import { useApp } from './use-app';
 
 /** Work started by a tap. A tap while it runs is ignored, and a failure comes back as words to show. */
 export function useAttempt<Input = void>(
   work: (input: Input) => Promise<unknown>,
-  onProblem?: (problem: string) => void,
+  onError?: (message: string) => void,
 ) {
   // `busy` reaches the screen a render later, too late to stop a double tap.
   const running = useRef(false);
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: (input: Input) => work(input),
-    onError: (failure) => onProblem?.(describeError(failure)),
+    onError: (failure) => onError?.(errorMessage(failure)),
     onSettled: () => {
       running.current = false;
     },
@@ -26,8 +26,8 @@ export function useAttempt<Input = void>(
   return {
     run,
     busy: isPending,
-    problem: error ? describeError(error) : undefined,
-    forgetProblem: reset,
+    error: error ? errorMessage(error) : undefined,
+    clearError: reset,
   };
 }
 

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { type DocumentForm, readForm } from '@/domain/document-form';
 import type { Draft } from '@/domain/draft';
-import { describeError } from '@/domain/problem';
+import { errorMessage } from '@/domain/errors/user-error';
 import { useApp } from './use-app';
 
 /** A draft's form, stored at every change. Errors show from the first try at saving. */
@@ -18,7 +18,7 @@ export function useDocumentForm(draft: Draft) {
     setForm(latest.current);
     library.drafts
       .keepForm(draft.id, latest.current)
-      .catch((error: unknown) => toasts.show(describeError(error)));
+      .catch((error: unknown) => toasts.show(errorMessage(error)));
   };
 
   const { errors } = readForm(form);

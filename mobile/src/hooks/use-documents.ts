@@ -1,7 +1,7 @@
 import { countDeleted, type DeletedSummary, listDeleted } from '@/db/deleted-documents';
 import { readDocument } from '@/db/documents';
 import { listParties, searchDocuments, searchIds, tallyResults } from '@/db/search';
-import { countOnlyOnPhone, readLibraryFigures } from '@/db/upkeep';
+import { countOnlyOnPhone, readLibraryStats } from '@/db/upkeep';
 import type { DocumentSummary } from '@/domain/document';
 import type { DocumentType } from '@/domain/document-types';
 import type { DocumentQuery } from '@/domain/search';
@@ -41,8 +41,8 @@ export function useDeletedCount() {
   return useRead(['library', 'deleted count'], countDeleted);
 }
 
-export function useLibraryFigures() {
-  return useRead(['library', 'figures'], readLibraryFigures);
+export function useLibraryStats() {
+  return useRead(['library', 'stats'], readLibraryStats);
 }
 
 export function useOnlyOnPhoneCount() {

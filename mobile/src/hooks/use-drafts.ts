@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { listUnfinishedDrafts, readDraft } from '@/db/drafts';
 import { blankForm } from '@/domain/document-form';
 import type { Draft } from '@/domain/draft';
-import { Problem } from '@/domain/problem';
+import { UserError } from '@/domain/errors/user-error';
 import { useAction } from './use-action';
 import { useApp, useSetting } from './use-app';
 import { useRead } from './use-database';
@@ -11,7 +11,7 @@ import { useRead } from './use-database';
 export function useDraft(id: string) {
   return useRead(['draft', 'one', id], async (sql) => {
     const draft = await readDraft(sql, id);
-    if (!draft) throw new Problem('This draft has been saved or discarded.');
+    if (!draft) throw new UserError('draft_gone');
     return draft;
   });
 }

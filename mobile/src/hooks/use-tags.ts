@@ -1,8 +1,8 @@
-import { listCountedTags, listRecentTags, listTagsOf } from '@/db/tags';
+import { listCountedTags, listTagsByLastUse, listTagsOf } from '@/db/tags';
 import { useRead } from './use-database';
 
-export function useRecentTags(): string[] {
-  return useRead(['library', 'recent tags'], listRecentTags).data ?? [];
+export function useTagsByLastUse(): string[] {
+  return useRead(['library', 'recent tags'], listTagsByLastUse).data ?? [];
 }
 
 export function useTagsOf(documentIds: string[]): string[] {

@@ -26,5 +26,5 @@ export function useTextForm<Form extends Record<string, string>>(
     onChangeText: (text: string) => setForm((current) => ({ ...current, [name]: text })),
   });
 
-  return { values: form, field, submit, busy: sending.busy, problem: sending.problem };
+  return { values: form, field, submit, busy: sending.busy, error: sending.error };
 }

@@ -19,7 +19,7 @@ interface Dependencies {
 
 /** Keeps the system's list of scheduled notifications equal to what `planReminders` says. */
 export function createReminders({ db, settings, notifications, lifecycle, clock }: Dependencies) {
-  const inTurn = pLimit(1);
+  const enqueue = pLimit(1);
 
   async function plan(): Promise<LocalNotification[]> {
     const { remindersEnabled, lockEnabled } = settings.getState();
@@ -40,7 +40,7 @@ export function createReminders({ db, settings, notifications, lifecycle, clock 
   }
 
   const align = () =>
-    inTurn(async () => {
+    enqueue(async () => {
       const wanted = await plan();
       const scheduled = await notifications.listScheduled();
       for (const stale of without(scheduled, wanted)) await notifications.cancel(stale.id);
@@ -62,7 +62,7 @@ export function createReminders({ db, settings, notifications, lifecycle, clock 
     start(onFailure: (error: unknown) => void): Unsubscribe {
       // One that is already waiting its turn will see this change too.
       const alignSoon = () => {
-        if (inTurn.pendingCount === 0) align().catch(onFailure);
+        if (enqueue.pendingCount === 0) align().catch(onFailure);
       };
       const subscriptions = [
         db.onWrite((topic) => topic === 'library' && alignSoon()),

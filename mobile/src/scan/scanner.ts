@@ -5,7 +5,7 @@ import type { Library } from '@/documents/library';
 import { type Adjustment, NO_ADJUSTMENT } from '@/domain/adjustment';
 import type { DraftPage } from '@/domain/draft';
 import { type JpegFormat, PAGE_FORMAT } from '@/domain/image';
-import { isStorageFull, Problem, describeError } from '@/domain/problem';
+import { isStorageFull, UserError } from '@/domain/errors/user-error';
 import type { Imaging } from '@/services/imaging';
 import type { PageFiles, TemporaryFiles } from '@/services/storage';
 import { findPage, SAMPLE_EDGE } from './finder/find-page';
@@ -22,10 +22,10 @@ interface Dependencies {
 
 /** Turns photos into a draft's pages. */
 export function createScanner({ db, library, imaging, files, temporaryFiles }: Dependencies) {
-  const inTurn = pLimit(1);
+  const enqueue = pLimit(1);
 
   function readPhoto({ photo }: DraftPage): Promise<Uint8Array> {
-    if (!photo) throw new Problem('This page is missing, so it cannot be adjusted.');
+    if (!photo) throw new UserError('cannot_adjust');
     return files.read(photo.fileName);
   }
 
@@ -56,16 +56,16 @@ export function createScanner({ db, library, imaging, files, temporaryFiles }: D
       }
     }
     if (failures.length === 0) return;
-    const leftOut =
-      uris.length > 1 ? `${failures.length} of ${uris.length} images could not be added. ` : '';
-    throw new Problem(leftOut + describeError(failures.at(-1)));
+    if (uris.length === 1) throw failures[0];
+    const code = failures.some(isStorageFull) ? 'no_room_for_images' : 'some_images_unreadable';
+    throw new UserError(code, { failed: failures.length, total: uris.length });
   }
 
   return {
     adjust,
-    addPhotos: (draftId: string, uris: string[]) => inTurn(addPhotos, draftId, uris),
+    addPhotos: (draftId: string, uris: string[]) => enqueue(addPhotos, draftId, uris),
     /** Resolves once every photo handed over so far has become a page. */
-    finishAdding: () => inTurn(() => undefined),
+    finishAdding: () => enqueue(() => undefined),
 
     preview: async (page: DraftPage, adjustment: Adjustment) =>
       imaging.render(await readPhoto(page), adjustment, PREVIEW_FORMAT),
@@ -73,7 +73,7 @@ export function createScanner({ db, library, imaging, files, temporaryFiles }: D
     /** For photos chosen while Android had closed the app: their draft was marked as the latest. */
     async addToLatestDraft(uris: string[]): Promise<void> {
       const [draft] = await db.read(listDrafts);
-      if (draft) await inTurn(addPhotos, draft.id, uris);
+      if (draft) await enqueue(addPhotos, draft.id, uris);
     },
   };
 }

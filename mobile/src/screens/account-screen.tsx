@@ -4,7 +4,7 @@ import {
   SignOutDialog,
   UnlinkDriveDialog,
 } from '@/components/account/account-dialogs';
-import { AccountRow } from '@/components/account/account-row';
+import { SignInRow } from '@/components/account/sign-in-row';
 import { Card } from '@/components/ui/card';
 import { Loaded } from '@/components/ui/loaded';
 import { MenuRow } from '@/components/ui/menu-row';
@@ -20,7 +20,7 @@ export function AccountScreen() {
   const { signedIn, email } = useSignIn();
   return (
     <PushedScreen title="Account">
-      <ScrollBody>{signedIn && email ? <SignedIn email={email} /> : <AccountRow />}</ScrollBody>
+      <ScrollBody>{signedIn && email ? <SignedIn email={email} /> : <SignInRow />}</ScrollBody>
     </PushedScreen>
   );
 }

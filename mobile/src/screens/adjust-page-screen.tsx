@@ -13,7 +13,7 @@ import { PushedScreen } from '@/components/ui/pushed-screen';
 import { SegmentedChoice } from '@/components/ui/segmented-choice';
 import {
   type Adjustment,
-  type Look,
+  type PageFilter,
   moveCorner,
   turnedClockwise,
   WHOLE_PHOTO,
@@ -26,7 +26,7 @@ import { useFinishScreen } from '@/hooks/use-finish-screen';
 
 const TITLE = 'Adjust page';
 
-const LOOKS: { value: Look; label: string }[] = [
+const FILTERS: { value: PageFilter; label: string }[] = [
   { value: 'original', label: 'Original' },
   { value: 'clean', label: 'Clean' },
   { value: 'black_and_white', label: 'Black and white' },
@@ -85,12 +85,12 @@ function AdjustPage({ draftId, page }: { draftId: string; page: DraftPage }) {
         ]}
       />
       <SegmentedChoice
-        label="Look"
-        options={LOOKS}
-        value={adjustment.look}
-        onChange={(look) => change({ look }, 'result')}
+        label="Filter"
+        options={FILTERS}
+        value={adjustment.filter}
+        onChange={(filter) => change({ filter }, 'result')}
       />
-      <ErrorText>{apply.problem}</ErrorText>
+      <ErrorText>{apply.error}</ErrorText>
       <Button label="Done" busy={apply.busy} onPress={apply.run} />
     </>
   );

@@ -1,8 +1,8 @@
-import { AccountRow } from '@/components/account/account-row';
+import { SignInRow } from '@/components/account/sign-in-row';
 import { BackupStatusCard } from '@/components/backup/backup-status-card';
 import { CheckBackupRow } from '@/components/backup/check-backup-row';
 import { TroubleBanner } from '@/components/backup/trouble-banner';
-import { ProblemBanner } from '@/components/ui/banner';
+import { ErrorBanner } from '@/components/ui/banner';
 import { SwitchRow } from '@/components/ui/menu-row';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
@@ -34,7 +34,7 @@ export function BackupScreen() {
           on={enabled}
           onChange={backupSwitch.run}
         />
-        <ProblemBanner message={backupSwitch.problem} />
+        <ErrorBanner message={backupSwitch.error} />
         <SwitchRow
           icon="wifi-outline"
           label="Wi-Fi only"
@@ -42,7 +42,7 @@ export function BackupScreen() {
           on={wifiOnly}
           onChange={(on) => changeSettings({ wifiOnly: on })}
         />
-        <AccountRow />
+        <SignInRow />
         {enabled && <CheckBackupRow />}
       </ScrollBody>
     </PushedScreen>

@@ -13,7 +13,7 @@ import { CapturedStrip } from '@/components/capture/captured-strip';
 import { CropReview } from '@/components/capture/crop-review';
 import { DraftGuard } from '@/components/form/draft-guard';
 import { AlwaysDark } from '@/components/ui/always-dark';
-import { ProblemBanner } from '@/components/ui/banner';
+import { ErrorBanner } from '@/components/ui/banner';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/layout';
 import { PendingScreen } from '@/components/ui/pending-screen';
@@ -102,7 +102,7 @@ function Capture({ draft, fromForm }: { draft: Draft; fromForm: boolean }) {
             />
           )}
         </CameraStage>
-        <ProblemBanner message={add.problem} />
+        <ErrorBanner message={add.error} />
         <CapturedStrip pages={pages} onOpen={adjust} />
         <CaptureControls
           busy={add.busy}

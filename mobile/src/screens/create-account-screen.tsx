@@ -27,7 +27,7 @@ export function CreateAccountScreen({ route }: StaticScreenProps<{ email: string
           {...form.field('email')}
         />
         <NewPasswordField {...form.field('password')} onSubmitEditing={form.submit} />
-        <ErrorText>{form.problem}</ErrorText>
+        <ErrorText>{form.error}</ErrorText>
         <Button label="Create account" busy={form.busy} onPress={form.submit} />
       </BrandColumn>
     </PushedScreen>

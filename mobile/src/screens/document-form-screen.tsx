@@ -70,7 +70,7 @@ function DraftForm({ draft }: { draft: Draft }) {
   const footer = (
     <>
       <ErrorText>
-        {toCheck.length > 0 ? `Check before saving: ${toCheck.join(', ')}.` : save.problem}
+        {toCheck.length > 0 ? `Check before saving: ${toCheck.join(', ')}.` : save.error}
       </ErrorText>
       <Button label="Save" busy={save.busy} onPress={submit} />
     </>

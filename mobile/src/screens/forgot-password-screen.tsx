@@ -46,7 +46,7 @@ function AskForCode({ email, onSent }: { email: string; onSent: (email: string) 
         message="For your safety, a reset unlinks your drive. Link it again afterwards, and your backup will be there."
       />
       <EmailField {...form.field('email')} onSubmitEditing={form.submit} />
-      <ErrorText>{form.problem}</ErrorText>
+      <ErrorText>{form.error}</ErrorText>
       <Button label="Send code" busy={form.busy} onPress={form.submit} />
     </BrandColumn>
   );
@@ -81,7 +81,7 @@ function EnterCode({ email, onAskAgain }: { email: string; onAskAgain: () => voi
         {...form.field('password')}
         onSubmitEditing={form.submit}
       />
-      <ErrorText>{form.problem}</ErrorText>
+      <ErrorText>{form.error}</ErrorText>
       <Button label="Set new password" busy={form.busy} onPress={form.submit} />
       <Button kind="link" label="Ask for another code" onPress={onAskAgain} />
     </BrandColumn>

@@ -42,7 +42,7 @@ function LinkForm({ address = '', username = '' }) {
 
   const footer = (
     <>
-      <ErrorText>{form.problem}</ErrorText>
+      <ErrorText>{form.error}</ErrorText>
       <Button label="Link drive" busy={form.busy} onPress={form.submit} />
     </>
   );

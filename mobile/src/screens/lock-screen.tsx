@@ -22,7 +22,7 @@ export function LockScreen() {
       title="Paperpeti is locked"
       message="Use your fingerprint or face. If that fails, your phone asks for its passcode."
     >
-      <ErrorText>{unlock.problem}</ErrorText>
+      <ErrorText>{unlock.error}</ErrorText>
       <Button icon="finger-print" label="Unlock" onPress={unlock.run} />
     </BrandScreen>
   );

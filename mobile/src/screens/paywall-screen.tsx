@@ -10,7 +10,7 @@ import { PushedScreen } from '@/components/ui/pushed-screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { Footnote } from '@/components/ui/section-title';
 import { WHICH_DRIVES } from '@/constants/drives';
-import { Problem } from '@/domain/problem';
+import { UserError } from '@/domain/errors/user-error';
 import { useAttempt } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useFinishScreen } from '@/hooks/use-finish-screen';
@@ -36,15 +36,14 @@ export function PaywallScreen() {
     if (await premium.buy(productId)) welcome();
   });
   const restore = useAttempt(async () => {
-    buy.forgetProblem();
-    if (!(await premium.restorePurchases()))
-      throw new Problem('Your store account has no Paperpeti subscription to restore.');
+    buy.clearError();
+    if (!(await premium.restorePurchases())) throw new UserError('no_subscription');
     welcome();
   });
 
   const footer = !active && (
     <>
-      <ErrorText>{buy.problem ?? restore.problem}</ErrorText>
+      <ErrorText>{buy.error ?? restore.error}</ErrorText>
       {chosen && (
         <Button
           label={`Buy for ${chosen.price} a ${chosen.period}`}

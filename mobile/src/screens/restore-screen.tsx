@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
-import { AccountRow } from '@/components/account/account-row';
+import { SignInRow } from '@/components/account/sign-in-row';
 import { RestoreOffer } from '@/components/restore/restore-offer';
 import { RestoreOutcome } from '@/components/restore/restore-outcome';
 import { RestoreProgressCard } from '@/components/restore/restore-progress-card';
@@ -30,7 +30,7 @@ export function RestoreScreen() {
       <ScrollBody>
         {signedIn ? (
           <>
-            <AccountRow />
+            <SignInRow />
             <RestoreStep />
           </>
         ) : (

@@ -15,7 +15,7 @@ import { DOCUMENT_TYPES, type DocumentType, TYPE_LABELS } from '@/domain/documen
 import { type DocumentQuery, isEverything, NO_FILTERS } from '@/domain/search';
 import { useExistingFolderId } from '@/hooks/use-folders';
 import { usePremiumGate, usePremiumStatus } from '@/hooks/use-premium';
-import { useRecentTags } from '@/hooks/use-tags';
+import { useTagsByLastUse } from '@/hooks/use-tags';
 
 export function SearchScreen() {
   const overlays = useOverlays();
@@ -25,7 +25,7 @@ export function SearchScreen() {
   const [chosen, setChosen] = useState(NO_FILTERS);
 
   // A chosen folder or tag may have been deleted or renamed since.
-  const tags = useRecentTags()
+  const tags = useTagsByLastUse()
     .filter((tag) => chosen.tags.includes(tag))
     .sort();
   const folderId = useExistingFolderId(chosen.folderId);

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { CurrencySheet } from '@/components/settings/currency-sheet';
 import { LibraryCard } from '@/components/settings/library-card';
 import { WipeDialog } from '@/components/settings/wipe-dialog';
-import { AccountRow } from '@/components/account/account-row';
-import { ProblemBanner } from '@/components/ui/banner';
+import { SignInRow } from '@/components/account/sign-in-row';
+import { ErrorBanner } from '@/components/ui/banner';
 import { MenuRow, SwitchRow } from '@/components/ui/menu-row';
 import { useOverlays } from '@/components/ui/overlay-host';
 import { ScrollBody } from '@/components/ui/scroll-body';
@@ -50,7 +50,7 @@ export function SettingsScreen() {
           on={lockEnabled}
           onChange={setLock.run}
         />
-        <ProblemBanner message={setLock.problem} />
+        <ErrorBanner message={setLock.error} />
         <MenuRow
           icon="cloud-upload-outline"
           label="Backup"
@@ -61,7 +61,7 @@ export function SettingsScreen() {
           label="Restore from backup"
           onPress={() => navigation.navigate('Restore')}
         />
-        <AccountRow />
+        <SignInRow />
 
         <SectionTitle>Preferences</SectionTitle>
         <RemindersSwitch />

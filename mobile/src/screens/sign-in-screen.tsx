@@ -35,7 +35,7 @@ export function SignInScreen() {
           {...form.field('password')}
           onSubmitEditing={form.submit}
         />
-        <ErrorText>{form.problem}</ErrorText>
+        <ErrorText>{form.error}</ErrorText>
         <Column>
           <Button label="Sign in" busy={form.busy} onPress={form.submit} />
           <Button

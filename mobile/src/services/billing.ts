@@ -10,7 +10,7 @@ export interface Subscription {
   expiresAt: number;
 }
 
-/** The app stores' own billing. A refusal or a lost connection rejects with a `Problem`. */
+/** The app stores' own billing. A refusal or a lost connection rejects with a `UserError`. */
 export interface Billing {
   getPlans(): Promise<Plan[]>;
   /** Null when the user cancels. */

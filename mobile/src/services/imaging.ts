@@ -6,7 +6,7 @@ export interface Bitmap extends Size {
   pixels: Uint8Array;
 }
 
-/** Calls wait their turn, so that only one image is ever decoded. A damaged one is a `Problem`. */
+/** Calls wait their turn, so that only one image is ever decoded. A damaged one is a `UserError`. */
 export interface Imaging {
   /** A small copy of an image, for code that looks at its pixels. */
   sample(jpeg: Uint8Array, longestEdge: number): Promise<Bitmap>;

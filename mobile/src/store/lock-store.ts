@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { Problem } from '@/domain/problem';
+import { UserError } from '@/domain/errors/user-error';
 import type { Biometrics } from '@/services/security';
 import type { AppPhase, Clock, Lifecycle, Unsubscribe } from '@/services/system';
 import type { SettingsStore } from './settings-store';
@@ -87,9 +87,7 @@ export function createLockStore({ biometrics, lifecycle, clock, settings, warn }
     /** Changes nothing when the prompt is cancelled or fails. */
     async setEnabled(lockEnabled: boolean): Promise<void> {
       if (lockEnabled && !(await biometrics.isEnrolled())) {
-        throw new Problem(
-          "App lock needs a fingerprint or face. Set one up in your phone's settings first.",
-        );
+        throw new UserError('no_biometrics');
       }
       if (await confirmOwner(lockEnabled ? 'Turn on app lock' : 'Turn off app lock')) {
         await settings.update({ lockEnabled });

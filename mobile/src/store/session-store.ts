@@ -32,7 +32,7 @@ function describe(stored: StoredSession | null): SignIn {
 
 /** Screens see who is signed in; the tokens stay in `storage`. */
 export function createSessionStore(storage: KeyValueStorage) {
-  const inTurn = pLimit(1);
+  const enqueue = pLimit(1);
 
   return createStore<SessionState>()((set) => {
     async function readStored() {
@@ -49,7 +49,7 @@ export function createSessionStore(storage: KeyValueStorage) {
 
     // The server's answer can arrive after the user has signed out, or in as someone else.
     const replaceTokens = (session: Session, tokens: Tokens | null) =>
-      inTurn(async () => {
+      enqueue(async () => {
         const stored = await readStored();
         if (stored?.tokens?.refreshToken === session.refreshToken)
           await write({ ...stored, tokens });
@@ -60,17 +60,17 @@ export function createSessionStore(storage: KeyValueStorage) {
       email: null,
       async load() {
         // A locked iPhone refuses the read. That says nothing about the sign-in, so nothing changes.
-        await inTurn(readStored).catch(() => null);
+        await enqueue(readStored).catch(() => null);
       },
       async read() {
-        const stored = await inTurn(readStored);
+        const stored = await enqueue(readStored);
         return stored?.tokens ? { email: stored.email, ...stored.tokens } : null;
       },
-      begin: ({ email, ...tokens }) => inTurn(() => write({ email, tokens })),
+      begin: ({ email, ...tokens }) => enqueue(() => write({ email, tokens })),
       renew: replaceTokens,
       expire: (session) => replaceTokens(session, null),
       clear: () =>
-        inTurn(async () => {
+        enqueue(async () => {
           await storage.remove(STORAGE_KEY);
           set(describe(null));
         }),

@@ -46,26 +46,26 @@ export type SettingsStore = ReturnType<typeof createSettingsStore>;
 
 export function createSettingsStore(preferences: KeyValueStorage) {
   const { setState, ...store } = createStore<Settings>(() => DEFAULTS);
-  const inTurn = pLimit(1);
+  const enqueue = pLimit(1);
 
   return {
     ...store,
 
     load: () =>
-      inTurn(async () =>
+      enqueue(async () =>
         setState(await preferences.get(KEY).then(parseSettings, () => WHEN_UNREADABLE)),
       ),
 
     /** Builds on what is stored, so that settings which once failed to load are not written over. */
     update: (changes: Partial<Settings>) =>
-      inTurn(async () => {
+      enqueue(async () => {
         const settings = { ...parseSettings(await preferences.get(KEY)), ...changes };
         await preferences.set(KEY, JSON.stringify(settings));
         setState(settings);
       }),
 
     clear: () =>
-      inTurn(async () => {
+      enqueue(async () => {
         await preferences.remove(KEY);
         setState(DEFAULTS);
       }),

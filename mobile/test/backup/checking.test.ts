@@ -1,4 +1,4 @@
-import { DriveError } from '@/domain/drive-error';
+import { DriveError } from '@/domain/errors/drive-error';
 import { worldForEachTest } from '../support/backup-each-test';
 import { beforeNext, pagePath, type Phone } from '../support/backup-world';
 import { present } from '../support/test-library';

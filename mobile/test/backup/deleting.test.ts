@@ -1,4 +1,4 @@
-import { DriveError } from '@/domain/drive-error';
+import { DriveError } from '@/domain/errors/drive-error';
 import { readRecordsByHand } from '../support/backup-by-hand';
 import { worldForEachTest } from '../support/backup-each-test';
 import { beforeNext, pagePath, type Phone } from '../support/backup-world';

@@ -1,4 +1,4 @@
-import { DriveError, type DriveErrorReason } from '@/domain/drive-error';
+import { DriveError, type DriveErrorCode } from '@/domain/errors/drive-error';
 import { worldForEachTest } from '../support/backup-each-test';
 import { beforeNext, pagePath, type Phone, recordCalls } from '../support/backup-world';
 import { present } from '../support/test-library';
@@ -22,7 +22,7 @@ beforeEach(async () => {
   lostPath = await pagePath(oldPhone, id);
 });
 
-const refuseLostPage = (reason: DriveErrorReason) =>
+const refuseLostPage = (reason: DriveErrorCode) =>
   phone.drives.beforeCall(({ target }) => {
     if (target === lostPath) throw new DriveError(reason);
   });

@@ -1,4 +1,4 @@
-import { DriveError } from '@/domain/drive-error';
+import { DriveError } from '@/domain/errors/drive-error';
 import { worldForEachTest } from '../support/backup-each-test';
 import { backUpScans, SCAN_BYTES } from '../support/backup-scans';
 import { nextPhase } from '../support/backup-shortcuts';

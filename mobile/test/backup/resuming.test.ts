@@ -1,4 +1,4 @@
-import { DriveError } from '@/domain/drive-error';
+import { DriveError } from '@/domain/errors/drive-error';
 import { sessionUrlOf } from '@/domain/drive-layout';
 import { worldForEachTest } from '../support/backup-each-test';
 import { beforeNext, pagePath, type Phone, recordCalls } from '../support/backup-world';

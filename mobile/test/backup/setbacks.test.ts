@@ -1,5 +1,5 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { DriveError } from '@/domain/drive-error';
+import { DriveError } from '@/domain/errors/drive-error';
 import { worldForEachTest } from '../support/backup-each-test';
 import { nextPhase } from '../support/backup-shortcuts';
 import { beforeNext, OWNER, type Phone, recordCalls } from '../support/backup-world';

@@ -1,4 +1,4 @@
-import { DriveError, type DriveErrorReason } from '@/domain/drive-error';
+import { DriveError, type DriveErrorCode } from '@/domain/errors/drive-error';
 import type { DriveCall } from '../fakes/fake-drives';
 import { readRecordsByHand } from '../support/backup-by-hand';
 import { worldForEachTest } from '../support/backup-each-test';
@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 
 /** Returns a function that frees the file again. */
-const jam = (method: DriveCall['method'], path: string, reason: DriveErrorReason = 'busy') =>
+const jam = (method: DriveCall['method'], path: string, reason: DriveErrorCode = 'busy') =>
   phone.drives.beforeCall((call) => {
     if (call.method === method && call.target?.startsWith(path)) throw new DriveError(reason);
   });

@@ -1,5 +1,5 @@
 import { createBilling } from '@/device/billing';
-import { describeError } from '@/domain/problem';
+import { errorMessage } from '@/domain/errors/user-error';
 
 const billing = createBilling();
 
@@ -9,5 +9,5 @@ test.each<[string, () => Promise<unknown>]>([
   ['restoring purchases', () => billing.restorePurchases()],
   ['checking for premium', () => billing.currentEntitlement()],
 ])('%s says that no store is connected', async (_action, act) => {
-  expect(await act().catch(describeError)).toMatch('not connected to an app store');
+  expect(await act().catch(errorMessage)).toMatch('not connected to an app store');
 });

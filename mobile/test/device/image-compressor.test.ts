@@ -1,7 +1,6 @@
 import { createImageCompressor } from '@/device/image-compressor';
 import type { SkiaApi } from '@/device/imaging/skia-api';
 import { PAGE_FORMAT, THUMBNAIL_FORMAT } from '@/domain/image';
-import { STORAGE_FULL } from '@/domain/problem';
 import type { ImageCompressor } from '@/services/photos';
 import { disk } from './libraries/expo-file-system';
 import { images, sharedSkia } from './libraries/expo-image';
@@ -97,5 +96,5 @@ test('a disk that fills up gives an error, not half a page', async () => {
   const uri = disk.put(PICKED, photo(80, 60));
   disk.freeBytes = 200;
 
-  await expect(compressor.toJpeg(uri, PAGE_FORMAT)).rejects.toThrow(STORAGE_FULL);
+  await expect(compressor.toJpeg(uri, PAGE_FORMAT)).rejects.toThrow('storage is full');
 });

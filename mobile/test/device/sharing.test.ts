@@ -1,6 +1,5 @@
 import { Platform } from 'react-native';
 import { createSharing } from '@/device/sharing';
-import { STORAGE_FULL } from '@/domain/problem';
 import { disk, File } from './libraries/expo-file-system';
 
 const mockReceived: { uri: string; mimeType: string }[] = [];
@@ -50,7 +49,7 @@ test('sharing a second file of the same name leaves the first as it was', async 
 test('half a file is never shared', async () => {
   disk.freeBytes = 1;
 
-  await expect(share('Bill.pdf', 1, 2)).rejects.toThrow(STORAGE_FULL);
+  await expect(share('Bill.pdf', 1, 2)).rejects.toThrow('storage is full');
   expect(receivedFiles()).toEqual([]);
 });
 

@@ -1,4 +1,4 @@
-import { listCountedTags, listRecentTags } from '@/db/tags';
+import { listCountedTags, listTagsByLastUse } from '@/db/tags';
 import { createTestLibrary } from '../support/test-library';
 
 test("a renamed tag's documents are found by the new name only", async () => {
@@ -56,5 +56,5 @@ test('recent tags come with the latest first', async () => {
   const papers = createTestLibrary();
   for (const tag of ['tax', 'rent', 'car', 'tax']) await papers.save({ tags: [tag] });
 
-  expect(await papers.db.read(listRecentTags)).toEqual(['tax', 'car', 'rent']);
+  expect(await papers.db.read(listTagsByLastUse)).toEqual(['tax', 'car', 'rent']);
 });

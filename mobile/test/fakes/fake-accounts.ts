@@ -10,7 +10,7 @@ import {
 } from '@paperpeti/backend/contract';
 import type { z } from 'zod';
 
-import { AccountError } from '@/domain/account-error';
+import { AccountError } from '@/domain/errors/account-error';
 import type { Accounts, DriveLink, SessionKeeper } from '@/services/accounts';
 
 interface FakeAccount {
@@ -36,7 +36,7 @@ export function createFakeAccounts({ allowHttp = false } = {}) {
   function receive<Input>(schema: z.ZodType<Input>, typed: unknown): Input {
     requireConnection();
     const result = schema.safeParse(typed);
-    if (!result.success) throw new AccountError('invalid_input', result.error.issues[0]?.message);
+    if (!result.success) throw new AccountError('invalid_input', result.error.issues[0]);
     return result.data;
   }
 

@@ -1,5 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
-import { NO_CONNECTION, Problem } from '@/domain/problem';
+import { UserError } from '@/domain/errors/user-error';
 import type { Billing, Plan, Subscription } from '@/services/billing';
 import type { Clock } from '@/services/system';
 
@@ -15,7 +15,7 @@ export function createFakeBilling(clock: Clock) {
   let subscription: Subscription | null = null;
 
   function reachStore() {
-    if (mood === 'offline') throw new Problem(NO_CONNECTION);
+    if (mood === 'offline') throw new UserError('offline');
   }
 
   function subscribe(productId = 'premium.yearly'): Subscription {
@@ -38,10 +38,7 @@ export function createFakeBilling(clock: Clock) {
     },
     async buy(productId) {
       reachStore();
-      if (mood === 'refuses')
-        throw new Problem(
-          'The store declined the payment. Check your payment method and try again.',
-        );
+      if (mood === 'refuses') throw new UserError('payment_declined');
       return mood === 'user_cancels' ? null : subscribe(productId);
     },
   };

@@ -1,11 +1,11 @@
 import { parentOf, type RemoteFolder } from '@/api/webdav/remote-folder';
-import { DriveError, type DriveErrorReason } from '@/domain/drive-error';
+import { DriveError, type DriveErrorCode } from '@/domain/errors/drive-error';
 import type { DriveLink } from '@/services/accounts';
 
 export type FakeDrive = ReturnType<typeof createFakeDrive>;
 
 // A drive with no room can still be read, and files can still be deleted from it.
-const REFUSES_ONLY_WRITES: DriveErrorReason[] = ['full', 'refused', 'read_only'];
+const REFUSES_ONLY_WRITES: DriveErrorCode[] = ['full', 'refused', 'read_only'];
 
 /** One drive, in memory. Any number of phones reach it, each through its own `createFakeDrives`. */
 export function createFakeDrive(address = 'https://drive.example.com/dav/') {
@@ -13,7 +13,7 @@ export function createFakeDrive(address = 'https://drive.example.com/dav/') {
   /** What each folder holds, by name. Null stands for a folder inside it. */
   const folders = new Map<string, Map<string, Uint8Array | null>>();
   const traffic = { received: 0, sent: 0 };
-  let refusal: DriveErrorReason | null = null;
+  let refusal: DriveErrorCode | null = null;
   let drop: { atByte: number; onDrop?: () => void } | null = null;
   let largestFile = Infinity;
   let namesGiven = 0;
@@ -75,7 +75,7 @@ export function createFakeDrive(address = 'https://drive.example.com/dav/') {
       if (refusal) throw new DriveError(refusal);
       // As Nextcloud and ownCloud do.
       if (path.endsWith('.part')) throw new DriveError('unexpected');
-      if (bytes.length > largestFile) throw new DriveError('too_large');
+      if (bytes.length > largestFile) throw new DriveError('file_too_large');
       const entries = folders.get(parentOf(path));
       if (!entries) throw new DriveError('missing');
       // Like the least forgiving real servers, it keeps what arrived of a cut upload.
@@ -100,10 +100,10 @@ export function createFakeDrive(address = 'https://drive.example.com/dav/') {
       for (const bytes of files(fileId).values()) bytes[0] = ~(bytes[0] ?? 0);
     },
     /** Refuses with `full`, `revoked`, `expired` or any other reason, until it is given null. */
-    refuse(reason: DriveErrorReason | null) {
+    refuse(reason: DriveErrorCode | null) {
       refusal = reason;
     },
-    /** Answers `too_large` to any longer file. */
+    /** Answers `file_too_large` to any longer file. */
     limitFileSize(bytes: number) {
       largestFile = bytes;
     },

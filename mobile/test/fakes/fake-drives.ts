@@ -1,5 +1,5 @@
 import { createCloudDrive } from '@/api/webdav/cloud-drive';
-import { DriveError } from '@/domain/drive-error';
+import { DriveError } from '@/domain/errors/drive-error';
 import type { DriveLink } from '@/services/accounts';
 import type { CloudDrive, Drives } from '@/services/cloud-drive';
 import type { Network } from '@/services/system';

@@ -8,13 +8,16 @@ export function createFakeImaging(): Imaging {
     async sample() {
       throw new Error('A fake image has no pixels.');
     },
-    async render(jpeg, { quarterTurns, look }, { longestEdge }) {
+    async render(jpeg, { quarterTurns, filter }, { longestEdge }) {
       const { shows, width, height } = readFakeImage(jpeg);
       const size = shrinkToFit(
         quarterTurns % 2 ? { width: height, height: width } : { width, height },
         longestEdge,
       );
-      return { ...size, bytes: fakeImage(look === 'original' ? shows : `${shows}, ${look}`, size) };
+      return {
+        ...size,
+        bytes: fakeImage(filter === 'original' ? shows : `${shows}, ${filter}`, size),
+      };
     },
   };
 }

@@ -1,4 +1,3 @@
-import { STORAGE_FULL } from '@/domain/problem';
 import { fakeImage } from '../fakes/fake-compressor';
 import { createPhone } from '../support/test-phone';
 
@@ -25,7 +24,7 @@ test('when storage fills at page 7 of 10, the error says so and the draft keeps 
   phone.disk.setFreeBytes(ROOM_FOR_SIX_AND_A_HALF);
 
   await expect(phone.add(TEN_PAGES)).rejects.toThrow(
-    `4 of 10 images could not be added. ${STORAGE_FULL}`,
+    "4 of 10 images could not be added. This phone's storage is full.",
   );
 
   expect(await phone.pages()).toHaveLength(6);

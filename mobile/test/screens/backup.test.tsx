@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { DriveError } from '@/domain/drive-error';
+import { DriveError } from '@/domain/errors/drive-error';
 import {
   createPhone,
   createPhoneWithBackup,

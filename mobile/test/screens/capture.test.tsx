@@ -81,7 +81,7 @@ test('Back asks before discarding pages, and then leaves no file', async () => {
   expect(await phone.files.list()).toEqual([]);
 });
 
-test('a page is stored as it was turned and given a look', async () => {
+test('a page is stored as it was turned and given a filter', async () => {
   const phone = await openCapture();
   await tap('Take photo');
 
@@ -91,7 +91,7 @@ test('a page is stored as it was turned and given a look', async () => {
   await tap('Done');
 
   expect(await phone.app.db.read(listDrafts)).toMatchObject([
-    { pages: [{ page: { width: 2000, height: 1500 }, adjustment: { look: 'clean' } }] },
+    { pages: [{ page: { width: 2000, height: 1500 }, adjustment: { filter: 'clean' } }] },
   ]);
 });
 

@@ -16,7 +16,7 @@ let phone: TestPhone;
 beforeAll(async () => {
   const skia = await loadNodeSkia();
   imaging = createSkiaImaging(skia);
-  cardOnTable = drawScene(skia, { paper: 'card', ground: 'planks', hazards: [] }, 1, 1600);
+  cardOnTable = drawScene(skia, { paper: 'card', background: 'planks', hazards: [] }, 1, 1600);
 });
 
 beforeEach(async () => {

@@ -1,6 +1,6 @@
 import { setImmediate as settle } from 'node:timers/promises';
 import { millisecondsInDay } from 'date-fns/constants';
-import { DriveError } from '@/domain/drive-error';
+import { DriveError } from '@/domain/errors/drive-error';
 import type { Phone, World } from './backup-world';
 import type { SeededRandom } from './seeded-random';
 

@@ -1,5 +1,5 @@
-import { AccountError } from '@/domain/account-error';
-import { DriveError, isDriveError } from '@/domain/drive-error';
+import { AccountError } from '@/domain/errors/account-error';
+import { DriveError, isDriveError } from '@/domain/errors/drive-error';
 import {
   MANIFESTS_FOLDER,
   PAGES_FOLDER,
@@ -149,7 +149,7 @@ export function createCloudDrive({ getLink, openFolder, clock, crypto }: Depende
 }
 
 function rethrowAsDriveError(error: unknown): never {
-  const reason = error instanceof AccountError ? error.reason : null;
+  const reason = error instanceof AccountError ? error.code : null;
   if (reason === 'offline') throw new DriveError('offline');
   if (reason === 'signed_out') throw new DriveError('expired');
   throw error;

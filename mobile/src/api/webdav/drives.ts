@@ -1,5 +1,6 @@
 import { driveLinkSchema } from '@paperpeti/backend/contract';
-import { DriveError } from '@/domain/drive-error';
+import { DriveError } from '@/domain/errors/drive-error';
+import { parseOrThrow } from '@/domain/validation';
 import type { DriveLink } from '@/services/accounts';
 import type { Drives } from '@/services/cloud-drive';
 import type { Clock, Crypto } from '@/services/system';
@@ -21,7 +22,7 @@ export function createWebDavDrives({ fetch, clock, crypto, allowHttp }: Dependen
 
   function validated(link: DriveLink): DriveLink {
     const result = schema.safeParse(link);
-    if (!result.success) throw new DriveError('invalid_link', result.error.issues[0]?.message);
+    if (!result.success) throw new DriveError('invalid_link');
     return result.data;
   }
 
@@ -35,7 +36,7 @@ export function createWebDavDrives({ fetch, clock, crypto, allowHttp }: Dependen
     },
 
     async check(typed) {
-      const link = validated(typed);
+      const link = parseOrThrow(schema, typed);
       return { ...link, address: await findWebDavAddress(createSender(fetch, link), link.address) };
     },
   };

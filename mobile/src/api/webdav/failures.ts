@@ -1,6 +1,6 @@
-import { DriveError, type DriveErrorReason } from '@/domain/drive-error';
+import { DriveError, type DriveErrorCode } from '@/domain/errors/drive-error';
 
-type Reasons = Partial<Record<number, DriveErrorReason>>;
+type Reasons = Partial<Record<number, DriveErrorCode>>;
 
 const READ_FAILURES: Reasons = {
   301: 'moved',
@@ -21,7 +21,7 @@ const WRITE_FAILURES: Reasons = {
   404: 'refused',
   405: 'refused',
   409: 'refused',
-  413: 'too_large',
+  413: 'file_too_large',
   500: 'refused',
   507: 'full',
 };

@@ -1,4 +1,4 @@
-import { DriveError, isDriveError, type DriveErrorReason } from '@/domain/drive-error';
+import { DriveError, isDriveError, type DriveErrorCode } from '@/domain/errors/drive-error';
 import { readFailure } from './failures';
 import type { Reply, Send } from './http';
 import { propfind, readEntries } from './propfind';
@@ -13,7 +13,7 @@ const MOST_TRIES = 6;
 /** The given address if a drive answers there, or else where one does on the same site. */
 export async function findWebDavAddress(send: Send, given: string): Promise<string> {
   const candidates = new Set(guessesFrom(new URL(given)));
-  let failure: DriveErrorReason = 'not_webdav';
+  let failure: DriveErrorCode = 'not_webdav';
 
   // The loop also visits the candidates that a redirect adds.
   for (const address of candidates) {
@@ -21,9 +21,9 @@ export async function findWebDavAddress(send: Send, given: string): Promise<stri
     if (isFolder(reply)) return address;
     // Trying a wrong password at every guess could get the user locked out.
     if (reply.status === 401) throw new DriveError(loginFailure(reply));
-    const { reason } = readFailure(reply.status);
-    if (reason === 'busy') throw new DriveError(reason);
-    if (reason === 'forbidden') failure = reason;
+    const { code } = readFailure(reply.status);
+    if (code === 'busy') throw new DriveError(code);
+    if (code === 'forbidden') failure = code;
 
     const location = reply.headers.get('Location');
     if (!location) continue;
@@ -46,7 +46,7 @@ function isFolder(reply: Reply): boolean {
   return reply.status === 207 && readEntries(reply)[0]?.size === null;
 }
 
-function loginFailure({ headers }: Reply): DriveErrorReason {
+function loginFailure({ headers }: Reply): DriveErrorCode {
   const offered = headers.get('WWW-Authenticate') ?? '';
   const wantsAnotherKind =
     /\b(?:digest|ntlm|negotiate)\b/i.test(offered) && !/\bbasic\b/i.test(offered);

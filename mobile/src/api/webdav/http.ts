@@ -1,4 +1,4 @@
-import { DriveError } from '@/domain/drive-error';
+import { DriveError } from '@/domain/errors/drive-error';
 import type { DriveLink } from '@/services/accounts';
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;

@@ -1,6 +1,6 @@
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
-import { DriveError } from '@/domain/drive-error';
+import { DriveError } from '@/domain/errors/drive-error';
 import type { ListedEntry } from '@/domain/drive-parts';
 import type { DriveRequest, Reply } from './http';
 

@@ -1,4 +1,4 @@
-import { DriveError } from '@/domain/drive-error';
+import { DriveError } from '@/domain/errors/drive-error';
 import { readFailure, writeFailure } from './failures';
 import type { Send } from './http';
 import { propfind, readEntries } from './propfind';
@@ -35,7 +35,7 @@ export function createWebDavFolder(send: Send, address: string): RemoteFolder {
 
     // Servers word "already there" and "being made just now" in many ways, so look.
     const failure = writeFailure(status);
-    if (failure.reason === 'revoked' || !(await find(url, 0))) throw failure;
+    if (failure.code === 'revoked' || !(await find(url, 0))) throw failure;
   }
 
   return {
@@ -58,7 +58,7 @@ export function createWebDavFolder(send: Send, address: string): RemoteFolder {
 
       // The statuses of a refusal are also those of a missing folder.
       const failure = writeFailure(status);
-      const isFolderGone = failure.reason === 'refused' && !(await find(urlOf(parentOf(path)), 0));
+      const isFolderGone = failure.code === 'refused' && !(await find(urlOf(parentOf(path)), 0));
       throw isFolderGone ? new DriveError('missing') : failure;
     },
 

@@ -1,5 +1,5 @@
 import type { Page } from '@/domain/document';
-import { isDriveError } from '@/domain/drive-error';
+import { isDriveError } from '@/domain/errors/drive-error';
 import { sessionUrlOf } from '@/domain/drive-layout';
 import type { PageEntry } from '@/domain/manifest';
 import { awaitingBytes, downloadRest } from '../download';

@@ -1,7 +1,7 @@
 import { markPagesMissingUnlessIn } from '@/db/backup/merged-documents';
 import { summariseBackup } from '@/db/backup/restore-preview';
 import type { RestorePreview } from '@/domain/backup-status';
-import { Problem } from '@/domain/problem';
+import { UserError } from '@/domain/errors/user-error';
 import type { DriveRun } from '../connect';
 import { refreshIndex } from '../manifest-index';
 
@@ -25,9 +25,7 @@ export async function lookForBackup(run: DriveRun): Promise<RestorePreview | nul
   const { readableFiles, unreadableFiles } = await refreshIndex(run);
   if (readableFiles === 0 && unreadableFiles === 0) return null;
   if (readableFiles === 0) {
-    throw new Problem(
-      'Your drive holds a backup, but its list of documents could not be read. Try again, or use Check backup on the phone that made it.',
-    );
+    throw new UserError('backup_unreadable');
   }
 
   await noteLostImages(run);

@@ -3,7 +3,7 @@ import { readStandings } from '@/db/backup/standings';
 import { readDocument } from '@/db/documents';
 import { parsePageFileId } from '@/domain/drive-layout';
 import { pagesOf } from '@/domain/manifest';
-import { isStorageFull } from '@/domain/problem';
+import { isStorageFull } from '@/domain/errors/user-error';
 import type { Sql } from '@/services/sql';
 import { type FetchedPage, fetchPage, isMissing } from './fetch-page';
 import { type Merge, mergeDocument } from './merge-document';

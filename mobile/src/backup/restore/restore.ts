@@ -8,8 +8,7 @@ import {
   readRestoreTally,
 } from '@/db/backup/restore-job';
 import type { RestoreProgress, RestoreResult } from '@/domain/backup-status';
-import { formatBytes } from '@/domain/numbers';
-import { Problem } from '@/domain/problem';
+import { UserError } from '@/domain/errors/user-error';
 import { inLanes } from '../lanes';
 import { refreshIndex } from '../manifest-index';
 import { createAnnouncer } from './announcer';
@@ -31,7 +30,7 @@ export async function restore(
   const progress = await db.read(readRestoreProgress);
   const shortfall = await measureShortfall(run, progress.bytesTotal - progress.bytesDone);
   if (shortfall > 0) {
-    throw new Problem(`Free ${formatBytes(shortfall)} on this phone to make room for the restore.`);
+    throw new UserError('no_room', { bytes: shortfall });
   }
 
   await db.write('library', mergeFolders);

@@ -5,7 +5,7 @@ import {
   setDamagedOnDrive,
   type Upload,
 } from '@/db/backup/uploads';
-import { isDriveError } from '@/domain/drive-error';
+import { isDriveError } from '@/domain/errors/drive-error';
 import { pageFileId, sessionUrlOf } from '@/domain/drive-layout';
 import type { DriveRun } from '../connect';
 import { awaitingBytes, downloadRest } from '../download';

@@ -1,5 +1,5 @@
 import { noteConfirmedBytes, type Upload } from '@/db/backup/uploads';
-import { isDriveError } from '@/domain/drive-error';
+import { isDriveError } from '@/domain/errors/drive-error';
 import { pageFileId, sessionUrlOf } from '@/domain/drive-layout';
 import { SMALLEST_PART } from './pace';
 import type { SyncRun } from './sync-run';
@@ -27,7 +27,7 @@ export async function openUpload({ db, drive, pace, meter }: SyncRun, page: Uplo
       await drive.putChunk(sessionUrl, upload.confirmed, part);
     } catch (error) {
       upload.wasRefused = isDriveError(error, 'refused');
-      if (isDriveError(error, 'too_large') && part.length > SMALLEST_PART) {
+      if (isDriveError(error, 'file_too_large') && part.length > SMALLEST_PART) {
         pace.noteTooLarge(part.length);
       } else if (isDriveError(error, 'offline', 'missing', 'refused', 'unexpected')) {
         pace.noteCut();

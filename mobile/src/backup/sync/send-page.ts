@@ -1,5 +1,5 @@
 import { setDamagedOnDrive, type Upload } from '@/db/backup/uploads';
-import { DriveError } from '@/domain/drive-error';
+import { DriveError } from '@/domain/errors/drive-error';
 import { pageFileId } from '@/domain/drive-layout';
 import { SMALLEST_PART } from './pace';
 import { openUpload } from './page-upload';

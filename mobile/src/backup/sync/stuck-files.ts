@@ -1,7 +1,7 @@
-import { type DriveErrorReason, isDriveError } from '@/domain/drive-error';
+import { type DriveErrorCode, isDriveError } from '@/domain/errors/drive-error';
 
 /** How a drive refuses one locked or broken file while it serves the rest. */
-export const ONE_FILES_TROUBLE: DriveErrorReason[] = ['busy', 'unexpected', 'forbidden'];
+export const ONE_FILES_TROUBLE: DriveErrorCode[] = ['busy', 'unexpected', 'forbidden'];
 
 // Past this many, the trouble is the whole drive's, and more tries in this run would be wasted.
 const MOST_STUCK_FILES = 20;
@@ -9,7 +9,7 @@ const MOST_STUCK_FILES = 20;
 export type StuckFiles = ReturnType<typeof createStuckFiles>;
 
 /** The files that one run has had to pass over, so that none of them holds up the rest. */
-export function createStuckFiles(reasons: DriveErrorReason[]) {
+export function createStuckFiles(reasons: DriveErrorCode[]) {
   const errors = new Map<string, unknown>();
   const isHopeless = () => errors.size >= MOST_STUCK_FILES;
 

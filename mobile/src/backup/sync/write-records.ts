@@ -2,7 +2,7 @@ import { readFolderStandings } from '@/db/backup/folder-versions';
 import { indexManifest } from '@/db/backup/manifest-files';
 import { markVersions } from '@/db/backup/queue';
 import { readStandings } from '@/db/backup/standings';
-import { DriveError } from '@/domain/drive-error';
+import { DriveError } from '@/domain/errors/drive-error';
 import { type DocumentVersion, type Manifest, parseManifest } from '@/domain/manifest';
 import { packManifests } from '@/domain/manifest-packing';
 import type { Sql } from '@/services/sql';

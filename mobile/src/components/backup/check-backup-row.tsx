@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { CheckResult } from '@/domain/backup-status';
 import { countOf, formatBytes } from '@/domain/numbers';
-import { describeError } from '@/domain/problem';
+import { errorMessage } from '@/domain/errors/user-error';
 import { useApp } from '@/hooks/use-app';
-import { useLibraryFigures } from '@/hooks/use-documents';
-import { Banner, ProblemBanner } from '../ui/banner';
+import { useLibraryStats } from '@/hooks/use-documents';
+import { Banner, ErrorBanner } from '../ui/banner';
 import { Dialog } from '../ui/dialog';
 import { MenuRow } from '../ui/menu-row';
 import { useOverlays } from '../ui/overlay-host';
@@ -24,7 +24,7 @@ function describeCheck(result: CheckResult): string {
 }
 
 function CheckDialog({ onStart }: { onStart: () => void }) {
-  const bytes = useLibraryFigures().data?.bytes ?? 0;
+  const bytes = useLibraryStats().data?.bytes ?? 0;
   return (
     <Dialog
       title="Check every page?"
@@ -58,10 +58,10 @@ export function CheckBackupRow() {
         disabled={isPending}
         onPress={() => overlays.show(<CheckDialog onStart={mutate} />)}
       />
-      {error && <ProblemBanner message={describeError(error)} />}
+      {error && <ErrorBanner message={errorMessage(error)} />}
       {result && (
         <Banner
-          kind={result.pagesMissing + result.pagesUnchecked > 0 ? 'problem' : 'tip'}
+          kind={result.pagesMissing + result.pagesUnchecked > 0 ? 'error' : 'tip'}
           message={describeCheck(result)}
         />
       )}

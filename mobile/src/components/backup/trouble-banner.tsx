@@ -22,7 +22,7 @@ export function TroubleBanner({ trouble }: { trouble: BackupTrouble }) {
   };
   return (
     <Banner
-      kind="problem"
+      kind="error"
       icon="cloud-offline-outline"
       message={trouble.message}
       action={fixes[trouble.cause]}

@@ -27,7 +27,7 @@ export function FolderSheet({ title, chosenId, onChoose }: Props) {
 
   const footer = (
     <>
-      <ErrorText>{choose.problem}</ErrorText>
+      <ErrorText>{choose.error}</ErrorText>
       <Button
         kind="secondary"
         icon="add"

@@ -44,7 +44,7 @@ export function RestoreOffer({ preview, onRestore, onLookAgain, onCancel }: Prop
       )}
       {bytesShort > 0 && (
         <Banner
-          kind="problem"
+          kind="error"
           message={`There is not enough room on this phone. Free ${formatBytes(bytesShort)} first.`}
           action={{ label: 'Check again', onPress: onLookAgain }}
         />

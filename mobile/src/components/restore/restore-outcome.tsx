@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { RestoreResult } from '@/domain/backup-status';
 import { countOf } from '@/domain/numbers';
 import { useSetting } from '@/hooks/use-app';
-import { Banner, ProblemBanner } from '../ui/banner';
+import { Banner, ErrorBanner } from '../ui/banner';
 import { Card } from '../ui/card';
 import { Point } from '../ui/point';
 import { Text } from '../ui/text';
@@ -39,7 +39,7 @@ export function RestoreOutcome({ result }: { result: RestoreResult }) {
         )}
       </Card>
       {unreadableFiles > 0 && (
-        <ProblemBanner
+        <ErrorBanner
           message={`${countOf(unreadableFiles, 'file')} in the backup's index could not be read, so some documents may be missing.`}
         />
       )}

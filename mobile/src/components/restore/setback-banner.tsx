@@ -8,7 +8,7 @@ export function SetbackBanner({ setback, onRetry }: { setback: Setback; onRetry:
   }
   return (
     <Banner
-      kind="problem"
+      kind="error"
       message={setback.message}
       action={{ label: 'Try again', onPress: onRetry }}
     />

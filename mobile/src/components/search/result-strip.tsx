@@ -13,7 +13,7 @@ import { Button } from '../ui/button';
 import { Row } from '../ui/layout';
 import { useOverlays } from '../ui/overlay-host';
 import { Text } from '../ui/text';
-import { ExportSheet } from './export-sheet';
+import { ExportFormatSheet } from './export-format-sheet';
 
 /** How many documents were found, what they add up to, and Export. */
 export function ResultStrip({ query }: { query: DocumentQuery }) {
@@ -37,7 +37,7 @@ export function ResultStrip({ query }: { query: DocumentQuery }) {
           kind="link"
           icon="download-outline"
           label="Export"
-          onPress={() => withPremium(() => overlays.show(<ExportSheet query={query} />))}
+          onPress={() => withPremium(() => overlays.show(<ExportFormatSheet query={query} />))}
         />
       </Row>
       {tally.totals.length > 0 && (

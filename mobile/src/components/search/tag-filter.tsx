@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { suggest } from '@/domain/search';
 import { toggleTag } from '@/domain/tags';
-import { useRecentTags } from '@/hooks/use-tags';
+import { useTagsByLastUse } from '@/hooks/use-tags';
 import { Chip, ChipWrap } from '../ui/chip';
 import { Field, InputBox } from '../ui/field';
 import { Input } from '../ui/text-field';
@@ -15,7 +15,7 @@ interface Props {
 
 /** The recent tags to choose from, and a box to find the others once there are too many to show. */
 export function TagFilter({ chosen, onChange }: Props) {
-  const tags = useRecentTags();
+  const tags = useTagsByLastUse();
   const [typed, setTyped] = useState('');
   const shown = new Set([...suggest(tags, typed, TAGS_SHOWN), ...chosen]);
 

@@ -35,7 +35,7 @@ export function RetagSheet({ ids, onChanged }: Props) {
       title={`Tags of ${countOf(ids.length, 'document')}`}
       footer={<Button label="Apply" busy={apply.busy} onPress={apply.run} />}
     >
-      <TagField label="Add tags" value={added} error={apply.problem} onChange={setAdded} />
+      <TagField label="Add tags" value={added} error={apply.error} onChange={setAdded} />
       {present.length > 0 && (
         <Field label="Remove tags">
           <ChipWrap>

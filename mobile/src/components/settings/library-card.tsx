@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { countOf, formatBytes, groupInLakhs } from '@/domain/numbers';
-import { useLibraryFigures } from '@/hooks/use-documents';
+import { useLibraryStats } from '@/hooks/use-documents';
 import { BackupHeadline } from '../backup/backup-headline';
 import { Card, Divider } from '../ui/card';
 import { Column } from '../ui/layout';
@@ -9,10 +9,10 @@ import { Loaded } from '../ui/loaded';
 import { Text } from '../ui/text';
 
 export function LibraryCard() {
-  const figures = useLibraryFigures();
+  const stats = useLibraryStats();
   return (
     <Card>
-      <Loaded query={figures}>
+      <Loaded query={stats}>
         {({ documents, pages, bytes }) => (
           <Column gap={0}>
             <View style={styles.count}>

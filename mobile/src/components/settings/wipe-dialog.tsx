@@ -1,5 +1,5 @@
 import { countOf } from '@/domain/numbers';
-import { Problem } from '@/domain/problem';
+import { UserError } from '@/domain/errors/user-error';
 import { useApp } from '@/hooks/use-app';
 import { useOnlyOnPhoneCount } from '@/hooks/use-documents';
 import { PromptDialog } from '../ui/prompt-dialog';
@@ -18,7 +18,7 @@ export function WipeDialog() {
 
   async function wipe(typed: string) {
     if (typed.trim().toUpperCase() !== CONFIRMATION)
-      throw new Problem(`Type ${CONFIRMATION} to go on.`);
+      throw new UserError('wipe_unconfirmed', { word: CONFIRMATION });
     await app.deleteAllLocalData();
   }
 

@@ -8,7 +8,7 @@ import type { FitOptions } from '@/export/pdf/fit-pages';
 import { SIZE_LIMITS } from '@/export/pdf/size-limit';
 import { useAttempt } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
-import { ProblemBanner } from '../ui/banner';
+import { ErrorBanner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Chip, ChipWrap } from '../ui/chip';
 import { ErrorText, Field } from '../ui/field';
@@ -50,9 +50,9 @@ export function SizedShareSheet({ title, prepare, children, variant }: Props) {
 
   const footer = (
     <>
-      <ErrorText>{share.problem}</ErrorText>
+      <ErrorText>{share.error}</ErrorText>
       {prepared?.fits === false && (
-        <ProblemBanner
+        <ErrorBanner
           message={`It would be unreadable at ${limit.label}. The smallest readable size is ${size}.`}
         />
       )}

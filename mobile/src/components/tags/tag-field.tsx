@@ -1,6 +1,6 @@
 import { suggest } from '@/domain/search';
 import { addTypedTags, TAG_SEPARATOR, toggleTag } from '@/domain/tags';
-import { useRecentTags } from '@/hooks/use-tags';
+import { useTagsByLastUse } from '@/hooks/use-tags';
 import { Chip, ChipLine, ChipWrap } from '../ui/chip';
 import { Column } from '../ui/layout';
 import { TextField } from '../ui/text-field';
@@ -19,7 +19,7 @@ interface Props {
 
 /** A comma or Enter turns what is typed into a chip. Recent tags are a tap away. */
 export function TagField({ label, value: { tags, typedTag }, error, onChange }: Props) {
-  const unused = useRecentTags().filter((tag) => !tags.includes(tag));
+  const unused = useTagsByLastUse().filter((tag) => !tags.includes(tag));
   const confirm = (typed: string) => onChange({ tags: addTypedTags(tags, typed), typedTag: '' });
 
   function type(text: string) {

@@ -9,7 +9,7 @@ import { Row } from './layout';
 import { Text } from './text';
 
 export interface BannerProps {
-  kind: 'problem' | 'tip';
+  kind: 'error' | 'tip';
   message: string;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
@@ -17,9 +17,9 @@ export interface BannerProps {
 
 export function Banner({ kind, message, icon, action }: BannerProps) {
   const colours = useColours();
-  const isProblem = kind === 'problem';
-  useAnnouncement(isProblem ? message : undefined);
-  const surface = isProblem
+  const isError = kind === 'error';
+  useAnnouncement(isError ? message : undefined);
+  const surface = isError
     ? { borderWidth: 1, borderColor: colours.danger, backgroundColor: colours.card }
     : { backgroundColor: tint(colours.accent, 0.15) };
 
@@ -27,10 +27,10 @@ export function Banner({ kind, message, icon, action }: BannerProps) {
     <View style={[styles.banner, surface]}>
       <Row gap={ROW_GAP} style={styles.message}>
         <Icon
-          name={icon ?? (isProblem ? 'alert-circle-outline' : 'information-circle-outline')}
-          tone={isProblem ? 'danger' : 'accentText'}
+          name={icon ?? (isError ? 'alert-circle-outline' : 'information-circle-outline')}
+          tone={isError ? 'danger' : 'accentText'}
         />
-        <Text kind="small" grow role={isProblem ? 'alert' : undefined}>
+        <Text kind="small" grow role={isError ? 'alert' : undefined}>
           {message}
         </Text>
       </Row>
@@ -43,9 +43,9 @@ export function Banner({ kind, message, icon, action }: BannerProps) {
   );
 }
 
-/** Shows nothing while there is no problem. */
-export function ProblemBanner({ message }: { message?: string }) {
-  return message ? <Banner kind="problem" message={message} /> : null;
+/** Shows nothing while there is no error. */
+export function ErrorBanner({ message }: { message?: string }) {
+  return message ? <Banner kind="error" message={message} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -19,7 +19,7 @@ export interface DialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   dangerous?: boolean;
-  /** The dialog closes when this succeeds, and shows the problem when it does not. */
+  /** The dialog closes when this succeeds, and shows the error when it does not. */
   onConfirm: () => Promise<unknown>;
   children?: ReactNode;
 }
@@ -29,7 +29,7 @@ export function Dialog({ onConfirm, ...props }: DialogProps) {
   const confirm = useAttempt(() => onConfirm().then(close));
   return (
     <DialogFrame {...props} busy={confirm.busy} onConfirm={confirm.run}>
-      <ErrorText>{confirm.problem}</ErrorText>
+      <ErrorText>{confirm.error}</ErrorText>
     </DialogFrame>
   );
 }

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/layout';
-import { describeError } from '@/domain/problem';
+import { errorMessage } from '@/domain/errors/user-error';
 import { useColours } from '@/hooks/use-theme';
 import { Banner } from './banner';
 
@@ -17,8 +17,8 @@ export function Loaded<Data>({ query: { data, error, refetch }, children }: Prop
   if (!error) return <Spinner />;
   return (
     <Banner
-      kind="problem"
-      message={describeError(error)}
+      kind="error"
+      message={errorMessage(error)}
       action={{ label: 'Retry', onPress: () => void refetch() }}
     />
   );

@@ -24,7 +24,7 @@ export function PromptDialog({ field, initialText = '', onConfirm, ...dialog }: 
         returnKeyType="done"
         {...field}
         value={text}
-        error={confirm.problem}
+        error={confirm.error}
         onChangeText={setText}
         onSubmitEditing={submit}
       />

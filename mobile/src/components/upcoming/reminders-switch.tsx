@@ -34,7 +34,7 @@ export function RemindersSwitch() {
       />
       {(enabled || asked) && permission.data === false && (
         <Banner
-          kind="problem"
+          kind="error"
           message="Paperpeti is not allowed to show notifications. Allow them in your phone's settings to get reminders."
           action={{ label: 'Open settings', onPress: openSettings.run }}
         />

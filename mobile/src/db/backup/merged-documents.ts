@@ -1,6 +1,6 @@
 import type { Deletion, DocumentEntry } from '@/domain/manifest';
 import type { Sql } from '@/services/sql';
-import { noteRemovedPages } from '../pages';
+import { recordRemovedPages } from '../pages';
 import { JSON_LIST, selectNumber } from '../select';
 
 /** Clears what was noted about the version that the drive's has just replaced. */
@@ -18,7 +18,7 @@ export async function takeDeletion(sql: Sql, deletion: Deletion, now: number): P
     'UPDATE documents SET deleted_at = coalesce(deleted_at, ?), updated_at = ? WHERE id = ?',
     [now, deletion.updatedAt, deletion.id],
   );
-  await noteRemovedPages(sql, [deletion.id]);
+  await recordRemovedPages(sql, [deletion.id]);
   await markSameAsDrive(sql, deletion.id);
 }
 

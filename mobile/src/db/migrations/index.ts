@@ -1,5 +1,6 @@
 import { library } from './001-library';
 import { backup } from './002-backup';
+import { draftFilters } from './003-draft-filters';
 
 /** Append only: phones have already run the released ones. */
-export const MIGRATIONS: readonly string[] = [library, backup];
+export const MIGRATIONS: readonly string[] = [library, backup, draftFilters];

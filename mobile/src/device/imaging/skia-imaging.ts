@@ -1,14 +1,12 @@
 import pLimit from 'p-limit';
 import { shrinkToFit } from '@/domain/image';
-import { Problem } from '@/domain/problem';
+import { UserError } from '@/domain/errors/user-error';
 import type { Imaging } from '@/services/imaging';
-import { openDarkroom, resized, sizeOf, type Darkroom } from './darkroom';
-import { applyLook } from './looks';
+import { openSkiaScope, resized, sizeOf, type SkiaScope } from './skia-scope';
+import { applyFilter } from './filters';
 import { outlinesPage, turnClockwise } from './perspective';
 import type { SkiaApi } from './skia-api';
 import { straighten } from './straighten';
-
-const TANGLED_CORNERS = 'These corners do not outline a page. Drag each to a corner of the page.';
 
 /** Every Skia call holds the JavaScript thread, so the screen gets a turn between them. */
 const letScreenUpdate = () => new Promise((resolve) => setTimeout(resolve, 0));
@@ -16,34 +14,34 @@ const letScreenUpdate = () => new Promise((resolve) => setTimeout(resolve, 0));
 export function createSkiaImaging(skia: SkiaApi): Imaging {
   const oneAtATime = pLimit(1);
 
-  const inDarkroom = <Result>(job: (darkroom: Darkroom) => Promise<Result>) =>
+  const inScope = <Result>(job: (scope: SkiaScope) => Promise<Result>) =>
     oneAtATime(async () => {
       await letScreenUpdate();
-      const darkroom = openDarkroom(skia);
+      const scope = openSkiaScope(skia);
       try {
-        return await job(darkroom);
+        return await job(scope);
       } finally {
-        darkroom.close();
+        scope.close();
       }
     });
 
   return {
     sample: (jpeg, longestEdge) =>
-      inDarkroom(async (darkroom) => {
-        const photo = darkroom.decode(jpeg);
+      inScope(async (scope) => {
+        const photo = scope.decode(jpeg);
         const size = shrinkToFit(sizeOf(photo), longestEdge);
-        return darkroom.drawBitmap(size, resized(photo, size));
+        return scope.drawBitmap(size, resized(photo, size));
       }),
 
-    render: (jpeg, { corners, quarterTurns, look }, { longestEdge, quality }) =>
-      inDarkroom(async (darkroom) => {
-        if (!outlinesPage(corners)) throw new Problem(TANGLED_CORNERS);
+    render: (jpeg, { corners, quarterTurns, filter }, { longestEdge, quality }) =>
+      inScope(async (scope) => {
+        if (!outlinesPage(corners)) throw new UserError('tangled_corners');
         const turned = turnClockwise(corners, quarterTurns);
-        const flat = straighten(darkroom, darkroom.decode(jpeg), turned, longestEdge);
+        const flat = straighten(scope, scope.decode(jpeg), turned, longestEdge);
         await letScreenUpdate();
-        const page = applyLook(darkroom, flat, look);
+        const page = applyFilter(scope, flat, filter);
         await letScreenUpdate();
-        return darkroom.encode(page, quality);
+        return scope.encode(page, quality);
       }),
   };
 }

@@ -1,6 +1,6 @@
 import { NO_ADJUSTMENT } from '@/domain/adjustment';
 import { PAGE_FORMAT, type Jpeg, type Size } from '@/domain/image';
-import { Problem } from '@/domain/problem';
+import { UserError } from '@/domain/errors/user-error';
 import type { Imaging } from '@/services/imaging';
 import { guessQuality, searchQuality } from './quality-search';
 import { shrunkFormat } from './shrunk-format';
@@ -37,7 +37,7 @@ export async function fitPages(
     const step = ((1 - progress) * PASS_SHARE) / pages.length;
     const jpegs: Jpeg[] = [];
     for (const page of some) {
-      if (signal?.aborted) throw new Problem('Sharing was cancelled.');
+      if (signal?.aborted) throw new UserError('sharing_cancelled');
       jpegs.push(await prepare(page));
       progress += step;
       onProgress?.(progress);

@@ -1,4 +1,4 @@
-import { Problem } from '@/domain/problem';
+import { UserError } from '@/domain/errors/user-error';
 import type { Imaging } from '@/services/imaging';
 import { fitPages, type FitOptions, type SourcePage } from './fit-pages';
 import { layOutSheets, type Sheet } from './sheets';
@@ -26,15 +26,13 @@ export async function makePdf(
   { maxBytes = Infinity, bothSidesOnOneSheet = false, onProgress, signal }: PdfOptions = {},
 ): Promise<FittedPdf> {
   if (pages.length > MAX_PDF_PAGES) {
-    throw new Problem(
-      `One PDF holds up to ${MAX_PDF_PAGES} pages, and these come to ${pages.length}. Select fewer documents.`,
-    );
+    throw new UserError('pdf_too_long', { limit: MAX_PDF_PAGES, pages: pages.length });
   }
   const roomForImages = maxBytes - pdfOverhead(pages.length);
   const jpegs = await fitPages(imaging, pages, { maxBytes: roomForImages, onProgress, signal });
   const sheets = layOutSheets(jpegs, bothSidesOnOneSheet);
   const [firstSheet] = sheets;
-  if (!firstSheet) throw new Problem('There are no pages to share. Select a document first.');
+  if (!firstSheet) throw new UserError('nothing_to_share');
 
   const bytes = await writePdf(sheets);
   onProgress?.(1);

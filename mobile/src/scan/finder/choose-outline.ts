@@ -1,7 +1,7 @@
 import { cutsAcrossPaper, leavesPrintOut } from './cuts';
 import type { Outline } from './outlines';
 import { linesOf } from './sides';
-import { spotsRightOf, type Spot } from './spots';
+import { patchesRightOf, type Patch } from './patches';
 import type { Surfaces } from './surfaces';
 
 const FINALISTS = 20;
@@ -9,20 +9,20 @@ const FINALISTS = 20;
 const SHORTLIST = 6;
 /** Of all that looks like page in the photo. An outline that holds less is around something else. */
 const LEAST_COVERAGE = 0.45;
-/** A spot with print counts as this many without, since a pale desk has the colour of paper. */
+/** A patch with print counts as this many without, since a pale desk has the colour of paper. */
 const PRINT_WEIGHT = 15;
 
 /** Edges alone cannot tell a page from a box printed on it, or from the mat it lies on. Colour can. */
 export function chooseOutline(
   outlines: Outline[],
-  spots: Spot[],
+  patches: Patch[],
   surfaces: Surfaces,
 ): Outline | undefined {
-  const allContent = content(spots);
+  const allContent = content(patches);
   function judge(outline: Outline) {
-    const inside = spotsRightOf(linesOf(outline.sides), spots);
+    const inside = patchesRightOf(linesOf(outline.sides), patches);
     const coverage = content(inside) / allContent;
-    const purity = inside.reduce((sum, spot) => sum + spot.pageLikelihood, 0) / inside.length;
+    const purity = inside.reduce((sum, patch) => sum + patch.pageLikelihood, 0) / inside.length;
     return { outline, coverage, merit: outline.support * coverage * Math.sqrt(purity) };
   }
 
@@ -32,13 +32,13 @@ export function chooseOutline(
     .filter(({ coverage }) => coverage >= LEAST_COVERAGE)
     .sort((a, b) => b.merit - a.merit)
     .slice(0, SHORTLIST)
-    .find(({ outline }) => !leavesPrintOut(outline, spots) && !cutsAcrossPaper(outline, surfaces))
+    .find(({ outline }) => !leavesPrintOut(outline, patches) && !cutsAcrossPaper(outline, surfaces))
     ?.outline;
 }
 
-/** How much of the page these spots seem to hold. */
-function content(spots: Spot[]): number {
-  return spots.reduce(
+/** How much of the page these patches seem to hold. */
+function content(patches: Patch[]): number {
+  return patches.reduce(
     (sum, { pageLikelihood, hasPrint }) =>
       sum + pageLikelihood * pageLikelihood * (hasPrint ? PRINT_WEIGHT : 1),
     0,

@@ -3,7 +3,7 @@ import { whiteness } from './colour';
 import { area, distanceToRight, sidesOf, type Polygon } from './geometry';
 import type { Outline } from './outlines';
 import { linesOf, neighbours, stretch } from './sides';
-import { spotsRightOf, toneOfSpots, type Spot } from './spots';
+import { patchesRightOf, toneOfPatches, type Patch } from './patches';
 import { share } from './statistics';
 
 /** The sine of half a degree. Nobody holds a phone straighter than this. */
@@ -23,14 +23,14 @@ const SUPPORT_TO_FILL_FRAME = 0.13;
 const PRINTED_SHARE = 0.15;
 
 /** A screenshot or a scan: whatever was outlined is a panel or a table, and the rest matters too. */
-export function isAlreadyFlat({ sides }: Outline, spots: Spot[]): boolean {
+export function isAlreadyFlat({ sides }: Outline, patches: Patch[]): boolean {
   const straight = share(sides, ({ line }) => Math.abs(line.dx * line.dy) < DEAD_STRAIGHT);
   const counts = new Map<string, number>();
-  for (const { tone } of spots) {
+  for (const { tone } of patches) {
     const key = `${tone.light} ${tone.warmth} ${tone.greenness}`;
     counts.set(key, (counts.get(key) ?? 0) + 1);
   }
-  return straight >= 3 / 4 && Math.max(...counts.values()) >= spots.length * EVEN_SHARE;
+  return straight >= 3 / 4 && Math.max(...counts.values()) >= patches.length * EVEN_SHARE;
 }
 
 export function isUnconvincing({ corners, sides, support }: Outline, frame: Polygon): boolean {
@@ -46,13 +46,13 @@ export function isUnconvincing({ corners, sides, support }: Outline, frame: Poly
 }
 
 /** A dark shape with whiter, printed paper all around it: a portrait, a QR code or an X-ray. */
-export function isPictureOnPage({ sides }: Outline, spots: Spot[]): boolean {
-  const inside = spotsRightOf(linesOf(sides), spots);
+export function isPictureOnPage({ sides }: Outline, patches: Patch[]): boolean {
+  const inside = patchesRightOf(linesOf(sides), patches);
   const isInside = new Set(inside);
-  const outside = spots.filter((spot) => !isInside.has(spot));
-  const printed = (some: Spot[]) => share(some, (spot) => spot.hasPrint);
+  const outside = patches.filter((patch) => !isInside.has(patch));
+  const printed = (some: Patch[]) => share(some, (patch) => patch.hasPrint);
   return (
-    whiteness(toneOfSpots(outside)) > whiteness(toneOfSpots(inside)) &&
+    whiteness(toneOfPatches(outside)) > whiteness(toneOfPatches(inside)) &&
     printed(outside) > Math.max(PRINTED_SHARE, printed(inside))
   );
 }

@@ -9,9 +9,9 @@ import { area, cornersOf, frameOf, sidesOf, type Polygon } from './geometry';
 import { leanOutward } from './lean-outward';
 import { findLines } from './lines';
 import { findOutlines } from './outlines';
-import { reachGround } from './reach-ground';
+import { reachBackground } from './reach-background';
 import { bothWays, frameSides, linesOf } from './sides';
-import { surveySpots } from './spots';
+import { surveyPatches } from './patches';
 import { wipeOffPrint } from './surfaces';
 import { keepWithinFrame } from './within-frame';
 
@@ -29,13 +29,13 @@ export function findPage(photo: Bitmap): Corners | null {
   const sides = [...lines.flatMap((line) => bothWays(line, surfaces)), ...frameSides(frame)];
   const outlines = findOutlines(sides, photo);
 
-  const spots = surveySpots(photo, surfaces);
-  const outline = chooseOutline(outlines, spots, surfaces);
+  const patches = surveyPatches(photo, surfaces);
+  const outline = chooseOutline(outlines, patches, surfaces);
   if (!outline || isUnconvincing(outline, frame)) return null;
-  if (isAlreadyFlat(outline, spots) || isPictureOnPage(outline, spots)) return null;
+  if (isAlreadyFlat(outline, patches) || isPictureOnPage(outline, patches)) return null;
 
   const withBands = extendOverBands(outline.sides, sides, surfaces);
-  const page = cornersOf(linesOf(reachGround(withBands, surfaces)));
+  const page = cornersOf(linesOf(reachBackground(withBands, surfaces)));
   const crop = keepWithinFrame(leanOutward(page, photo, surfaces), photo);
   return area(crop) > area(frame) * NEARLY_WHOLE ? null : fromTopLeft(crop, photo);
 }

@@ -12,7 +12,7 @@ const FEWEST_VOTES = VOTES_PER_EDGE;
 /** A Hough transform: there is a cell for every line, and each edge votes for those it could lie on. */
 export function countLineVotes(
   edges: Edge[],
-  worth: (edge: Edge) => number,
+  score: (edge: Edge) => number,
   { width, height }: Size,
 ) {
   const offsets = 2 * Math.ceil(Math.hypot(width, height) / 2 / OFFSET_STEP);
@@ -27,7 +27,7 @@ export function countLineVotes(
   const wrappedAround = [...headings.slice(-HEADING_DOUBT), ...headings, ...headings];
 
   function cast(edge: Edge, sign: 1 | -1) {
-    const weight = sign * Math.round(VOTES_PER_EDGE * worth(edge));
+    const weight = sign * Math.round(VOTES_PER_EDGE * score(edge));
     const own = Math.round((Math.atan2(edge.dy, edge.dx) / Math.PI + 1) * HEADINGS) % HEADINGS;
     wrappedAround.slice(own, own + 2 * HEADING_DOUBT + 1).forEach(({ cellOf, voters }) => {
       const cell = cellOf(edge);

@@ -1,6 +1,6 @@
 import type { Size } from '@/domain/image';
 import { mapEdges, type Trace } from './edge-map';
-import { weighEdge, type Worth } from './edge-worth';
+import { weighEdge, type Score } from './edge-score';
 import type { Edge } from './edges';
 import { slant, type Line } from './geometry';
 import { countLineVotes } from './line-votes';
@@ -16,16 +16,16 @@ const FEWEST_EDGES = 4;
 /** The photo's clearest straight lines. */
 export function findLines(edges: Edge[], surfaces: Surfaces, size: Size): Trace[] {
   const { carriesOn, trace } = mapEdges(edges, size);
-  const worth = rememberWorth(surfaces);
-  const votes = countLineVotes(edges.filter(carriesOn), worth, size);
+  const score = rememberScore(surfaces);
+  const votes = countLineVotes(edges.filter(carriesOn), score, size);
 
   const traces: Trace[] = [];
   for (let tries = 0; tries < MOST_TRIES && traces.length < MOST_LINES; tries++) {
     const voters = votes.takeLeader();
     if (!voters) break;
-    const rough = bestFit(voters, worth);
+    const rough = bestFit(voters, score);
     if (!rough || isCrowded(rough, traces)) continue;
-    const found = trace(bestFit(edgesOf(trace(rough)), worth) ?? rough);
+    const found = trace(bestFit(edgesOf(trace(rough)), score) ?? rough);
     // An edge votes no more once it has its line, or one strong line would be found many times.
     votes.withdraw(edgesOf(found));
     traces.push(found);
@@ -34,12 +34,12 @@ export function findLines(edges: Edge[], surfaces: Surfaces, size: Size): Trace[
 }
 
 /** Most edges are never asked about, and the rest are asked about often. */
-function rememberWorth(surfaces: Surfaces) {
-  const known = new Map<Edge, Worth>();
+function rememberScore(surfaces: Surfaces) {
+  const known = new Map<Edge, Score>();
   return (edge: Edge) => {
-    const worth = known.get(edge) ?? weighEdge(edge, surfaces);
-    known.set(edge, worth);
-    return Math.max(worth.pageOnLeft, worth.pageOnRight);
+    const score = known.get(edge) ?? weighEdge(edge, surfaces);
+    known.set(edge, score);
+    return Math.max(score.pageOnLeft, score.pageOnRight);
   };
 }
 
@@ -52,12 +52,12 @@ function isCrowded(line: Line, traces: Trace[]): boolean {
 }
 
 /** The line of least squares, in which clear edges count for more. */
-function bestFit(edges: Edge[], worth: (edge: Edge) => number): Line | undefined {
+function bestFit(edges: Edge[], score: (edge: Edge) => number): Line | undefined {
   if (edges.length < FEWEST_EDGES) return undefined;
   let [total, sumX, sumY, sumXX, sumXY, sumYY] = [0, 0, 0, 0, 0, 0];
   for (const edge of edges) {
     const { x, y } = edge;
-    const weight = worth(edge) ** 2;
+    const weight = score(edge) ** 2;
     total += weight;
     sumX += weight * x;
     sumY += weight * y;

@@ -1,5 +1,5 @@
 import type { Trace } from './edge-map';
-import { weighEdge } from './edge-worth';
+import { weighEdge } from './edge-score';
 import { crossingAlong, pointOn, sidesOf, type Line, type Polygon } from './geometry';
 import type { Surfaces } from './surfaces';
 
@@ -24,11 +24,11 @@ export function frameSides(frame: Polygon): Side[] {
 /** The page could be on either side of a line, so each line is taken in both directions. */
 export function bothWays({ line, spacing, stops }: Trace, surfaces: Surfaces): Side[] {
   const back = { ...pointOn(line, (stops.length - 1) * spacing), dx: -line.dx, dy: -line.dy };
-  const worths = stops.map(
+  const scores = stops.map(
     (edge) => edge && weighEdge({ ...line, x: edge.x, y: edge.y }, surfaces),
   );
-  const forwards = worths.map((worth) => worth?.pageOnRight ?? 0);
-  const backwards = worths.map((worth) => worth?.pageOnLeft ?? 0).reverse();
+  const forwards = scores.map((score) => score?.pageOnRight ?? 0);
+  const backwards = scores.map((score) => score?.pageOnLeft ?? 0).reverse();
   return [sideAlong(line, spacing, forwards), sideAlong(back, spacing, backwards)];
 }
 
@@ -56,10 +56,10 @@ export function neighbours(outline: Side[]): SideInOutline[] {
   });
 }
 
-function sideAlong(line: Line, spacing: number, worths: number[]): Side {
+function sideAlong(line: Line, spacing: number, scores: number[]): Side {
   let total = 0;
-  const totalBefore = [0, ...worths.map((worth) => (total += worth))];
-  const count = worths.length;
+  const totalBefore = [0, ...scores.map((score) => (total += score))];
+  const count = scores.length;
   const totalAt = (stop: number) =>
     stop < 0
       ? stop * UNSEEN_SUPPORT

@@ -42,7 +42,7 @@ test.each(['https://other.example.com/dav/', 'http://cloud.example.com/dav/', 'h
   async (Location) => {
     const answer: Answer = ({ url }) =>
       url.startsWith(SITE) ? status(301, { Location }) : emptyFolder();
-    await expect(check(answer)).rejects.toMatchObject({ reason: 'redirected' });
+    await expect(check(answer)).rejects.toMatchObject({ code: 'redirected' });
   },
 );
 
@@ -58,8 +58,8 @@ test.each<[string, Answer, string]>([
   ['the drive is down for maintenance', () => status(503), 'busy'],
   ['an ordinary website answers', () => new Response('<html>Welcome</html>'), 'not_webdav'],
   ['the site redirects for ever', () => status(302, { Location: 'deeper/' }), 'not_webdav'],
-])('linking says so when %s', async (_what, answer, reason) => {
-  await expect(check(answer)).rejects.toMatchObject({ reason });
+])('linking says so when %s', async (_what, answer, code) => {
+  await expect(check(answer)).rejects.toMatchObject({ code });
 });
 
 test('an address that is not HTTPS is refused', async () => {

@@ -38,12 +38,12 @@ test.each([
 
 test('a listing that is cut short is not taken for a shorter one', async () => {
   const cut = folderOf(entry(PART)).replace('</d:multistatus>', '');
-  await expect(offsetListedAs(cut)).rejects.toMatchObject({ reason: 'offline' });
+  await expect(offsetListedAs(cut)).rejects.toMatchObject({ code: 'offline' });
 });
 
 test('a manifest listed with no length is an error, not an empty backup', async () => {
   const drive = await driveAnswering(() => listing(folderOf(entry(MANIFEST_ID, ''))));
-  await expect(drive.findManifest()).rejects.toMatchObject({ reason: 'unexpected' });
+  await expect(drive.findManifest()).rejects.toMatchObject({ code: 'unexpected' });
 });
 
 test("other programs' files among the manifests are passed over", async () => {

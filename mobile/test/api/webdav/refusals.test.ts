@@ -21,12 +21,12 @@ test.each<[string, (drive: CloudDrive) => Promise<unknown>]>([
   ['deleting a page', (drive) => drive.delete(PAGE_ID)],
 ])('%s fails when a Wi-Fi login page answers 200', async (_what, call) => {
   const drive = await driveAnswering(() => new Response('<html>Log in to use this Wi-Fi</html>'));
-  await expect(call(drive)).rejects.toMatchObject({ reason: 'unexpected' });
+  await expect(call(drive)).rejects.toMatchObject({ code: 'unexpected' });
 });
 
 test('an address that answers 404 to everything is an error, not an empty backup', async () => {
   const drive = await driveAnswering(() => status(404));
-  await expect(drive.findManifest()).rejects.toMatchObject({ reason: 'moved' });
+  await expect(drive.findManifest()).rejects.toMatchObject({ code: 'moved' });
 });
 
 test.each([
@@ -36,27 +36,27 @@ test.each([
   [423, 'busy'],
   [500, 'unexpected'],
   [503, 'busy'],
-])('a manifest that answers %i counts as %s', async (code, reason) => {
-  const drive = await driveAnswering(() => status(code));
-  await expect(readManifest(drive)).rejects.toMatchObject({ reason });
+])('a manifest that answers %i counts as %s', async (httpStatus, code) => {
+  const drive = await driveAnswering(() => status(httpStatus));
+  await expect(readManifest(drive)).rejects.toMatchObject({ code });
 });
 
 test.each([
   [401, 'revoked'],
   [403, 'read_only'],
   [405, 'refused'],
-  [413, 'too_large'],
+  [413, 'file_too_large'],
   [423, 'busy'],
   [500, 'refused'],
   [507, 'full'],
-])('an upload that is answered with %i counts as %s', async (code, reason) => {
+])('an upload that is answered with %i counts as %s', async (httpStatus, code) => {
   const drive = await driveAnswering(({ method }) =>
-    method === 'PUT' ? status(code) : emptyFolder(),
+    method === 'PUT' ? status(httpStatus) : emptyFolder(),
   );
-  await expect(putChunk(drive)).rejects.toMatchObject({ reason });
+  await expect(putChunk(drive)).rejects.toMatchObject({ code });
 });
 
 test('a drive too full to make a folder says that it is full', async () => {
   const drive = await driveAnswering(({ method }) => status(method === 'MKCOL' ? 507 : 404));
-  await expect(drive.startUpload(PAGE_ID, 10)).rejects.toMatchObject({ reason: 'full' });
+  await expect(drive.startUpload(PAGE_ID, 10)).rejects.toMatchObject({ code: 'full' });
 });

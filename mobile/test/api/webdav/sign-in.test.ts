@@ -1,4 +1,4 @@
-import { AccountError } from '@/domain/account-error';
+import { AccountError } from '@/domain/errors/account-error';
 import type { DriveLink } from '@/services/accounts';
 import { driveAnswering, drivesAnswering, emptyFolder, LINK, status } from './scripted-server';
 
@@ -14,8 +14,8 @@ test.each([
     async () => ({ ...LINK, address: 'http://drive.example.com/' }),
     'invalid_link',
   ],
-])('signing in to the drive names %s', async (_what, getLink, reason) => {
-  await expect(signIn(getLink)).rejects.toMatchObject({ reason });
+])('signing in to the drive names %s', async (_what, getLink, code) => {
+  await expect(signIn(getLink)).rejects.toMatchObject({ code });
 });
 
 test.each([

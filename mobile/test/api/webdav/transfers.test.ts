@@ -35,12 +35,12 @@ test('a download carries on from the right byte on a drive that ignores ranges',
 
 test('a download that is given another range than it asked for fails', async () => {
   const drive = await driveAnswering(() => range('012345', '0-5'));
-  await expect(readManifest(drive, 4)).rejects.toMatchObject({ reason: 'unexpected' });
+  await expect(readManifest(drive, 4)).rejects.toMatchObject({ code: 'unexpected' });
 });
 
 test('a download that ends early with no error counts as cut', async () => {
   const drive = await driveAnswering(() => range('0123'));
-  await expect(readManifest(drive)).rejects.toMatchObject({ reason: 'offline' });
+  await expect(readManifest(drive)).rejects.toMatchObject({ code: 'offline' });
 });
 
 test.each([
@@ -48,7 +48,7 @@ test.each([
   ['goes quiet in the middle of a file', () => range(new ReadableStream())],
 ])('a drive that %s is given up on after half a minute', async (_what, answer) => {
   const drive = await driveAnswering(answer);
-  expect(await outcomeAfter(30_000, readManifest(drive))).toMatchObject({ reason: 'offline' });
+  expect(await outcomeAfter(30_000, readManifest(drive))).toMatchObject({ code: 'offline' });
 });
 
 test('the largest part has time to cross a slow link that three uploads share', async () => {
@@ -72,6 +72,6 @@ test('stopping a backup closes the connection of the part that is being sent', a
   const sending = drive.putChunk(SESSION, 0, new Uint8Array(10));
   stop.abort();
 
-  await expect(sending).rejects.toMatchObject({ reason: 'aborted' });
+  await expect(sending).rejects.toMatchObject({ code: 'aborted' });
   expect(connections).toMatchObject([{ aborted: true }]);
 });

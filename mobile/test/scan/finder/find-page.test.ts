@@ -33,15 +33,15 @@ function onDarkDesk(draw: (brush: Brush) => void): Jpeg {
 }
 
 test.each<Setting>([
-  { paper: 'letter', ground: 'wood', hazards: [] },
-  { paper: 'letter', ground: 'a pale desk', hazards: [] },
-  { paper: 'letter', ground: 'stone tiles', hazards: ['a clipboard'] },
-  { paper: 'bill', ground: 'a flowered bedsheet', hazards: ['a shadow'] },
-  { paper: 'receipt', ground: 'a checked cloth', hazards: [] },
-  { paper: 'card', ground: 'planks', hazards: [] },
-  { paper: 'ticket', ground: 'the edge of a table', hazards: ['a thumb', 'clutter'] },
-  { paper: 'passbook', ground: 'a striped sheet', hazards: [] },
-])('a $paper on $ground is found, and next to none of it is lost $hazards', async (setting) => {
+  { paper: 'letter', background: 'wood', hazards: [] },
+  { paper: 'letter', background: 'a pale desk', hazards: [] },
+  { paper: 'letter', background: 'stone tiles', hazards: ['a clipboard'] },
+  { paper: 'bill', background: 'a flowered bedsheet', hazards: ['a shadow'] },
+  { paper: 'receipt', background: 'a checked cloth', hazards: [] },
+  { paper: 'card', background: 'planks', hazards: [] },
+  { paper: 'ticket', background: 'the edge of a table', hazards: ['a thumb', 'clutter'] },
+  { paper: 'passbook', background: 'a striped sheet', hazards: [] },
+])('a $paper on $background is found, and next to none of it is lost $hazards', async (setting) => {
   const { photo, corners } = drawScene(skia, setting, 1);
 
   const { overlap, pageLoss } = scoreCrop(await find(photo), corners);
@@ -81,7 +81,7 @@ test.each([-30, -5, 5, 30])(
 test('when glare hides one side of a card, the crop is loose rather than cut', async () => {
   const { photo, corners } = drawScene(
     skia,
-    { paper: 'card', ground: 'planks', hazards: ['glare'] },
+    { paper: 'card', background: 'planks', hazards: ['glare'] },
     1,
   );
 
@@ -160,7 +160,7 @@ test('a tinted box of totals that runs off the photo is not taken for the desk',
 test('an open passbook keeps the half that lies in shadow', async () => {
   const { photo, corners } = drawScene(
     skia,
-    { paper: 'passbook', ground: 'wood', hazards: ['a shadow', 'a thumb', 'no room'] },
+    { paper: 'passbook', background: 'wood', hazards: ['a shadow', 'a thumb', 'no room'] },
     100_041,
   );
 

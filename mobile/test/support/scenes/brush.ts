@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
-import { openDarkroom, type Darkroom } from '@/device/imaging/darkroom';
+import { openSkiaScope, type SkiaScope } from '@/device/imaging/skia-scope';
 import { CLAMP, type SkiaApi } from '@/device/imaging/skia-api';
 import type { Jpeg, Size } from '@/domain/image';
 
@@ -24,16 +24,16 @@ export function hsl(hue: number, saturation: number, lightness: number, alpha = 
 export const grey = (lightness: number, alpha = 1) => hsl(0, 0, lightness, alpha);
 
 export function paintJpeg(skia: SkiaApi, size: Size, draw: (brush: Brush) => void): Jpeg {
-  const darkroom = openDarkroom(skia);
+  const scope = openSkiaScope(skia);
   try {
-    const image = darkroom.drawImage(size, (canvas) => draw(createBrush(darkroom, canvas)));
-    return darkroom.encode(image, 0.8);
+    const image = scope.drawImage(size, (canvas) => draw(createBrush(scope, canvas)));
+    return scope.encode(image, 0.8);
   } finally {
-    darkroom.close();
+    scope.close();
   }
 }
 
-function createBrush({ skia, own }: Darkroom, canvas: SkCanvas) {
+function createBrush({ skia, own }: SkiaScope, canvas: SkCanvas) {
   const fontData = own(skia.Data.fromBytes(readFileSync(FONT_FILE)));
   const typeface = skia.Typeface.MakeFreeTypeFaceFromData(fontData);
   if (!typeface) throw new Error(`Could not load ${FONT_FILE}.`);

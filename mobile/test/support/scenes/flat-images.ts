@@ -2,7 +2,7 @@ import type { SkiaApi } from '@/device/imaging/skia-api';
 import type { Jpeg } from '@/domain/image';
 import { seededRandom } from '../seeded-random';
 import { grey, paintJpeg } from './brush';
-import { anyColour } from './grounds';
+import { anyColour } from './backgrounds';
 import { print, type Paper } from './papers';
 
 /** A paper from edge to edge, as a scanner gives it or the app stores it. */

@@ -1,7 +1,7 @@
 import type { Size } from '@/domain/image';
 import type { SeededRandom } from '../seeded-random';
 import { grey, hsl, type Brush } from './brush';
-import { anyColour } from './grounds';
+import { anyColour } from './backgrounds';
 
 /** Sized in millimetres. */
 export interface Paper extends Size {

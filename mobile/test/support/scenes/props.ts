@@ -1,7 +1,7 @@
 import type { Size } from '@/domain/image';
 import type { SeededRandom } from '../seeded-random';
 import { grey, hsl, type Brush } from './brush';
-import { anyColour } from './grounds';
+import { anyColour } from './backgrounds';
 
 /** Pens, phones and books around the middle of the frame. */
 export function drawClutter(brush: Brush, random: SeededRandom, { width, height }: Size) {

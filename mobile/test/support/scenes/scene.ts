@@ -3,7 +3,7 @@ import type { Point } from '@/domain/adjustment';
 import type { Jpeg } from '@/domain/image';
 import { seededRandom } from '../seeded-random';
 import { paintJpeg } from './brush';
-import { GROUNDS } from './grounds';
+import { BACKGROUNDS } from './backgrounds';
 import { PAPERS } from './papers';
 import { choosePose } from './pose';
 import * as props from './props';
@@ -12,7 +12,7 @@ const HAZARDS = ['clutter', 'a shadow', 'glare', 'a thumb', 'a clipboard', 'no r
 
 export interface Setting {
   paper: keyof typeof PAPERS;
-  ground: keyof typeof GROUNDS;
+  background: keyof typeof BACKGROUNDS;
   hazards: (typeof HAZARDS)[number][];
 }
 
@@ -26,7 +26,7 @@ export function chooseSetting(seed: number): Setting {
   const random = seededRandom(-seed);
   return {
     paper: random.pick(Object.keys(PAPERS) as Setting['paper'][]),
-    ground: random.pick(Object.keys(GROUNDS) as Setting['ground'][]),
+    background: random.pick(Object.keys(BACKGROUNDS) as Setting['background'][]),
     hazards: HAZARDS.filter(() => random.fraction() < 0.22),
   };
 }
@@ -46,7 +46,7 @@ export function drawScene(skia: SkiaApi, setting: Setting, seed: number, longest
     brush.zoomed(zoom, () => {
       const grain = random.pick([0, Math.PI / 2]) + random.between(-0.3, 0.3);
       brush.placed(frame.width / 2, frame.height / 2, grain, () =>
-        GROUNDS[setting.ground](brush, random),
+        BACKGROUNDS[setting.background](brush, random),
       );
       if (has('clutter')) props.drawClutter(brush, random, frame);
       brush.transformed(pose.matrix, () => {

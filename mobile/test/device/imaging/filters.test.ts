@@ -1,5 +1,5 @@
 import { createSkiaImaging } from '@/device/imaging/skia-imaging';
-import { NO_ADJUSTMENT, type Look } from '@/domain/adjustment';
+import { NO_ADJUSTMENT, type PageFilter } from '@/domain/adjustment';
 import { PAGE_FORMAT, type Jpeg } from '@/domain/image';
 import type { Imaging } from '@/services/imaging';
 import { loadNodeSkia } from '../../support/node-skia';
@@ -22,8 +22,8 @@ beforeAll(async () => {
   });
 });
 
-async function inLook(look: Look) {
-  const page = await imaging.render(halfInShadow.bytes, { ...NO_ADJUSTMENT, look }, PAGE_FORMAT);
+async function withFilter(filter: PageFilter) {
+  const page = await imaging.render(halfInShadow.bytes, { ...NO_ADJUSTMENT, filter }, PAGE_FORMAT);
   const at = await colourReader(imaging, page);
   return {
     shadedPaper: at(0.5, 0.9),
@@ -36,45 +36,45 @@ async function inLook(look: Look) {
 }
 
 test('Original leaves a shadow as it is', async () => {
-  const { shadedPaper } = await inLook('original');
+  const { shadedPaper } = await withFilter('original');
 
   expect(shadedPaper.green).toBeLessThan(130);
 });
 
-describe.each<Look>(['clean', 'black_and_white'])('the %s look', (look) => {
+describe.each<PageFilter>(['clean', 'black_and_white'])('the %s filter', (filter) => {
   test('turns shaded paper white, right into the corners', async () => {
-    const { shadedPaper, shadedCorner } = await inLook(look);
+    const { shadedPaper, shadedCorner } = await withFilter(filter);
 
     expect(Math.min(shadedPaper.blue, shadedCorner.blue)).toBeGreaterThan(245);
   });
 
   test('keeps print dark', async () => {
-    const { print } = await inLook(look);
+    const { print } = await withFilter(filter);
 
     expect(print.green).toBeLessThan(40);
   });
 
   test('keeps faded print visible', async () => {
-    const { fadedPrint } = await inLook(look);
+    const { fadedPrint } = await withFilter(filter);
 
     expect(fadedPrint.green).toBeLessThan(190);
   });
 });
 
 test('Clean keeps a blue stamp blue', async () => {
-  const { stamp } = await inLook('clean');
+  const { stamp } = await withFilter('clean');
 
   expect(stamp.blue - stamp.red).toBeGreaterThan(120);
 });
 
 test('Clean does not bleach a portrait', async () => {
-  const { portrait } = await inLook('clean');
+  const { portrait } = await withFilter('clean');
 
   expect(portrait.green).toBeLessThan(150);
 });
 
 test('Black and white takes the colour out of a stamp', async () => {
-  const { stamp } = await inLook('black_and_white');
+  const { stamp } = await withFilter('black_and_white');
 
   expect(stamp.blue).toBe(stamp.red);
 });

@@ -1,15 +1,12 @@
 import type { SkCanvas, SkImage, SkPaint } from '@shopify/react-native-skia';
 import type { Jpeg, Size } from '@/domain/image';
-import { Problem } from '@/domain/problem';
+import { UserError } from '@/domain/errors/user-error';
 import type { Bitmap } from '@/services/imaging';
 import { BLEND_PIXELS, JPEG, NEAREST_MIPMAP, REPLACE, RGBA, type SkiaApi } from './skia-api';
 
-const UNREADABLE = 'This photo could not be read. Take it again, or choose another.';
-const OUT_OF_MEMORY = 'This phone is short of memory. Close some apps and try again.';
-
 type Drawing = (canvas: SkCanvas, paint: SkPaint) => void;
 
-export type Darkroom = ReturnType<typeof openDarkroom>;
+export type SkiaScope = ReturnType<typeof openSkiaScope>;
 
 export function sizeOf(image: SkImage): Size {
   return { width: image.width(), height: image.height() };
@@ -25,7 +22,7 @@ export function resized(image: SkImage, size: Size): Drawing {
 }
 
 /** The Skia objects of one job. They hold tens of megabytes, so `close` frees them all at once. */
-export function openDarkroom(skia: SkiaApi) {
+export function openSkiaScope(skia: SkiaApi) {
   const owned: { dispose(): void }[] = [];
 
   function own<Native extends { dispose(): void }>(native: Native): Native {
@@ -35,7 +32,7 @@ export function openDarkroom(skia: SkiaApi) {
 
   function drawSurface({ width, height }: Size, drawing: Drawing) {
     const surface = skia.Surface.Make(width, height);
-    if (!surface) throw new Problem(OUT_OF_MEMORY);
+    if (!surface) throw new UserError('out_of_memory');
     own(surface);
     const paint = own(skia.Paint());
     paint.setAntiAlias(false);
@@ -53,19 +50,19 @@ export function openDarkroom(skia: SkiaApi) {
 
     decode(jpeg: Uint8Array): SkImage {
       const image = skia.Image.MakeImageFromEncoded(toData(jpeg));
-      if (!image) throw new Problem(UNREADABLE);
+      if (!image) throw new UserError('photo_unreadable');
       return own(image);
     },
 
     encode(image: SkImage, quality: number): Jpeg {
       const bytes: Uint8Array | null = image.encodeToBytes(JPEG, Math.round(quality * 100));
-      if (!bytes) throw new Problem(OUT_OF_MEMORY);
+      if (!bytes) throw new UserError('out_of_memory');
       return { bytes, ...sizeOf(image) };
     },
 
     fromBitmap({ width, height, pixels }: Bitmap): SkImage {
       const image = skia.Image.MakeImage({ width, height, ...RGBA }, toData(pixels), width * 4);
-      if (!image) throw new Problem(OUT_OF_MEMORY);
+      if (!image) throw new UserError('out_of_memory');
       return own(image);
     },
 
@@ -77,7 +74,7 @@ export function openDarkroom(skia: SkiaApi) {
       // Reading from an image would start the phone's GPU. Reading from a canvas does not.
       const canvas = drawSurface(size, drawing).getCanvas();
       const pixels = canvas.readPixels(0, 0, { ...size, ...RGBA });
-      if (!pixels) throw new Problem(OUT_OF_MEMORY);
+      if (!pixels) throw new UserError('out_of_memory');
       return { ...size, pixels: new Uint8Array(pixels) };
     },
 

@@ -25,7 +25,7 @@ const USES: Record<ExportFormat, string> = {
   json: 'A list of the documents with all their details, for other programs.',
 };
 
-export function ExportSheet({ query }: { query: DocumentQuery }) {
+export function ExportFormatSheet({ query }: { query: DocumentQuery }) {
   const { db, services } = useApp();
   const { close } = useOwnLayer();
   const today = useToday();
@@ -54,7 +54,7 @@ export function ExportSheet({ query }: { query: DocumentQuery }) {
         {USES[format]} Images are not included.
       </Text>
       {leftOut > 0 && <Banner kind="tip" message={describeLeftOut(query, leftOut)} />}
-      <ErrorText>{send.problem}</ErrorText>
+      <ErrorText>{send.error}</ErrorText>
     </Sheet>
   );
 }

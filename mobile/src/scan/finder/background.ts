@@ -7,30 +7,30 @@ import type { Surfaces } from './surfaces';
 
 const PROBES_PER_LINE = 12;
 /** In pixels outside a side. */
-const GROUND_DEPTHS = [3, 8, 16];
-/** A tone that makes up less of the ground than this is there by chance. */
+const BACKGROUND_DEPTHS = [3, 8, 16];
+/** A tone that makes up less of the background than this is there by chance. */
 const RARE_SHARE = 0.06;
 
 /** What the page lies on, as seen beyond its other three sides. */
-export function groundElsewhere(
+export function backgroundElsewhere(
   { before, side, after, opposite }: SideInOutline,
   surfaces: Surfaces,
 ): Tone[] {
-  return GROUND_DEPTHS.flatMap((depth) => [
+  return BACKGROUND_DEPTHS.flatMap((depth) => [
     ...tonesAlong(opposite.line, movedLeft(before.line, depth), side.line, surfaces),
     ...tonesAlong(side.line, movedLeft(after.line, depth), opposite.line, surfaces),
     ...tonesAlong(after.line, movedLeft(opposite.line, depth), before.line, surfaces),
   ]);
 }
 
-/** Whether next to none of the ground has this tone, even allowing for shadows. */
-export function isRareIn(ground: Tone[], tone: Tone): boolean {
-  return shareLike(tone, ground) < RARE_SHARE;
+/** Whether next to none of the background has this tone, even allowing for shadows. */
+export function isRareIn(background: Tone[], tone: Tone): boolean {
+  return shareLike(tone, background) < RARE_SHARE;
 }
 
-/** Whether the ground has this very tone, with no allowance for shadows. */
-export function repeatsIn(ground: Tone[], tone: Tone): boolean {
-  return share(ground, (other) => isSameTone(tone, other)) >= RARE_SHARE;
+/** Whether the background has this very tone, with no allowance for shadows. */
+export function repeatsIn(background: Tone[], tone: Tone): boolean {
+  return share(background, (other) => isSameTone(tone, other)) >= RARE_SHARE;
 }
 
 /** The tones on the part of a line between two others, as far as the photo shows it. */

@@ -3,26 +3,26 @@ import type { Line } from './geometry';
 import type { Surfaces } from './surfaces';
 
 /** From 0 to 1: how much an edge looks like the border of a page on this or that side of it. */
-export interface Worth {
+export interface Score {
   pageOnLeft: number;
   pageOnRight: number;
 }
 
 /** In pixels: how far to each side of an edge its two surfaces are compared. */
 const REACH = 3;
-/** The worth of an edge with the same surface on both sides: print, or a white page on white. */
-const HAIRLINE_WORTH = 0.2;
-/** The contrast that earns half of the remaining worth. */
+/** The score of an edge with the same surface on both sides: print, or a white page on white. */
+const HAIRLINE_SCORE = 0.2;
+/** The contrast that earns half of the remaining score. */
 const FAIR_CONTRAST = 0.12;
-/** How much of an edge's worth rests on the page's side being the whiter, and the likelier. */
+/** How much of an edge's score rests on the page's side being the whiter, and the likelier. */
 const WHITER_SHARE = 0.3;
 const LIKELIER_SHARE = 0.4;
 
-export function weighEdge({ x, y, dx, dy }: Line, surfaces: Surfaces): Worth {
+export function weighEdge({ x, y, dx, dy }: Line, surfaces: Surfaces): Score {
   const right = surfaces.toneAt(x - dy * REACH, y + dx * REACH);
   const left = surfaces.toneAt(x + dy * REACH, y - dx * REACH);
   const step = contrast(left, right);
-  const clarity = HAIRLINE_WORTH + ((1 - HAIRLINE_WORTH) * step) / (step + FAIR_CONTRAST);
+  const clarity = HAIRLINE_SCORE + ((1 - HAIRLINE_SCORE) * step) / (step + FAIR_CONTRAST);
   const whiter = whiteness(right) - whiteness(left);
   const likelier = surfaces.pageLikelihood(right) - surfaces.pageLikelihood(left);
   return {

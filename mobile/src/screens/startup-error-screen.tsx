@@ -1,14 +1,14 @@
 import { BrandScreen } from '@/components/ui/brand-column';
 import { Button } from '@/components/ui/button';
-import { describeError } from '@/domain/problem';
+import { errorMessage } from '@/domain/errors/user-error';
 
 interface Props {
   error: unknown;
   onRetry: () => void;
 }
 
-export function StartupProblemScreen({ error, onRetry }: Props) {
-  const advice = describeError(error, 'Try again, and restart the phone if that does not help.');
+export function StartupErrorScreen({ error, onRetry }: Props) {
+  const advice = errorMessage(error, 'Try again, and restart the phone if that does not help.');
   return (
     <BrandScreen
       title="Your papers could not be opened"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSignIn } from '@/hooks/use-account';
 import { MenuRow } from '../ui/menu-row';
 
-export function AccountRow() {
+export function SignInRow() {
   const navigation = useNavigation();
   const { status, email, signedIn } = useSignIn();
   if (signedIn)

@@ -5,30 +5,30 @@ import type { Line } from './geometry';
 import type { Surfaces } from './surfaces';
 
 /** A small square of the photo. */
-export interface Spot extends Point {
+export interface Patch extends Point {
   tone: Tone;
   pageLikelihood: number;
   hasPrint: boolean;
 }
 
-const SPOT_SIZE = 10;
+const PATCH_SIZE = 10;
 /** Ink is at most this bright, as a share of the paper under it. */
 const PALEST_INK = 0.85;
 /** And darker by this many levels more, so that the grain of a dark table is not ink. */
 const GRAIN = 5;
 
-export function surveySpots(photo: Bitmap, surfaces: Surfaces): Spot[] {
-  const spots: Spot[] = [];
-  const half = SPOT_SIZE / 2;
-  const diagonal = Array.from({ length: SPOT_SIZE }, (_, index) => index - half);
-  for (let y = half; y + half <= photo.height; y += SPOT_SIZE) {
-    for (let x = half; x + half <= photo.width; x += SPOT_SIZE) {
+export function surveyPatches(photo: Bitmap, surfaces: Surfaces): Patch[] {
+  const patches: Patch[] = [];
+  const half = PATCH_SIZE / 2;
+  const diagonal = Array.from({ length: PATCH_SIZE }, (_, index) => index - half);
+  for (let y = half; y + half <= photo.height; y += PATCH_SIZE) {
+    for (let x = half; x + half <= photo.width; x += PATCH_SIZE) {
       const tone = surfaces.toneAt(x, y);
       const hasPrint = diagonal.some((step) => isInk(photo, surfaces, x + step, y + step));
-      spots.push({ x, y, tone, pageLikelihood: surfaces.pageLikelihood(tone), hasPrint });
+      patches.push({ x, y, tone, pageLikelihood: surfaces.pageLikelihood(tone), hasPrint });
     }
   }
-  return spots;
+  return patches;
 }
 
 function isInk({ pixels, width }: Bitmap, surfaces: Surfaces, x: number, y: number): boolean {
@@ -42,14 +42,14 @@ function isInk({ pixels, width }: Bitmap, surfaces: Surfaces, x: number, y: numb
   );
 }
 
-export function toneOfSpots(spots: Spot[]): Tone {
-  return usualTone(spots.map((spot) => spot.tone));
+export function toneOfPatches(patches: Patch[]): Tone {
+  return usualTone(patches.map((patch) => patch.tone));
 }
 
-export function spotsRightOf(lines: Line[], spots: Spot[]): Spot[] {
-  let kept = spots;
+export function patchesRightOf(lines: Line[], patches: Patch[]): Patch[] {
+  let kept = patches;
   for (const { x, y, dx, dy } of lines) {
-    kept = kept.filter((spot) => (spot.y - y) * dx >= (spot.x - x) * dy);
+    kept = kept.filter((patch) => (patch.y - y) * dx >= (patch.x - x) * dy);
   }
   return kept;
 }

@@ -1,6 +1,6 @@
 import { shareLike, usualTone } from './colour';
 import { crossingAlong, movedLeft } from './geometry';
-import { groundElsewhere, isRareIn, tonesAlong } from './ground';
+import { backgroundElsewhere, isRareIn, tonesAlong } from './background';
 import { neighbours, stretch, type Side, type SideInOutline } from './sides';
 import { share } from './statistics';
 import type { Surfaces } from './surfaces';
@@ -25,20 +25,20 @@ const NO_SUPPORT = 0.09;
 const RUNS_ON_SHARE = 0.7;
 
 /**
- * A page lies on the same ground all round. So a colour beyond one side that is beyond none of the
- * others is taken for more of the page, and that side moves out until it meets the ground.
+ * A page lies on the same background all round. So a colour beyond one side that is beyond none of the
+ * others is taken for more of the page, and that side moves out until it meets the background.
  */
-export function reachGround(outline: Side[], surfaces: Surfaces): Side[] {
+export function reachBackground(outline: Side[], surfaces: Surfaces): Side[] {
   const moveOut = (sides: Side[]) =>
     neighbours(sides).map((place) => ({
       ...place.side,
-      line: movedLeft(place.side.line, distanceToGround(place, surfaces)),
+      line: movedLeft(place.side.line, distanceToBackground(place, surfaces)),
     }));
-  // Twice, since what one side cut off passes for ground until that side has moved.
+  // Twice, since what one side cut off passes for background until that side has moved.
   return moveOut(moveOut(outline));
 }
 
-function distanceToGround(place: SideInOutline, surfaces: Surfaces): number {
+function distanceToBackground(place: SideInOutline, surfaces: Surfaces): number {
   const isPageAt = judgeStrips(place, surfaces);
   let strips = 0;
   let furthest = 0;
@@ -50,13 +50,13 @@ function distanceToGround(place: SideInOutline, surfaces: Surfaces): number {
   return strips < FEWEST_STRIPS ? 0 : furthest + STRIP / 2;
 }
 
-/** A hand or a book beside the page is unlike the ground too, so a strip needs a second sign. */
+/** A hand or a book beside the page is unlike the background too, so a strip needs a second sign. */
 function judgeStrips(place: SideInOutline, surfaces: Surfaces) {
   const { before, side, after } = place;
   const stripAt = (depth: number) =>
     tonesAlong(before.line, movedLeft(side.line, depth), after.line, surfaces);
   const paper = usualTone(stripAt(-STRIP));
-  const ground = groundElsewhere(place, surfaces);
+  const background = backgroundElsewhere(place, surfaces);
 
   const corners = supportAtCorners(place);
   const hasSureCorner = corners.some(
@@ -71,7 +71,7 @@ function judgeStrips(place: SideInOutline, surfaces: Surfaces) {
     const isPaper = shareLike(paper, strip) >= NEARLY_ALL;
     const isPlain = shareLike(usualTone(strip), strip) >= NEARLY_ALL;
     const hasSecondSign = isPaper || (!hasSureCorner && (isPlain || runsOn));
-    return hasSecondSign && share(strip, (tone) => isRareIn(ground, tone)) >= MOSTLY;
+    return hasSecondSign && share(strip, (tone) => isRareIn(background, tone)) >= MOSTLY;
   };
 }
 

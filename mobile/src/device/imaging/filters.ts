@@ -1,9 +1,9 @@
 import type { SkImage, SkShader } from '@shopify/react-native-skia';
-import type { Look } from '@/domain/adjustment';
+import type { PageFilter } from '@/domain/adjustment';
 import { shrinkToFit } from '@/domain/image';
 import type { Bitmap } from '@/services/imaging';
 import { blankPaper } from './blank-paper';
-import { resized, sizeOf, type Darkroom } from './darkroom';
+import { resized, sizeOf, type SkiaScope } from './skia-scope';
 import { BLEND_PIXELS, CLAMP, COLOUR_DODGE, NEAREST_PIXEL, NO_MIPMAP } from './skia-api';
 
 /** Light changes slowly across a page, so it is measured on a copy this small. */
@@ -34,25 +34,25 @@ const TONES = {
   },
 };
 
-export function applyLook(darkroom: Darkroom, page: SkImage, look: Look): SkImage {
-  if (look === 'original') return page;
-  const { skia, own } = darkroom;
-  const { lampTint, black, white, channels } = TONES[look];
+export function applyFilter(scope: SkiaScope, page: SkImage, filter: PageFilter): SkImage {
+  if (filter === 'original') return page;
+  const { skia, own } = scope;
+  const { lampTint, black, white, channels } = TONES[filter];
   const gain = 1 / (white - black);
   const rows = channels.flatMap((mix) => [...mix.map((share) => share * gain), 0, -black * gain]);
 
-  return darkroom.drawImage(sizeOf(page), (canvas, paint) => {
-    paint.setShader(evenlyLit(darkroom, page, lampTint));
+  return scope.drawImage(sizeOf(page), (canvas, paint) => {
+    paint.setShader(evenlyLit(scope, page, lampTint));
     paint.setColorFilter(own(skia.ColorFilter.MakeMatrix([...rows, 0, 0, 0, 1, 0])));
     canvas.drawPaint(paint);
   });
 }
 
 /** The page divided by the light that fell on it. */
-function evenlyLit(darkroom: Darkroom, page: SkImage, lampTint: number): SkShader {
-  const { skia, own } = darkroom;
+function evenlyLit(scope: SkiaScope, page: SkImage, lampTint: number): SkShader {
+  const { skia, own } = scope;
   // Colour dodge divides by the negative of what is laid on top.
-  const shade = darkroom.fromBitmap(negative(blankPaper(withoutPrint(darkroom, page), lampTint)));
+  const shade = scope.fromBitmap(negative(blankPaper(withoutPrint(scope, page), lampTint)));
   const stretch = own(skia.Matrix());
   stretch.scale(page.width() / shade.width(), page.height() / shade.height());
   return own(
@@ -65,13 +65,13 @@ function evenlyLit(darkroom: Darkroom, page: SkImage, lampTint: number): SkShade
 }
 
 /** Growing the light parts swallows the print, and shrinking them puts shadows' edges back. */
-function withoutPrint(darkroom: Darkroom, page: SkImage): Bitmap {
-  const { skia, own } = darkroom;
+function withoutPrint(scope: SkiaScope, page: SkImage): Bitmap {
+  const { skia, own } = scope;
   const size = shrinkToFit(sizeOf(page), LIGHT_MAP_EDGE);
-  const small = darkroom.drawImage(size, resized(page, size));
+  const small = scope.drawImage(size, resized(page, size));
   const grow = own(skia.ImageFilter.MakeDilate(PRINT_RADIUS, PRINT_RADIUS));
 
-  return darkroom.drawBitmap(size, (canvas, paint) => {
+  return scope.drawBitmap(size, (canvas, paint) => {
     // Clamping carries the page past its borders, which the filters would otherwise eat into.
     paint.setShader(own(small.makeShaderOptions(CLAMP, CLAMP, NEAREST_PIXEL, NO_MIPMAP)));
     paint.setImageFilter(own(skia.ImageFilter.MakeErode(PRINT_RADIUS, PRINT_RADIUS, grow)));

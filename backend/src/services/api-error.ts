@@ -1,7 +1,7 @@
 import { ERROR_MESSAGES, type ErrorCode } from '../contract';
 
 /** A request turned down on purpose. Its message is safe to send back. */
-export class Refusal extends Error {
+export class ApiError extends Error {
   readonly code: ErrorCode;
 
   constructor(code: ErrorCode, message = ERROR_MESSAGES[code]) {

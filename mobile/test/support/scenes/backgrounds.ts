@@ -1,10 +1,10 @@
 import type { SeededRandom } from '../seeded-random';
 import { grey, hsl, type Brush } from './brush';
 
-/** A scene's longer side is 1000 units, and a ground reaches this far from its middle. */
+/** A scene's longer side is 1000 units, and a background reaches this far from its middle. */
 const REACH = 700;
 
-type Ground = (brush: Brush, random: SeededRandom) => void;
+type Background = (brush: Brush, random: SeededRandom) => void;
 
 const anywhere = (random: SeededRandom) => random.between(-REACH, REACH);
 
@@ -20,7 +20,7 @@ function grid(brush: Brush, spacing: number, width: number, colour: Float32Array
   brush.placed(0, 0, Math.PI / 2, () => stripes(brush, spacing, width, colour));
 }
 
-const wood: Ground = (brush, random) => {
+const wood: Background = (brush, random) => {
   const hue = random.between(18, 40);
   brush.fill(hsl(hue, random.between(0.3, 0.6), random.between(0.2, 0.75)));
   for (let count = 0; count < 500; count++) {
@@ -31,7 +31,7 @@ const wood: Ground = (brush, random) => {
   }
 };
 
-export const GROUNDS = {
+export const BACKGROUNDS = {
   wood,
   planks(brush, random) {
     wood(brush, random);
@@ -74,4 +74,4 @@ export const GROUNDS = {
     }
     grid(brush, random.between(300, 600), 6, grey(random.between(0.1, 0.6)));
   },
-} satisfies Record<string, Ground>;
+} satisfies Record<string, Background>;

@@ -1,0 +1,24 @@
+import { LIMITS } from '@/constants/limits';
+
+interface LeftOut {
+  failed: number;
+  total: number;
+}
+
+export const CAPTURE_MESSAGES = {
+  camera_closed: () => 'The camera closed before it took the photo. Try again.',
+  image_not_opened: () => 'This image could not be opened. Choose another, or take a photo.',
+  image_unreadable: () =>
+    'That image could not be read. Try another one, or take a photo of the page.',
+  photo_unreadable: () => 'This photo could not be read. Take it again, or choose another.',
+  some_images_unreadable: ({ failed, total }: LeftOut) =>
+    `${failed} of ${total} images could not be added. Try others, or take a photo of the page.`,
+  no_room_for_images: ({ failed, total }: LeftOut) =>
+    `${failed} of ${total} images could not be added. This phone's storage is full. Free some space and try again.`,
+  tangled_corners: () => 'These corners do not outline a page. Drag each to a corner of the page.',
+  cannot_adjust: () => 'This page is missing, so it cannot be adjusted.',
+  too_many_pages: () => `A document can have at most ${LIMITS.pagesPerDocument} pages.`,
+  no_pages: () => 'Add at least one page before saving.',
+  document_deleted: () => 'This document has been deleted.',
+  draft_gone: () => 'This draft has been saved or discarded.',
+};

@@ -1,0 +1,11 @@
+import type { DRIVE_MESSAGES } from './drive-messages';
+import { UserError } from './user-error';
+
+/** `offline` is also a cut, or a reply that never came. The work may have been done all the same. */
+export type DriveErrorCode = keyof typeof DRIVE_MESSAGES | 'offline';
+
+export class DriveError extends UserError<DriveErrorCode> {}
+
+export function isDriveError(error: unknown, ...codes: DriveErrorCode[]): boolean {
+  return error instanceof DriveError && codes.includes(error.code);
+}
