@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { driveLinkSchema, resetPasswordSchema } from '../src/contract';
+import { driveLinkSchema, resetPasswordSchema } from '@paperpeti/contract';
 
 const { address, username, password: appPassword } = driveLinkSchema().shape;
 const { email, code, password } = resetPasswordSchema.shape;

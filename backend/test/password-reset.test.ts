@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
 import { MINUTE } from '../src/config/time';
-import { sessionReply } from '../src/contract';
+import { sessionReply } from '@paperpeti/contract';
 import { type Api, newEmail, startApi, times } from './support/requests';
 
 let api: Api;

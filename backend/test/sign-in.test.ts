@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
-import { sessionReply } from '../src/contract';
+import { sessionReply } from '@paperpeti/contract';
 import { type Api, newEmail, startApi, times } from './support/requests';
 
 let api: Api;

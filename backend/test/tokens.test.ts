@@ -4,7 +4,7 @@ import { after, before, test } from 'node:test';
 import jwt from 'jsonwebtoken';
 
 import { DAY, MINUTE } from '../src/config/time';
-import { tokensReply } from '../src/contract';
+import { tokensReply } from '@paperpeti/contract';
 import { type Api, answerTo, startApi, times } from './support/requests';
 
 let api: Api;

@@ -7,7 +7,7 @@ import {
   resetPasswordSchema,
   resetRequestSchema,
   signInSchema,
-} from '../contract';
+} from '@paperpeti/contract';
 import { sessionOf } from '../middleware/authenticate';
 import type { Services } from '../services';
 

@@ -1,6 +1,6 @@
 import type { Request } from 'express';
 
-import { driveLinkSchema } from '../contract';
+import { driveLinkSchema } from '@paperpeti/contract';
 import { sessionOf } from '../middleware/authenticate';
 import type { Services } from '../services';
 

@@ -3,7 +3,7 @@ import { type AugmentedRequest, ipKeyGenerator, rateLimit, type Store } from 'ex
 import type { Logger } from 'pino';
 
 import { type Clock, DAY, HOUR, MINUTE } from '../config/time';
-import { resetRequestSchema } from '../contract';
+import { resetRequestSchema } from '@paperpeti/contract';
 import type { AttemptRepository } from '../db/repositories';
 import type { KeyedHash } from '../services/keyed-hash';
 import { ApiError } from '../services/api-error';

@@ -2,7 +2,7 @@ import type { ErrorRequestHandler, Request, RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { ZodError } from 'zod';
 
-import type { ErrorCode, Reply } from '../contract';
+import type { ErrorCode, Reply } from '@paperpeti/contract';
 import { ApiError } from '../services/api-error';
 
 const STATUS: Record<ErrorCode, number> = {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Credentials } from '../contract';
+import type { Credentials } from '@paperpeti/contract';
 import type { AccountRepository } from '../db/repositories';
 import { hashPassword, passwordMatches } from './passwords';
 import { ApiError } from './api-error';

@@ -1,4 +1,4 @@
-import { ERROR_MESSAGES, type ErrorCode } from '../contract';
+import { ERROR_MESSAGES, type ErrorCode } from '@paperpeti/contract';
 
 /** A request turned down on purpose. Its message is safe to send back. */
 export class ApiError extends Error {

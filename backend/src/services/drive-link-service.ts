@@ -1,4 +1,4 @@
-import type { DriveLink } from '../contract';
+import type { DriveLink } from '@paperpeti/contract';
 import type { DriveLinkRepository, SessionRow } from '../db/repositories';
 import { ApiError } from './api-error';
 import { seal, unseal } from './sealing';

@@ -8,7 +8,7 @@ import {
   RESET_CODE_LENGTH,
   RESET_CODE_MINUTES,
   RESET_CODE_TRIES,
-} from '../contract';
+} from '@paperpeti/contract';
 import type { AccountRepository, ResetCodeRepository } from '../db/repositories';
 import type { KeyedHash } from './keyed-hash';
 import type { Mail, Mailer } from './mailer';

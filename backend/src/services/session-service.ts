@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import { type Clock, DAY, later } from '../config/time';
-import type { Session, Tokens } from '../contract';
+import type { Session, Tokens } from '@paperpeti/contract';
 import type { SignInRow, SessionRepository, SessionRow } from '../db/repositories';
 import { createAccessTokens } from './access-tokens';
 import type { KeyedHash } from './keyed-hash';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import request from 'supertest';
 
-import { replyEnvelope, sessionReply } from '../../src/contract';
+import { replyEnvelope, sessionReply } from '@paperpeti/contract';
 import { startTestServer } from './test-server';
 
 export const PASSWORD = 'monsoon chai 42';

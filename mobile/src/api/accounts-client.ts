@@ -1,9 +1,4 @@
-import {
-  driveLinkReply,
-  replyEnvelope,
-  sessionReply,
-  tokensReply,
-} from '@paperpeti/backend/contract';
+import { driveLinkReply, replyEnvelope, sessionReply, tokensReply } from '@paperpeti/contract';
 import axios, { type AxiosResponse } from 'axios';
 import { z } from 'zod';
 

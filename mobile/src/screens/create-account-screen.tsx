@@ -1,4 +1,4 @@
-import { registerSchema } from '@paperpeti/backend/contract';
+import { registerSchema } from '@paperpeti/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { EmailField, NewPasswordField } from '@/components/account/account-fields';
 import { BrandColumn } from '@/components/ui/brand-column';

@@ -1,8 +1,4 @@
-import {
-  RESET_CODE_MINUTES,
-  resetPasswordSchema,
-  resetRequestSchema,
-} from '@paperpeti/backend/contract';
+import { RESET_CODE_MINUTES, resetPasswordSchema, resetRequestSchema } from '@paperpeti/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { EmailField, NewPasswordField } from '@/components/account/account-fields';

@@ -1,4 +1,4 @@
-import { driveLinkSchema } from '@paperpeti/backend/contract';
+import { driveLinkSchema } from '@paperpeti/contract';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

@@ -1,4 +1,4 @@
-import { signInSchema } from '@paperpeti/backend/contract';
+import { signInSchema } from '@paperpeti/contract';
 import { useNavigation } from '@react-navigation/native';
 import { EmailField } from '@/components/account/account-fields';
 import { BrandColumn } from '@/components/ui/brand-column';

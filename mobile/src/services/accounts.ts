@@ -1,10 +1,4 @@
-import type {
-  Credentials,
-  DriveLink,
-  PasswordReset,
-  Session,
-  Tokens,
-} from '@paperpeti/backend/contract';
+import type { Credentials, DriveLink, PasswordReset, Session, Tokens } from '@paperpeti/contract';
 
 export type { Credentials, DriveLink, PasswordReset, Session, Tokens };
 

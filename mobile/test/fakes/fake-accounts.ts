@@ -7,7 +7,7 @@ import {
   resetPasswordSchema,
   resetRequestSchema,
   signInSchema,
-} from '@paperpeti/backend/contract';
+} from '@paperpeti/contract';
 import type { z } from 'zod';
 
 import { AccountError } from '@/domain/errors/account-error';

@@ -1,4 +1,4 @@
-import { driveLinkSchema } from '@paperpeti/backend/contract';
+import { driveLinkSchema } from '@paperpeti/contract';
 import { DriveError } from '@/domain/errors/drive-error';
 import { parseOrThrow } from '@/domain/validation';
 import type { DriveLink } from '@/services/accounts';

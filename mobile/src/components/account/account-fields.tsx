@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH } from '@paperpeti/backend/contract';
+import { MIN_PASSWORD_LENGTH } from '@paperpeti/contract';
 import { PasswordField } from '../ui/password-field';
 import { TextField, type TextFieldProps } from '../ui/text-field';
 
