@@ -1,5 +1,9 @@
 const sourceAlias = { '^@/(.*)$': '<rootDir>/src/$1' };
 
+// Jest loads CommonJS, so the packages that ship only ES modules go through Babel.
+const ES_MODULES = 'any-ascii|unzipit';
+const expoPreset = require('jest-expo/jest-preset');
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -9,12 +13,16 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       moduleNameMapper: sourceAlias,
+      transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
     },
     {
       displayName: 'app',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
       moduleNameMapper: sourceAlias,
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('/node_modules/', `/node_modules/(?!${ES_MODULES})`),
+      ),
       fakeTimers: { enableGlobally: true },
       resolver: 'react-native-worklets/jest/resolver',
       setupFilesAfterEnv: ['<rootDir>/test/support/native-libraries.ts'],
