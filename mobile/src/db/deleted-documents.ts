@@ -12,7 +12,7 @@ export interface DeletedSummary extends DocumentSummary {
 }
 
 export async function markDeleted(sql: Sql, ids: string[], now: number): Promise<void> {
-  await editDocuments(sql, ids, now, { deleted_at: now });
+  await editDocuments(sql, ids, now, { deletedAt: now });
   await recordRemovedPages(sql, ids);
 }
 
@@ -22,7 +22,7 @@ export async function markRecovered(
   now: number,
   randomId: () => string,
 ): Promise<void> {
-  await editDocuments(sql, ids, now, { deleted_at: null });
+  await editDocuments(sql, ids, now, { deletedAt: null });
   // A phone may be deleting the old pages from the drive at this moment.
   await renewPageIds(sql, ids, randomId);
   await refreshSearchText(sql, ids);

@@ -1,8 +1,15 @@
-import type { Sql, SqlValue } from '@/services/sql';
+import type { Area, DocumentRecord } from '@/domain/document';
+import type { Sql } from '@/services/sql';
+import { COLUMNS } from './documents';
 import { refreshSearchText } from './search-text';
 import { JSON_LIST, selectValues } from './select';
 
-type Changes = Partial<Record<'folder_id' | 'settled_at' | 'deleted_at', SqlValue>>;
+type Changes = Partial<
+  Pick<
+    DocumentRecord,
+    'folderId' | 'settledAt' | 'pinnedAt' | 'contactId' | 'contactName' | 'deletedAt'
+  >
+>;
 
 /** Changes many documents as a user's edit: each gets a later time, and needs backing up again. */
 export async function editDocuments(
@@ -11,7 +18,9 @@ export async function editDocuments(
   now: number,
   changes: Changes = {},
 ): Promise<void> {
-  const assignments = Object.keys(changes).map((column) => `${column} = ?, `);
+  const assignments = Object.keys(changes).map(
+    (field) => `${COLUMNS[field as keyof Changes]} = ?, `,
+  );
   await sql.run(
     `UPDATE documents SET ${assignments.join('')} updated_at = max(?, updated_at + 1), backup_state = 'local'
      WHERE id IN ${JSON_LIST}`,
@@ -25,7 +34,7 @@ export async function moveDocuments(
   folderId: string | null,
   now: number,
 ): Promise<void> {
-  await editDocuments(sql, ids, now, { folder_id: folderId });
+  await editDocuments(sql, ids, now, { folderId });
   await refreshSearchText(sql, ids);
 }
 
@@ -41,5 +50,15 @@ export async function markRetagged(sql: Sql, ids: string[], now: number): Promis
 }
 
 export function markSettled(sql: Sql, id: string, settled: boolean, now: number): Promise<void> {
-  return editDocuments(sql, [id], now, { settled_at: settled ? now : null });
+  return editDocuments(sql, [id], now, { settledAt: settled ? now : null });
+}
+
+export async function setCovers(
+  sql: Sql,
+  { documentId, pageId }: { documentId: string; pageId: string },
+  covers: Area[],
+  now: number,
+): Promise<void> {
+  await sql.run('UPDATE pages SET covers = ? WHERE id = ?', [JSON.stringify(covers), pageId]);
+  await editDocuments(sql, [documentId], now);
 }

@@ -7,7 +7,7 @@ import { replaceTags, TAGS_AS_JSON } from './tags';
 
 type OwnField = Exclude<keyof DocumentRecord, 'tags' | 'pages'>;
 
-const COLUMNS: Record<OwnField, string> = {
+export const COLUMNS: Record<OwnField, string> = {
   id: 'id',
   name: 'name',
   type: 'type',
@@ -18,6 +18,8 @@ const COLUMNS: Record<OwnField, string> = {
   secondaryDate: 'secondary_date',
   deadlineSetOn: 'deadline_set_on',
   settledAt: 'settled_at',
+  pinnedAt: 'pinned_at',
+  needsDetailsSince: 'needs_details_since',
   orderId: 'order_id',
   referenceNo: 'reference_no',
   party: 'party',

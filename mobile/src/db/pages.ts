@@ -2,10 +2,11 @@ import type { Page } from '@/domain/document';
 import type { Sql } from '@/services/sql';
 import { JSON_LIST, selectValues } from './select';
 
-/** A subquery for a statement over `documents`. */
+/** A subquery for a statement over `documents`. A patch leaves out the keys that are null. */
 export const PAGES_AS_JSON = `(
-  SELECT json_group_array(json_object('id', id, 'fileName', file_name, 'width', width,
-    'height', height, 'bytes', bytes, 'sha256', sha256) ORDER BY position)
+  SELECT json_group_array(json_patch(json_object('id', id, 'fileName', file_name, 'width', width,
+    'height', height, 'bytes', bytes, 'sha256', sha256),
+    json_object('covers', json(covers))) ORDER BY position)
   FROM pages WHERE document_id = documents.id)`;
 
 /** Tells backup that the documents' pages, other than those kept, should leave the drive. */
@@ -32,12 +33,13 @@ export async function writePages(sql: Sql, documentId: string, pages: Page[]): P
   ]);
   // SQLite needs a WHERE between a SELECT and ON CONFLICT, to tell that ON from a join's.
   await sql.run(
-    `INSERT INTO pages (id, document_id, position, file_name, width, height, bytes, sha256)
+    `INSERT INTO pages (id, document_id, position, file_name, width, height, bytes, sha256, covers)
      SELECT value ->> 'id', ?, key, value ->> 'fileName', value ->> 'width', value ->> 'height',
-       value ->> 'bytes', value ->> 'sha256'
+       value ->> 'bytes', value ->> 'sha256', value ->> 'covers'
      FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET
-       position = excluded.position, file_name = coalesce(excluded.file_name, file_name)`,
+       position = excluded.position, covers = excluded.covers,
+       file_name = coalesce(excluded.file_name, file_name)`,
     [documentId, JSON.stringify(pages)],
   );
 }

@@ -45,6 +45,8 @@ export async function saveDraft(
       ...deadlineState(details, previous, now),
       id,
       folderId: await liveFolderId(sql, details.folderId),
+      pinnedAt: previous?.pinnedAt ?? null,
+      needsDetailsSince: null,
       createdAt: previous?.createdAt ?? now,
       updatedAt: nextUpdatedAt(previous?.updatedAt ?? 0, now),
       deletedAt: null,

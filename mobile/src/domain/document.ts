@@ -6,6 +6,14 @@ import type { DocumentType } from './document-types';
 
 export type BackupState = 'local' | 'queued' | 'uploading' | 'backed_up' | 'failed';
 
+/** A part of a page, as fractions of its width and height from the top left. */
+export interface Area {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
 /** A page's bytes never change: another image is another page. */
 export interface Page {
   id: string;
@@ -15,6 +23,8 @@ export interface Page {
   height: number;
   bytes: number;
   sha256: string;
+  /** Blacked out in shared copies. The stored image stays whole. */
+  covers?: Area[];
 }
 
 /** What the user fills in. */
@@ -45,6 +55,9 @@ export interface DocumentRecord extends DocumentDetails {
   deadlineSetOn: Day | null;
   /** When the user marked the deadline as paid or renewed. */
   settledAt: number | null;
+  pinnedAt: number | null;
+  /** Set while a document that was saved for later has not been through the form. */
+  needsDetailsSince: number | null;
   createdAt: number;
   updatedAt: number;
   deletedAt: number | null;

@@ -23,6 +23,9 @@ const page = z.object({
   height: z.int().min(1),
   bytes: z.int().min(1).max(LARGEST_PAGE_BYTES),
   sha256: z.hash('sha256').lowercase(),
+  covers: z
+    .array(z.object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() }))
+    .optional(),
 });
 
 const documentEntry = z
@@ -37,6 +40,8 @@ const documentEntry = z
     secondaryDate: day,
     deadlineSetOn: day,
     settledAt: time.nullable(),
+    pinnedAt: time.nullable().default(null),
+    needsDetailsSince: time.nullable().default(null),
     orderId: text,
     referenceNo: text,
     party: text,

@@ -25,6 +25,8 @@ const BILL: DocumentEntry = {
   secondaryDate: null,
   deadlineSetOn: null,
   settledAt: null,
+  pinnedAt: null,
+  needsDetailsSince: null,
   orderId: null,
   referenceNo: null,
   party: null,

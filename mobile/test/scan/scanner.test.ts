@@ -47,7 +47,7 @@ test('an unreadable image is named as the cause, and the others are still added'
   const adding = phone.add([fakeImage('one'), new Uint8Array([1, 2, 3]), fakeImage('three')]);
 
   await expect(adding).rejects.toThrow(
-    '1 of 3 images could not be added. That image could not be read.',
+    '1 of 3 images could not be read.',
   );
   expect(await phone.pages()).toHaveLength(2);
 });

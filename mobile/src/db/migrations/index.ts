@@ -1,6 +1,7 @@
 import { library } from './001-library';
 import { backup } from './002-backup';
 import { draftFilters } from './003-draft-filters';
+import { pinsAndCovers } from './004-pins-and-covers';
 
 /** Append only: phones have already run the released ones. */
-export const MIGRATIONS: readonly string[] = [library, backup, draftFilters];
+export const MIGRATIONS: readonly string[] = [library, backup, draftFilters, pinsAndCovers];

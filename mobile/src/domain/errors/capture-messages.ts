@@ -12,7 +12,7 @@ export const CAPTURE_MESSAGES = {
     'That image could not be read. Try another one, or take a photo of the page.',
   photo_unreadable: () => 'This photo could not be read. Take it again, or choose another.',
   some_images_unreadable: ({ failed, total }: LeftOut) =>
-    `${failed} of ${total} images could not be added. Try others, or take a photo of the page.`,
+    `${failed} of ${total} images could not be read. Try others, or take a photo of the page.`,
   no_room_for_images: ({ failed, total }: LeftOut) =>
     `${failed} of ${total} images could not be added. This phone's storage is full. Free some space and try again.`,
   tangled_corners: () => 'These corners do not outline a page. Drag each to a corner of the page.',
