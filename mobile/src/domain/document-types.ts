@@ -8,12 +8,31 @@ export const DOCUMENT_TYPES = [
 ] as const;
 export type DocumentType = (typeof DOCUMENT_TYPES)[number];
 
-export type TypeField =
-  | { kind: 'amount'; key: 'amount'; label: string }
-  | { kind: 'date'; key: 'primaryDate' | 'secondaryDate'; label: string }
-  | { kind: 'text'; key: 'orderId' | 'referenceNo' | 'party'; label: string };
+/**
+ * What a value stands for. Types share columns, so the same `key` can be a due date in one and an
+ * expiry date in another. These names are stored, so none may be renamed.
+ */
+export type FieldMeaning =
+  | 'amount'
+  | 'date'
+  | 'eventDate'
+  | 'dueDate'
+  | 'warrantyEnd'
+  | 'expiryDate'
+  | 'merchant'
+  | 'courier'
+  | 'venue'
+  | 'orderId'
+  | 'ticketReference'
+  | 'documentNumber';
 
-const AMOUNT: TypeField = { kind: 'amount', key: 'amount', label: 'Amount' };
+export type TypeField = { meaning: FieldMeaning; label: string } & (
+  | { kind: 'amount'; key: 'amount' }
+  | { kind: 'date'; key: 'primaryDate' | 'secondaryDate' }
+  | { kind: 'text'; key: 'orderId' | 'referenceNo' | 'party' }
+);
+
+const AMOUNT: TypeField = { kind: 'amount', key: 'amount', meaning: 'amount', label: 'Amount' };
 
 export const TYPE_LABELS: Record<DocumentType, string> = {
   receipt_bill: 'Receipt/bill',
@@ -28,33 +47,33 @@ export const TYPE_LABELS: Record<DocumentType, string> = {
 export const TYPE_FIELDS: Record<DocumentType, TypeField[]> = {
   receipt_bill: [
     AMOUNT,
-    { kind: 'date', key: 'primaryDate', label: 'Bill date' },
-    { kind: 'date', key: 'secondaryDate', label: 'Due date' },
-    { kind: 'text', key: 'party', label: 'Merchant' },
+    { kind: 'date', key: 'primaryDate', meaning: 'date', label: 'Bill date' },
+    { kind: 'date', key: 'secondaryDate', meaning: 'dueDate', label: 'Due date' },
+    { kind: 'text', key: 'party', meaning: 'merchant', label: 'Merchant' },
   ],
   warranty_invoice: [
     AMOUNT,
-    { kind: 'date', key: 'primaryDate', label: 'Purchase date' },
-    { kind: 'date', key: 'secondaryDate', label: 'Warranty end date' },
-    { kind: 'text', key: 'orderId', label: 'Order ID' },
+    { kind: 'date', key: 'primaryDate', meaning: 'date', label: 'Purchase date' },
+    { kind: 'date', key: 'secondaryDate', meaning: 'warrantyEnd', label: 'Warranty end date' },
+    { kind: 'text', key: 'orderId', meaning: 'orderId', label: 'Order ID' },
   ],
   ticket: [
-    { kind: 'date', key: 'primaryDate', label: 'Event or travel date' },
-    { kind: 'text', key: 'referenceNo', label: 'Reference ID' },
-    { kind: 'text', key: 'party', label: 'Venue' },
+    { kind: 'date', key: 'primaryDate', meaning: 'eventDate', label: 'Event or travel date' },
+    { kind: 'text', key: 'referenceNo', meaning: 'ticketReference', label: 'Reference ID' },
+    { kind: 'text', key: 'party', meaning: 'venue', label: 'Venue' },
   ],
   delivery: [
-    { kind: 'text', key: 'orderId', label: 'Order ID' },
-    { kind: 'date', key: 'primaryDate', label: 'Delivery date' },
-    { kind: 'text', key: 'party', label: 'Courier' },
+    { kind: 'text', key: 'orderId', meaning: 'orderId', label: 'Order ID' },
+    { kind: 'date', key: 'primaryDate', meaning: 'date', label: 'Delivery date' },
+    { kind: 'text', key: 'party', meaning: 'courier', label: 'Courier' },
   ],
   personal: [
-    { kind: 'text', key: 'referenceNo', label: 'Document number' },
-    { kind: 'date', key: 'secondaryDate', label: 'Expiry date' },
+    { kind: 'text', key: 'referenceNo', meaning: 'documentNumber', label: 'Document number' },
+    { kind: 'date', key: 'secondaryDate', meaning: 'expiryDate', label: 'Expiry date' },
   ],
   medical: [
-    { kind: 'date', key: 'primaryDate', label: 'Visit date' },
-    { kind: 'text', key: 'party', label: 'Provider' },
+    { kind: 'date', key: 'primaryDate', meaning: 'date', label: 'Visit date' },
+    { kind: 'text', key: 'party', meaning: 'merchant', label: 'Provider' },
     AMOUNT,
   ],
 };
