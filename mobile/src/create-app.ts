@@ -17,17 +17,23 @@ export type App = ReturnType<typeof createApp>;
 
 /** Builds the one database, the stores and the capabilities. It starts nothing and touches no service. */
 export function createApp(services: Services) {
+  const { billing, biometrics, clock, files, imaging, lifecycle, notifications, temporaryFiles } =
+    services;
   const toasts = createToastStore();
   const settings = createSettingsStore(services.preferences);
   const session = createSessionStore(services.secrets);
   // The iOS keychain outlives an uninstall, and a fresh install must not inherit its sign-in.
   const db = createDatabase(services.openSql, { beforeCreating: session.getState().clear });
 
-  const core = { ...services, db, settings, session };
   const library = createLibrary(db, services);
   const accounts = services.connectAccounts(session.getState());
-  const premium = createPremium(core);
-  const reminders = createReminders(core);
+  const premium = createPremium({ billing, settings, clock });
+  const reminders = createReminders({ db, settings, notifications, lifecycle, clock });
+  const lock = createLockStore({ biometrics, lifecycle, clock, settings, warn: toasts.show });
+  const scanner = createScanner({ db, library, imaging, files, temporaryFiles });
+  const pageSharing = createPageSharing({ db, files, imaging });
+
+  const core = { ...services, db, settings, session };
   const backup = createBackupEngine({ ...core, accounts, premium });
   const restorer = createRestorer({ ...core, accounts, backup, pageStore: library.pageStore });
 
@@ -37,7 +43,7 @@ export function createApp(services: Services) {
     await backup.holdDuring(async () => {
       await library.wipe();
       await reminders.align();
-      await services.notifications.dismissShown();
+      await notifications.dismissShown();
       // The server is told if it can be reached, but the wipe does not wait for the network.
       void Promise.allSettled([accounts.signOut()]);
       await session.getState().clear();
@@ -53,12 +59,12 @@ export function createApp(services: Services) {
     settings,
     session,
     toasts,
-    lock: createLockStore({ ...core, warn: toasts.show }),
+    lock,
     premium,
     accounts,
     library,
-    scanner: createScanner({ ...core, library }),
-    pageSharing: createPageSharing(core),
+    scanner,
+    pageSharing,
     reminders,
     backup,
     restorer,

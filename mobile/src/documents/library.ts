@@ -12,8 +12,9 @@ export type Library = ReturnType<typeof createLibrary>;
 
 /** Every way in which the user changes their papers. Reading needs only `db/`. */
 export function createLibrary(db: Database, services: LibraryServices) {
-  const pageStore = createPageStore({ ...services, db });
-  const dependencies = { ...services, db, pageStore };
+  const { files, temporaryFiles, compressor, clock, crypto } = services;
+  const pageStore = createPageStore({ db, files, compressor, crypto });
+  const dependencies = { db, pageStore, files, temporaryFiles, compressor, clock, crypto };
   return {
     pageStore,
     drafts: createDrafts(dependencies),
