@@ -20,10 +20,11 @@ import {
   createFakeLifecycle,
   createFakeNetwork,
 } from '../fakes/fake-system';
+import { makeUpLogin } from './logins';
 import { createNodeSql } from './node-sql';
 import { libraryShortcuts } from './test-library';
 
-export const LOGIN = { email: 'owner@example.com', password: 'a long password' };
+export const LOGIN = makeUpLogin('owner');
 
 /** Our backend and the user's drive. Phones that share one can back up and restore through it. */
 function createCloud() {
