@@ -4,7 +4,7 @@ import { UserError } from '@/domain/errors/user-error';
 import type { Imaging } from '@/services/imaging';
 import { openSkiaScope, resized, sizeOf, type SkiaScope } from './skia-scope';
 import { applyFilter } from './filters';
-import { outlinesPage, turnClockwise } from './perspective';
+import { outlinesPage, turnClockwise } from '@/domain/perspective';
 import type { SkiaApi } from './skia-api';
 import { straighten } from './straighten';
 

@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { Corners } from '@/domain/adjustment';
 import { shrinkToFit, type Size } from '@/domain/image';
 import { resized, sizeOf, type SkiaScope } from './skia-scope';
-import { flatSize, flatteningMatrix } from './perspective';
+import { flatSize, flatteningMatrix } from '@/domain/perspective';
 import { BLEND_PIXELS, CLAMP, NO_MIPMAP } from './skia-api';
 
 /** A warp blends only neighbouring pixels, so shrinking by more would drop thin strokes. */

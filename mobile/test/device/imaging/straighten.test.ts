@@ -1,4 +1,4 @@
-import { flatSize } from '@/device/imaging/perspective';
+import { flatSize } from '@/domain/perspective';
 import type { SkiaApi } from '@/device/imaging/skia-api';
 import { createSkiaImaging } from '@/device/imaging/skia-imaging';
 import { NO_ADJUSTMENT, WHOLE_PHOTO, type Corners } from '@/domain/adjustment';

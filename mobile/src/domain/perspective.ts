@@ -1,5 +1,5 @@
-import type { Corners, Point } from '@/domain/adjustment';
-import type { Size } from '@/domain/image';
+import type { Corners, Point } from './adjustment';
+import type { Size } from './image';
 
 /** A phone's main camera, in lengths of the photo's longer side. */
 const FOCAL_LENGTH = 0.8;
@@ -38,21 +38,47 @@ function project([topLeft, topRight, bottomRight, bottomLeft]: Corners) {
   };
 }
 
+/** A point in homogeneous coordinates: it is seen at `x / depth` and `y / depth`. */
 type Vector = Point & { depth: number };
+
+const dot = (a: Vector, b: Vector) => a.x * b.x + a.y * b.y + a.depth * b.depth;
+
+const cross = (a: Vector, b: Vector): Vector => ({
+  x: a.y * b.depth - a.depth * b.y,
+  y: a.depth * b.x - a.x * b.depth,
+  depth: a.x * b.y - a.y * b.x,
+});
+
+/** Each row of a matrix's inverse is the cross product of its other two columns. */
+function inverseRows(corners: Corners) {
+  const { origin, across, down } = project(corners);
+  return { x: cross(down, origin), y: cross(origin, across), depth: cross(across, down) };
+}
+
+/** Where a place on the page lies in the photo. Both are in fractions. */
+export function pageToPhoto(corners: Corners, { x, y }: Point): Vector {
+  const { origin, across, down } = project(corners);
+  const along = (axis: keyof Vector) => origin[axis] + x * across[axis] + y * down[axis];
+  return { x: along('x'), y: along('y'), depth: along('depth') };
+}
+
+export function photoToPage(corners: Corners, place: Vector): Vector {
+  const rows = inverseRows(corners);
+  return { x: dot(rows.x, place), y: dot(rows.y, place), depth: dot(rows.depth, place) };
+}
 
 /** The 3 by 3 matrix, row by row, that takes the photo's pixels to the page's. */
 export function flatteningMatrix(corners: Corners, photo: Size, page: Size): number[] {
-  const { origin, across, down } = project(corners);
-  // Each row of a matrix's inverse is the cross product of its other two columns.
-  const row = (a: Vector, b: Vector, scale: number) => [
-    ((a.y * b.depth - a.depth * b.y) * scale) / photo.width,
-    ((a.depth * b.x - a.x * b.depth) * scale) / photo.height,
-    (a.x * b.y - a.y * b.x) * scale,
+  const rows = inverseRows(corners);
+  const inPixels = ({ x, y, depth }: Vector, scale: number) => [
+    (x * scale) / photo.width,
+    (y * scale) / photo.height,
+    depth * scale,
   ];
   return [
-    ...row(down, origin, page.width),
-    ...row(origin, across, page.height),
-    ...row(across, down, 1),
+    ...inPixels(rows.x, page.width),
+    ...inPixels(rows.y, page.height),
+    ...inPixels(rows.depth, 1),
   ];
 }
 

@@ -1,0 +1,31 @@
+import { type Adjustment, type Point, WHOLE_PHOTO } from './adjustment';
+import type { Area } from './document';
+import { pageToPhoto, photoToPage, turnClockwise } from './perspective';
+
+/** Covers all of the photo, under this crop and any later one. */
+const EVERYWHERE: Area = { x: -1e6, y: -1e6, width: 2e6, height: 2e6 };
+
+export function boundingBox(points: Point[]): Area {
+  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
+  const [x, y] = [Math.min(...xs), Math.min(...ys)];
+  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
+}
+
+/**
+ * Takes covers drawn on the page that `from` makes of a photo to the page that `to` makes of it.
+ * One that is cropped out of view is kept, beyond 0 to 1, so that a wider crop brings it back. One
+ * that comes out slanted grows to its bounding box, so carry in one step wherever possible.
+ */
+export function carryCovers(covers: Area[], from: Adjustment, to: Adjustment): Area[] {
+  const before = turnClockwise(from.corners, from.quarterTurns);
+  const after = turnClockwise(to.corners, to.quarterTurns);
+
+  return covers.map(({ x, y, width, height }) => {
+    const corners = WHOLE_PHOTO.map((unit) =>
+      photoToPage(after, pageToPhoto(before, { x: x + unit.x * width, y: y + unit.y * height })),
+    );
+    // A box across the horizon of a very steep crop has no bounds. Too much black leaks nothing.
+    if (new Set(corners.map(({ depth }) => Math.sign(depth))).size > 1) return EVERYWHERE;
+    return boundingBox(corners.map((at) => ({ x: at.x / at.depth, y: at.y / at.depth })));
+  });
+}
