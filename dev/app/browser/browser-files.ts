@@ -1,7 +1,7 @@
 import { shrinkToFit } from '@/domain/image';
 import type { ImageCompressor } from '@/services/photos';
 import type { Sharing } from '@/services/sharing';
-import type { PageFiles } from '@/services/storage';
+import type { PageFiles, TemporaryFiles } from '@/services/storage';
 
 const toBlob = (bytes: Uint8Array, type: string) => new Blob([new Uint8Array(bytes)], { type });
 const toBytes = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
@@ -33,6 +33,14 @@ export async function openBrowserFiles(): Promise<PageFiles> {
     },
   };
 }
+
+/** A reload drops them all, so there is nothing to sweep. */
+export const browserTemporaryFiles: TemporaryFiles = {
+  writeJpeg: async (bytes) => URL.createObjectURL(toBlob(bytes, 'image/jpeg')),
+  discard: async (uri) => URL.revokeObjectURL(uri),
+  sweep: async () => undefined,
+  clear: async () => undefined,
+};
 
 export const browserCompressor: ImageCompressor = {
   async toJpeg(uri, { longestEdge, quality }) {

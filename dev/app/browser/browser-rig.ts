@@ -1,6 +1,5 @@
 import { createFakeAccounts } from '@paperpeti/mobile/test/fakes/fake-accounts';
 import { createFakeContacts } from '@paperpeti/mobile/test/fakes/fake-contacts';
-import { createFakeDisk } from '@paperpeti/mobile/test/fakes/fake-disk';
 import { createFakeDrive } from '@paperpeti/mobile/test/fakes/fake-drive';
 import { createFakeDrives } from '@paperpeti/mobile/test/fakes/fake-drives';
 import { createFakeKeyValueStorage } from '@paperpeti/mobile/test/fakes/fake-key-value-storage';
@@ -19,7 +18,12 @@ import { createSkiaImaging } from '@/device/imaging/skia-imaging';
 import { createSessionStore } from '@/store/session-store';
 import { TEST_LOGIN } from '../../api/settings';
 import { createRig, type Rig } from '../rig';
-import { browserCompressor, downloadInsteadOfSharing, openBrowserFiles } from './browser-files';
+import {
+  browserCompressor,
+  browserTemporaryFiles,
+  downloadInsteadOfSharing,
+  openBrowserFiles,
+} from './browser-files';
 import { loadBrowserSkia } from './browser-skia';
 import { driveCommands } from './drive-commands';
 
@@ -49,7 +53,7 @@ export async function createBrowserRig(): Promise<Rig> {
         ? () => Promise.reject(new Error('file is not a database'))
         : device.openSql,
       files: await openBrowserFiles(),
-      temporaryFiles: createFakeDisk(device.clock).temporaryFiles,
+      temporaryFiles: browserTemporaryFiles,
       secrets: createFakeKeyValueStorage(),
       compressor: browserCompressor,
       imaging: createSkiaImaging(skia),

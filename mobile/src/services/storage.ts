@@ -12,7 +12,9 @@ export interface PageFiles {
 
 /** The copies that the camera, the gallery, contacts and sharing leave in the system's cache. */
 export interface TemporaryFiles {
-  /** Deletes one photo that the camera or the gallery handed over. Never fails. */
+  /** Leaves an image in the cache, where a view or the compressor can read it, and returns its address. */
+  writeJpeg(bytes: Uint8Array): Promise<string>;
+  /** Deletes one copy. Never fails. */
   discard(uri: string): Promise<void>;
   /** Deletes the copies made before a time, except those in `keep`. */
   sweep(options: { madeBefore: number; keep: string[] }): Promise<void>;
