@@ -1,0 +1,2 @@
+export const SORTS = ['added', 'date', 'amount', 'name'] as const;
+export type Sort = (typeof SORTS)[number];
