@@ -10,7 +10,7 @@ import { Text } from '../ui/text';
 type Props = Pick<ImageProps, 'style' | 'contentFit' | 'accessibilityLabel' | 'allowDownscaling'>;
 
 /** Never cached on disk, where a copy would outlive the document. */
-function PrivateImage({ uri, ...props }: Props & { uri: string }) {
+export function PrivateImage({ uri, ...props }: Props & { uri: string }) {
   return (
     <Image
       source={{ uri }}
