@@ -3,12 +3,14 @@ import { createStore } from 'zustand/vanilla';
 import { RUPEE } from '@/constants/currencies';
 import type { ThemeChoice } from '@/constants/themes';
 import type { Entitlement } from '@/domain/entitlement';
+import type { Sort } from '@/domain/sort';
 import type { KeyValueStorage } from '@/services/storage';
 
 export interface Settings {
   welcomed: boolean;
   theme: ThemeChoice;
   defaultCurrency: string;
+  sort: Sort;
   lockEnabled: boolean;
   remindersEnabled: boolean;
   entitlement: Entitlement | null;
@@ -21,6 +23,7 @@ const DEFAULTS: Settings = {
   welcomed: false,
   theme: 'system',
   defaultCurrency: RUPEE,
+  sort: 'added',
   lockEnabled: false,
   remindersEnabled: false,
   entitlement: null,

@@ -2,6 +2,13 @@ import { library } from './001-library';
 import { backup } from './002-backup';
 import { draftFilters } from './003-draft-filters';
 import { pinsAndCovers } from './004-pins-and-covers';
+import { finding } from './005-finding';
 
 /** Append only: phones have already run the released ones. */
-export const MIGRATIONS: readonly string[] = [library, backup, draftFilters, pinsAndCovers];
+export const MIGRATIONS: readonly string[] = [
+  library,
+  backup,
+  draftFilters,
+  pinsAndCovers,
+  finding,
+];
