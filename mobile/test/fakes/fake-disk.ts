@@ -35,7 +35,16 @@ export function createFakeDisk(clock: Clock) {
     },
   };
 
+  /** Leaves a copy in the cache, as the camera and the gallery do, and returns its address. */
+  function putInCache(bytes: Uint8Array): string {
+    copiesMade += 1;
+    const uri = `file:///cache/${copiesMade}`;
+    cache.set(uri, { bytes, madeAt: clock.now() });
+    return uri;
+  }
+
   const temporaryFiles: TemporaryFiles = {
+    writeJpeg: async (bytes: Uint8Array) => putInCache(bytes),
     async discard(uri) {
       cache.delete(uri);
     },
@@ -52,13 +61,7 @@ export function createFakeDisk(clock: Clock) {
     temporaryFiles,
     readUri,
     listCache: () => [...cache.keys()],
-    /** Leaves a copy in the cache, as the camera and the gallery do, and returns its address. */
-    putInCache(bytes: Uint8Array): string {
-      copiesMade += 1;
-      const uri = `file:///cache/${copiesMade}`;
-      cache.set(uri, { bytes, madeAt: clock.now() });
-      return uri;
-    },
+    putInCache,
     setFreeBytes(bytes: number) {
       freeBytes = bytes;
     },

@@ -1,0 +1,42 @@
+export const capture = `
+  -- The photo that each page was cut from. A row outlives its page until its file has been deleted.
+  CREATE TABLE page_photos (
+    page_id TEXT UNIQUE REFERENCES pages ON DELETE SET NULL ON UPDATE CASCADE,
+    file_name TEXT NOT NULL,
+    width INTEGER NOT NULL,
+    height INTEGER NOT NULL,
+    bytes INTEGER NOT NULL,
+    is_whole INTEGER NOT NULL,
+    adjustment TEXT NOT NULL
+  ) STRICT;
+  CREATE INDEX page_photos_by_file ON page_photos (file_name);
+
+  CREATE INDEX documents_for_name_suggestions
+    ON documents (name, created_at, deleted_at, needs_details_since)
+    WHERE deleted_at IS NULL AND needs_details_since IS NULL;
+  CREATE INDEX documents_for_person_suggestions
+    ON documents (contact_name, created_at, contact_id, deleted_at)
+    WHERE deleted_at IS NULL AND contact_name IS NOT NULL;
+
+  -- A hidden value was known by its label, and is now known by the type that it was entered under.
+  UPDATE drafts SET json = json_set(json,
+    '$.waitingPhotos', json_array(),
+    '$.isPile', json('false'),
+    '$.savedCount', NULL,
+    '$.form.typeChosen', json('true'),
+    '$.form.settled', NULL,
+    '$.form.hiddenValues', json((
+      SELECT json_group_array(json_object(
+        'type', CASE
+          WHEN label IN ('Purchase date', 'Warranty end date', 'Order ID') THEN 'warranty_invoice'
+          WHEN label IN ('Event or travel date', 'Reference ID', 'Venue') THEN 'ticket'
+          WHEN label IN ('Delivery date', 'Courier') THEN 'delivery'
+          WHEN label IN ('Document number', 'Expiry date') THEN 'personal'
+          WHEN label IN ('Visit date', 'Provider') THEN 'medical'
+          ELSE 'receipt_bill'
+        END,
+        'key', field,
+        'value', drafts.json -> 'form' ->> field))
+      FROM (SELECT value ->> 'label' AS label, value ->> 'key' AS field
+            FROM json_each(drafts.json, '$.form.hiddenFields')))))
+`;
