@@ -7,6 +7,7 @@ export const LIMITS = {
   tag: 30,
   tagsPerDocument: 20,
   pagesPerDocument: 10,
+  photosPerPile: 100,
   amount: 99_999_999_99,
   searchText: 200,
   daysInRecentlyDeleted: 30,

@@ -13,6 +13,8 @@ export interface Settings {
   sort: Sort;
   lockEnabled: boolean;
   remindersEnabled: boolean;
+  /** The offer is made once, when the first due date is saved. */
+  remindersOffered: boolean;
   entitlement: Entitlement | null;
   backupEnabled: boolean;
   wifiOnly: boolean;
@@ -26,6 +28,7 @@ const DEFAULTS: Settings = {
   sort: 'added',
   lockEnabled: false,
   remindersEnabled: false,
+  remindersOffered: false,
   entitlement: null,
   backupEnabled: false,
   wifiOnly: true,

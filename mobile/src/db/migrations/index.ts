@@ -3,6 +3,7 @@ import { backup } from './002-backup';
 import { draftFilters } from './003-draft-filters';
 import { pinsAndCovers } from './004-pins-and-covers';
 import { finding } from './005-finding';
+import { capture } from './006-capture';
 
 /** Append only: phones have already run the released ones. */
 export const MIGRATIONS: readonly string[] = [
@@ -11,4 +12,5 @@ export const MIGRATIONS: readonly string[] = [
   draftFilters,
   pinsAndCovers,
   finding,
+  capture,
 ];
