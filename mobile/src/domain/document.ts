@@ -68,7 +68,15 @@ export interface DocumentRecord extends DocumentDetails {
 /** What a row in a list shows. */
 export interface DocumentSummary extends Pick<
   DocumentRecord,
-  'id' | 'name' | 'type' | 'amount' | 'currency' | 'primaryDate' | 'party' | 'createdAt'
+  | 'id'
+  | 'name'
+  | 'type'
+  | 'amount'
+  | 'currency'
+  | 'primaryDate'
+  | 'party'
+  | 'contactName'
+  | 'createdAt'
 > {
   coverFileName: string | null;
 }
