@@ -1,21 +1,28 @@
 import { once } from 'node:events';
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import express from 'express';
+import pLimit from 'p-limit';
 import { type Browser, chromium } from 'playwright-core';
 import { DEV_ROOT, publishCanvasKit, runExpo } from '../expo/run-expo';
 import { writeCameraFeed } from './camera-feed';
 import { TOURS } from './tours';
 import { createWalker, type Walker } from './walker';
+import { USUAL_WALKS, type Walk, WALKS } from './walks';
 
-const VARIANTS = [
-  { theme: 'marigold', viewport: { width: 390, height: 844 } },
-  { theme: 'brass', viewport: { width: 390, height: 844 } },
-  { theme: 'jamun', viewport: { width: 320, height: 640 } },
-];
+type Named<Value> = [name: string, value: Value];
+type Tour = (walker: Walker) => Promise<void>;
+
+function pick<Value>(all: Record<string, Value>, names: string[]): Named<Value>[] {
+  return names.map((name) => {
+    const value = all[name];
+    if (!value) throw new Error(`"${name}" is not one of ${Object.keys(all).join(', ')}.`);
+    return [name, value];
+  });
+}
 
 function findChromium(): string {
   const folders = process.env.PATH?.split(path.delimiter) ?? [];
@@ -28,25 +35,26 @@ function findChromium(): string {
 }
 
 /** Each tour starts from a fresh install. Any error that the app throws on the way fails it. */
-async function walk(
+async function takeTour(
   browser: Browser,
   url: string,
-  { theme, viewport }: (typeof VARIANTS)[number],
-  name: string,
-  tour: (walker: Walker) => Promise<void>,
+  [walkName, { viewport, fontScale, settings }]: Named<Walk>,
+  [name, tour]: Named<Tour>,
 ) {
   const context = await browser.newContext({
     viewport,
     deviceScaleFactor: 2,
     permissions: ['camera'],
-    colorScheme: theme === 'marigold' ? 'light' : 'dark',
+    colorScheme: settings.theme === 'marigold' ? 'light' : 'dark',
   });
-  await context.addInitScript(`localStorage.settings ??= '{"theme":"${theme}"}'`);
+  await context.addInitScript(`
+    localStorage.settings ??= '${JSON.stringify(settings)}';
+    localStorage.fontScale = ${fontScale};`);
   const page = await context.newPage();
   const errors: unknown[] = [];
   page.on('pageerror', (error) => errors.push(error));
 
-  const walker = createWalker(page, path.join(DEV_ROOT, 'screenshots', theme), name);
+  const walker = createWalker(page, path.join(DEV_ROOT, 'screenshots', walkName), name);
   await page.goto(url);
   await tour(walker).catch(async (error: unknown) => {
     errors.push(error);
@@ -54,14 +62,19 @@ async function walk(
   });
   await context.close();
 
-  console.log(`${theme}, ${name}: ${errors.length === 0 ? 'done' : 'FAILED'}`, ...errors);
+  console.log(`${walkName}, ${name}: ${errors.length === 0 ? 'done' : 'FAILED'}`, ...errors);
   if (errors.length > 0) process.exitCode = 1;
 }
 
 async function main() {
+  const names = { type: 'string', multiple: true } as const;
   const { values: only } = parseArgs({
-    options: { theme: { type: 'string' }, tour: { type: 'string' } },
+    options: { walk: names, theme: names, tour: names },
   });
+  // Each theme has a walk of the same name.
+  const walks = pick(WALKS, only.walk ?? only.theme ?? USUAL_WALKS);
+  const tours = pick<Tour>(TOURS, only.tour ?? Object.keys(TOURS));
+
   const executablePath = findChromium();
   const scratch = mkdtempSync(path.join(tmpdir(), 'paperpeti-screens-'));
   const feed = path.join(scratch, 'camera.mjpeg');
@@ -80,11 +93,11 @@ async function main() {
     executablePath,
     args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${feed}`],
   });
-  for (const variant of VARIANTS.filter(({ theme }) => theme === (only.theme ?? theme))) {
-    for (const [name, tour] of Object.entries(TOURS)) {
-      if (name === (only.tour ?? name)) await walk(browser, url, variant, name, tour);
-    }
-  }
+  // One more than there are cores, since a tour often waits for something to slide.
+  const enqueue = pLimit(availableParallelism() + 1);
+  await Promise.all(
+    tours.flatMap((tour) => walks.map((walk) => enqueue(takeTour, browser, url, walk, tour))),
+  );
   await browser.close();
   server.close();
   rmSync(scratch, { recursive: true });

@@ -1,11 +1,13 @@
 import path from 'node:path';
 import type { Page } from 'playwright-core';
+import { DOUBLE_TAP_MS } from '@/constants/layout';
+import { findBrokenWords } from './broken-words';
 
 type Role = 'button' | 'tab' | 'radio' | 'switch' | 'checkbox';
 type Name = string | RegExp;
 
 // Longer than any sheet or screen takes to slide.
-const ANIMATION_MS = 400;
+const ANIMATION_MS = 300;
 
 // A browser outlines what has focus, mirrors its camera, and paints the knob of a switch teal.
 const AS_ON_A_PHONE = `
@@ -19,14 +21,16 @@ export type Walker = ReturnType<typeof createWalker>;
 /** Uses the app as a person would, and photographs it. Pictures are numbered in the order taken. */
 export function createWalker(page: Page, folder: string, tour: string) {
   let pictures = 0;
-  const letSlide = () => page.waitForTimeout(ANIMATION_MS);
   const find = (name: Name, role: Role | 'textbox' | 'searchbox' = 'button') =>
     page.getByRole(role, { name, exact: true }).last();
 
   return {
     page,
     find,
-    tap: (name: Name, role?: Role) => find(name, role).click().then(letSlide),
+    tap: async (name: Name, role?: Role) => {
+      await find(name, role).click();
+      await page.waitForTimeout(DOUBLE_TAP_MS);
+    },
     longPress: (name: Name) => find(name).click({ delay: 700 }),
     type: (label: string, text: string) =>
       page.getByLabel(label, { exact: true }).locator('visible=true').last().fill(text),
@@ -36,12 +40,13 @@ export function createWalker(page: Page, folder: string, tour: string) {
     command: (name: string) => page.evaluate(`devCommands[${JSON.stringify(name)}]()`),
 
     picture: async (name: string) => {
-      await letSlide();
+      await page.waitForTimeout(ANIMATION_MS);
       pictures += 1;
-      await page.screenshot({
-        path: path.join(folder, `${tour}-${String(pictures).padStart(2, '0')}-${name}.png`),
-        style: AS_ON_A_PHONE,
-      });
+      const file = `${tour}-${String(pictures).padStart(2, '0')}-${name}.png`;
+      await page.screenshot({ path: path.join(folder, file), style: AS_ON_A_PHONE });
+
+      const broken = await page.evaluate(findBrokenWords);
+      if (broken.length > 0) console.log(`${path.basename(folder)}/${file} breaks:`, ...broken);
     },
   };
 }
