@@ -1,5 +1,6 @@
 import { listOverdue, listUpcoming, readUpcomingForHome } from '@/db/upcoming';
 import { type Day, monthOf, shiftMonths } from '@/domain/day';
+import type { DoneWords } from '@/domain/upcoming';
 import { useAction } from './use-action';
 import { useApp } from './use-app';
 import { useRead } from './use-database';
@@ -24,8 +25,8 @@ export function useUpcomingFrom(month: Day, today: Day) {
 /** Returns a function that marks a deadline as done, and offers Undo. */
 export function useMarkDone() {
   const { library, toasts } = useApp();
-  return useAction(async ({ id, word }: { id: string; word: string }) => {
+  return useAction(async ({ id, name, done }: { id: string; name: string; done: DoneWords }) => {
     await library.filing.setSettled(id, true);
-    toasts.show(`Marked as ${word}`, () => library.filing.setSettled(id, false));
+    toasts.show(done.marked(name), () => library.filing.setSettled(id, false));
   }).run;
 }

@@ -1,8 +1,12 @@
-import { dayOf, formatDay } from '@/domain/day';
+import { dayOf, daysBetween, formatDay } from '@/domain/day';
+import { isOverdue } from '@/domain/deadline';
 import type { DocumentRecord } from '@/domain/document';
 import { DATE_RULES } from '@/domain/upcoming';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
+import { useToday } from '@/hooks/use-today';
+import { useMarkDone } from '@/hooks/use-upcoming';
+import { Banner } from '../ui/banner';
 import { SwitchRow } from '../ui/menu-row';
 
 /** "Paid" for a bill with a due date, "Renewed" for an ID with an expiry; nothing for the rest. */
@@ -19,10 +23,27 @@ export function DeadlineRow({
   return (
     <SwitchRow
       icon="checkmark-done-outline"
-      label={done.word}
+      label={done.state()}
       hint={settledAt === null ? 'Stops its reminders' : `Marked on ${formatDay(dayOf(settledAt))}`}
       on={settledAt !== null}
       onChange={setSettled.run}
+    />
+  );
+}
+
+export function OverdueBanner({ record }: { record: DocumentRecord }) {
+  const today = useToday();
+  const markDone = useMarkDone();
+  const { id, name, type, secondaryDate } = record;
+  const done = DATE_RULES[type]?.done;
+  if (!done || secondaryDate === null || !isOverdue(record, today)) return null;
+
+  return (
+    <Banner
+      kind="error"
+      icon="time-outline"
+      message={done.overdue(daysBetween(secondaryDate, today))}
+      action={{ label: done.mark(), onPress: () => markDone({ id, name, done }) }}
     />
   );
 }

@@ -8,19 +8,19 @@ import { Button } from '../ui/button';
 export function UpcomingRow({ item, today }: { item: UpcomingItem; today: Day }) {
   const navigation = useNavigation();
   const markDone = useMarkDone();
-  const word = DATE_RULES[item.type].done?.word.toLowerCase();
+  const { done } = DATE_RULES[item.type];
   return (
     <DocumentRow
       summary={item}
       remark={describeUpcoming(item, today)}
       remarkTone={item.day < today ? 'danger' : 'accentText'}
       accessory={
-        word ? (
+        done ? (
           <Button
             kind="link"
-            label={`Mark ${word}`}
-            spokenLabel={`Mark ${item.name} as ${word}`}
-            onPress={() => markDone({ id: item.id, word })}
+            label={done.mark()}
+            spokenLabel={done.markNamed(item.name)}
+            onPress={() => markDone({ ...item, done })}
           />
         ) : null
       }
