@@ -5,6 +5,7 @@ import type { AppPhase, Clock, Lifecycle, Unsubscribe } from '@/services/system'
 import type { SettingsStore } from './settings-store';
 
 const LOCK_AFTER_MS = 60_000;
+const TIME_TO_DRAW_MS = 100;
 
 /** Both matter only while the lock is turned on. */
 interface LockState {
@@ -20,6 +21,8 @@ interface Dependencies {
   settings: SettingsStore;
   warn: (message: string) => void;
 }
+
+export type LockStore = ReturnType<typeof createLockStore>;
 
 export function createLockStore({ biometrics, lifecycle, clock, settings, warn }: Dependencies) {
   const { setState, ...store } = createStore<LockState>(() => ({ locked: true, away: false }));
@@ -71,6 +74,22 @@ export function createLockStore({ biometrics, lifecycle, clock, settings, warn }
   return {
     ...store,
     unlock,
+    confirmOwner,
+
+    /**
+     * Covers the app, and then opens one of the system's pickers or share sheets. Those can leave
+     * half of the app in sight, and Android draws no cover once it has paused the app for one.
+     */
+    async behindCover<Result>(open: () => Promise<Result>): Promise<Result> {
+      if (!settings.getState().lockEnabled) return open();
+      setState({ away: true });
+      await new Promise((resolve) => setTimeout(resolve, TIME_TO_DRAW_MS));
+      try {
+        return await open();
+      } finally {
+        setState({ away: lifecycle.phase() !== 'active' });
+      }
+    },
 
     /** Call it once the settings are loaded. */
     start(): Unsubscribe {
