@@ -15,3 +15,6 @@ export const TOUCH_TARGET = 44;
 export const CONTROL_HEIGHT = 48;
 /** Between a row's picture or icon and its text. */
 export const ROW_GAP = 12;
+
+/** Two taps on one spot within this time are one double tap. */
+export const DOUBLE_TAP_MS = 600;

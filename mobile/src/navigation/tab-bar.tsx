@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
+import { BottomBar } from '@/components/ui/bottom-bar';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -42,29 +43,27 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View style={[styles.bounds, { paddingBottom: insets.bottom }]}>
       <View style={[styles.bar, { backgroundColor: colours.card, borderColor: colours.raised }]} />
-      {tab('Home', 'home')}
-      {tab('Folders', 'folder')}
-      <Touchable
-        aria-label="Capture"
-        onPress={startCapture}
-        style={[styles.capture, { backgroundColor: colours.accent }]}
-      >
-        <Icon name="camera" size={26} tone="onAccent" />
-      </Touchable>
-      {tab('Search', 'search')}
-      {tab('Settings', 'settings')}
+      <BottomBar style={styles.tabs}>
+        {tab('Home', 'home')}
+        {tab('Folders', 'folder')}
+        <Touchable
+          aria-label="Capture"
+          onPress={startCapture}
+          style={[styles.capture, { backgroundColor: colours.accent }]}
+        >
+          <Icon name="camera" size={26} tone="onAccent" />
+        </Touchable>
+        {tab('Search', 'search')}
+        {tab('Settings', 'settings')}
+      </BottomBar>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   // Reaches up over the screen to take in the raised button: Android ignores touches outside a parent.
-  bounds: {
-    flexDirection: 'row',
-    marginTop: -OVERHANG,
-    paddingHorizontal: SPACE.s,
-    pointerEvents: 'box-none',
-  },
+  bounds: { marginTop: -OVERHANG, pointerEvents: 'box-none' },
+  tabs: { flexDirection: 'row', paddingHorizontal: SPACE.s },
   bar: {
     position: 'absolute',
     top: OVERHANG,

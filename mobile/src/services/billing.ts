@@ -3,6 +3,8 @@ export interface Plan {
   period: 'month' | 'year';
   /** As the store words it, in the buyer's own currency. */
   price: string;
+  /** The same price as a number, in any unit that both plans share. */
+  amount: number;
 }
 
 export interface Subscription {

@@ -4,17 +4,18 @@ import type { Billing, Plan, Subscription } from '@/services/billing';
 import type { Clock } from '@/services/system';
 
 const PLANS: Plan[] = [
-  { productId: 'premium.monthly', period: 'month', price: '₹79' },
-  { productId: 'premium.yearly', period: 'year', price: '₹599' },
+  { productId: 'premium.monthly', period: 'month', price: '₹79', amount: 79 },
+  { productId: 'premium.yearly', period: 'year', price: '₹599', amount: 599 },
 ];
 
-export type StoreMood = 'sells' | 'user_cancels' | 'refuses' | 'offline';
+export type StoreMood = 'sells' | 'user_cancels' | 'refuses' | 'offline' | 'hangs';
 
 export function createFakeBilling(clock: Clock) {
   let mood: StoreMood = 'sells';
   let subscription: Subscription | null = null;
 
-  function reachStore() {
+  async function reachStore() {
+    if (mood === 'hangs') await new Promise(() => undefined);
     if (mood === 'offline') throw new UserError('offline');
   }
 
@@ -25,7 +26,7 @@ export function createFakeBilling(clock: Clock) {
   }
 
   async function currentEntitlement() {
-    reachStore();
+    await reachStore();
     return subscription && subscription.expiresAt > clock.now() ? subscription : null;
   }
 
@@ -33,11 +34,11 @@ export function createFakeBilling(clock: Clock) {
     currentEntitlement,
     restorePurchases: currentEntitlement,
     async getPlans() {
-      reachStore();
+      await reachStore();
       return PLANS;
     },
     async buy(productId) {
-      reachStore();
+      await reachStore();
       if (mood === 'refuses') throw new UserError('payment_declined');
       return mood === 'user_cancels' ? null : subscribe(productId);
     },

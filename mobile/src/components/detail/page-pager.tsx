@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { RADIUS, ROW_GAP, SPACE } from '@/constants/layout';
 import type { Page } from '@/domain/document';
@@ -18,27 +18,43 @@ interface Props {
 export function PagePager({ pages, size, index, onIndexChange }: Props) {
   const colours = useColours();
   const [firstIndex] = useState(index);
-  const [zoomed, setZoomed] = useState(false);
-  const pageAt = (offset: number) =>
-    Math.max(0, Math.min(pages.length - 1, Math.round(offset / size.width)));
+  const [zoomed, setZoomed] = useState<Record<number, boolean>>({});
+  const list = useRef<FlatList<Page>>(null);
+  const inView = useRef(index);
+
+  function followScroll(offset: number) {
+    inView.current = Math.max(0, Math.min(pages.length - 1, Math.round(offset / size.width)));
+    onIndexChange(inView.current);
+  }
+
+  // The page can also be changed from outside, as it is on the way back from the full screen.
+  useEffect(() => {
+    if (index === inView.current) return;
+    inView.current = index;
+    list.current?.scrollToOffset({ offset: index * size.width, animated: false });
+  }, [index, size.width]);
 
   return (
     <>
       <FlatList
+        ref={list}
         aria-label="Pages"
         data={pages}
         horizontal
         pagingEnabled
-        scrollEnabled={!zoomed}
+        scrollEnabled={!zoomed[index]}
         showsHorizontalScrollIndicator={false}
         // A decoded page takes 12 MB, so only the one in view and its neighbours are kept.
         windowSize={3}
         initialNumToRender={1}
         initialScrollIndex={firstIndex}
         getItemLayout={(_, at) => ({ index: at, length: size.width, offset: size.width * at })}
-        onScroll={({ nativeEvent }) => onIndexChange(pageAt(nativeEvent.contentOffset.x))}
+        onScroll={({ nativeEvent }) => followScroll(nativeEvent.contentOffset.x)}
         renderItem={({ item, index: at }) => (
-          <Zoomable size={size} onZoomChange={setZoomed}>
+          <Zoomable
+            size={size}
+            onZoomChange={(isZoomed) => setZoomed((all) => ({ ...all, [at]: isZoomed }))}
+          >
             <PageImage
               fileName={item.fileName}
               accessibilityLabel={`Page ${at + 1}`}

@@ -2,10 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, ROW_GAP, SPACE } from '@/constants/layout';
 import { tint } from '@/constants/themes';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useColours } from '@/hooks/use-theme';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
+import { IconButton } from './icon-button';
 import { Row } from './layout';
+import { ScrollIntoView } from './scroll-into-view';
 import { Text } from './text';
 
 export interface BannerProps {
@@ -13,10 +16,12 @@ export interface BannerProps {
   message: string;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
 }
 
-export function Banner({ kind, message, icon, action }: BannerProps) {
+export function Banner({ kind, message, icon, action, onDismiss }: BannerProps) {
   const colours = useColours();
+  const largeText = useLargeText();
   const isError = kind === 'error';
   useAnnouncement(isError ? message : undefined);
   const surface = isError
@@ -26,16 +31,23 @@ export function Banner({ kind, message, icon, action }: BannerProps) {
   return (
     <View style={[styles.banner, surface]}>
       <Row gap={ROW_GAP} style={styles.message}>
-        <Icon
-          name={icon ?? (isError ? 'alert-circle-outline' : 'information-circle-outline')}
-          tone={isError ? 'danger' : 'accentText'}
-        />
+        {!largeText && (
+          <Icon
+            name={icon ?? (isError ? 'alert-circle-outline' : 'information-circle-outline')}
+            tone={isError ? 'danger' : 'accentText'}
+          />
+        )}
         <Text kind="small" grow role={isError ? 'alert' : undefined}>
           {message}
         </Text>
+        {onDismiss && (
+          <View style={styles.dismiss}>
+            <IconButton icon="close" label="Dismiss" size={20} tone="muted" onPress={onDismiss} />
+          </View>
+        )}
       </Row>
       {action && (
-        <View style={styles.action}>
+        <View style={[styles.action, { marginLeft: largeText ? -SPACE.s : SPACE.l }]}>
           <Button kind="link" {...action} />
         </View>
       )}
@@ -45,11 +57,17 @@ export function Banner({ kind, message, icon, action }: BannerProps) {
 
 /** Shows nothing while there is no error. */
 export function ErrorBanner({ message }: { message?: string }) {
-  return message ? <Banner kind="error" message={message} /> : null;
+  if (!message) return null;
+  return (
+    <ScrollIntoView key={message}>
+      <Banner kind="error" message={message} />
+    </ScrollIntoView>
+  );
 }
 
 const styles = StyleSheet.create({
   banner: { borderRadius: RADIUS.card, paddingHorizontal: SPACE.m, paddingVertical: ROW_GAP },
   message: { alignItems: 'flex-start' },
-  action: { alignItems: 'flex-start', marginLeft: SPACE.l, marginBottom: -SPACE.s },
+  action: { alignItems: 'flex-start', marginBottom: -SPACE.s },
+  dismiss: { margin: -ROW_GAP },
 });

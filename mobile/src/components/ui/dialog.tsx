@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useAttempt } from '@/hooks/use-action';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useColours } from '@/hooks/use-theme';
 import { Button } from './button';
 import { Card } from './card';
@@ -24,11 +25,12 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
-export function Dialog({ onConfirm, ...props }: DialogProps) {
+export function Dialog({ onConfirm, children, ...props }: DialogProps) {
   const { close } = useOwnLayer();
   const confirm = useAttempt(() => onConfirm().then(close));
   return (
     <DialogFrame {...props} busy={confirm.busy} onConfirm={confirm.run}>
+      {children}
       <ErrorText>{confirm.error}</ErrorText>
     </DialogFrame>
   );
@@ -52,7 +54,20 @@ export function DialogFrame({
   const { presence, close } = useOwnLayer();
   const { top, bottom } = useSafeAreaInsets();
   const colours = useColours();
+  const largeText = useLargeText();
   useAnnouncement(title);
+
+  const buttons = (
+    <SideBySide>
+      <Button kind="secondary" label={cancelLabel} disabled={busy} onPress={close} />
+      <Button
+        kind={dangerous ? 'danger' : 'primary'}
+        label={confirmLabel}
+        busy={busy}
+        onPress={onConfirm}
+      />
+    </SideBySide>
+  );
   return (
     <Animated.View
       pointerEvents="box-none"
@@ -61,7 +76,7 @@ export function DialogFrame({
       <Card
         role="dialog"
         aria-label={title}
-        style={[styles.dialog, { borderColor: colours.raised }]}
+        style={[styles.dialog, !largeText && styles.roomy, { borderColor: colours.raised }]}
       >
         <ShrinkingScroll style={styles.body}>
           <Text kind="section" role="heading">
@@ -73,16 +88,10 @@ export function DialogFrame({
             </Text>
           ) : null}
           {children}
+          {/* Pinned, they would leave no room for the rest above a keyboard. */}
+          {largeText && buttons}
         </ShrinkingScroll>
-        <SideBySide>
-          <Button kind="secondary" label={cancelLabel} disabled={busy} onPress={close} />
-          <Button
-            kind={dangerous ? 'danger' : 'primary'}
-            label={confirmLabel}
-            busy={busy}
-            onPress={onConfirm}
-          />
-        </SideBySide>
+        {!largeText && buttons}
       </Card>
     </Animated.View>
   );
@@ -94,9 +103,9 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 340,
     flexShrink: 1,
-    padding: SPACE.l,
     borderWidth: 1,
     borderRadius: RADIUS.dialog,
   },
+  roomy: { padding: SPACE.l },
   body: { gap: SPACE.s },
 });

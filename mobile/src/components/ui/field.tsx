@@ -5,6 +5,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColours } from '@/hooks/use-theme';
 import { useFill } from './card';
 import { Column, Row } from './layout';
+import { ScrollIntoView } from './scroll-into-view';
 import { Text } from './text';
 
 interface Props {
@@ -36,9 +37,11 @@ export function ErrorText({ children }: { children?: string }) {
   useAnnouncement(children);
   if (!children) return null;
   return (
-    <Text kind="small" tone="danger" role="alert">
-      {children}
-    </Text>
+    <ScrollIntoView key={children}>
+      <Text kind="small" tone="danger" role="alert">
+        {children}
+      </Text>
+    </ScrollIntoView>
   );
 }
 

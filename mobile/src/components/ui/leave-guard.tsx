@@ -6,18 +6,21 @@ const WAYS_BACK = ['GO_BACK', 'POP'];
 
 interface Props {
   when: boolean;
+  /** While the work is being saved, Back does nothing. */
+  busy?: boolean;
   title: string;
   message: string;
   onDiscard?: () => Promise<void>;
 }
 
 /** Asks before Back loses something. Moving on to another screen is not leaving, and passes. */
-export function LeaveGuard({ when, title, message, onDiscard }: Props) {
+export function LeaveGuard({ when, busy = false, title, message, onDiscard }: Props) {
   const navigation = useNavigation();
   const overlays = useOverlays();
 
-  usePreventRemove(when, ({ data: { action } }) => {
+  usePreventRemove(when || busy, ({ data: { action } }) => {
     if (!WAYS_BACK.includes(action.type)) return navigation.dispatch(action);
+    if (busy) return;
 
     const discardAndLeave = async () => {
       await onDiscard?.();

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, Switch, View } from 'react-native';
 import { RADIUS, ROW_GAP, SPACE } from '@/constants/layout';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useColours } from '@/hooks/use-theme';
 import { useFill } from './card';
 import { Icon, type IconName } from './icon';
@@ -40,12 +41,17 @@ export function MenuRow({
 }: Props) {
   const colours = useColours();
   const fill = useFill();
+  const largeText = useLargeText();
   return (
     <Touchable
       {...touchable}
       style={[styles.row, { backgroundColor: fill, borderColor: outlined ? colours.accent : fill }]}
     >
-      {icon ? <Icon name={icon} tone={dangerous ? 'danger' : 'accentText'} /> : leading}
+      {icon && !largeText ? (
+        <Icon name={icon} tone={dangerous ? 'danger' : 'accentText'} />
+      ) : (
+        leading
+      )}
       <Column grow gap={SPACE.xxs}>
         <View style={styles.labelAndValue}>
           <Text tone={dangerous ? 'danger' : 'text'} style={styles.label}>

@@ -21,6 +21,13 @@ interface Layer {
   leaving: boolean;
 }
 
+const titleOf = ({ props }: ReactElement) => (props as { title?: string }).title;
+
+function isShowing(layer: Layer | undefined, content: ReactElement): boolean {
+  if (!layer || layer.leaving) return false;
+  return layer.content.type === content.type && titleOf(layer.content) === titleOf(content);
+}
+
 const OverlaysContext = createContext<Overlays | null>(null);
 
 export function useOverlays(): Overlays {
@@ -46,7 +53,8 @@ export function OverlayHost({ children }: { children: ReactNode }) {
       Keyboard.dismiss();
       lastId.current += 1;
       const layer = { id: lastId.current, content, leaving: false };
-      setLayers((all) => [...all, layer]);
+      // On a slow phone, a second tap can reach the control before the first one's sheet covers it.
+      setLayers((all) => (isShowing(all.at(-1), content) ? all : [...all, layer]));
     },
     closeAll: () => close(() => true),
   };

@@ -10,6 +10,7 @@ import { Animated, Easing, Keyboard, Pressable, StyleSheet, View } from 'react-n
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SCRIM } from '@/constants/themes';
 import { useBackButton } from '@/hooks/use-back-button';
+import { useTap } from '@/hooks/use-tap';
 
 interface OwnLayer {
   /** Runs from 0 to 1 as the layer arrives, and back as it leaves. */
@@ -56,7 +57,7 @@ export function OverlayLayer({ onTop, leaving, onClose, onGone, children }: Prop
   }, [leaving, presence]);
 
   // With the keyboard up, a tap outside only puts it away, so that what was typed is not lost.
-  const tapOutside = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
+  const tapOutside = useTap(() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose()));
 
   return (
     <View
@@ -66,7 +67,7 @@ export function OverlayLayer({ onTop, leaving, onClose, onGone, children }: Prop
       onAccessibilityEscape={onClose}
     >
       <Animated.View style={[StyleSheet.absoluteFill, { opacity: presence }]}>
-        <Pressable aria-hidden onPress={tapOutside} style={styles.scrim} />
+        <Pressable aria-hidden {...tapOutside} style={styles.scrim} />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.content}>
         <OwnLayerContext value={{ presence, close: onClose }}>{children}</OwnLayerContext>

@@ -1,7 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ROW_GAP, SPACE } from '@/constants/layout';
+import { useLargeText } from '@/hooks/use-large-text';
 import { Icon, type IconName } from './icon';
-import { Column, Row } from './layout';
+import { Column } from './layout';
 import { Text, type Tone } from './text';
 
 interface PointProps {
@@ -13,10 +14,11 @@ interface PointProps {
 
 /** One thing to know: an icon, a few words, and a sentence about them. */
 export function Point({ icon, tone = 'accentText', title, detail }: PointProps) {
+  const largeText = useLargeText();
   return (
-    <Row gap={ROW_GAP} style={styles.point}>
+    <View style={largeText ? styles.stacked : styles.point}>
       <Icon name={icon} size={22} tone={tone} />
-      <Column grow gap={SPACE.xxs}>
+      <Column grow={!largeText} gap={SPACE.xxs}>
         <Text kind="rowTitle">{title}</Text>
         {detail ? (
           <Text kind="small" tone="muted">
@@ -24,10 +26,11 @@ export function Point({ icon, tone = 'accentText', title, detail }: PointProps) 
           </Text>
         ) : null}
       </Column>
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  point: { alignItems: 'flex-start' },
+  point: { flexDirection: 'row', alignItems: 'flex-start', gap: ROW_GAP },
+  stacked: { gap: SPACE.xs },
 });

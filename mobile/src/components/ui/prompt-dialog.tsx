@@ -17,6 +17,10 @@ export function PromptDialog({ field, initialText = '', onConfirm, ...dialog }: 
   const [text, setText] = useState(initialText);
   const confirm = useAttempt((typed: string) => onConfirm(typed).then(close));
   const submit = () => confirm.run(text);
+  const change = (typed: string) => {
+    setText(typed);
+    confirm.clearError();
+  };
   return (
     <DialogFrame {...dialog} busy={confirm.busy} onConfirm={submit}>
       <TextField
@@ -25,7 +29,7 @@ export function PromptDialog({ field, initialText = '', onConfirm, ...dialog }: 
         {...field}
         value={text}
         error={confirm.error}
-        onChangeText={setText}
+        onChangeText={change}
         onSubmitEditing={submit}
       />
     </DialogFrame>

@@ -5,6 +5,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTROL_HEIGHT, SPACE } from '@/constants/layout';
 import { useColours } from '@/hooks/use-theme';
+import { BottomBar } from './bottom-bar';
 import { Divider } from './card';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
@@ -41,7 +42,7 @@ export function PushedScreen({ title, actions, footer, children }: Props) {
           style={{ paddingBottom: bottom, backgroundColor: colours.card }}
         >
           <Divider />
-          <Column style={styles.footer}>{footer}</Column>
+          <BottomBar style={styles.footer}>{footer}</BottomBar>
         </KeyboardStickyView>
       )}
     </Column>
@@ -51,5 +52,5 @@ export function PushedScreen({ title, actions, footer, children }: Props) {
 const styles = StyleSheet.create({
   bar: { minHeight: CONTROL_HEIGHT, paddingHorizontal: SPACE.xs },
   body: { flex: 1, paddingHorizontal: SPACE.s },
-  footer: { padding: SPACE.s },
+  footer: { padding: SPACE.s, gap: SPACE.s },
 });

@@ -1,35 +1,39 @@
 import { useRef } from 'react';
 import {
+  type FocusEvent,
   type LayoutChangeEvent,
   ScrollView,
-  type TextInput,
   View,
   type ViewProps,
 } from 'react-native';
-import { SPACE } from '@/constants/layout';
+import { RevealContext, useReveal } from './scroll-into-view';
 
 /** The body of a sheet or dialog. When the keyboard makes it shorter, the field being typed in stays in view. */
 export function ShrinkingScroll(props: ViewProps) {
   const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const focused = useRef<Pick<TextInput, 'measureLayout'>>(null);
+  const focused = useRef<FocusEvent['target']>(null);
+  const { reveal, scrollProps } = useReveal(scroller);
 
-  function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    if (!content.current) return;
-    focused.current?.measureLayout(content.current, (_left, top, _width, height) => {
-      scroller.current?.scrollTo({ y: Math.max(0, top + height + SPACE.xl - layout.height) });
-    });
+  function resize(event: LayoutChangeEvent) {
+    scrollProps.onLayout?.(event);
+    if (focused.current) reveal(focused.current);
   }
 
   return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" onLayout={revealFocusedField}>
-      <View
-        ref={content}
-        collapsable={false}
-        onFocus={({ target }) => (focused.current = target)}
-        onBlur={() => (focused.current = null)}
-        {...props}
-      />
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      {...scrollProps}
+      onLayout={resize}
+    >
+      <RevealContext value={reveal}>
+        <View
+          collapsable={false}
+          onFocus={({ target }) => (focused.current = target)}
+          onBlur={() => (focused.current = null)}
+          {...props}
+        />
+      </RevealContext>
     </ScrollView>
   );
 }

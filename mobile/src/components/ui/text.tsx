@@ -12,6 +12,8 @@ interface Props extends TextProps {
   grow?: boolean;
   /** Its place cannot grow, so it follows the phone's text size only part of the way. */
   tight?: boolean;
+  /** For an amount: it stays on one line, and shrinks rather than break or lose a digit. */
+  whole?: boolean;
 }
 
 export function Text({
@@ -20,6 +22,7 @@ export function Text({
   centred,
   grow,
   tight,
+  whole,
   style,
   ...props
 }: Props) {
@@ -27,11 +30,14 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={tight ? TIGHT_TEXT_GROWTH : undefined}
+      numberOfLines={whole ? 1 : undefined}
+      adjustsFontSizeToFit={whole}
       style={[
         TYPE_SCALE[kind],
         { color: colours[tone] },
         centred && styles.centred,
         grow && styles.grow,
+        whole && styles.whole,
         style,
       ]}
       {...props}
@@ -42,4 +48,5 @@ export function Text({
 const styles = StyleSheet.create({
   centred: { textAlign: 'center' },
   grow: { flex: 1 },
+  whole: { maxWidth: '100%' },
 });

@@ -14,12 +14,10 @@ import { Text } from './text';
 
 const TIME_TO_UNDO_MS = 7000;
 const timeToRead = (message: string) => 2000 + 50 * message.length;
-// Clear of the tab bar and its raised button.
-const HEIGHT_ABOVE_INSET = 96;
 
 export function ToastPill() {
   const { toasts } = useApp();
-  const { toast } = useStore(toasts);
+  const { toast, raisedBy } = useStore(toasts);
   const colours = useColours();
   const { bottom } = useSafeAreaInsets();
   const undo = useAction(async () => {
@@ -37,7 +35,7 @@ export function ToastPill() {
   return (
     <KeyboardStickyView
       pointerEvents="box-none"
-      style={[styles.place, { bottom: bottom + HEIGHT_ABOVE_INSET }]}
+      style={[styles.place, { bottom: bottom + raisedBy + SPACE.m }]}
     >
       {toast && (
         <Row
@@ -47,7 +45,7 @@ export function ToastPill() {
             { backgroundColor: colours.raised },
           ]}
         >
-          <Text kind="small" style={styles.message}>
+          <Text kind="small" tight style={styles.message}>
             {toast.message}
           </Text>
           {toast.undo && <Button kind="link" label="Undo" onPress={undo.run} />}

@@ -6,8 +6,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TOUCH_TARGET } from '@/constants/layout';
+import { useTap } from '@/hooks/use-tap';
 
-interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn'> {
   style?: StyleProp<ViewStyle>;
   onPress: () => void;
 }
@@ -15,12 +16,13 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
 /** Under every control: large enough for a thumb, and dimmed while pressed or out of use. */
 export function Touchable({ style, role = 'button', disabled, onPress, ...props }: Props) {
   const outOfUse = disabled && !props['aria-busy'];
+  const tap = useTap(onPress, props['aria-label']);
   return (
     <Pressable
       role={role}
       // Android keeps a view disabled when this goes from true to undefined.
       disabled={disabled ?? false}
-      onPress={() => onPress()}
+      {...tap}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -15,53 +15,59 @@ const DOUBLE_TAP_SCALE = 2.5;
 // Android waits for the fingers to spread, by when the list around the page has taken them.
 const PINCH_STARTS_LATE = Platform.OS === 'android';
 
+/** The lengths of the frame and of the unzoomed content, in one direction. */
+interface Axis {
+  frame: number;
+  content: number;
+}
+
 /** The nearest shift that leaves no gap between the scaled content and the edges of its frame. */
-function withinFrame(shift: number, length: number, scale: number): number {
+function withinFrame(shift: number, { frame, content }: Axis, scale: number): number {
   'worklet';
-  const slack = (length * (scale - 1)) / 2;
+  const slack = Math.max(0, (content * scale - frame) / 2);
   return clamp(shift, -slack, slack);
 }
 
 /** The shift that keeps what is under the fingers, at `focus`, in place as the scale changes. */
-function shiftAround(
-  focus: number,
-  shift: number,
-  length: number,
-  from: number,
-  to: number,
-): number {
+function shiftAround(focus: number, shift: number, axis: Axis, from: number, to: number): number {
   'worklet';
-  const fromCentre = focus - length / 2;
-  return withinFrame(fromCentre - ((fromCentre - shift) * to) / from, length, to);
+  const fromCentre = focus - axis.frame / 2;
+  const inContent = (fromCentre - withinFrame(shift, axis, from)) / from;
+  return withinFrame(fromCentre - inContent * to, axis, to);
 }
 
 interface Props {
   size: Size;
-  onZoomChange: (zoomed: boolean) => void;
+  /** For content taller than the frame. It starts at its top, and can be dragged unzoomed. */
+  contentHeight?: number;
+  onZoomChange?: (zoomed: boolean) => void;
   children: ReactNode;
 }
 
 /** Pinch or double-tap to zoom, and drag while zoomed. Otherwise drags are left to the list around it. */
-export function Zoomable({ size: { width, height }, onZoomChange, children }: Props) {
+export function Zoomable({ size, contentHeight, onZoomChange, children }: Props) {
+  const across = { frame: size.width, content: size.width };
+  const down = { frame: size.height, content: contentHeight ?? size.height };
   const [zoomed, setZoomed] = useState(false);
   const scale = useSharedValue(1);
   const shiftX = useSharedValue(0);
-  const shiftY = useSharedValue(0);
+  const shiftY = useSharedValue(withinFrame(Infinity, down, 1));
 
   const report = (isZoomed: boolean) => {
     setZoomed(isZoomed);
-    onZoomChange(isZoomed);
+    onZoomChange?.(isZoomed);
   };
 
   const pinch = Gesture.Pinch()
+    .withTestId('pinch')
     .onTouchesDown(({ numberOfTouches }, gesture) => {
       if (PINCH_STARTS_LATE && numberOfTouches === 2) gesture.activate();
     })
     .onChange(({ scaleChange, focalX, focalY }) => {
       const from = scale.get();
       const to = clamp(from * scaleChange, 1, MAX_SCALE);
-      shiftX.set(shiftAround(focalX, shiftX.get(), width, from, to));
-      shiftY.set(shiftAround(focalY, shiftY.get(), height, from, to));
+      shiftX.set(shiftAround(focalX, shiftX.get(), across, from, to));
+      shiftY.set(shiftAround(focalY, shiftY.get(), down, from, to));
       scale.set(to);
     })
     .onEnd(() => {
@@ -69,39 +75,45 @@ export function Zoomable({ size: { width, height }, onZoomChange, children }: Pr
     });
 
   const drag = Gesture.Pan()
-    .enabled(zoomed)
+    .withTestId('drag')
+    .enabled(zoomed || down.content > down.frame)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
-      shiftX.set(withinFrame(shiftX.get() + changeX, width, scale.get()));
-      shiftY.set(withinFrame(shiftY.get() + changeY, height, scale.get()));
+      shiftX.set(withinFrame(shiftX.get() + changeX, across, scale.get()));
+      shiftY.set(withinFrame(shiftY.get() + changeY, down, scale.get()));
     });
 
   const doubleTap = Gesture.Tap()
+    .withTestId('double-tap')
     .numberOfTaps(2)
     .maxDistance(24)
     .onStart(({ x, y }) => {
       const from = scale.get();
       const to = from > 1 ? 1 : DOUBLE_TAP_SCALE;
-      shiftX.set(withTiming(shiftAround(x, shiftX.get(), width, from, to)));
-      shiftY.set(withTiming(shiftAround(y, shiftY.get(), height, from, to)));
+      shiftX.set(withTiming(shiftAround(x, shiftX.get(), across, from, to)));
+      shiftY.set(withTiming(shiftAround(y, shiftY.get(), down, from, to)));
       scale.set(withTiming(to));
       scheduleOnRN(report, to > 1);
     });
 
   const zoom = useAnimatedStyle(() => ({
-    transform: [{ translateX: shiftX.get() }, { translateY: shiftY.get() }, { scale: scale.get() }],
+    transform: [
+      { translateX: shiftX.get() },
+      // The keyboard can change the frame's height after a drag.
+      { translateY: withinFrame(shiftY.get(), down, scale.get()) },
+      { scale: scale.get() },
+    ],
   }));
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, drag, doubleTap)}>
-      <View collapsable={false} style={[styles.frame, { width, height }]}>
-        <Animated.View style={[styles.content, zoom]}>{children}</Animated.View>
+      <View collapsable={false} style={[styles.frame, { width: across.frame, height: down.frame }]}>
+        <Animated.View style={[{ height: down.content }, zoom]}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
-  content: { flex: 1 },
+  frame: { overflow: 'hidden', justifyContent: 'center' },
 });
