@@ -7,6 +7,7 @@ import { createQueryClient } from './hooks/query-client';
 import { createReminders } from './reminders/reminders';
 import { createScanner } from './scan/scanner';
 import type { Services } from './services';
+import { coverSystemWindows } from './store/covered-services';
 import { createLockStore } from './store/lock-store';
 import { createPremium } from './store/premium';
 import { createSessionStore } from './store/session-store';
@@ -16,11 +17,14 @@ import { createToastStore } from './store/toast-store';
 export type App = ReturnType<typeof createApp>;
 
 /** Builds the one database, the stores and the capabilities. It starts nothing and touches no service. */
-export function createApp(services: Services) {
-  const { billing, biometrics, clock, files, imaging, lifecycle, notifications, temporaryFiles } =
-    services;
+export function createApp(given: Services) {
+  const { biometrics, clock, lifecycle } = given;
   const toasts = createToastStore();
-  const settings = createSettingsStore(services.preferences);
+  const settings = createSettingsStore(given.preferences);
+  const lock = createLockStore({ biometrics, lifecycle, clock, settings, warn: toasts.show });
+
+  const services = coverSystemWindows(given, lock);
+  const { billing, files, imaging, notifications, temporaryFiles } = services;
   const session = createSessionStore(services.secrets);
   // The iOS keychain outlives an uninstall, and a fresh install must not inherit its sign-in.
   const db = createDatabase(services.openSql, { beforeCreating: session.getState().clear });
@@ -29,7 +33,6 @@ export function createApp(services: Services) {
   const accounts = services.connectAccounts(session.getState());
   const premium = createPremium({ billing, settings, clock });
   const reminders = createReminders({ db, settings, notifications, lifecycle, clock });
-  const lock = createLockStore({ biometrics, lifecycle, clock, settings, warn: toasts.show });
   const scanner = createScanner({ db, library, imaging, files, temporaryFiles });
   const pageSharing = createPageSharing({ db, files, imaging });
 

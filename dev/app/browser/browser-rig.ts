@@ -26,9 +26,11 @@ import {
 } from './browser-files';
 import { loadBrowserSkia } from './browser-skia';
 import { driveCommands } from './drive-commands';
+import { applyTextSize } from './text-size';
 
 /** The browser is only a way to look at screens, so all that is not a screen is a stand-in here. */
 export async function createBrowserRig(): Promise<Rig> {
+  applyTextSize();
   LogBox.ignoreLogs(['BackHandler is not supported on web']);
   const device = createDeviceServices();
   const skia = await loadBrowserSkia();

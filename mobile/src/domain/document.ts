@@ -51,7 +51,10 @@ export interface DocumentDetails {
 
 export interface DocumentRecord extends DocumentDetails {
   id: string;
-  /** The day on which the deadline was entered. One that had passed by then is never overdue. */
+  /**
+   * The day that the deadline was entered, or the deadline itself if earlier.
+   * Version 1.0 could store a later day, and such a deadline is never overdue.
+   */
   deadlineSetOn: Day | null;
   /** When the user marked the deadline as paid or renewed. */
   settledAt: number | null;

@@ -2,7 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DocumentBackupBanner } from '@/components/backup/document-backup-banner';
-import { DeadlineRow } from '@/components/detail/deadline-row';
+import { DeadlineRow, OverdueBanner } from '@/components/detail/deadline-row';
 import { DetailActions } from '@/components/detail/detail-actions';
 import { DetailFacts } from '@/components/detail/detail-facts';
 import { PagePager } from '@/components/detail/page-pager';
@@ -54,6 +54,7 @@ function Detail({ record }: { record: DocumentRecord }) {
   return (
     <PushedScreen title={TITLE} footer={<DetailActions record={record} pageIndex={pageIndex} />}>
       <ScrollBody>
+        <OverdueBanner record={record} />
         <Card flush style={{ backgroundColor: colours.raised }}>
           <PagePager
             pages={record.pages}
