@@ -14,6 +14,7 @@ export interface DeletedSummary extends DocumentSummary {
 export async function markDeleted(sql: Sql, ids: string[], now: number): Promise<void> {
   await editDocuments(sql, ids, now, { deletedAt: now });
   await recordRemovedPages(sql, ids);
+  await refreshSearchText(sql, ids);
 }
 
 export async function markRecovered(

@@ -1,6 +1,7 @@
 import { UserError } from '@/domain/errors/user-error';
 import type { Sql } from '@/services/sql';
 import { MIGRATIONS } from './migrations';
+import { indexNewlyMigrated } from './search-text';
 import { selectNumber } from './select';
 import { inTransaction } from './transaction';
 
@@ -19,4 +20,6 @@ export async function migrate(sql: Sql, migrations: readonly string[] = MIGRATIO
     if (index < applied) continue;
     await inTransaction(sql, () => sql.exec(`${migration}; PRAGMA user_version = ${index + 1}`));
   }
+  // Indexing uses today's code, so it has to wait for today's tables.
+  if (migrations === MIGRATIONS) await indexNewlyMigrated(sql);
 }

@@ -1,6 +1,8 @@
-import type { DocumentSummary } from '@/domain/document';
 import type { DocumentType } from '@/domain/document-types';
-import type { DocumentQuery, ResultTally } from '@/domain/search';
+import { explainMatch } from '@/domain/match-reasons';
+import type { DocumentQuery, ResultTally, SearchResult } from '@/domain/search';
+import { readSearchTerms, type SearchTerm } from '@/domain/search-terms';
+import type { Sort } from '@/domain/sort';
 import type { Sql } from '@/services/sql';
 import {
   allOf,
@@ -9,29 +11,76 @@ import {
   matchesApartFromRanges,
   withinRanges,
 } from './search-conditions';
+import { readSearchedFields } from './search-text';
 import { selectValues } from './select';
 
 export const ROWS_PER_FETCH = 40;
 
 export const SUMMARY_COLUMNS = `
-  id, name, type, amount, currency, party, primary_date AS primaryDate, created_at AS createdAt,
+  id, name, type, amount, currency, party, contact_name AS contactName,
+  primary_date AS primaryDate, created_at AS createdAt,
   (SELECT file_name FROM pages WHERE document_id = documents.id ORDER BY position LIMIT 1) AS coverFileName`;
 
-const NEWEST_FIRST = 'ORDER BY created_at DESC, id DESC';
+/** Each has an index, which goes on with the time added and the id. */
+const SORT_COLUMNS: Record<Sort, string> = {
+  added: 'created_at',
+  date: 'sort_date',
+  amount: 'sort_amount',
+  name: 'sort_name',
+};
 
-/** The next rows after the last one seen, newest first. Deep rows cost no more than the first. */
-export function searchDocuments(
+function orderOf({ sort = 'added' }: DocumentQuery) {
+  const key = SORT_COLUMNS[sort];
+  const columns = sort === 'added' ? [key, 'id'] : [key, 'created_at', 'id'];
+  const [direction, beyond] = sort === 'name' ? ['ASC', '>'] : ['DESC', '<'];
+  return {
+    key,
+    text: `ORDER BY ${columns.map((column) => `${column} ${direction}`).join(', ')}`,
+    after({ sortKey, createdAt, id }: SearchResult) {
+      const values = sort === 'added' ? [createdAt, id] : [sortKey, createdAt, id];
+      return condition(
+        `(${columns.join()}) ${beyond} (${values.map(() => '?').join()})`,
+        ...values,
+      );
+    },
+  };
+}
+
+export async function addReasons(
+  sql: Sql,
+  rows: SearchResult[],
+  termsByWord: SearchTerm[][],
+): Promise<SearchResult[]> {
+  if (termsByWord.length === 0 || rows.length === 0) return rows;
+  const fields = await readSearchedFields(
+    sql,
+    rows.map(({ id }) => id),
+  );
+  return rows.map((row, index) => ({
+    ...row,
+    reasons: fields[index] && explainMatch(termsByWord, { ...row, ...fields[index] }),
+  }));
+}
+
+/** The next rows after the last one seen. Deep rows cost no more than the first. */
+export async function searchDocuments(
   sql: Sql,
   query: DocumentQuery,
-  after: DocumentSummary | null = null,
-): Promise<DocumentSummary[]> {
-  const older = after ? [condition('(created_at, id) < (?, ?)', after.createdAt, after.id)] : [];
-  const where = allOf([...older, matches(query)]);
-  return sql.all(
-    `SELECT ${SUMMARY_COLUMNS} FROM documents
-     WHERE rowid IN (SELECT rowid FROM documents WHERE ${where.text} ${NEWEST_FIRST} LIMIT ${ROWS_PER_FETCH})
-     ${NEWEST_FIRST}`,
+  after: SearchResult | null = null,
+): Promise<SearchResult[]> {
+  const terms = readSearchTerms(query.text);
+  const order = orderOf(query);
+  const where = allOf([...(after ? [order.after(after)] : []), matches(query, terms)]);
+  const rows = await sql.all<SearchResult>(
+    `SELECT ${SUMMARY_COLUMNS}, ${order.key} AS sortKey FROM documents
+     WHERE rowid IN (SELECT rowid FROM documents WHERE ${where.text} ${order.text} LIMIT ${ROWS_PER_FETCH})
+     ${order.text}`,
     where.values,
+  );
+  return addReasons(
+    sql,
+    rows,
+    terms.map((term) => [term]),
   );
 }
 
@@ -40,7 +89,7 @@ export function searchIds(sql: Sql, query: DocumentQuery): Promise<string[]> {
   const where = matches(query);
   return selectValues(
     sql,
-    `SELECT id AS value FROM documents WHERE ${where.text} ${NEWEST_FIRST}`,
+    `SELECT id AS value FROM documents WHERE ${where.text} ${orderOf(query).text}`,
     where.values,
   );
 }

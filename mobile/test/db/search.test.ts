@@ -1,4 +1,4 @@
-import { tallyResults } from '@/db/search';
+import { searchDocuments, tallyResults } from '@/db/search';
 import type { DocumentForm } from '@/domain/document-form';
 import { UNFILED } from '@/domain/folder';
 import { type DocumentQuery, EVERYTHING } from '@/domain/search';
@@ -27,7 +27,24 @@ test.each([
   ['100%', '100% cotton', '1000 cotton'],
   ['a_b', 'file a_b', 'file axb'],
   ['"', 'TV 43"', 'TV 43'],
-  ['amma’s', "Amma's report", 'Ammas report'],
+  ['amma’s', "Amma's report", 'Amma report'],
+  ['dominos', "Domino's", 'Domino'],
+  ['dmart', 'D Mart', 'Old Martin'],
+  ['makemytrip', 'Make My Trip', 'My trip'],
+  ['lic', 'L.I.C.', 'Dental ICU'],
+  ['l.i.c.', 'LIC premium', 'Dental ICU'],
+  ['2025-26', 'Fees 2025–26', 'Fees 2024–25'],
+  ['80D', 'Section 80 D', 'Rs 380 delivery'],
+  ['80D', 'Section 80(D)', 'Rs 80 delivery'],
+  ['form16', 'Form 16', 'Platform 16'],
+  ['2025', 'Rent 2025', 'Flat 20 25 Park Road'],
+  ['2025', 'Rent 2025', 'Flat 20/25, or 20,25 or 20.25'],
+  ['1/4', 'Plot 1/4', 'Plot 14'],
+  ['25000', 'Deposit of 25,000', 'Deposit of 2,500'],
+  ['1,25,000', 'Deposit of 125000', 'Deposit of 25000'],
+  ['25,0', 'Deposit of 25,000', 'Deposit of 26,000'],
+  ['₹500', 'Advance of Rs 500', 'Order 715003'],
+  ['हिन', 'हिन्दी', 'हिसाब'],
   ['tv', 'Smart TV', 'Smart phone'],
   [' bill  gas ', 'Gas bill', 'Water bill'],
 ])('searching %j finds %j and not %j', async (text, found, other) => {
@@ -35,6 +52,58 @@ test.each([
 
   expect(await papers.find({ text })).toEqual([found]);
 });
+
+test.each(
+  [
+    ['हिन्दी', 'हिंदी'],
+    ['पम्प', 'पंप'],
+    ['डॉक्टर', 'डाक्टर'],
+    ['ബിൽ', 'ബി\u0d32\u0d4d\u200d'],
+  ].flatMap((pair) => [pair, [...pair].reverse()]),
+)('%s is found by its other spelling, %s', async (name, text) => {
+  const papers = await libraryOf({ name }, { name: 'Other' });
+
+  expect(await papers.find({ text })).toEqual([name]);
+});
+
+test.each<[string, Partial<DocumentForm>, Partial<DocumentForm>]>([
+  ['2340', { amount: '2340.50' }, { amount: '12340' }],
+  ['₹2,340.50', { amount: '2340.50' }, { amount: '2340.75' }],
+  ['Rs. 2340', { amount: '2340.50' }, { amount: '23400' }],
+  ['$120', { amount: '120', currency: 'USD' }, { amount: '120' }],
+  ['2026', { primaryDate: '2026-03-14' }, { primaryDate: '2025-03-14' }],
+  ['march', { primaryDate: '2026-03-14' }, { primaryDate: '2026-04-03' }],
+  ['mar', { secondaryDate: '2026-03-14' }, { secondaryDate: '2026-05-14' }],
+  ['14/03/2026', { primaryDate: '2026-03-14' }, { primaryDate: '2026-03-15' }],
+  ['4.3.26', { primaryDate: '2026-03-04' }, { primaryDate: '2026-04-03' }],
+  ['2026-03-04', { primaryDate: '2026-03-04' }, { primaryDate: '2026-04-03' }],
+  ['03/2026', { primaryDate: '2026-03-14' }, { primaryDate: '2025-03-14' }],
+  ['14th March', { primaryDate: '2026-03-14' }, { primaryDate: '2026-03-15' }],
+  [
+    'march 2026',
+    { primaryDate: '2026-03-14' },
+    { primaryDate: '2025-03-14', secondaryDate: '2026-09-14' },
+  ],
+  ['wanted warranty', { type: 'warranty_invoice' }, { note: 'wanted' }],
+])('searching %j finds a document with %j and not one with %j', async (text, wanted, other) => {
+  const papers = await libraryOf({ name: 'Wanted', ...wanted }, { name: 'Other', ...other });
+
+  expect(await papers.find({ text })).toEqual(['Wanted']);
+});
+
+test.each(['warr', '234', '202', 'marc', '14'])(
+  'searching %j does not find part of a type, an amount or a date',
+  async (text) => {
+    const papers = await libraryOf({
+      name: 'Fridge',
+      type: 'warranty_invoice',
+      amount: '2340',
+      primaryDate: '2026-03-14',
+    });
+
+    expect(await papers.find({ text })).toEqual([]);
+  },
+);
 
 test.each<[string, Partial<DocumentForm>]>([
   ['tag', { tags: ['kaveri'] }],
@@ -71,15 +140,18 @@ test('a date range includes both of its ends', async () => {
   ]);
 });
 
-test('Unfiled holds the documents that have no folder', async () => {
-  const papers = await libraryOf({ name: 'Loose' });
-  await papers.save({
-    name: 'Filed',
-    folderId: (await papers.library.filing.createFolder('Home')).id,
-  });
+test.each([{ folderId: UNFILED.id }, { text: 'unfiled' }])(
+  '%j finds the documents that have no folder',
+  async (query) => {
+    const papers = await libraryOf({ name: 'Loose' });
+    await papers.save({
+      name: 'Filed',
+      folderId: (await papers.library.filing.createFolder('Home')).id,
+    });
 
-  expect(await papers.find({ folderId: UNFILED.id })).toEqual(['Loose']);
-});
+    expect(await papers.find(query)).toEqual(['Loose']);
+  },
+);
 
 test('results are totalled in each currency', async () => {
   const papers = await libraryOf(
@@ -112,4 +184,25 @@ test('a document counts as left out only when a missing date or amount is all th
     count: 1,
     leftOut: 2,
   });
+});
+
+async function reasonsFor(text: string, fields: Partial<DocumentForm>) {
+  const { db } = await libraryOf({ name: 'Fridge', ...fields });
+  const [row] = await db.read((sql) => searchDocuments(sql, { ...EVERYTHING, text }));
+  return row?.reasons;
+}
+
+test.each<[string, Partial<DocumentForm>, string, string]>([
+  ['fridge kitchen', { tags: ['gift', 'kitchen'] }, 'Tag', 'kitchen'],
+  ['unfiled', {}, 'Folder', 'Unfiled'],
+  ['warranty', { type: 'warranty_invoice' }, 'Type', 'Warranty/invoice'],
+  ['july', { secondaryDate: '2026-07-01' }, 'Due date', '1 Jul 2026'],
+  ['od447', { type: 'delivery', orderId: 'OD-447' }, 'Order ID', 'OD-447'],
+  ['kaveri', { note: 'Bought at the sale near Kaveri bridge' }, 'Note', '…sale near Kaveri bridge'],
+])('a match for %j in %j says where it was found', async (text, fields, label, value) => {
+  expect(await reasonsFor(text, fields)).toEqual([{ label, value }]);
+});
+
+test('a match that its row shows needs no reason', async () => {
+  expect(await reasonsFor('fridge 500', { amount: '500', note: 'fridge for 500' })).toEqual([]);
 });

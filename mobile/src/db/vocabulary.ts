@@ -1,0 +1,42 @@
+import type { KnownWord } from '@/domain/close-words';
+import { vocabularyOf } from '@/domain/search-text';
+import { consonantsOf, soundOf } from '@/domain/sounds';
+import type { Sql } from '@/services/sql';
+import { selectValues } from './select';
+
+/** Takes documents' spaced text before and after a change. A trigger deletes the words left unused. */
+export async function updateVocabulary(
+  sql: Sql,
+  changes: { before: string; after: string }[],
+): Promise<void> {
+  const gains = new Map<string, number>();
+  for (const { before, after } of changes) {
+    for (const word of vocabularyOf(before)) gains.set(word, (gains.get(word) ?? 0) - 1);
+    for (const word of vocabularyOf(after)) gains.set(word, (gains.get(word) ?? 0) + 1);
+  }
+  const rows = [...gains]
+    .filter(([, gain]) => gain !== 0)
+    .map(([word, gain]) => [word, consonantsOf(soundOf(word)), gain]);
+  if (rows.length === 0) return;
+  await sql.run(
+    `INSERT INTO vocabulary (word, consonants, uses)
+     SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?) WHERE true
+     ON CONFLICT (word) DO UPDATE SET uses = uses + excluded.uses`,
+    [JSON.stringify(rows)],
+  );
+}
+
+/**
+ * The words worth comparing with a typed one: those with about as many consonants, and the same
+ * first or last one, since slips seldom strike both ends. This keeps most off the JavaScript thread.
+ */
+export async function listWordsNear(sql: Sql, typed: string): Promise<KnownWord[]> {
+  const [json = '[]'] = await selectValues(
+    sql,
+    `SELECT json_group_array(json_object('word', word, 'consonants', consonants)) AS value
+     FROM vocabulary WHERE length(consonants) BETWEEN length(?1) - 2 AND length(?1) + 2
+       AND (unicode(consonants) IS unicode(?1) OR substr(consonants, -1) = substr(?1, -1))`,
+    [consonantsOf(soundOf(typed))],
+  );
+  return JSON.parse(json) as KnownWord[];
+}

@@ -1,0 +1,78 @@
+import { distance as editDistance } from 'fastest-levenshtein';
+import { consonantsOf, scriptOf, soundDistance, soundOf } from './sounds';
+
+export interface KnownWord {
+  word: string;
+  consonants: string;
+}
+
+/** Each costs a comparison with every document. */
+const MOST_CLOSE_WORDS = 6;
+
+const MOST_SLIPS = 2;
+const LETTERS_PER_SLIP = 3.6;
+/** People seldom get the first letter wrong, so that counts as more than one slip. */
+const WRONG_FIRST_LETTER = 0.5;
+
+// Distances are in the units of `soundDistance`.
+const PLURAL_DISTANCE = 0.2;
+const SLIP_DISTANCE = 0.6;
+const ALLOWED_PER_SOUND = { sameScript: 0.1, otherScript: 0.17 };
+
+export function toKnownWord(word: string): KnownWord {
+  return { word, consonants: consonantsOf(soundOf(word)) };
+}
+
+/** The word, and what its singular could be. */
+function singularsOf(word: string): string[] {
+  return [word, word.replace(/s$/, ''), word.replace(/es$/, ''), word.replace(/ies$/, 'y')];
+}
+
+/** Letters added, missed or changed. Two neighbours typed the wrong way round are one slip. */
+function countSlips(typed: string, word: string): number {
+  let slips = editDistance(typed, word);
+  for (let at = 0; at + 1 < typed.length; at++) {
+    const turned = typed.charAt(at + 1) + typed.charAt(at);
+    if (!word.includes(turned)) continue;
+    const mended = typed.slice(0, at) + turned + typed.slice(at + 2);
+    slips = Math.min(slips, 1 + editDistance(mended, word));
+  }
+  return slips;
+}
+
+function spellingDistance(typed: string, word: string): number {
+  if (editDistance(typed, word) > MOST_SLIPS + 1) return Infinity;
+  if (singularsOf(typed).includes(word) || singularsOf(word).includes(typed))
+    return PLURAL_DISTANCE;
+  const slips = countSlips(typed, word) + (typed[0] === word[0] ? 0 : WRONG_FIRST_LETTER);
+  const allowed = Math.min(MOST_SLIPS, Math.max(typed.length, word.length) / LETTERS_PER_SLIP);
+  return slips <= allowed ? slips * SLIP_DISTANCE : Infinity;
+}
+
+/**
+ * The known words that a folded word may have been meant for, the nearest first, each with its
+ * distance: those a slip or two away, its singular or plural, and those that sound the same.
+ */
+export function findCloseWords(typed: string, known: KnownWord[]): Map<string, number> {
+  const typedSound = soundOf(typed);
+  const typedConsonants = consonantsOf(typedSound);
+
+  function spokenDistance({ word, consonants }: KnownWord): number {
+    if (typedSound === '' || editDistance(typedConsonants, consonants) > 1) return Infinity;
+    const distance = soundDistance(typedSound, soundOf(word));
+    const { sameScript, otherScript } = ALLOWED_PER_SOUND;
+    const allowed = scriptOf(typed) === scriptOf(word) ? sameScript : otherScript;
+    return distance <= allowed * typedSound.length ? distance : Infinity;
+  }
+
+  const close = known
+    // A word that holds the typed one is a match already.
+    .filter(({ word }) => !word.includes(typed))
+    .map((each): [string, number] => [
+      each.word,
+      Math.min(spellingDistance(typed, each.word), spokenDistance(each)),
+    ])
+    .filter(([, distance]) => distance < Infinity)
+    .sort(([, a], [, b]) => a - b);
+  return new Map(close.slice(0, MOST_CLOSE_WORDS));
+}
