@@ -1,4 +1,4 @@
-import { findCloseWords, toKnownWord } from '@/domain/close-words';
+import { findCloseWords, type KnownWord, toKnownWord } from '@/domain/close-words';
 import type { DocumentQuery, SearchResult } from '@/domain/search';
 import {
   listKeywords,
@@ -14,6 +14,7 @@ import {
   anyOf,
   type Condition,
   condition,
+  fromTable,
   hasTerm,
   joinSql,
   matches,
@@ -32,12 +33,12 @@ const MOST_TYPED_WORDS = 6;
 const OUTSIDE_THE_NAME = 0.2;
 
 /** The word as typed comes first, and then the nearest. */
-async function listReadings(sql: Sql, term: SearchTerm): Promise<Reading[]> {
+async function listReadings(sql: Sql, term: SearchTerm, keywords: KnownWord[]): Promise<Reading[]> {
   const asTyped = { term, distance: 0 };
-  const [typed] = vocabularyOf(term.unspaced);
+  const [typed] = vocabularyOf(term.unspaced).map(toKnownWord);
   if (!typed) return [asTyped];
 
-  const known = [...(await listWordsNear(sql, typed)), ...listKeywords().map(toKnownWord)];
+  const known = [...(await listWordsNear(sql, typed)), ...keywords];
   const distances = findCloseWords(typed, known);
   const close = toWholeWordTerms([...distances.keys()]).map((each) => ({
     term: each,
@@ -51,7 +52,7 @@ function nearestOf(readings: Reading[]): Condition {
   const cases = readings.map(({ term, distance }) => {
     const { text, values } = hasTerm(term);
     return condition(
-      `WHEN ${text} THEN ? + iif(instr(sort_name, ?), 0, ${OUTSIDE_THE_NAME})`,
+      `WHEN ${text} THEN ? + iif(instr(${fromTable('sort_name')}, ?), 0, ${OUTSIDE_THE_NAME})`,
       ...values,
       distance,
       term.unspaced,
@@ -63,9 +64,10 @@ function nearestOf(readings: Reading[]): Condition {
 /** Documents that the query does not find, but would with a word or two respelt. The nearest first. */
 export async function findCloseMatches(sql: Sql, query: DocumentQuery): Promise<SearchResult[]> {
   const terms = readSearchTerms(query.text);
-  if (terms.length > MOST_TYPED_WORDS) return [];
+  if (terms.length === 0 || terms.length > MOST_TYPED_WORDS) return [];
+  const keywords = listKeywords().map(toKnownWord);
   const readingsByWord: Reading[][] = [];
-  for (const term of terms) readingsByWord.push(await listReadings(sql, term));
+  for (const term of terms) readingsByWord.push(await listReadings(sql, term, keywords));
   if (readingsByWord.every((readings) => readings.length === 1)) return [];
 
   const termsByWord = readingsByWord.map((readings) => readings.map(({ term }) => term));
@@ -75,7 +77,8 @@ export async function findCloseMatches(sql: Sql, query: DocumentQuery): Promise<
   const distance = joinSql(readingsByWord.map(nearestOf), ' + ');
   const rows = await sql.all<SearchResult>(
     `SELECT ${SUMMARY_COLUMNS}, distance AS sortKey FROM (
-       SELECT rowid AS row, ${distance.text} AS distance FROM documents
+       SELECT rowid AS row, ${distance.text} AS distance
+       FROM documents INDEXED BY documents_for_search
        WHERE ${close.text} AND (${exact.text}) IS NOT TRUE
        ORDER BY distance, created_at DESC LIMIT ${ROWS_PER_FETCH}
      ) JOIN documents ON documents.rowid = row ORDER BY distance, created_at DESC`,

@@ -39,16 +39,21 @@ function isOneOf(column: string, values: string[]): Condition {
   return condition(`${column} IN (${values.map(() => '?').join()})`, ...values);
 }
 
+/** For a column that the search indexes lack: naming it directly would slow the whole scan. */
+export function fromTable(column: string): string {
+  return `(SELECT ${column} FROM documents AS own WHERE own.rowid = documents.rowid)`;
+}
+
 // Unlike LIKE, instr gives no character a meaning, so "100%" and "a_b" are plain text.
 function inText({ spellings, unspaced, isId }: SearchTerm): Condition {
   const ignoringSpaces = condition('instr(unspaced_text, ?)', unspaced);
   if (isId) return ignoringSpaces;
-  // Most documents fail the first test, so they cost one comparison and no look at the table.
+  // Most documents fail the first test, so they cost one comparison.
   return allOf([
     ignoringSpaces,
     anyOf([
       ...spellings.map((spelling) => condition('instr(search_text, ?)', spelling)),
-      condition('instr(joined_words, ?)', ` ${unspaced} `),
+      condition(`instr(${fromTable('joined_words')}, ?)`, ` ${unspaced} `),
     ]),
   ]);
 }

@@ -1,6 +1,6 @@
 import type { DocumentRecord } from '@/domain/document';
 import type { HiddenFields } from '@/domain/match-reasons';
-import { nameSortKey, type SearchText, toSearchText } from '@/domain/search-text';
+import { joinWords, nameSortKey, type SearchText, toSearchText } from '@/domain/search-text';
 import type { Sql } from '@/services/sql';
 import { selectValues } from './select';
 import { TAGS_AS_JSON } from './tags';
@@ -44,6 +44,7 @@ async function refreshBatch(sql: Sql, ids: string[]): Promise<void> {
   }));
   const rows = changes.map(({ fields, text }) => ({
     ...text,
+    joined: joinWords(text.spaced),
     row: fields.row,
     sortName: nameSortKey(fields.name),
   }));

@@ -1,6 +1,5 @@
-import type { KnownWord } from '@/domain/close-words';
+import { type KnownWord, toKnownWord } from '@/domain/close-words';
 import { vocabularyOf } from '@/domain/search-text';
-import { consonantsOf, soundOf } from '@/domain/sounds';
 import type { Sql } from '@/services/sql';
 import { selectValues } from './select';
 
@@ -16,11 +15,12 @@ export async function updateVocabulary(
   }
   const rows = [...gains]
     .filter(([, gain]) => gain !== 0)
-    .map(([word, gain]) => [word, consonantsOf(soundOf(word)), gain]);
+    .map(([word, gain]) => ({ ...toKnownWord(word), gain }));
   if (rows.length === 0) return;
   await sql.run(
-    `INSERT INTO vocabulary (word, consonants, uses)
-     SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?) WHERE true
+    `INSERT INTO vocabulary (word, sound, consonants, uses)
+     SELECT value ->> 'word', value ->> 'sound', value ->> 'consonants', value ->> 'gain'
+     FROM json_each(?) WHERE true
      ON CONFLICT (word) DO UPDATE SET uses = uses + excluded.uses`,
     [JSON.stringify(rows)],
   );
@@ -30,13 +30,13 @@ export async function updateVocabulary(
  * The words worth comparing with a typed one: those with about as many consonants, and the same
  * first or last one, since slips seldom strike both ends. This keeps most off the JavaScript thread.
  */
-export async function listWordsNear(sql: Sql, typed: string): Promise<KnownWord[]> {
+export async function listWordsNear(sql: Sql, typed: KnownWord): Promise<KnownWord[]> {
   const [json = '[]'] = await selectValues(
     sql,
-    `SELECT json_group_array(json_object('word', word, 'consonants', consonants)) AS value
-     FROM vocabulary WHERE length(consonants) BETWEEN length(?1) - 2 AND length(?1) + 2
+    `SELECT json_group_array(json_object('word', word, 'sound', sound, 'consonants', consonants)) AS value
+     FROM vocabulary WHERE abs(length(consonants) - length(?1)) <= 1
        AND (unicode(consonants) IS unicode(?1) OR substr(consonants, -1) = substr(?1, -1))`,
-    [consonantsOf(soundOf(typed))],
+    [typed.consonants],
   );
   return JSON.parse(json) as KnownWord[];
 }

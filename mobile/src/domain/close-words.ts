@@ -1,8 +1,10 @@
 import { distance as editDistance } from 'fastest-levenshtein';
-import { consonantsOf, scriptOf, soundDistance, soundOf } from './sounds';
+import { soundDistance } from './sound-distance';
+import { consonantsOf, scriptOf, soundOf } from './sounds';
 
 export interface KnownWord {
   word: string;
+  sound: string;
   consonants: string;
 }
 
@@ -17,10 +19,13 @@ const WRONG_FIRST_LETTER = 0.5;
 // Distances are in the units of `soundDistance`.
 const PLURAL_DISTANCE = 0.2;
 const SLIP_DISTANCE = 0.6;
-const ALLOWED_PER_SOUND = { sameScript: 0.1, otherScript: 0.17 };
+const ALLOWED_PER_SOUND = { sameScript: 0.09, otherScript: 0.15 };
+/** Once a near word is known, those this much further off are noise. */
+const FURTHEST_BEHIND = 0.65;
 
 export function toKnownWord(word: string): KnownWord {
-  return { word, consonants: consonantsOf(soundOf(word)) };
+  const sound = soundOf(word);
+  return { word, sound, consonants: consonantsOf(sound) };
 }
 
 /** The word, and what its singular could be. */
@@ -49,30 +54,28 @@ function spellingDistance(typed: string, word: string): number {
   return slips <= allowed ? slips * SLIP_DISTANCE : Infinity;
 }
 
+function spokenDistance(typed: KnownWord, known: KnownWord): number {
+  if (typed.sound === '' || editDistance(typed.consonants, known.consonants) > 1) return Infinity;
+  const { sameScript, otherScript } = ALLOWED_PER_SOUND;
+  const allowed = scriptOf(typed.word) === scriptOf(known.word) ? sameScript : otherScript;
+  return soundDistance(typed.sound, known.sound, allowed * typed.sound.length);
+}
+
 /**
- * The known words that a folded word may have been meant for, the nearest first, each with its
+ * The known words that a typed one may have been meant for, the nearest first, each with its
  * distance: those a slip or two away, its singular or plural, and those that sound the same.
  */
-export function findCloseWords(typed: string, known: KnownWord[]): Map<string, number> {
-  const typedSound = soundOf(typed);
-  const typedConsonants = consonantsOf(typedSound);
-
-  function spokenDistance({ word, consonants }: KnownWord): number {
-    if (typedSound === '' || editDistance(typedConsonants, consonants) > 1) return Infinity;
-    const distance = soundDistance(typedSound, soundOf(word));
-    const { sameScript, otherScript } = ALLOWED_PER_SOUND;
-    const allowed = scriptOf(typed) === scriptOf(word) ? sameScript : otherScript;
-    return distance <= allowed * typedSound.length ? distance : Infinity;
-  }
-
+export function findCloseWords(typed: KnownWord, known: KnownWord[]): Map<string, number> {
   const close = known
     // A word that holds the typed one is a match already.
-    .filter(({ word }) => !word.includes(typed))
+    .filter(({ word }) => !word.includes(typed.word))
     .map((each): [string, number] => [
       each.word,
-      Math.min(spellingDistance(typed, each.word), spokenDistance(each)),
+      Math.min(spellingDistance(typed.word, each.word), spokenDistance(typed, each)),
     ])
     .filter(([, distance]) => distance < Infinity)
-    .sort(([, a], [, b]) => a - b);
-  return new Map(close.slice(0, MOST_CLOSE_WORDS));
+    .sort(([, a], [, b]) => a - b)
+    .slice(0, MOST_CLOSE_WORDS);
+  const nearest = close[0]?.[1] ?? 0;
+  return new Map(close.filter(([, distance]) => distance <= nearest + FURTHEST_BEHIND));
 }

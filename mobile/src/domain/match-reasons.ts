@@ -3,8 +3,8 @@ import type { DocumentDetails, DocumentSummary } from './document';
 import { TYPE_FIELDS, TYPE_LABELS } from './document-types';
 import { UNFILED } from './folder';
 import { fitsPattern } from './search-dates';
-import { isInText, type SearchTerm } from './search-terms';
-import { foldForSearch, toSearchText, withoutSpaces } from './search-text';
+import type { SearchTerm } from './search-terms';
+import { foldForSearch, joinWords, toSearchText, withoutSpaces } from './search-text';
 
 /** What search looks in, and a row does not show. */
 export interface HiddenFields extends Pick<
@@ -22,8 +22,17 @@ export interface MatchReason {
 const WORDS_BEFORE_A_MATCH = 2;
 const WORDS_IN_AN_EXCERPT = 8;
 
-const hasText = (term: SearchTerm, text: string | null): text is string =>
-  text !== null && isInText(term, toSearchText([text]));
+/** The same rule as `inText` in db/search-conditions.ts, for one field. */
+function hasText(term: SearchTerm, text: string | null): text is string {
+  if (!text) return false;
+  const { spaced, unspaced } = toSearchText([text]);
+  return (
+    unspaced.includes(term.unspaced) &&
+    (term.isId ||
+      term.spellings.some((spelling) => spaced.includes(spelling)) ||
+      joinWords(spaced).includes(` ${term.unspaced} `))
+  );
+}
 
 const hasDay = ({ days }: SearchTerm, day: Day | null): day is Day =>
   days !== null && day !== null && fitsPattern(day, days);

@@ -1,5 +1,5 @@
-import { format } from 'date-fns/format';
-import { type Day, formatDay, startOf } from './day';
+import { enUS } from 'date-fns/locale/en-US';
+import type { Day } from './day';
 import { foldForSearch } from './search-text';
 
 /** A day with `?` for each digit that was not typed: `????-03-??` is any March. */
@@ -10,13 +10,14 @@ const DAY_OF_MONTH = /^(\d\d?)(st|nd|rd|th)?$/;
 
 const twoDigits = (number: string | number) => String(number).padStart(2, '0');
 
-/** Each month's number by its long and short names, in English and as the app shows them. */
+const MONTHS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11] as const;
+
+/** Each month's number, by its long and short names. */
 export function listMonthNames(): Map<string, string> {
   const numbers = new Map([['sept', '09']]);
-  for (let month = 1; month <= 12; month++) {
-    const day = `2000-${twoDigits(month)}-01`;
-    const names = `${format(startOf(day), 'MMMM MMM')} ${formatDay(day, 'MMMM MMM')}`;
-    for (const name of foldForSearch(names).split(' ')) numbers.set(name, twoDigits(month));
+  for (const width of ['wide', 'abbreviated'] as const) {
+    for (const month of MONTHS)
+      numbers.set(foldForSearch(enUS.localize.month(month, { width })), twoDigits(month + 1));
   }
   return numbers;
 }

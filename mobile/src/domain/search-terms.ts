@@ -3,7 +3,7 @@ import { type Amount, parseAmount } from './amount';
 import { DOCUMENT_TYPES, type DocumentType, TYPE_LABELS } from './document-types';
 import { UNFILED } from './folder';
 import { type DayPattern, listMonthNames, readDayPattern } from './search-dates';
-import { foldForSearch, isNumber, type SearchText, withoutSpaces } from './search-text';
+import { foldForSearch, isNumber, withoutSpaces } from './search-text';
 
 /** One typed word, with all that it can mean. A document that has any of these matches it. */
 export interface SearchTerm {
@@ -88,13 +88,4 @@ export function toWholeWordTerms(words: string[]): SearchTerm[] {
 export function listKeywords(): string[] {
   const labels = [...DOCUMENT_TYPES.map((type) => TYPE_LABELS[type]), UNFILED.name];
   return [...labels.flatMap(wordsOf), ...listMonthNames().keys()];
-}
-
-/** The same rule as `inText` in db/search-conditions.ts, for telling which field matched. */
-export function isInText(term: SearchTerm, { spaced, unspaced, joined }: SearchText): boolean {
-  if (term.isId) return unspaced.includes(term.unspaced);
-  return (
-    term.spellings.some((spelling) => spaced.includes(spelling)) ||
-    joined.includes(` ${term.unspaced} `)
-  );
 }

@@ -62,24 +62,11 @@ export function isNumber(folded: string): boolean {
   return /^[\d. ]+$/.test(folded);
 }
 
-/** The three forms in which a document's text is stored. No match spans two of its fields. */
+/** A document's text as it is stored, with a line for each field so that no match spans two. */
 export interface SearchText {
   /** Every word has a space on both sides. */
   spaced: string;
   unspaced: string;
-  /** Neighbouring words written as one, such as "dmart", each with a space on both sides. */
-  joined: string;
-}
-
-/** Numbers are not joined to numbers: "Flat 20 25" has nothing to do with 2025. */
-function joinNeighbours(folded: string): string[] {
-  const words = folded.split(' ');
-  const runs: string[] = [];
-  for (let length = 2; length <= MOST_WORDS_JOINED; length++) {
-    for (let start = 0; start + length <= words.length; start++)
-      runs.push(words.slice(start, start + length).join(''));
-  }
-  return runs.filter((run) => !isNumber(run));
 }
 
 export function toSearchText(fields: string[]): SearchText {
@@ -87,11 +74,23 @@ export function toSearchText(fields: string[]): SearchText {
   // The half nasals are kept as well, or हिन्दी would be lost when only हिन has been typed.
   const spellings = [...new Set([...folded, ...folded.map(foldNasals)])];
   const spaced = ` ${spellings.join(' \n ')} `;
-  return {
-    spaced,
-    unspaced: withoutSpaces(spaced),
-    joined: ` ${spellings.flatMap(joinNeighbours).join(' ')} `,
-  };
+  return { spaced, unspaced: withoutSpaces(spaced) };
+}
+
+/**
+ * Each few neighbouring words written as one, such as "dmart", with a space on both sides. Numbers
+ * alone are not joined: "Flat 20 25" has nothing to do with 2025.
+ */
+export function joinWords(spaced: string): string {
+  const runs: string[] = [];
+  for (const line of spaced.split('\n')) {
+    const words = line.trim().split(' ');
+    for (let length = 2; length <= MOST_WORDS_JOINED; length++) {
+      for (let start = 0; start + length <= words.length; start++)
+        runs.push(words.slice(start, start + length).join(''));
+    }
+  }
+  return ` ${runs.filter((run) => !isNumber(run)).join(' ')} `;
 }
 
 /** The distinct words that close matches can find. A number with a slip in it is another number. */

@@ -33,6 +33,7 @@ export const finding = `
   -- Each word that close matches can find, with the number of documents that have it.
   CREATE TABLE vocabulary (
     word TEXT PRIMARY KEY,
+    sound TEXT NOT NULL,
     consonants TEXT NOT NULL,
     uses INTEGER NOT NULL
   ) STRICT, WITHOUT ROWID;
