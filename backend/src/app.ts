@@ -21,15 +21,14 @@ export interface AppOptions {
   logger: Logger;
   now: Clock;
   tokenSecret: string;
-  driveLinkKey: Buffer;
+  /** Opens the drive links that version 1.0 stored, and is needed only while some remain. */
+  legacyLinkKey?: string;
   /** How many proxies in front of the server may name the caller's address. */
   trustedProxies?: number;
-  /** For a drive on a developer's own machine. No environment variable turns it on. */
-  allowHttpDrives?: boolean;
 }
 
 export function createApp(options: AppOptions) {
-  const { repositories, logger, now, trustedProxies = 0, allowHttpDrives = false } = options;
+  const { repositories, logger, now, trustedProxies = 0 } = options;
   const keyedHash = createKeyedHash(options.tokenSecret);
   const services = createServices({ ...options, keyedHash });
   const limits = createAttemptLimits({ attempts: repositories.attempts, keyedHash, logger, now });
@@ -40,7 +39,7 @@ export function createApp(options: AppOptions) {
 
   app.use(logRequests(logger), helmet());
   app.use((_request, response, next) => {
-    // Android would otherwise keep tokens and drive passwords in its disk cache.
+    // Android would otherwise keep tokens and link keys in its disk cache.
     response.set('Cache-Control', 'no-store');
     next();
   });
@@ -48,7 +47,7 @@ export function createApp(options: AppOptions) {
 
   app.get('/health', reply(services.checkHealth));
   app.use(authRoutes(services, limits));
-  app.use(driveLinkRoutes(services, allowHttpDrives));
+  app.use(driveLinkRoutes(services));
 
   app.use((_request, _response, next) => next(new ApiError('not_found')));
   app.use(replyToErrors(logger));

@@ -10,15 +10,15 @@ import { createSmtpMailer } from './services/mailer';
 
 async function serveUntilSignalled(logger: Logger) {
   const { databaseUrl, mail, ...settings } = readSettings(process.env);
+  const repositories = await openPostgres(databaseUrl, logger);
+  const signalled = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   const server = await startServer({
     ...settings,
-    repositories: await openPostgres(databaseUrl, logger),
+    repositories,
     mailer: createSmtpMailer(mail),
     logger,
     now: () => new Date(),
   });
-  const signalled = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  logger.info({ port: server.port }, 'Listening');
 
   await signalled;
   await server.stop();

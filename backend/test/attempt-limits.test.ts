@@ -19,9 +19,9 @@ async function lockedOutEmail() {
 test('after ten wrong passwords the user is told how long to wait', async () => {
   const email = await lockedOutEmail();
 
-  const { status, message } = await api.signIn(email);
+  const { status, values } = await api.signIn(email);
 
-  assert.deepEqual([status, message], [429, 'Too many attempts. Try again in 15 minutes.']);
+  assert.deepEqual([status, values], [429, { minutes: 15 }]);
 });
 
 test('signing in works again after the wait', async () => {
@@ -87,9 +87,9 @@ test('asking for fresh codes earns no more than twenty guesses a day', async () 
   api.advanceClock(HOUR);
   await api.askForCode(email);
 
-  const { message } = await api.resetPassword(email, api.mailedCode(email));
+  const { values } = await api.resetPassword(email, api.mailedCode(email));
 
-  assert.equal(message, 'Too many attempts. Try again in 23 hours.');
+  assert.deepEqual(values, { minutes: 23 * 60 });
 });
 
 test('Delete account cannot be used to guess the password', async () => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
+import type { ErrorCode, Rule } from '@paperpeti/contract';
 import { type Api, answerTo, startApi } from './support/requests';
 
 let api: Api;
@@ -9,23 +10,32 @@ before(async () => {
 });
 after(() => api.stop());
 
-const BODIES = [
-  ['cut short', '{"email": "asha@exa', 400, /not valid JSON/],
-  ['that is a list', '[]', 400, /must be a JSON object/],
-  ['with no fields', '{}', 400, /Enter your email address/],
-  ['with an object for an email', '{"email": {}, "password": "x"}', 400, /Enter your email/],
-  ['with a NUL in the email', '{"email": "a\\u0000@example.com"}', 400, /email address like/],
-  ['with a number for a password', '{"email": "a@example.com", "password": 1}', 400, /password/],
-  ['the size of a small photo', JSON.stringify({ email: 'x'.repeat(50_000) }), 413, /too large/],
-] as const;
+const BODIES: [kind: string, body: string, code: ErrorCode, rule?: Rule][] = [
+  ['cut short', '{"email": "asha@exa', 'invalid_input'],
+  ['that is a list', '[]', 'invalid_input'],
+  ['with no fields', '{}', 'invalid_input', 'email_missing'],
+  ['with an object for an email', '{"email": {}}', 'invalid_input', 'email_missing'],
+  [
+    'with a NUL in the email',
+    '{"email": "a\\u0000@example.com"}',
+    'invalid_input',
+    'email_invalid',
+  ],
+  [
+    'with a number for a password',
+    '{"email": "a@example.com", "password": 1}',
+    'invalid_input',
+    'password_missing',
+  ],
+  ['the size of a small photo', JSON.stringify({ email: 'x'.repeat(50_000) }), 'too_large'],
+];
 
 for (const path of ['/auth/register', '/auth/login']) {
-  for (const [kind, body, expectedStatus, reason] of BODIES) {
+  for (const [kind, body, code, rule] of BODIES) {
     test(`${path} refuses a body ${kind} and says why`, async () => {
-      const { status, message } = await answerTo(api.http.post(path).type('json').send(body));
+      const { outcome, values } = await answerTo(api.http.post(path).type('json').send(body));
 
-      assert.equal(status, expectedStatus);
-      assert.match(message ?? '', reason);
+      assert.deepEqual([outcome, values?.rule], [code, rule]);
     });
   }
 }

@@ -3,7 +3,15 @@ import { after, before, test } from 'node:test';
 
 import { MINUTE } from '../src/config/time';
 import { sessionReply } from '@paperpeti/contract';
-import { type Api, newEmail, startApi, times } from './support/requests';
+import {
+  type Api,
+  newEmail,
+  newPassword,
+  PASSWORD,
+  sealedLinkOf,
+  startApi,
+  times,
+} from './support/requests';
 
 let api: Api;
 before(async () => {
@@ -12,7 +20,7 @@ before(async () => {
 after(() => api.stop());
 
 async function userWithCode() {
-  const user = await api.newUser();
+  const user = await api.newUserWithLink();
   await api.askForCode(user.email);
   const code = api.mailedCode(user.email);
   return { ...user, code, wrongCode: code === '000000' ? '111111' : '000000' };
@@ -20,10 +28,11 @@ async function userWithCode() {
 
 test('the mailed code replaces the old password with a new one', async () => {
   const { email, code } = await userWithCode();
+  const password = newPassword();
 
-  await api.resetPassword(email, code, 'my new password');
+  await api.resetPassword(email, code, password);
 
-  assert.equal((await api.signIn(email, 'my new password')).outcome, 'ok');
+  assert.equal((await api.signIn(email, password)).outcome, 'ok');
   assert.equal((await api.signIn(email)).outcome, 'wrong_credentials');
 });
 
@@ -37,8 +46,7 @@ test('a reset signs every other phone out at once', async () => {
 });
 
 test('a reset drops the drive link, so a stolen mailbox does not open the drive', async () => {
-  const { email, code, accessToken } = await userWithCode();
-  await api.setLink(accessToken);
+  const { email, code } = await userWithCode();
 
   const session = sessionReply.parse((await api.resetPassword(email, code)).data);
 
@@ -46,7 +54,7 @@ test('a reset drops the drive link, so a stolen mailbox does not open the drive'
   assert.deepEqual([outcome, data], ['ok', null]);
 });
 
-test('a code works once, even when sent twice at the same moment', async () => {
+test('a code sets one password, even when sent twice at the same moment', async () => {
   const { email, code } = await userWithCode();
 
   const answers = await times(2, () => api.resetPassword(email, code));
@@ -75,12 +83,65 @@ for (const [slips, fate, outcome] of [
   });
 }
 
-test('choosing too short a password does not cost the code', async () => {
+for (const [password, outcome] of [
+  ['short', 'invalid_input'],
+  ['password', 'weak_password'],
+]) {
+  test(`choosing "${password}" is refused, and does not cost the code`, async () => {
+    const { email, code } = await userWithCode();
+
+    const refusals = await times(5, () => api.resetPassword(email, code, password));
+
+    assert.equal(refusals[0]?.outcome, outcome);
+    assert.equal((await api.resetPassword(email, code)).outcome, 'ok');
+  });
+}
+
+test('a reset whose reply was lost can be repeated, even one made on the last try', async () => {
+  const { email, code, wrongCode } = await userWithCode();
+  const password = newPassword();
+  await times(4, () => api.resetPassword(email, wrongCode));
+  await api.resetPassword(email, code, password);
+
+  assert.equal((await api.resetPassword(email, code, password)).outcome, 'ok');
+});
+
+test('copies of one reset that arrive together all give the same link key', async () => {
   const { email, code } = await userWithCode();
+  const password = newPassword();
 
-  await api.resetPassword(email, code, 'short');
+  const answers = await times(3, () => api.resetPassword(email, code, password));
 
-  assert.equal((await api.resetPassword(email, code)).outcome, 'ok');
+  assert.equal(new Set(answers.map(({ data }) => sessionReply.parse(data).linkKey)).size, 1);
+});
+
+test('a late copy of a reset leaves a drive linked since then alone', async () => {
+  const { email, code } = await userWithCode();
+  const password = newPassword();
+  const session = sessionReply.parse((await api.resetPassword(email, code, password)).data);
+  const link = sealedLinkOf(session);
+  await api.setLink(session.accessToken, link);
+
+  await api.resetPassword(email, code, password);
+
+  assert.deepEqual((await api.getLink(session.accessToken)).data, link);
+});
+
+test('a password can be reset again with a new code', async () => {
+  const { email, code } = await userWithCode();
+  await api.resetPassword(email, code);
+
+  await api.askForCode(email);
+
+  assert.equal((await api.resetPassword(email, api.mailedCode(email))).outcome, 'ok');
+});
+
+test("a reset makes a lost phone's link key useless, even with the same password", async () => {
+  const { email, code, linkKey } = await userWithCode();
+
+  const { data } = await api.resetPassword(email, code, PASSWORD);
+
+  assert.notEqual(sessionReply.parse(data).linkKey, linkKey);
 });
 
 test("one user's code does not reset another's password", async () => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
 import { sessionReply } from '@paperpeti/contract';
-import { type Api, newEmail, startApi, times } from './support/requests';
+import { type Api, newEmail, PASSWORD, startApi, times } from './support/requests';
 
 let api: Api;
 before(async () => {
@@ -49,9 +49,22 @@ test('an unknown email gets the same answer as a wrong password', async () => {
 
 test('a Hindi password works from a keyboard that encodes its letters differently', async () => {
   const email = newEmail();
-  await api.register(email, 'मेरे काग\u095B');
+  await api.register(email, `${PASSWORD} काग\u095B`);
 
-  assert.equal((await api.signIn(email, 'मेरे काग\u091C\u093C')).outcome, 'ok');
+  assert.equal((await api.signIn(email, `${PASSWORD} काग\u091C\u093C`)).outcome, 'ok');
+});
+
+test('each sign-in gives the link key that registering gave, from any keyboard', async () => {
+  const email = newEmail();
+  const first = await api.register(email, `${PASSWORD} caf\u00E9`);
+
+  const next = await api.signIn(email, `${PASSWORD} cafe\u0301`);
+
+  assert.equal(sessionReply.parse(next.data).linkKey, sessionReply.parse(first.data).linkKey);
+});
+
+test('two accounts with the same password get different link keys', async () => {
+  assert.notEqual((await api.newUser()).linkKey, (await api.newUser()).linkKey);
 });
 
 test('deleting an account takes its password', async () => {

@@ -1,6 +1,7 @@
+import { RESET_CODE_TRIES } from '@paperpeti/contract';
 import { later } from '@paperpeti/backend/src/config/time';
 import type {
-  SignInRow,
+  Account,
   AttemptRow,
   Repositories,
   ResetCodeRow,
@@ -17,7 +18,7 @@ function deleteFrom<Row>(table: Map<string, Row>, matches: (row: Row) => boolean
 
 /** No method awaits anything, which makes each one a transaction. */
 export function createMemoryRepositories(): Repositories {
-  const accounts = new Map<string, SignInRow>();
+  const accounts = new Map<string, Account>();
   const sessions = new Map<string, SessionRow>();
   const resetCodes = new Map<string, ResetCodeRow>();
   const driveLinks = new Map<string, string>();
@@ -40,11 +41,13 @@ export function createMemoryRepositories(): Repositories {
       },
       findById: async (id) => accounts.get(id) ?? null,
       findByEmail: async (email) => accountWith(email),
-      async resetPassword({ id, codeHash, passwordHash }) {
+      async resetPassword({ id, codeHash, passwordHash, linkSalt }) {
         const account = accounts.get(id);
-        if (!account || resetCodes.get(id)?.codeHash !== codeHash) return false;
-        accounts.set(id, { ...account, passwordHash });
+        const code = resetCodes.get(id);
+        if (!account || code?.codeHash !== codeHash || code.used) return false;
+        accounts.set(id, { ...account, passwordHash, linkSalt });
         deleteBelongings(id);
+        resetCodes.set(id, { ...code, used: true, triesLeft: RESET_CODE_TRIES });
         return true;
       },
       async delete(id) {
@@ -89,6 +92,10 @@ export function createMemoryRepositories(): Repositories {
         return true;
       },
       delete: async (accountId) => void driveLinks.delete(accountId),
+      // Memory starts empty, so it holds nothing from an earlier version.
+      findLegacy: async () => null,
+      replaceLegacy: () => Promise.resolve(),
+      countLegacy: async () => 0,
     },
 
     attempts: {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createLogger } from '@paperpeti/backend/src/config/logger';
 import { openPostgres } from '@paperpeti/backend/src/db/postgres';
 import { startServer } from '@paperpeti/backend/src/server';
-import { hashPassword } from '@paperpeti/backend/src/services/passwords';
+import { storedFormOf } from '@paperpeti/backend/src/services/passwords';
 
 import { createMemoryRepositories } from './memory-repositories';
 import { printingMailer } from './printing-mailer';
@@ -17,8 +17,11 @@ async function start() {
     : createMemoryRepositories();
 
   const { email, password } = TEST_LOGIN;
-  const passwordHash = await hashPassword(password);
-  await repositories.accounts.create({ id: randomUUID(), email, passwordHash });
+  await repositories.accounts.create({
+    id: randomUUID(),
+    email,
+    ...(await storedFormOf(password)),
+  });
 
   // With no API_HOST it listens on every interface, so that a phone on the same Wi-Fi can reach it.
   await startServer({
@@ -28,10 +31,9 @@ async function start() {
     mailer: printingMailer,
     logger,
     now: () => new Date(),
-    // Fixed, so that sign-ins and links kept in PostgreSQL outlive a restart.
+    // Fixed, so that sign-ins and links kept in PostgreSQL outlive a restart or an upgrade.
     tokenSecret: 'a token secret for development only',
-    driveLinkKey: Buffer.alloc(32, 'development'),
-    allowHttpDrives: true,
+    legacyLinkKey: Buffer.alloc(32, 'development').toString('base64'),
   });
 
   const store = databaseUrl ? 'PostgreSQL' : 'memory (set DATABASE_URL to use PostgreSQL)';

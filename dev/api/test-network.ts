@@ -27,12 +27,16 @@ export async function startTestNetwork(serverUrl: string) {
   } satisfies Record<string, RequestListener>;
 
   const pathsRequested: string[] = [];
+  let textSent = '';
   let fault: keyof typeof faults | null = null;
   let faultyPaths = '/';
 
   const server = createServer((incoming, response) => {
     const path = incoming.url ?? '/';
     pathsRequested.push(path);
+    textSent += [path, ...incoming.rawHeaders].join('\n');
+    incoming.on('data', (piece) => (textSent += String(piece)));
+    response.on('finish', () => server.emit('answered'));
     const handle = fault && path.startsWith(faultyPaths) ? faults[fault] : passOn;
     handle(incoming, response);
   }).listen(0, '127.0.0.1');
@@ -41,6 +45,10 @@ export async function startTestNetwork(serverUrl: string) {
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     pathsRequested,
+    /** The paths, headers and bodies of all requests so far. */
+    textSent: () => textSent,
+    nextRequest: () => once(server, 'request'),
+    nextAnswer: () => once(server, 'answered'),
     setFault(next: keyof typeof faults | null, pathPrefix = '/') {
       fault = next;
       faultyPaths = pathPrefix;

@@ -26,14 +26,19 @@ for (const [name, open] of Object.entries(TEST_STORES)) {
       expiresAt: EXPIRY,
     });
     const saveCode = (accountId: string, codeHash: string) =>
-      store.resetCodes.save({ accountId, codeHash, triesLeft: 2, expiresAt: EXPIRY });
+      store.resetCodes.save({ accountId, codeHash, triesLeft: 2, used: false, expiresAt: EXPIRY });
     const reset = (id: string, codeHash = 'code') =>
-      store.accounts.resetPassword({ id, codeHash, passwordHash: 'new' });
+      store.accounts.resetPassword({ id, codeHash, passwordHash: 'new', linkSalt: randomUUID() });
 
     /** An account with a session, a drive link and a reset code. */
     async function newUser() {
       const id = randomUUID();
-      const account = { id, email: `${id}@example.com`, passwordHash: 'old' };
+      const account = {
+        id,
+        email: `${id}@example.com`,
+        passwordHash: 'old',
+        linkSalt: randomUUID(),
+      };
       const session = newSession(id);
       await store.accounts.create(account);
       await store.sessions.create(session, 'old');
@@ -69,7 +74,7 @@ for (const [name, open] of Object.entries(TEST_STORES)) {
       });
     });
 
-    test('a reset leaves only the new password', async () => {
+    test('a reset sets the password, ends the session and drops the link', async () => {
       const { id, whatIsKept } = await newUser();
 
       assert.equal(await reset(id), true);
@@ -77,8 +82,16 @@ for (const [name, open] of Object.entries(TEST_STORES)) {
         password: 'new',
         session: null,
         link: null,
-        code: null,
+        code: 'code',
       });
+    });
+
+    test('a code resets the password only once', async () => {
+      const { id } = await newUser();
+
+      await reset(id);
+
+      assert.equal(await reset(id), false);
     });
 
     test('a reset with the wrong code changes nothing', async () => {

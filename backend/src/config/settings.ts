@@ -10,9 +10,9 @@ const environmentSchema = z.object({
   DATABASE_URL: z.string('must be a postgres:// address').regex(/^postgres(ql)?:\/\//),
   TOKEN_SECRET: z.string(SECRET_RULE).min(32),
   DRIVE_LINK_KEY: z
-    .base64(KEY_RULE)
-    .transform((text) => Buffer.from(text, 'base64'))
-    .refine((key) => key.length === 32, KEY_RULE),
+    .base64({ error: KEY_RULE, abort: true })
+    .refine((key) => Buffer.from(key, 'base64').length === 32, KEY_RULE)
+    .optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
   MAIL_FROM: z.string('must be the email address that reset codes come from').includes('@'),
   HOST: z.string().optional(),
@@ -32,7 +32,7 @@ export function readSettings(environment: Record<string, string | undefined>) {
     databaseUrl: data.DATABASE_URL,
     mail: { smtpUrl: data.SMTP_URL, from: data.MAIL_FROM },
     tokenSecret: data.TOKEN_SECRET,
-    driveLinkKey: data.DRIVE_LINK_KEY,
+    legacyLinkKey: data.DRIVE_LINK_KEY,
     trustedProxies: data.TRUSTED_PROXIES,
     host: data.HOST,
     port: data.PORT,

@@ -1,20 +1,20 @@
 import type { accounts, attempts, resetCodes, sessions } from './schema';
 
-export type SignInRow = typeof accounts.$inferSelect;
+export type Account = typeof accounts.$inferSelect;
 export type SessionRow = typeof sessions.$inferSelect;
 export type ResetCodeRow = typeof resetCodes.$inferSelect;
 export type AttemptRow = typeof attempts.$inferSelect;
 
 export interface AccountRepository {
   /** False when the email is taken. */
-  create(account: SignInRow): Promise<boolean>;
-  findById(id: string): Promise<SignInRow | null>;
-  findByEmail(email: string): Promise<SignInRow | null>;
+  create(account: Account): Promise<boolean>;
+  findById(id: string): Promise<Account | null>;
+  findByEmail(email: string): Promise<Account | null>;
   /**
-   * In one step: uses the code up, sets the password, ends every session and drops the drive link.
-   * False, with nothing changed, when the account does not hold that code.
+   * In one step: marks the code used, sets the password, ends every session and drops the drive link.
+   * False, with nothing changed, when the account does not hold that code unused.
    */
-  resetPassword(reset: { id: string; codeHash: string; passwordHash: string }): Promise<boolean>;
+  resetPassword(reset: Omit<Account, 'email'> & { codeHash: string }): Promise<boolean>;
   /** Takes the account's sessions, reset code and drive link with it. */
   delete(id: string): Promise<void>;
 }
@@ -44,6 +44,10 @@ export interface DriveLinkRepository {
   /** False when the session has just ended, so no link slips past a reset. */
   save(session: SessionRow, sealed: string): Promise<boolean>;
   delete(accountId: string): Promise<void>;
+  findLegacy(accountId: string): Promise<string | null>;
+  /** Does nothing when the legacy link has just been replaced or dropped. */
+  replaceLegacy(accountId: string, sealed: string): Promise<void>;
+  countLegacy(): Promise<number>;
 }
 
 export interface AttemptRepository {

@@ -1,9 +1,10 @@
-import { index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 export const accounts = pgTable('accounts', {
   id: uuid('id').primaryKey(),
   email: text('email').notNull().unique(),
   passwordHash: text('password_hash').notNull(),
+  linkSalt: uuid('link_salt').notNull().defaultRandom(),
 });
 
 const owner = () => uuid('account_id').references(() => accounts.id, { onDelete: 'cascade' });
@@ -24,12 +25,15 @@ export const resetCodes = pgTable('reset_codes', {
   accountId: owner().primaryKey(),
   codeHash: text('code_hash').notNull(),
   triesLeft: integer('tries_left').notNull(),
+  used: boolean('used').notNull().default(false),
   expiresAt: expiry(),
 });
 
 export const driveLinks = pgTable('drive_links', {
   accountId: owner().primaryKey(),
   sealed: text('sealed').notNull(),
+  /** Sealed by version 1.0 under the server's key, and not yet under the account's own. */
+  legacy: boolean('legacy').notNull().default(false),
 });
 
 export const attempts = pgTable('attempts', {

@@ -28,14 +28,6 @@ type Action = (request: Request) => Promise<unknown>;
 
 export type AttemptLimits = ReturnType<typeof createAttemptLimits>;
 
-function describeWait(seconds: number): string {
-  const words = new Intl.RelativeTimeFormat('en');
-  const minutes = Math.ceil(seconds / 60);
-  return minutes > 60
-    ? words.format(Math.ceil(minutes / 60), 'hour')
-    : words.format(minutes, 'minute');
-}
-
 /** The counts live in the repository, so that they hold across every copy of the server. */
 export function createAttemptLimits(deps: {
   attempts: AttemptRepository;
@@ -74,9 +66,8 @@ export function createAttemptLimits(deps: {
       keyGenerator: (request) => keyOf(rule, request),
       handler(request, response, next) {
         const seconds = secondsToWait(request);
-        const message = `Too many attempts. Try again ${describeWait(seconds)}.`;
         response.set('Retry-After', String(seconds));
-        next(new ApiError('too_many_attempts', message));
+        next(new ApiError('too_many_attempts', { minutes: Math.ceil(seconds / 60) }));
       },
     });
   }

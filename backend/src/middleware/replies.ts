@@ -2,11 +2,12 @@ import type { ErrorRequestHandler, Request, RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { ZodError } from 'zod';
 
-import type { ErrorCode, Reply } from '@paperpeti/contract';
+import { type ErrorCode, type Reply, ruleSchema } from '@paperpeti/contract';
 import { ApiError } from '../services/api-error';
 
 const STATUS: Record<ErrorCode, number> = {
   invalid_input: 400,
+  weak_password: 400,
   wrong_code: 400,
   signed_out: 401,
   wrong_credentials: 401,
@@ -29,18 +30,24 @@ export function reply(
   };
 }
 
+function invalidInput({ issues: [issue] }: ZodError): ApiError {
+  const rule = ruleSchema.safeParse(issue?.message).data;
+  const field = issue?.path.join('.') || 'body';
+  return new ApiError('invalid_input', { rule }, `${field}: ${issue?.message}`);
+}
+
 /** The one place where a failure becomes a reply. */
 export function replyToErrors(logger: Logger): ErrorRequestHandler {
   function toApiError(error: unknown): ApiError {
     if (error instanceof ApiError) return error;
-    if (error instanceof ZodError) return new ApiError('invalid_input', error.issues[0]?.message);
+    if (error instanceof ZodError) return invalidInput(error);
     logger.error({ err: error }, 'A request failed');
     return new ApiError('unavailable');
   }
 
   return (error, _request, response, _next) => {
-    const { code, message } = toApiError(error);
-    const body: Reply = { success: false, data: null, error: { code, message } };
+    const { code, values, message } = toApiError(error);
+    const body: Reply = { success: false, data: null, error: { code, values, message } };
     response.status(STATUS[code]).json(body);
   };
 }

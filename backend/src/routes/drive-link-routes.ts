@@ -5,8 +5,8 @@ import { authenticate } from '../middleware/authenticate';
 import { reply } from '../middleware/replies';
 import type { Services } from '../services';
 
-export function driveLinkRoutes(services: Services, allowHttp: boolean): Router {
-  const link = createDriveLinkController(services, allowHttp);
+export function driveLinkRoutes(services: Services): Router {
+  const link = createDriveLinkController(services);
   const signedIn = authenticate(services.sessions);
 
   return Router()

@@ -1,18 +1,16 @@
-import type { DriveLink } from '@paperpeti/contract';
+import type { SealedLink } from '@paperpeti/contract';
 import type { DriveLinkRepository, SessionRow } from '../db/repositories';
 import { ApiError } from './api-error';
-import { seal, unseal } from './sealing';
 
-/** Keeps the link and hands it back. Only phones ever contact the drive. */
-export function createDriveLinkService(driveLinks: DriveLinkRepository, key: Buffer) {
+/** Keeps what a phone sealed and hands it back. Only the account's phones can open it. */
+export function createDriveLinkService(driveLinks: DriveLinkRepository) {
   return {
-    async get({ accountId }: SessionRow): Promise<DriveLink | null> {
+    async get({ accountId }: SessionRow): Promise<SealedLink | null> {
       const sealed = await driveLinks.find(accountId);
-      return sealed === null ? null : (JSON.parse(unseal(key, accountId, sealed)) as DriveLink);
+      return sealed === null ? null : { sealed };
     },
 
-    async set(session: SessionRow, link: DriveLink) {
-      const sealed = seal(key, session.accountId, JSON.stringify(link));
+    async set(session: SessionRow, { sealed }: SealedLink) {
       if (!(await driveLinks.save(session, sealed))) throw new ApiError('signed_out');
     },
 

@@ -5,6 +5,7 @@ import type { Repositories } from '../db/repositories';
 import { createAccountService } from './account-service';
 import { createDriveLinkService } from './drive-link-service';
 import type { KeyedHash } from './keyed-hash';
+import { createLegacyLinks } from './legacy-links';
 import type { Mailer } from './mailer';
 import { createPasswordResetService } from './password-reset-service';
 import { createSessionService } from './session-service';
@@ -15,19 +16,19 @@ export function createServices(deps: {
   repositories: Repositories;
   mailer: Mailer;
   keyedHash: KeyedHash;
-  driveLinkKey: Buffer;
+  legacyLinkKey?: string;
   logger: Logger;
   now: Clock;
 }) {
-  const { repositories, driveLinkKey, keyedHash, now } = deps;
+  const { repositories, keyedHash, now } = deps;
   const { accounts, resetCodes, driveLinks } = repositories;
   const sessions = createSessionService({ sessions: repositories.sessions, keyedHash, now });
 
   return {
     sessions,
-    accounts: createAccountService(accounts, sessions),
+    accounts: createAccountService({ accounts, sessions, legacyLinks: createLegacyLinks(deps) }),
     passwordResets: createPasswordResetService({ ...deps, accounts, resetCodes, sessions }),
-    driveLinks: createDriveLinkService(driveLinks, driveLinkKey),
+    driveLinks: createDriveLinkService(driveLinks),
     checkHealth: () => repositories.ping(),
   };
 }

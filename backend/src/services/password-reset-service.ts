@@ -10,10 +10,11 @@ import {
   RESET_CODE_TRIES,
 } from '@paperpeti/contract';
 import type { AccountRepository, ResetCodeRepository } from '../db/repositories';
+import { ApiError } from './api-error';
 import type { KeyedHash } from './keyed-hash';
 import type { Mail, Mailer } from './mailer';
-import { hashPassword } from './passwords';
-import { ApiError } from './api-error';
+import { refuseWeakPassword } from './password-strength';
+import { passwordMatches, storedFormOf } from './passwords';
 import type { SessionService } from './session-service';
 
 function resetMail(to: string, code: string): Mail {
@@ -49,6 +50,7 @@ export function createPasswordResetService(deps: {
         accountId: account.id,
         codeHash: hashOf(account.id, code),
         triesLeft: RESET_CODE_TRIES,
+        used: false,
         expiresAt: later(now(), RESET_CODE_MINUTES * MINUTE),
       });
       // Not awaited: a slow or failing mail server would show which emails have an account.
@@ -58,6 +60,7 @@ export function createPasswordResetService(deps: {
     },
 
     async complete({ email, code, password }: PasswordReset) {
+      refuseWeakPassword({ email, password });
       const account = await accounts.findByEmail(email);
       if (!account) throw new ApiError('wrong_code');
 
@@ -65,10 +68,15 @@ export function createPasswordResetService(deps: {
       const codeHash = hashOf(id, code);
       if ((await resetCodes.spendTry(id, now())) !== codeHash) throw new ApiError('wrong_code');
 
-      const passwordHash = await hashPassword(password);
-      const wasUnused = await accounts.resetPassword({ id, codeHash, passwordHash });
-      if (!wasUnused) throw new ApiError('wrong_code');
-      return sessions.begin({ ...account, passwordHash });
+      const stored = await storedFormOf(password);
+      const wasUnused = await accounts.resetPassword({ id, codeHash, ...stored });
+      if (wasUnused) return sessions.begin({ ...account, ...stored }, password);
+
+      // A phone whose reply was lost sends the same reset again. That signs in, and changes nothing.
+      const current = await accounts.findById(id);
+      const isRepeat = await passwordMatches(password, current?.passwordHash);
+      if (!current || !isRepeat) throw new ApiError('wrong_code');
+      return sessions.begin(current, password);
     },
   };
 }

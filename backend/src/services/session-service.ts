@@ -2,10 +2,11 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import { type Clock, DAY, later } from '../config/time';
 import type { Session, Tokens } from '@paperpeti/contract';
-import type { SignInRow, SessionRepository, SessionRow } from '../db/repositories';
+import type { Account, SessionRepository, SessionRow } from '../db/repositories';
 import { createAccessTokens } from './access-tokens';
-import type { KeyedHash } from './keyed-hash';
 import { ApiError } from './api-error';
+import type { KeyedHash } from './keyed-hash';
+import { deriveLinkKey } from './passwords';
 
 const REFRESH_TOKEN_LIFE = 30 * DAY;
 
@@ -31,11 +32,14 @@ export function createSessionService(deps: {
   const hashesStoodForBy = (token: string) => [token, successorOf(token)].map(hashOf);
 
   return {
-    async begin({ id: accountId, email, passwordHash }: SignInRow): Promise<Session> {
+    /** The link key goes to the phone, and is never stored or logged. */
+    async begin(account: Account, password: string): Promise<Session> {
+      const { id: accountId, email, passwordHash, linkSalt } = account;
+      const linkKey = await deriveLinkKey(password, linkSalt);
       const refreshToken = randomBytes(32).toString('base64url');
       const session = { id: randomUUID(), accountId, ...toStored(refreshToken) };
       if (!(await sessions.create(session, passwordHash))) throw new ApiError('wrong_credentials');
-      return { email, accessToken: accessTokens.issue(session.id), refreshToken };
+      return { email, accessToken: accessTokens.issue(session.id), refreshToken, linkKey };
     },
 
     async renew(token: string): Promise<Tokens> {

@@ -3,12 +3,11 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-import { TEST_SECRETS } from './test-server';
+import { TOKEN_SECRET } from './test-server';
 
 export const ENVIRONMENT = {
   DATABASE_URL: 'postgres://paperpeti@db.invalid/paperpeti',
-  TOKEN_SECRET: TEST_SECRETS.tokenSecret,
-  DRIVE_LINK_KEY: TEST_SECRETS.driveLinkKey.toString('base64'),
+  TOKEN_SECRET,
   SMTP_URL: 'smtps://mail.invalid',
   MAIL_FROM: 'Paperpeti <codes@example.com>',
 };

@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import type { AppOptions } from '../../src/app';
 import { createLogger } from '../../src/config/logger';
 import { later } from '../../src/config/time';
@@ -6,10 +8,8 @@ import { startServer } from '../../src/server';
 import type { Mail } from '../../src/services/mailer';
 import { createTestDatabase, type TestDatabase } from './test-database';
 
-export const TEST_SECRETS = {
-  tokenSecret: 'a token secret that only the tests use',
-  driveLinkKey: Buffer.alloc(32, 'test'),
-};
+export const newKey = () => randomBytes(32).toString('base64');
+export const TOKEN_SECRET = newKey();
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
@@ -28,7 +28,7 @@ export async function startTestServer(
   let clockLead = 0;
 
   const server = await startServer({
-    ...TEST_SECRETS,
+    tokenSecret: TOKEN_SECRET,
     host: '127.0.0.1',
     port: 0,
     repositories: await openPostgres(database.url, logger),

@@ -1,12 +1,26 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import type { DriveLink } from '@/services/accounts';
+import { hasCode } from '@/domain/errors/user-error';
+import type { Accounts, DriveLink } from '@/services/accounts';
 import { useApp } from './use-app';
 
-const DRIVE_LINK_KEY = ['online', 'drive link'];
+/** Null when none is linked. The drive's password stays out of the screens. */
+export type LinkedDrive = Omit<DriveLink, 'password'> | 'unreadable' | null;
+
+const LINK_QUERY = ['online', 'drive link'];
 
 const withoutPassword = (link: DriveLink | null) =>
   link && { address: link.address, username: link.username };
+
+async function findLinkedDrive(accounts: Accounts): Promise<LinkedDrive> {
+  try {
+    return withoutPassword(await accounts.getDriveLink());
+  } catch (error) {
+    // Not a failure to retry: only linking again mends it.
+    if (hasCode(error, 'link_unreadable')) return 'unreadable';
+    throw error;
+  }
+}
 
 export function useSignIn() {
   const { session } = useApp();
@@ -15,13 +29,15 @@ export function useSignIn() {
   return { status, email, signedIn: status === 'signed_in' };
 }
 
-/** Where the linked drive is, or null if none is linked. Its password stays out of the screens. */
 export function useLinkedDrive() {
   const { accounts } = useApp();
-  const { email } = useSignIn();
+  const { email, signedIn } = useSignIn();
   return useQuery({
-    queryKey: [...DRIVE_LINK_KEY, email],
-    queryFn: () => accounts.getDriveLink().then(withoutPassword),
+    queryKey: [...LINK_QUERY, email],
+    queryFn: () => findLinkedDrive(accounts),
+    enabled: signedIn,
+    // Read again after each sign-in, since a password reset drops the link.
+    staleTime: 0,
   });
 }
 
@@ -29,7 +45,7 @@ export function useLinkedDrive() {
 export function useReportLinkChange(): (link: DriveLink | null) => void {
   const { backup, restorer, queryClient } = useApp();
   return (link) => {
-    queryClient.setQueriesData({ queryKey: DRIVE_LINK_KEY }, withoutPassword(link));
+    queryClient.setQueriesData({ queryKey: LINK_QUERY }, withoutPassword(link));
     void backup.linkChanged();
     if (link && restorer.state.getState().phase === 'interrupted') void restorer.restore();
   };

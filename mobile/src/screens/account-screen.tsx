@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  DeleteAccountDialog,
-  SignOutDialog,
-  UnlinkDriveDialog,
-} from '@/components/account/account-dialogs';
-import { SignInRow } from '@/components/account/sign-in-row';
+import { DeleteAccountDialog, UnlinkDriveDialog } from '@/components/account/account-dialogs';
+import { SignInRow, SignOutRow } from '@/components/account/sign-in-row';
+import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Loaded } from '@/components/ui/loaded';
 import { MenuRow } from '@/components/ui/menu-row';
@@ -13,7 +10,8 @@ import { Point } from '@/components/ui/point';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { SectionTitle } from '@/components/ui/section-title';
-import { useLinkedDrive, useSignIn } from '@/hooks/use-account';
+import { ACCOUNT_MESSAGES } from '@/domain/errors/account-messages';
+import { type LinkedDrive, useLinkedDrive, useSignIn } from '@/hooks/use-account';
 import { useFinishScreen } from '@/hooks/use-finish-screen';
 
 export function AccountScreen() {
@@ -26,11 +24,9 @@ export function AccountScreen() {
 }
 
 function SignedIn({ email }: { email: string }) {
-  const navigation = useNavigation();
   const { show } = useOverlays();
   const finish = useFinishScreen();
   const drive = useLinkedDrive();
-  const openLinkDrive = () => navigation.navigate('LinkDrive');
 
   return (
     <>
@@ -38,53 +34,62 @@ function SignedIn({ email }: { email: string }) {
         <Point
           icon="person-circle-outline"
           title={email}
-          detail="Your account holds only this email, your password and the link to your drive."
+          detail="Your account holds no documents. It keeps the link to your drive, locked with your password."
         />
       </Card>
 
       <SectionTitle>Your drive</SectionTitle>
-      <Loaded query={drive}>
-        {(linked) =>
-          linked ? (
-            <>
-              <MenuRow
-                icon="server-outline"
-                label={linked.username}
-                hint={linked.address}
-                value="Change"
-                onPress={openLinkDrive}
-              />
-              <MenuRow
-                icon="unlink-outline"
-                label="Unlink drive"
-                trailing={null}
-                onPress={() => show(<UnlinkDriveDialog />)}
-              />
-            </>
-          ) : (
-            <MenuRow
-              icon="link-outline"
-              label="Link your drive"
-              hint="Backups go to a drive that you own"
-              onPress={openLinkDrive}
-            />
-          )
-        }
-      </Loaded>
+      <Loaded query={drive}>{(linked) => <DriveRows drive={linked} />}</Loaded>
 
       <SectionTitle>Leaving</SectionTitle>
-      <MenuRow
-        icon="log-out-outline"
-        label="Sign out"
-        trailing={null}
-        onPress={() => show(<SignOutDialog onDone={finish} />)}
-      />
+      <SignOutRow onDone={finish} />
       <MenuRow
         icon="trash-outline"
         label="Delete account"
         dangerous
         trailing={null}
         onPress={() => show(<DeleteAccountDialog onDone={finish} />)}
+      />
+    </>
+  );
+}
+
+function DriveRows({ drive }: { drive: LinkedDrive }) {
+  const navigation = useNavigation();
+  const { show } = useOverlays();
+  const openLinkDrive = () => navigation.navigate('LinkDrive');
+
+  if (drive === 'unreadable')
+    return (
+      <Banner
+        kind="error"
+        message={ACCOUNT_MESSAGES.link_unreadable()}
+        action={{ label: 'Link your drive', onPress: openLinkDrive }}
+      />
+    );
+  if (!drive)
+    return (
+      <MenuRow
+        icon="link-outline"
+        label="Link your drive"
+        hint="Backups go to a drive that you own"
+        onPress={openLinkDrive}
+      />
+    );
+  return (
+    <>
+      <MenuRow
+        icon="server-outline"
+        label={drive.username}
+        hint={drive.address}
+        value="Change"
+        onPress={openLinkDrive}
+      />
+      <MenuRow
+        icon="unlink-outline"
+        label="Unlink drive"
+        trailing={null}
+        onPress={() => show(<UnlinkDriveDialog />)}
       />
     </>
   );

@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/banner';
 import { BrandColumn } from '@/components/ui/brand-column';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/field';
+import { Column } from '@/components/ui/layout';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { TextField } from '@/components/ui/text-field';
 import { useApp } from '@/hooks/use-app';
@@ -19,18 +20,23 @@ export function ForgotPasswordScreen({ route }: StaticScreenProps<{ email: strin
       {codeSent ? (
         <EnterCode email={email} onAskAgain={() => setStep({ email, codeSent: false })} />
       ) : (
-        <AskForCode email={email} onSent={(to) => setStep({ email: to.trim(), codeSent: true })} />
+        <AskForCode email={email} onNext={(to) => setStep({ email: to.trim(), codeSent: true })} />
       )}
     </PushedScreen>
   );
 }
 
-function AskForCode({ email, onSent }: { email: string; onSent: (email: string) => void }) {
+function AskForCode({ email, onNext }: { email: string; onNext: (email: string) => void }) {
   const { accounts } = useApp();
   const form = useTextForm(resetRequestSchema, { email }, async (typed) => {
     await accounts.requestPasswordReset(typed.email);
-    onSent(typed.email);
+    onNext(typed.email);
   });
+
+  // The phone may have closed the app while its user read the mail.
+  function skipSending() {
+    if (form.validate()) onNext(form.values.email);
+  }
 
   return (
     <BrandColumn
@@ -43,7 +49,10 @@ function AskForCode({ email, onSent }: { email: string; onSent: (email: string) 
       />
       <EmailField {...form.field('email')} onSubmitEditing={form.submit} />
       <ErrorText>{form.error}</ErrorText>
-      <Button label="Send code" busy={form.busy} onPress={form.submit} />
+      <Column>
+        <Button label="Send code" busy={form.busy} onPress={form.submit} />
+        <Button kind="link" label="I have a code" onPress={skipSending} />
+      </Column>
     </BrandColumn>
   );
 }
@@ -64,7 +73,7 @@ function EnterCode({ email, onAskAgain }: { email: string; onAskAgain: () => voi
   return (
     <BrandColumn
       title="Check your email"
-      message={`If ${email} has an account, a code is on its way. It works for ${RESET_CODE_MINUTES} minutes.`}
+      message={`If ${email} has an account, look there for our code. It works for ${RESET_CODE_MINUTES} minutes.`}
     >
       <TextField
         label="Code"
@@ -78,8 +87,10 @@ function EnterCode({ email, onAskAgain }: { email: string; onAskAgain: () => voi
         onSubmitEditing={form.submit}
       />
       <ErrorText>{form.error}</ErrorText>
-      <Button label="Set new password" busy={form.busy} onPress={form.submit} />
-      <Button kind="link" label="Ask for another code" onPress={onAskAgain} />
+      <Column>
+        <Button label="Set new password" busy={form.busy} onPress={form.submit} />
+        <Button kind="link" label="Ask for another code" onPress={onAskAgain} />
+      </Column>
     </BrandColumn>
   );
 }

@@ -1,7 +1,8 @@
-import { driveLinkSchema } from '@paperpeti/contract';
+import { useNavigation } from '@react-navigation/native';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorText } from '@/components/ui/field';
 import { LeaveGuard } from '@/components/ui/leave-guard';
 import { PasswordField } from '@/components/ui/password-field';
@@ -11,39 +12,66 @@ import { ScrollBody } from '@/components/ui/scroll-body';
 import { Footnote } from '@/components/ui/section-title';
 import { TextField } from '@/components/ui/text-field';
 import { WHICH_DRIVES, WHO_KEEPS_THE_LINK } from '@/constants/drives';
-import { useLinkedDrive, useReportLinkChange } from '@/hooks/use-account';
+import { driveLinkSchema } from '@/domain/link-form';
+import { useLinkedDrive, useReportLinkChange, useSignIn } from '@/hooks/use-account';
 import { useApp } from '@/hooks/use-app';
 import { useFinishScreen } from '@/hooks/use-finish-screen';
 import { useTextForm } from '@/hooks/use-text-form';
 
 const TITLE = 'Link your drive';
+const SIGN_IN_AGAIN = 'Your sign-in has expired. Sign in again to link your drive.';
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 // Whether plain HTTP will do is for the drive service to say, and in a release it refuses.
 const LINK_SHAPE = driveLinkSchema({ allowHttp: true });
 
 export function LinkDriveScreen() {
   const drive = useLinkedDrive();
-  if (drive.data === undefined) return <PendingScreen title={TITLE} query={drive} />;
-  return <LinkForm {...drive.data} />;
+  const { signedIn } = useSignIn();
+  if (drive.data === 'unreadable') return <LinkForm />;
+  if (drive.data !== undefined) return <LinkForm {...drive.data} />;
+  if (signedIn) return <PendingScreen title={TITLE} query={drive} />;
+  return (
+    <PushedScreen title={TITLE}>
+      <ScrollBody>
+        <EmptyState icon="person-circle-outline" message={SIGN_IN_AGAIN}>
+          <SignInButton />
+        </EmptyState>
+      </ScrollBody>
+    </PushedScreen>
+  );
+}
+
+function SignInButton() {
+  const navigation = useNavigation();
+  return <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />;
 }
 
 function LinkForm({ address = '', username = '' }) {
   const { accounts, services, toasts } = useApp();
+  const { signedIn } = useSignIn();
   const finish = useFinishScreen();
   const reportLinkChange = useReportLinkChange();
 
   const form = useTextForm(LINK_SHAPE, { address, username, password: '' }, async (typed) => {
-    reportLinkChange(await accounts.setDriveLink(await services.drives.check(typed)));
+    const link = await services.drives.check(typed);
+    await accounts.setDriveLink(link);
+    reportLinkChange(link);
     toasts.show('Drive linked');
     finish();
   });
   const typed = form.values;
   const changed = typed.address !== address || typed.username !== username || typed.password !== '';
 
-  const footer = (
+  // The form stays through a new sign-in, so that nothing typed is lost.
+  const footer = signedIn ? (
     <>
       <ErrorText>{form.error}</ErrorText>
       <Button label="Link drive" busy={form.busy} onPress={form.submit} />
+    </>
+  ) : (
+    <>
+      <ErrorText>{SIGN_IN_AGAIN}</ErrorText>
+      <SignInButton />
     </>
   );
 

@@ -17,7 +17,7 @@ export function PrivacyScreen() {
           <Point
             icon="cloud-offline-outline"
             title="No silent copies"
-            detail="They are left out of Google and iCloud backups and of transfers to a new phone. So a lost phone means lost papers, unless backup is on."
+            detail="They are left out of Google and iCloud backups and of transfers to a new phone. So a lost phone means lost papers, unless you back up or save them to a file."
           />
           <Point
             icon="eye-off-outline"
@@ -27,7 +27,17 @@ export function PrivacyScreen() {
           <Point
             icon="server-outline"
             title="If you use backup"
-            detail={`Your account is an email address and a password. ${WHO_KEEPS_THE_LINK}`}
+            detail="Your documents go straight to your own drive, never to our server. They are not encrypted there, so they are as private as the drive is."
+          />
+          <Point
+            icon="lock-closed-outline"
+            title="The link to your drive"
+            detail={WHO_KEEPS_THE_LINK}
+          />
+          <Point
+            icon="person-circle-outline"
+            title="What our server sees"
+            detail="It keeps your email address. It sees your password each time you enter it, and makes the key then, but stores neither. Someone who controlled it at that moment, or who guessed your password, could open the link."
           />
           <Point
             icon="key-outline"

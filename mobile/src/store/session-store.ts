@@ -10,6 +10,8 @@ const STORAGE_KEY = 'session';
 interface StoredSession {
   email: string;
   tokens: Tokens | null;
+  /** Version 1.0 kept none, and only a sign-in brings one. */
+  linkKey?: string;
 }
 
 interface SignIn {
@@ -25,12 +27,17 @@ interface SessionState extends SignIn, SessionKeeper {
 
 export type SessionStore = ReturnType<typeof createSessionStore>;
 
-function describe(stored: StoredSession | null): SignIn {
-  if (!stored) return { status: 'signed_out', email: null };
-  return { status: stored.tokens ? 'signed_in' : 'expired', email: stored.email };
+function sessionIn(stored: StoredSession | null): Session | null {
+  if (!stored?.tokens || !stored.linkKey) return null;
+  return { email: stored.email, linkKey: stored.linkKey, ...stored.tokens };
 }
 
-/** Screens see who is signed in; the tokens stay in `storage`. */
+function describe(stored: StoredSession | null): SignIn {
+  if (!stored) return { status: 'signed_out', email: null };
+  return { status: sessionIn(stored) ? 'signed_in' : 'expired', email: stored.email };
+}
+
+/** Screens see who is signed in; the tokens and the link key stay in `storage`. */
 export function createSessionStore(storage: KeyValueStorage) {
   const enqueue = pLimit(1);
 
@@ -48,11 +55,10 @@ export function createSessionStore(storage: KeyValueStorage) {
     }
 
     // The server's answer can arrive after the user has signed out, or in as someone else.
-    const replaceTokens = (session: Session, tokens: Tokens | null) =>
+    const replace = (session: Session, next: StoredSession) =>
       enqueue(async () => {
         const stored = await readStored();
-        if (stored?.tokens?.refreshToken === session.refreshToken)
-          await write({ ...stored, tokens });
+        if (stored?.tokens?.refreshToken === session.refreshToken) await write(next);
       });
 
     return {
@@ -62,13 +68,11 @@ export function createSessionStore(storage: KeyValueStorage) {
         // A locked iPhone refuses the read. That says nothing about the sign-in, so nothing changes.
         await enqueue(readStored).catch(() => null);
       },
-      async read() {
-        const stored = await enqueue(readStored);
-        return stored?.tokens ? { email: stored.email, ...stored.tokens } : null;
-      },
-      begin: ({ email, ...tokens }) => enqueue(() => write({ email, tokens })),
-      renew: replaceTokens,
-      expire: (session) => replaceTokens(session, null),
+      read: () => enqueue(readStored).then(sessionIn),
+      begin: ({ email, linkKey, ...tokens }) => enqueue(() => write({ email, linkKey, tokens })),
+      renew: (session, tokens) =>
+        replace(session, { email: session.email, linkKey: session.linkKey, tokens }),
+      expire: (session) => replace(session, { email: session.email, tokens: null }),
       clear: () =>
         enqueue(async () => {
           await storage.remove(STORAGE_KEY);

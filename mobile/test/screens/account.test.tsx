@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { makeUpPassword } from '../support/logins';
 import { present } from '../support/test-library';
 import { createPhoneWithBackup, LOGIN, type TestPhone } from '../support/test-phone';
-import { open, signIn, tap, type } from '../support/user';
+import { killAndReopen, open, signIn, tap, type } from '../support/user';
 
 let phone: TestPhone;
 
@@ -45,10 +46,22 @@ describe('signed out', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/at least 8 characters/);
   });
 
+  test('a common password is refused with advice, which goes once it is changed', async () => {
+    await tap('Create account');
+    await type('Email', 'new@example.com');
+    await type('Password', 'password');
+    await tap('Create account');
+    expect(screen.getByRole('alert')).toHaveTextContent(/too easy to guess. Try three or four/);
+
+    await type('Password', makeUpPassword());
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   test('creating an account signs in and returns to Settings', async () => {
     await tap('Create account');
     await type('Email', 'new@example.com');
-    await type('Password', 'a long password');
+    await type('Password', makeUpPassword());
 
     await tap('Create account');
 
@@ -67,7 +80,24 @@ describe('signed out', () => {
     await tap('Send code');
 
     await type('Code', present(phone.cloud.accounts.mailedCode(LOGIN.email)));
-    await type('New password', 'another long password');
+    await type('New password', makeUpPassword());
+    await tap('Set new password');
+
+    expect(screen.getByText('Signed in as owner@example.com')).toBeOnTheScreen();
+  });
+
+  test('a code can be entered after the app was killed while its user read the mail', async () => {
+    await phone.app.accounts.requestPasswordReset(LOGIN.email);
+    await killAndReopen(phone);
+    await tap('Settings', 'tab');
+    await tap(/^Sign in/);
+    await type('Email', LOGIN.email);
+    await tap('Forgot password');
+    const code = present(phone.cloud.accounts.mailedCode(LOGIN.email));
+
+    await tap('I have a code');
+    await type('Code', code);
+    await type('New password', makeUpPassword());
     await tap('Set new password');
 
     expect(screen.getByText('Signed in as owner@example.com')).toBeOnTheScreen();
@@ -115,6 +145,54 @@ describe('signed in', () => {
     await tap('Unlink');
 
     expect(screen.getByRole('button', { name: /Link your drive/ })).toBeOnTheScreen();
+  });
+
+  test('a link that will not open is explained, and the drive can be linked again', async () => {
+    const { link } = phone.cloud.drive;
+    await phone.cloud.accounts.damageLink(LOGIN.email);
+    await tap(/Account and drive/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/could not be opened/);
+
+    await tap('Link your drive');
+    await type('Drive address', link.address);
+    await type('User name', link.username);
+    await type('App password', link.password);
+    await tap('Link drive');
+
+    expect(screen.getByText(link.address)).toBeOnTheScreen();
+  });
+
+  test('an expired sign-in offers Sign out', async () => {
+    phone.cloud.accounts.expireSignIns();
+    await tap(/Account and drive/);
+
+    await tap('Sign out');
+    await tap('Sign out');
+
+    expect(screen.getByText('Needed only for backup and restore')).toBeOnTheScreen();
+  });
+
+  test('Link your drive offers Sign in when the sign-in has expired', async () => {
+    await tap(/Account and drive/);
+    phone.cloud.accounts.expireSignIns();
+
+    await tap(/Change/);
+
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  test('a typed app password outlives signing in again', async () => {
+    await tap(/Account and drive/);
+    await tap(/Change/);
+    await type('App password', phone.cloud.drive.link.password);
+    phone.cloud.accounts.expireSignIns();
+    await tap('Link drive');
+
+    await tap('Sign in');
+    await signIn(LOGIN);
+    await tap('Link drive');
+
+    expect(screen.getByText('Drive linked')).toBeOnTheScreen();
   });
 
   test('a drive that refuses its app password is not linked, and the error says why', async () => {

@@ -2,8 +2,18 @@ import { createSessionStore } from '@/store/session-store';
 
 import { createFakeKeyValueStorage } from '../fakes/fake-key-value-storage';
 
-const ASHA = { email: 'asha@example.com', accessToken: 'access-1', refreshToken: 'refresh-1' };
-const RAVI = { email: 'ravi@example.com', accessToken: 'access-2', refreshToken: 'refresh-2' };
+const ASHA = {
+  email: 'asha@example.com',
+  accessToken: 'access-1',
+  refreshToken: 'refresh-1',
+  linkKey: 'key-1',
+};
+const RAVI = {
+  email: 'ravi@example.com',
+  accessToken: 'access-2',
+  refreshToken: 'refresh-2',
+  linkKey: 'key-2',
+};
 const NEW_TOKENS = { accessToken: 'access-3', refreshToken: 'refresh-3' };
 
 async function ashaSignedIn() {
@@ -38,13 +48,30 @@ test('renewed tokens replace the old ones', async () => {
 
   await keeper.renew(ASHA, NEW_TOKENS);
 
-  expect(await keeper.read()).toEqual({ email: ASHA.email, ...NEW_TOKENS });
+  expect(await keeper.read()).toEqual({ ...ASHA, ...NEW_TOKENS });
 });
 
 test('an expired sign-in loses its tokens and keeps the email to sign in with', async () => {
   const { keeper, afterRestart } = await ashaSignedIn();
 
   await keeper.expire(ASHA);
+
+  expect(await keeper.read()).toBeNull();
+  expect(await afterRestart()).toMatchObject({ status: 'expired', email: ASHA.email });
+});
+
+test('an expired sign-in leaves no link key on the phone', async () => {
+  const { keeper, storage } = await ashaSignedIn();
+
+  await keeper.expire(ASHA);
+
+  expect([...storage.entries.values()].join()).not.toContain(ASHA.linkKey);
+});
+
+test('a phone signed in by version 1.0 has no link key, and is asked to sign in again', async () => {
+  const { keeper, storage, afterRestart } = await ashaSignedIn();
+
+  await storage.set('session', JSON.stringify({ email: ASHA.email, tokens: NEW_TOKENS }));
 
   expect(await keeper.read()).toBeNull();
   expect(await afterRestart()).toMatchObject({ status: 'expired', email: ASHA.email });

@@ -1,6 +1,7 @@
-import { driveLinkSchema } from '@paperpeti/contract';
+import { AccountError } from '@/domain/errors/account-error';
 import { DriveError } from '@/domain/errors/drive-error';
-import { parseOrThrow } from '@/domain/validation';
+import { hasCode } from '@/domain/errors/user-error';
+import { driveLinkSchema } from '@/domain/link-form';
 import type { DriveLink } from '@/services/accounts';
 import type { Drives } from '@/services/cloud-drive';
 import type { Clock, Crypto } from '@/services/system';
@@ -26,6 +27,10 @@ export function createWebDavDrives({ fetch, clock, crypto, allowHttp }: Dependen
     return result.data;
   }
 
+  async function locate(link: DriveLink): Promise<DriveLink> {
+    return { ...link, address: await findWebDavAddress(createSender(fetch, link), link.address) };
+  }
+
   return {
     open(getLink, signal) {
       const openFolder = (stored: DriveLink) => {
@@ -36,8 +41,15 @@ export function createWebDavDrives({ fetch, clock, crypto, allowHttp }: Dependen
     },
 
     async check(typed) {
-      const link = parseOrThrow(schema, typed);
-      return { ...link, address: await findWebDavAddress(createSender(fetch, link), link.address) };
+      const { data: link, error } = schema.safeParse(typed);
+      if (error) throw new AccountError('invalid_input', { rule: error.issues[0]?.message });
+
+      return locate(link).catch((failure: unknown) => {
+        // A space at either end can be part of the password, or have come along with a paste.
+        const password = link.password.trim();
+        if (password === link.password || !hasCode(failure, 'wrong_login')) throw failure;
+        return locate({ ...link, password });
+      });
     },
   };
 }

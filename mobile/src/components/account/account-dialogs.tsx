@@ -36,14 +36,14 @@ export function UnlinkDriveDialog() {
   );
 }
 
-export function SignOutDialog({ onDone }: { onDone: () => void }) {
+export function SignOutDialog({ onDone }: { onDone?: () => void }) {
   const { accounts } = useApp();
   const letGoOfDrive = useLetGoOfDrive();
 
   async function signOut() {
-    await letGoOfDrive();
-    await accounts.signOut();
-    onDone();
+    // Together, since a backup that is waiting for our server stops only once the sign-in ends.
+    await Promise.all([letGoOfDrive(), accounts.signOut()]);
+    onDone?.();
   }
 
   return (

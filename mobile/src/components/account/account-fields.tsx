@@ -21,7 +21,7 @@ export function NewPasswordField(props: Props) {
   return (
     <PasswordField
       label="Password"
-      hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
+      hint={`Use at least ${MIN_PASSWORD_LENGTH} characters. A few unrelated words work best.`}
       autoComplete="new-password"
       {...props}
     />

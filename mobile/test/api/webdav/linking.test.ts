@@ -15,7 +15,12 @@ test.each([
   ' HTTPS://Cloud.Example.com/ ',
   `${SITE}/index.php/apps/files/`,
   `${SITE}/apps/dashboard`,
-  `${SITE}/login`,
+  `${SITE}/apps/files/?dir=/`,
+  `${SITE}/apps/files/files/214?dir=/Photos&openfile=true`,
+  `${SITE}/index.php/apps/files/#/`,
+  `${SITE}/#/`,
+  `${SITE}/f/214`,
+  `${SITE}/login?redirect_url=/apps/files/`,
   `${SITE}/remote.php/dav`,
 ])('typing "%s" finds the files of a Nextcloud site', async (typed) => {
   expect(await check(nextcloudAt(SITE), typed)).toEqual({
@@ -27,6 +32,55 @@ test.each([
 test('the WebDAV address of a chosen folder is kept', async () => {
   const address = `${SITE}/remote.php/dav/files/asha/Backups/`;
   expect(await check(nextcloudAt(SITE), address)).toMatchObject({ address });
+});
+
+const FILES = `${SITE}/remote.php/webdav/`;
+
+const nextcloudWith =
+  (...folders: string[]): Answer =>
+  ({ url }) =>
+    url.startsWith(FILES) && folders.some((folder) => (FILES + folder).startsWith(url))
+      ? emptyFolder()
+      : status(404);
+
+test.each([
+  [`${FILES}Paperpeti`, ''],
+  [`${FILES}My Papers/Paperpeti/`, 'My%20Papers/'],
+  [`${SITE}/apps/files/?dir=/Paperpeti`, ''],
+  [`${SITE}/apps/files/files/9?dir=/My%20Papers/Paperpeti`, 'My%20Papers/'],
+])('the address of the backup folder itself, %s, finds the backup', async (typed, parent) => {
+  const link = await check(nextcloudWith(`${parent}Paperpeti/manifests/`), typed);
+
+  expect(link.address).toBe(FILES + parent);
+});
+
+test.each([
+  ['is empty', ['Paperpeti/']],
+  ['holds a backup folder', ['Paperpeti/manifests/', 'Paperpeti/Paperpeti/manifests/']],
+])('a folder that the user named Paperpeti is kept when it %s', async (_what, folders) => {
+  const address = `${FILES}Paperpeti/`;
+
+  expect(await check(nextcloudWith(...folders), address)).toMatchObject({ address });
+});
+
+test('a busy drive is not taken for one with no backup in its Paperpeti folder', async () => {
+  const answer: Answer = ({ url }) => (url.endsWith('/manifests/') ? status(503) : emptyFolder());
+
+  await expect(check(answer, `${FILES}Paperpeti/`)).rejects.toMatchObject({ code: 'busy' });
+});
+
+test.each([
+  ['that is part of the password is kept', ` ${LINK.password} `],
+  ['that came along with a paste is dropped', LINK.password],
+])('a space at either end %s', async (_what, password) => {
+  const login = `Basic ${btoa(`${LINK.username}:${password}`)}`;
+  const drives = drivesAnswering(({ headers }) =>
+    new Headers(headers).get('Authorization') === login ? emptyFolder() : status(401),
+  );
+
+  const link = await drives.check({ ...LINK, password: ` ${LINK.password} ` });
+
+  expect(link.password).toBe(password);
 });
 
 test('a site that leads on to its own Nextcloud folder is followed there', async () => {

@@ -1,0 +1,36 @@
+import type { Credentials } from '@paperpeti/contract';
+import { ZxcvbnFactory } from '@zxcvbn-ts/core';
+import { adjacencyGraphs, dictionary } from '@zxcvbn-ts/language-common';
+
+import { ApiError } from './api-error';
+import { normalise } from './passwords';
+
+// What zxcvbn gives for eight characters in which it finds no pattern.
+const MIN_GUESSES = 1e8;
+
+// zxcvbn's list comes from Western leaks, and lacks much that people in India think of first.
+const LOCAL_WORDS = `
+  paperpeti bharat hindustan jaihind vandemataram iloveindia ilovemyindia merabharatmahan
+  jaishriram jaishreeram jaisriram jaishrikrishna jaishreekrishna harekrishna radheradhe
+  radhekrishna radhakrishna omnamahshivay omnamahshivaya omnamashivaya harharmahadev jaihanuman
+  bajrangbali jaibajrangbali jaiganesh shreeganesh ganpatibappa waheguru satnamwaheguru
+  alhamdulillah bengaluru bangalore hyderabad ahmedabad chandigarh maharashtra rajasthan tamilnadu
+  karnataka tendulkar viratkohli पासवर्ड`;
+
+const estimator = new ZxcvbnFactory({
+  graphs: adjacencyGraphs,
+  dictionary: { ...dictionary, local: LOCAL_WORDS.trim().split(/\s+/) },
+});
+
+// A phone or ID number looks random, but is known to others.
+const ONLY_A_NUMBER = /^[\p{Nd}\s+-]*$/u;
+// As in India@123 or Rahul@1990, which zxcvbn overrates.
+const USUAL_ENDING = /[\p{P}\p{S}\s]?(?:123\d{0,7}|(?:19|20)\d\d)[\p{P}\p{S}]?$/u;
+
+/** Whoever copies the database can guess at passwords without limit, and one opens its drive link. */
+export function refuseWeakPassword({ email, password }: Credentials): void {
+  const stem = normalise(password).trim().replace(USUAL_ENDING, '');
+  const ownWords = [email, ...email.split('@'), ...email.split(/[^a-z]+/)];
+  if (ONLY_A_NUMBER.test(stem) || estimator.check(stem, ownWords).guesses < MIN_GUESSES)
+    throw new ApiError('weak_password');
+}
