@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import { createAccountsClient } from '@/api/accounts-client';
 import { createWebDavDrives } from '@/api/webdav/drives';
 import { createDeviceServices } from '@/device';
+import { createCipher } from '@/device/cipher';
 import { DEV_API_PORT } from '../api/settings';
 import { createRig, type Rig } from './rig';
 
@@ -18,7 +19,11 @@ export function createPhoneRig(): Rig {
       // Expo Go has no background tasks.
       backgroundSchedule: createFakeBackgroundSchedule(),
       connectAccounts: (keeper) =>
-        createAccountsClient({ baseUrl: `http://${hostname}:${DEV_API_PORT}`, keeper }),
+        createAccountsClient({
+          baseUrl: `http://${hostname}:${DEV_API_PORT}`,
+          keeper,
+          cipher: createCipher(),
+        }),
       drives: createWebDavDrives({ ...device, fetch, allowHttp: true }),
     },
     Skia,

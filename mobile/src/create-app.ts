@@ -47,9 +47,7 @@ export function createApp(given: Services) {
       await library.wipe();
       await reminders.align();
       await notifications.dismissShown();
-      // The server is told if it can be reached, but the wipe does not wait for the network.
-      void Promise.allSettled([accounts.signOut()]);
-      await session.getState().clear();
+      await accounts.signOut();
       await settings.clear();
     });
     toasts.hide();

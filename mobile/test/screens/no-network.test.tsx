@@ -18,7 +18,11 @@ async function openWatched() {
   await before.app.backup.turnOff();
   const phone = reboot(before, {
     connectAccounts: (keeper) =>
-      createAccountsClient({ baseUrl: 'https://api.example.com', keeper }),
+      createAccountsClient({
+        baseUrl: 'https://api.example.com',
+        keeper,
+        cipher: { seal: refuse, open: refuse },
+      }),
     drives: { ...before.drives, ...createWebDavDrives({ ...before, fetch: refuse }) },
   });
   return { phone: await open(phone), requests };
