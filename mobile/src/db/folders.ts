@@ -1,14 +1,15 @@
 import { type Folder, UNFILED } from '@/domain/folder';
-import { caseless } from '@/domain/text';
+import { sortByName } from '@/domain/search-text';
+import { caseless, looksAlike } from '@/domain/text';
 import type { Sql } from '@/services/sql';
-import { selectValues } from './select';
+import { JSON_LIST, selectValues } from './select';
 
 export interface CountedFolder extends Folder {
   count: number;
 }
 
-export function listFolders(sql: Sql): Promise<Folder[]> {
-  return sql.all('SELECT id, name FROM folders WHERE deleted_at IS NULL ORDER BY caseless_name');
+export async function listFolders(sql: Sql): Promise<Folder[]> {
+  return sortByName(await sql.all<Folder>('SELECT id, name FROM folders WHERE deleted_at IS NULL'));
 }
 
 /** By name, with Unfiled last. */
@@ -22,10 +23,7 @@ export async function listCountedFolders(sql: Sql): Promise<CountedFolder[]> {
 }
 
 export async function findFolderNamed(sql: Sql, name: string): Promise<Folder | null> {
-  const [folder] = await sql.all<Folder>('SELECT id, name FROM folders WHERE caseless_name = ?', [
-    caseless(name),
-  ]);
-  return folder ?? null;
+  return (await listFolders(sql)).find((folder) => looksAlike(folder.name, name)) ?? null;
 }
 
 /** The id to file a document under: null for Unfiled, and for a folder that has since been deleted. */
@@ -71,4 +69,14 @@ export function listDocumentsIn(sql: Sql, folderId: string): Promise<string[]> {
     'SELECT id AS value FROM documents WHERE folder_id = ? AND deleted_at IS NULL',
     [folderId],
   );
+}
+
+/** Which of the documents are in which folder. */
+export async function groupByFolder(sql: Sql, documentIds: string[]) {
+  const rows = await sql.all<{ folderId: string | null; ids: string }>(
+    `SELECT folder_id AS folderId, json_group_array(id) AS ids FROM documents
+     WHERE id IN ${JSON_LIST} GROUP BY folder_id`,
+    [JSON.stringify(documentIds)],
+  );
+  return rows.map(({ folderId, ids }) => ({ folderId, ids: JSON.parse(ids) as string[] }));
 }

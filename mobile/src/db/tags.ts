@@ -1,3 +1,4 @@
+import { sortByName } from '@/domain/search-text';
 import type { Sql } from '@/services/sql';
 import { JSON_LIST, selectNumber, selectValues } from './select';
 
@@ -98,12 +99,13 @@ export function countDocumentsWithMoreTagsThan(
 const NOT_DELETED = 'document_id NOT IN (SELECT id FROM documents WHERE deleted_at IS NOT NULL)';
 
 /** By name. Documents in Recently deleted do not count. */
-export function listCountedTags(sql: Sql): Promise<CountedTag[]> {
-  return sql.all(
+export async function listCountedTags(sql: Sql): Promise<CountedTag[]> {
+  const tags = await sql.all<CountedTag>(
     `SELECT name, count FROM tags JOIN (
        SELECT tag_id, count(*) AS count FROM document_tags WHERE ${NOT_DELETED} GROUP BY tag_id
-     ) ON tag_id = id ORDER BY name`,
+     ) ON tag_id = id`,
   );
+  return sortByName(tags);
 }
 
 export function listTagsByLastUse(sql: Sql): Promise<string[]> {
@@ -115,11 +117,12 @@ export function listTagsByLastUse(sql: Sql): Promise<string[]> {
   );
 }
 
-export function listTagsOf(sql: Sql, documentIds: string[]): Promise<string[]> {
-  return selectValues(
+export async function listTagsOf(sql: Sql, documentIds: string[]): Promise<string[]> {
+  const names = await selectValues(
     sql,
     `SELECT name AS value FROM tags
-     WHERE id IN (SELECT tag_id FROM document_tags WHERE document_id IN ${JSON_LIST}) ORDER BY name`,
+     WHERE id IN (SELECT tag_id FROM document_tags WHERE document_id IN ${JSON_LIST})`,
     [JSON.stringify(documentIds)],
   );
+  return sortByName(names);
 }

@@ -1,6 +1,7 @@
-import { markSettled, moveDocuments } from '@/db/document-edits';
+import { editDocuments, markSettled, moveDocuments } from '@/db/document-edits';
 import {
   findFolderNamed,
+  groupByFolder,
   insertFolder,
   listDocumentsIn,
   liveFolderId,
@@ -22,6 +23,10 @@ async function nameFolder(sql: Sql, id: string, typedName: string): Promise<Fold
 }
 
 export function createFiling({ db, clock, crypto }: LibraryDependencies) {
+  async function move(sql: Sql, documentIds: string[], folderId: string | null): Promise<void> {
+    await moveDocuments(sql, documentIds, await liveFolderId(sql, folderId), clock.now());
+  }
+
   return {
     createFolder: (name: string) =>
       db.write('library', async (sql) => {
@@ -42,9 +47,20 @@ export function createFiling({ db, clock, crypto }: LibraryDependencies) {
         await markFolderDeleted(sql, id, clock.now());
       }),
 
+    /** Returns a function that puts each document back where it was. */
     move: (documentIds: string[], folderId: string | null) =>
-      db.write('library', async (sql) =>
-        moveDocuments(sql, documentIds, await liveFolderId(sql, folderId), clock.now()),
+      db.write('library', async (sql) => {
+        const before = await groupByFolder(sql, documentIds);
+        await move(sql, documentIds, folderId);
+        return () =>
+          db.write('library', async (laterSql) => {
+            for (const group of before) await move(laterSql, group.ids, group.folderId);
+          });
+      }),
+
+    setPinned: (documentId: string, pinned: boolean) =>
+      db.write('library', (sql) =>
+        editDocuments(sql, [documentId], clock.now(), { pinnedAt: pinned ? clock.now() : null }),
       ),
 
     /** Marks a document's deadline as paid or renewed, or takes the mark off. */

@@ -1,13 +1,15 @@
 import { amountToText, parseAmount } from './amount';
 import { type Day, type DayRange, financialYearOf, formatDay, monthOf, shiftMonths } from './day';
 import { countOf } from './numbers';
-import type { Filters } from './search';
+import { type Filters, suggest } from './search';
+import { addTypedTags } from './tags';
 import type { FieldErrors } from './validation';
 
-/** The filters with their amounts as typed so far. */
+/** The filters with their amounts and a tag as typed so far. */
 export interface FilterForm extends Omit<Filters, 'minAmount' | 'maxAmount'> {
   minAmount: string;
   maxAmount: string;
+  typedTag: string;
 }
 
 export function filterFormOf(filters: Filters): FilterForm {
@@ -15,26 +17,40 @@ export function filterFormOf(filters: Filters): FilterForm {
     ...filters,
     minAmount: amountToText(filters.minAmount),
     maxAmount: amountToText(filters.maxAmount),
+    typedTag: '',
   };
+}
+
+/** The tag of that name, or else the only one that it is part of. */
+function completeTag(typed: string, knownTags: string[]): string | null {
+  if (knownTags.includes(typed)) return typed;
+  const [first = null, second] = suggest(knownTags, typed);
+  return second === undefined ? first : null;
 }
 
 /** The filters to apply, or null and a message for each field that is wrong. */
 export function readFilterForm(
-  form: FilterForm,
+  { typedTag, ...form }: FilterForm,
   currency: string,
+  knownTags: string[],
 ): { filters: Filters | null; errors: FieldErrors<FilterForm> } {
   const { amount: minAmount = null, error: minError } = parseAmount(form.minAmount, currency);
   const { amount: maxAmount = null, error: maxError } = parseAmount(form.maxAmount, currency);
   const amountsReversed = minAmount !== null && maxAmount !== null && minAmount > maxAmount;
   const datesReversed = form.from !== null && form.to !== null && form.from > form.to;
+  const typedTags = addTypedTags([], typedTag).map((tag) => completeTag(tag, knownTags));
+  const tags = [...new Set([...form.tags, ...typedTags.filter((tag) => tag !== null)])];
 
   const errors = {
     minAmount: amountsReversed ? 'The minimum is more than the maximum.' : minError,
     maxAmount: maxError,
     from: datesReversed ? 'The start date is after the end date.' : undefined,
+    typedTag: typedTags.includes(null)
+      ? 'There is no such tag. Choose one, or clear the box.'
+      : undefined,
   };
   const valid = Object.values(errors).every((error) => error === undefined);
-  return { filters: valid ? { ...form, minAmount, maxAmount } : null, errors };
+  return { filters: valid ? { ...form, minAmount, maxAmount, tags } : null, errors };
 }
 
 export function dateRangeShortcuts(today: Day): { label: string; range: DayRange }[] {

@@ -1,5 +1,5 @@
 import { LIMITS } from '@/constants/limits';
-import { caseless, textUpTo } from './text';
+import { looksAlike, textUpTo } from './text';
 
 export interface Folder {
   id: string;
@@ -9,9 +9,16 @@ export interface Folder {
 /** Stands for "no folder" wherever folders are listed or chosen. It has no row of its own. */
 export const UNFILED: Folder = { id: 'unfiled', name: 'Unfiled' };
 
+/** The choice that narrows nothing. */
+export const ALL_FOLDERS = { id: null, name: 'All' };
+
 export const folderNameSchema = textUpTo(LIMITS.folderName)
-  .refine((name) => name !== '', 'Give the folder a name.')
+  .refine((name) => !looksAlike(name, ''), 'Give the folder a name.')
   .refine(
-    (name) => caseless(name) !== caseless(UNFILED.name),
+    (name) => !looksAlike(name, UNFILED.name),
     'Unfiled is where documents without a folder go. Choose another name.',
+  )
+  .refine(
+    (name) => !looksAlike(name, ALL_FOLDERS.name),
+    'All stands for every folder together. Choose another name.',
   );

@@ -105,9 +105,9 @@ export function nameSortKey(name: string): string {
   );
 }
 
-export function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
+export function sortByName<Item extends string | { name: string }>(items: Item[]): Item[] {
   return items
-    .map((item) => ({ item, key: nameSortKey(item.name) }))
+    .map((item) => ({ item, key: nameSortKey(typeof item === 'string' ? item : item.name) }))
     .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
     .map(({ item }) => item);
 }

@@ -33,7 +33,12 @@ export interface MerchantTotal {
 
 const MERCHANTS_SHOWN = 5;
 
-export function sumOf(items: { amount: Amount }[]): Amount {
+/** "2025–26" */
+export function nameOfYear({ from, to }: DayRange): string {
+  return `${from.slice(0, 4)}–${to.slice(2, 4)}`;
+}
+
+function sumOf(items: { amount: Amount }[]): Amount {
   return items.reduce((sum, { amount }) => sum + amount, 0);
 }
 

@@ -1,17 +1,31 @@
+import { findCloseMatches } from '@/db/close-matches';
 import { countDeleted, type DeletedSummary, listDeleted } from '@/db/deleted-documents';
 import { readDocument } from '@/db/documents';
+import { listPinned } from '@/db/pins';
 import { listParties, searchDocuments, searchIds, tallyResults } from '@/db/search';
 import { countOnlyOnPhone, readLibraryStats } from '@/db/upkeep';
 import type { DocumentSummary } from '@/domain/document';
 import type { DocumentType } from '@/domain/document-types';
-import type { DocumentQuery } from '@/domain/search';
+import type { DocumentQuery, SearchResult } from '@/domain/search';
 import { useApp } from './use-app';
 import { usePagedRead, useRead } from './use-database';
 
 export function useDocumentList(query: DocumentQuery) {
-  return usePagedRead<DocumentSummary>(['library', 'list', query], (sql, last) =>
+  const { result, loadMore } = usePagedRead<SearchResult>(['library', 'list', query], (sql, last) =>
     searchDocuments(sql, query, last),
   );
+  const { data: close = [] } = useRead(['library', 'close matches', query], (sql) =>
+    findCloseMatches(sql, query),
+  );
+  // For a moment they can be the last query's, and hold a document that this one matches.
+  const closeMatches = result.hasNextPage
+    ? []
+    : close.filter(({ id }) => !result.data?.some((match) => match.id === id));
+  return { result, closeMatches, loadMore };
+}
+
+export function usePinnedDocuments(): DocumentSummary[] {
+  return useRead(['library', 'pinned'], listPinned).data ?? [];
 }
 
 export function useResultTally(query: DocumentQuery) {
@@ -47,4 +61,10 @@ export function useLibraryStats() {
 
 export function useOnlyOnPhoneCount() {
   return useRead(['backup', 'only on phone'], countOnlyOnPhone);
+}
+
+/** For a toast, which names a document when it is about only one. */
+export function useNameIfSingle(ids: string[]): string | undefined {
+  const name = useDocument(ids[0] ?? '').data?.name;
+  return ids.length === 1 ? name : undefined;
 }

@@ -46,6 +46,7 @@ export function FoldersScreen() {
   const footer = (
     <Column>
       <MenuRow icon="pricetags-outline" label="Tags" onPress={() => navigation.navigate('Tags')} />
+      <MenuRow icon="people-outline" label="People" onPress={() => navigation.navigate('People')} />
       <MenuRow
         icon="trash-outline"
         label="Recently deleted"

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { DOCUMENT_TEXT_INSET, DocumentRow } from '@/components/document/document-row';
 import { ActionSheet } from '@/components/ui/actions';
 import { Banner } from '@/components/ui/banner';
@@ -12,6 +13,7 @@ import { SideBySide } from '@/components/ui/side-by-side';
 import { LIMITS } from '@/constants/limits';
 import type { DeletedSummary } from '@/db/deleted-documents';
 import { daysLeftToRecover } from '@/documents/trash';
+import { dayOf, formatDay } from '@/domain/day';
 import { countOf } from '@/domain/numbers';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
@@ -22,14 +24,15 @@ const RULE = `Deleted documents wait here for ${LIMITS.daysInRecentlyDeleted} da
 
 export function RecentlyDeletedScreen() {
   const { library, toasts } = useApp();
+  const navigation = useNavigation();
   const { show } = useOverlays();
   const now = useNow();
   const { result, loadMore } = useDeletedDocuments();
   const count = useDeletedCount().data ?? 0;
   const { trash } = library;
 
-  const recover = useAction((id: string) =>
-    trash.recover([id]).then(() => toasts.show('Document recovered')),
+  const recover = useAction(({ id, name }: DeletedSummary) =>
+    trash.recover([id]).then(() => toasts.show(`Recovered ${name}`)),
   );
   const recoverAll = useAction(() =>
     trash.recoverAll().then(() => toasts.show(`${countOf(count, 'document')} recovered`)),
@@ -46,17 +49,22 @@ export function RecentlyDeletedScreen() {
       />,
     );
 
-  const showActions = ({ id, name }: DeletedSummary) =>
+  const showActions = (item: DeletedSummary) =>
     show(
       <ActionSheet
-        title={name}
+        title={item.name}
         actions={[
-          { icon: 'arrow-undo-outline', label: 'Recover', onPress: () => recover.run(id) },
+          {
+            icon: 'eye-outline',
+            label: 'View',
+            onPress: () => navigation.navigate('PageViewer', { id: item.id, pageIndex: 0 }),
+          },
+          { icon: 'arrow-undo-outline', label: 'Recover', onPress: () => recover.run(item) },
           {
             icon: 'trash-outline',
             label: 'Delete now',
             dangerous: true,
-            onPress: () => confirmErasing('this document', () => trash.erase([id])),
+            onPress: () => confirmErasing('this document', () => trash.erase([item.id])),
           },
         ]}
       />,
@@ -88,7 +96,9 @@ export function RecentlyDeletedScreen() {
             renderRow={(item) => (
               <DocumentRow
                 summary={item}
-                remark={`${countOf(daysLeftToRecover(item.deletedAt, now), 'day')} left`}
+                footnotes={[
+                  `Deleted ${formatDay(dayOf(item.deletedAt))} · ${countOf(daysLeftToRecover(item.deletedAt, now), 'day')} left`,
+                ]}
                 onPress={() => showActions(item)}
               />
             )}

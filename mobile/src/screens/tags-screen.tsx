@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { COUNTED_TEXT_INSET, CountedRow } from '@/components/folders/counted-row';
 import { DeleteTagDialog, RenameTagDialog } from '@/components/tags/tag-dialogs';
 import { CardList } from '@/components/ui/card-list';
@@ -6,11 +5,11 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Loaded } from '@/components/ui/loaded';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import type { CountedTag } from '@/db/tags';
-import { EVERYTHING } from '@/domain/search';
+import { useOpenList } from '@/hooks/use-open-list';
 import { useCountedTags } from '@/hooks/use-tags';
 
 export function TagsScreen() {
-  const navigation = useNavigation();
+  const open = useOpenList();
   const tags = useCountedTags();
 
   const renderRow = (tag: CountedTag) => (
@@ -18,12 +17,7 @@ export function TagsScreen() {
       {...tag}
       icon="pricetag-outline"
       dialogs={{ rename: <RenameTagDialog tag={tag} />, delete: <DeleteTagDialog tag={tag} /> }}
-      onOpen={() =>
-        navigation.navigate('Matches', {
-          title: `Tagged ${tag.name}`,
-          query: { ...EVERYTHING, tags: [tag.name] },
-        })
-      }
+      onOpen={() => open.tag(tag.name)}
     />
   );
   const empty = (

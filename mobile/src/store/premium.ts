@@ -11,6 +11,8 @@ interface Dependencies {
   clock: Clock;
 }
 
+const LONGEST_WAIT_AFTER_A_TAP_MS = 700;
+
 /** Keeps the stored entitlement in step with the app store. A failure leaves it as it was. */
 export function createPremium({ billing, settings, clock }: Dependencies) {
   const status = () => premiumStatus(settings.getState().entitlement, clock.now());
@@ -32,11 +34,21 @@ export function createPremium({ billing, settings, clock }: Dependencies) {
   }
 
   return {
+    status,
     verify,
 
     /** Asks the store before declaring a lapse, since the subscription may have renewed. */
     async isActive(): Promise<boolean> {
       if (status() === 'lapsed') await verify();
+      return status() === 'active';
+    },
+
+    /** The same for a user who is waiting: a slow store's answer is recorded when it comes. */
+    async isActiveForTap(): Promise<boolean> {
+      if (status() === 'lapsed') {
+        const timeout = new Promise((resolve) => setTimeout(resolve, LONGEST_WAIT_AFTER_A_TAP_MS));
+        await Promise.race([verify(), timeout]);
+      }
       return status() === 'active';
     },
 

@@ -1,4 +1,4 @@
-import { listCountedFolders } from '@/db/folders';
+import { listCountedFolders, listFolders } from '@/db/folders';
 import { createTestLibrary } from '../support/test-library';
 
 test.each([
@@ -7,6 +7,10 @@ test.each([
   ['école', 'There is already a folder named École.'],
   ['', 'Give the folder a name.'],
   ['a'.repeat(61), 'Use at most 60 characters.'],
+  ['Bills\u200b', 'There is already a folder named Bills.'],
+  ['Bi\u200dlls', 'There is already a folder named Bills.'],
+  ['\u200c', 'Give the folder a name.'],
+  ['all', 'Choose another name.'],
   ['unfiled', 'Choose another name.'],
 ])('a folder named %j is refused with the reason', async (name, reason) => {
   const { filing } = createTestLibrary().library;
@@ -53,4 +57,25 @@ test('folder counts leave out Recently deleted', async () => {
     { name: 'Bills', count: 1 },
     { name: 'Unfiled', count: 0 },
   ]);
+});
+
+test('folders are listed with their numbers in order', async () => {
+  const { db, library } = createTestLibrary();
+  for (const name of ['Class 10', 'class 2']) await library.filing.createFolder(name);
+
+  expect(await db.read(listFolders)).toMatchObject([{ name: 'class 2' }, { name: 'Class 10' }]);
+});
+
+test('undoing a move puts each document back in its own folder', async () => {
+  const papers = createTestLibrary();
+  const { filing } = papers.library;
+  const home = await filing.createFolder('Home');
+  const filed = await papers.save({ folderId: home.id });
+  const loose = await papers.save();
+  const undo = await filing.move([filed, loose], (await filing.createFolder('Car')).id);
+
+  await undo();
+
+  expect((await papers.read(filed)).folderId).toBe(home.id);
+  expect((await papers.read(loose)).folderId).toBeNull();
 });

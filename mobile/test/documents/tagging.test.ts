@@ -58,3 +58,28 @@ test('recent tags come with the latest first', async () => {
 
   expect(await papers.db.read(listTagsByLastUse)).toEqual(['tax', 'car', 'rent']);
 });
+
+test('tags are listed with their numbers in order', async () => {
+  const papers = createTestLibrary();
+  await papers.save({ tags: ['class 10', 'class 2'] });
+
+  expect(await papers.db.read(listCountedTags)).toMatchObject([
+    { name: 'class 2' },
+    { name: 'class 10' },
+  ]);
+});
+
+test('undoing a change of tags gives each document the tags that it had', async () => {
+  const papers = createTestLibrary();
+  const first = await papers.save({ tags: ['new'] });
+  const second = await papers.save({ tags: ['old'] });
+  const undo = await papers.library.tagging.change([first, second], {
+    add: ['new'],
+    remove: ['old'],
+  });
+
+  await undo();
+
+  expect((await papers.read(first)).tags).toEqual(['new']);
+  expect((await papers.read(second)).tags).toEqual(['old']);
+});

@@ -14,22 +14,33 @@ test.each([
 });
 
 test('a start date after the end date is an error', () => {
-  expect(readFilterForm({ ...blank, from: '2026-05-02', to: '2026-05-01' }, 'INR')).toEqual({
+  expect(readFilterForm({ ...blank, from: '2026-05-02', to: '2026-05-01' }, 'INR', [])).toEqual({
     filters: null,
     errors: { from: 'The start date is after the end date.' },
   });
 });
 
 test('a minimum above the maximum is an error', () => {
-  expect(readFilterForm({ ...blank, minAmount: '10', maxAmount: '0' }, 'INR')).toEqual({
+  expect(readFilterForm({ ...blank, minAmount: '10', maxAmount: '0' }, 'INR', [])).toEqual({
     filters: null,
     errors: { minAmount: 'The minimum is more than the maximum.' },
   });
 });
 
 test('a range takes amounts as people type them', () => {
-  expect(readFilterForm({ ...blank, minAmount: '₹1,000' }, 'INR').filters).toEqual({
+  expect(readFilterForm({ ...blank, minAmount: '₹1,000' }, 'INR', []).filters).toEqual({
     ...NO_FILTERS,
     minAmount: 100000,
   });
+});
+
+test.each([
+  ['Tax', ['tax']],
+  ['reimb', ['reimburse']],
+  ['ta', undefined],
+  ['rent', undefined],
+])('the typed tag %j filters by %j', (typedTag, tags) => {
+  const { filters } = readFilterForm({ ...blank, typedTag }, 'INR', ['taxi', 'tax', 'reimburse']);
+
+  expect(filters?.tags).toEqual(tags);
 });

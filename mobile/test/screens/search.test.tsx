@@ -1,6 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { createPremiumPhone, type TestPhone } from '../support/test-phone';
-import { leaveFor, listedDocuments, open, tap, type } from '../support/user';
+import {
+  happen,
+  killAndReopen,
+  leaveFor,
+  listedDocuments,
+  longPress,
+  open,
+  tap,
+  type,
+  wait,
+} from '../support/user';
 
 let phone: TestPhone;
 
@@ -38,7 +48,7 @@ test('a type chip narrows the results', async () => {
 });
 
 test('the count strip totals the results in each currency', () => {
-  expect(screen.getByText('Total ₹18,500 + $120')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '3 results Total ₹18,500 + $120' })).toBeOnTheScreen();
 });
 
 test('a date filter says how many documents it left out for having no date', async () => {
@@ -85,11 +95,103 @@ test('Export shares exactly the filtered results', async () => {
   expect(JSON.parse(new TextDecoder().decode(file?.bytes))).toMatchObject([{ name: 'Rent' }]);
 });
 
-test('filters stop applying when premium lapses', async () => {
-  await filterByLastFinancialYear();
+async function letPremiumLapse() {
   phone.billing.refund();
-
   await leaveFor(phone, 5);
+}
 
-  expect(screen.getByText('3 results')).toBeOnTheScreen();
+test('when premium lapses, the filters stay and Search says so', async () => {
+  await filterByLastFinancialYear();
+
+  await letPremiumLapse();
+
+  expect(listedDocuments()).toEqual(['Rent']);
+  expect(screen.getByText(/^Premium has ended/)).toBeOnTheScreen();
+});
+
+test('Export opens by itself once Premium is bought from it', async () => {
+  await letPremiumLapse();
+  await tap('Export');
+
+  await tap(/^Buy/);
+
+  expect(screen.getByRole('button', { name: 'Export 3 documents' })).toBeOnTheScreen();
+});
+
+test('a store that hangs does not hold up the Paywall', async () => {
+  await letPremiumLapse();
+  phone.billing.setMood('hangs');
+
+  await tap('Export');
+  await wait(500);
+
+  expect(screen.getByRole('button', { name: 'Restore purchases' })).toBeOnTheScreen();
+});
+
+async function filterByTagTax() {
+  await happen(() => phone.papers.save({ name: 'Donation', tags: ['tax'] }));
+  await tap('Filter by tags');
+  await tap('tax');
+  await tap('Apply');
+}
+
+test('a filter follows its tag through a rename', async () => {
+  await filterByTagTax();
+
+  await happen(() => phone.app.library.tagging.rename('tax', 'audit'));
+
+  expect(screen.getByText('Tag: audit')).toBeOnTheScreen();
+  expect(listedDocuments()).toEqual(['Donation']);
+});
+
+test('a filter whose tag is gone matches nothing', async () => {
+  await filterByTagTax();
+
+  await happen(() => phone.app.library.tagging.delete('tax'));
+
+  expect(screen.getByText('0 results')).toBeOnTheScreen();
+});
+
+test('Export lists what narrows the results', async () => {
+  await type('Search documents', 'rent');
+  await filterByLastFinancialYear();
+
+  await tap('Export');
+
+  expect(screen.getByText('Search: rent')).toBeOnTheScreen();
+  expect(screen.getByText('1 Apr 2025 to 31 Mar 2026')).toBeOnTheScreen();
+});
+
+test('close matches have a heading of their own, and are not counted', async () => {
+  await type('Search documents', 'dentst');
+
+  expect(screen.getByRole('heading', { name: 'Close matches' })).toBeOnTheScreen();
+  expect(listedDocuments()).toEqual(['Dentist']);
+  expect(screen.getByText('0 results')).toBeOnTheScreen();
+});
+
+test('Select all leaves out the close matches', async () => {
+  await happen(() => phone.papers.save({ name: 'होटल' }));
+  await type('Search documents', 'hotel');
+  await longPress(/^Hotel/);
+
+  await tap('Select all');
+
+  expect(screen.getByRole('checkbox', { name: /^होटल/ })).not.toBeChecked();
+});
+
+test('a row says why it matched', async () => {
+  await type('Search documents', 'medical');
+
+  expect(screen.getByText('Type: Medical')).toBeOnTheScreen();
+});
+
+test('the chosen order is remembered', async () => {
+  await tap('Sort');
+  await tap(/^Amount/, 'radio');
+
+  await killAndReopen(phone);
+  await tap('Search', 'tab');
+
+  expect(screen.getByRole('heading', { name: '10,000 to 99,999' })).toBeOnTheScreen();
 });

@@ -23,6 +23,17 @@ test('selected documents move to a folder together', async () => {
   expect(listedDocuments()).toEqual(['Gas', 'Water']);
 });
 
+test('Undo takes back a move', async () => {
+  await selectGasAndWater();
+  await tap('Move');
+  await tap('Bills', 'radio');
+
+  await tap('Undo');
+
+  await tap('Bills');
+  expect(listedDocuments()).toEqual([]);
+});
+
 test('selected documents gain and lose tags together', async () => {
   const phone = await selectGasAndWater();
 

@@ -1,16 +1,20 @@
-import { Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { ROW_GAP, SPACE } from '@/constants/layout';
 import { formatAmount } from '@/domain/amount';
 import { formatDay, formatTime } from '@/domain/day';
 import type { DocumentRecord } from '@/domain/document';
 import { TYPE_FIELDS, TYPE_LABELS, type TypeField } from '@/domain/document-types';
+import { UNFILED } from '@/domain/folder';
+import { sortByName } from '@/domain/search-text';
 import { useFolderName } from '@/hooks/use-folders';
+import { useLargeText } from '@/hooks/use-large-text';
+import { useOpenList } from '@/hooks/use-open-list';
 import { TYPE_ICONS } from '../document/type-icons';
 import { Card, Divider } from '../ui/card';
 import { Icon } from '../ui/icon';
 import { Column, Row } from '../ui/layout';
 import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
 
 function valueOf(record: DocumentRecord, field: TypeField): string | null {
   // The amount has its own place, under the name.
@@ -27,18 +31,8 @@ interface Props {
 /** Everything that is filled in, and nothing that is blank. */
 export function DetailFacts({ record, backupStatus }: Props) {
   const folderName = useFolderName(record.folderId);
-  const facts = [
-    ...TYPE_FIELDS[record.type].map((field) => ({
-      label: field.label,
-      value: valueOf(record, field),
-    })),
-    { label: 'Folder', value: folderName },
-    { label: 'Tags', value: record.tags.join(', ') },
-    { label: 'Person', value: record.contactName },
-    { label: 'Note', value: record.note },
-    { label: 'Added', value: formatTime(record.createdAt) },
-    { label: 'Backup', value: backupStatus },
-  ].filter(({ value }) => value);
+  const open = useOpenList();
+  const { contactName, folderId } = record;
 
   return (
     <Card flush>
@@ -53,35 +47,90 @@ export function DetailFacts({ record, backupStatus }: Props) {
           {record.name}
         </Text>
         {record.amount !== null && (
-          <Text kind="title" selectable numberOfLines={1} adjustsFontSizeToFit>
+          <Text kind="title" selectable whole>
             {formatAmount(record.amount, record.currency)}
           </Text>
         )}
       </Column>
-      {facts.map(({ label, value }) => (
-        <Fragment key={label}>
-          <Divider inset={SPACE.m} />
-          <View accessible aria-label={`${label}: ${value}`} style={styles.fact}>
-            <Text kind="small" tone="muted" style={styles.label}>
-              {label}
-            </Text>
-            <Text kind="small" selectable grow>
-              {value}
-            </Text>
-          </View>
-        </Fragment>
+      {TYPE_FIELDS[record.type].map((field) => (
+        <Fact key={field.key} label={field.label} value={valueOf(record, field)} />
       ))}
+      <Links
+        label="Folder"
+        names={[folderName]}
+        onOpen={() => open.folder(folderId ?? UNFILED.id)}
+      />
+      <Links label="Tags" names={sortByName(record.tags)} onOpen={open.tag} />
+      <Links label="Person" names={contactName ? [contactName] : []} onOpen={open.person} />
+      <Fact label="Note" value={record.note} />
+      <Fact label="Added" value={formatTime(record.createdAt)} />
+      <Fact label="Backup" value={backupStatus} />
     </Card>
+  );
+}
+
+function Fact({ label, value }: { label: string; value: string | null }) {
+  if (!value) return null;
+  return (
+    <LabelledRow label={label} accessible aria-label={`${label}: ${value}`}>
+      <Text kind="small" selectable style={styles.text}>
+        {value}
+      </Text>
+    </LabelledRow>
+  );
+}
+
+interface LinksProps {
+  label: string;
+  names: string[];
+  onOpen: (name: string) => void;
+}
+
+function Links({ label, names, onOpen }: LinksProps) {
+  if (names.length === 0) return null;
+  return (
+    <LabelledRow label={label}>
+      <View style={styles.links}>
+        {names.map((name) => (
+          <Touchable
+            key={name}
+            aria-label={`${label}: ${name}`}
+            onPress={() => onOpen(name)}
+            style={styles.link}
+          >
+            <Text kind="small" tone="accentText" style={styles.text}>
+              {name}
+            </Text>
+            <Icon name="chevron-forward" size={14} tone="accentText" />
+          </Touchable>
+        ))}
+      </View>
+    </LabelledRow>
+  );
+}
+
+function LabelledRow({ label, children, ...view }: ViewProps & { label: string }) {
+  const stacked = useLargeText();
+  return (
+    <>
+      <Divider inset={SPACE.m} />
+      <View {...view} style={[styles.fact, !stacked && styles.sideBySide]}>
+        <Text kind="small" tone="muted" style={stacked ? styles.labelAbove : styles.labelBeside}>
+          {label}
+        </Text>
+        <Column grow={!stacked}>{children}</Column>
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { padding: SPACE.m },
-  fact: {
-    flexDirection: 'row',
-    gap: SPACE.s,
-    paddingHorizontal: SPACE.m,
-    paddingVertical: ROW_GAP,
-  },
-  label: { width: '38%' },
+  fact: { paddingHorizontal: SPACE.m },
+  sideBySide: { flexDirection: 'row', gap: SPACE.s },
+  labelBeside: { width: '38%', paddingVertical: ROW_GAP },
+  labelAbove: { paddingTop: ROW_GAP, marginBottom: -ROW_GAP },
+  text: { flexShrink: 1, paddingVertical: ROW_GAP },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: ROW_GAP },
+  link: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start' },
 });

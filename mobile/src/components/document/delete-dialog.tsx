@@ -1,6 +1,7 @@
 import { LIMITS } from '@/constants/limits';
 import { countOf } from '@/domain/numbers';
 import { useApp } from '@/hooks/use-app';
+import { useNameIfSingle } from '@/hooks/use-documents';
 import { Dialog } from '../ui/dialog';
 
 interface Props {
@@ -10,12 +11,13 @@ interface Props {
 
 export function DeleteDialog({ ids, onDeleted }: Props) {
   const { library, toasts } = useApp();
+  const name = useNameIfSingle(ids);
   const several = ids.length > 1;
 
   async function deleteDocuments() {
     await library.trash.delete(ids);
     onDeleted();
-    toasts.show(`${several ? countOf(ids.length, 'document') : 'Document'} deleted`, () =>
+    toasts.show(`Deleted ${name ?? countOf(ids.length, 'document')}`, () =>
       library.trash.recover(ids),
     );
   }

@@ -1,9 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { selectionAsync } from 'expo-haptics';
 import { Keyboard } from 'react-native';
-import { dayOf, formatDay } from '@/domain/day';
-import type { DocumentSummary } from '@/domain/document';
-import type { DocumentQuery } from '@/domain/search';
+import type { DocumentQuery, SearchResult } from '@/domain/search';
+import { bandOf } from '@/domain/sort';
 import { useAction } from '@/hooks/use-action';
 import { useDocumentList, useFindAll } from '@/hooks/use-documents';
 import { useSelection } from '@/hooks/use-selection';
@@ -12,22 +11,16 @@ import { CardList, type CardListProps } from '../ui/card-list';
 import { Loaded } from '../ui/loaded';
 import { DOCUMENT_TEXT_INSET, DocumentRow } from './document-row';
 
-interface Props extends Pick<
-  CardListProps<DocumentSummary>,
-  'header' | 'empty' | 'refreshControl'
-> {
+interface Props extends Pick<CardListProps<SearchResult>, 'header' | 'empty' | 'refreshControl'> {
   query: DocumentQuery;
 }
 
-const monthAdded = ({ createdAt }: DocumentSummary) =>
-  `Added in ${formatDay(dayOf(createdAt), 'MMMM yyyy')}`;
-
-/** A query's documents, newest first. A tap opens one; a long press starts selecting. */
+/** A query's documents, and then its close matches. A tap opens one; a long press starts selecting. */
 export function DocumentList({ query, ...list }: Props) {
   const navigation = useNavigation();
   const inFront = useIsFocused();
   const identity = JSON.stringify(query);
-  const { result, loadMore } = useDocumentList(query);
+  const { result, closeMatches, loadMore } = useDocumentList(query);
   const selection = useSelection(inFront ? identity : null);
   const findAll = useFindAll(query);
   const selectAll = useAction(async () => selection.replace(await findAll()));
@@ -39,9 +32,10 @@ export function DocumentList({ query, ...list }: Props) {
     selection.toggle(id);
   }
 
-  const renderRow = (summary: DocumentSummary) => (
+  const renderRow = (summary: SearchResult) => (
     <DocumentRow
       summary={summary}
+      footnotes={summary.reasons?.map(({ label, value }) => `${label}: ${value}`)}
       selected={selecting ? selection.ids.has(summary.id) : undefined}
       onPress={() =>
         selecting ? toggle(summary.id) : navigation.navigate('DocumentDetail', { id: summary.id })
@@ -57,9 +51,11 @@ export function DocumentList({ query, ...list }: Props) {
           <CardList
             {...list}
             identity={identity}
-            items={items}
+            items={[...items, ...closeMatches]}
             keyOf={({ id }) => id}
-            groupOf={monthAdded}
+            groupOf={(row) =>
+              closeMatches.includes(row) ? 'Close matches' : bandOf(query.sort ?? 'added', row)
+            }
             renderRow={renderRow}
             textInset={DOCUMENT_TEXT_INSET}
             onEndReached={loadMore}

@@ -1,4 +1,4 @@
-import { type Folder, UNFILED } from '@/domain/folder';
+import { ALL_FOLDERS, type Folder, UNFILED } from '@/domain/folder';
 import { Chip } from '../ui/chip';
 
 interface Props {
@@ -9,7 +9,7 @@ interface Props {
 
 /** All, each folder, and Unfiled. */
 export function FolderChips({ folders, chosenId, onChoose }: Props) {
-  return [{ id: null, name: 'All' }, ...folders, UNFILED].map(({ id, name }) => (
+  return [ALL_FOLDERS, ...folders, UNFILED].map(({ id, name }) => (
     <Chip key={id} label={name} active={id === chosenId} onPress={() => onChoose(id)} />
   ));
 }

@@ -1,5 +1,7 @@
 import type { Folder } from '@/domain/folder';
+import { countOf } from '@/domain/numbers';
 import { useApp } from '@/hooks/use-app';
+import { useNameIfSingle } from '@/hooks/use-documents';
 import { FolderSheet } from './folder-sheet';
 
 interface Props {
@@ -10,10 +12,11 @@ interface Props {
 
 export function MoveSheet({ ids, currentFolderId, onMoved }: Props) {
   const { library, toasts } = useApp();
+  const name = useNameIfSingle(ids);
 
   async function move(folder: Folder) {
-    await library.filing.move(ids, folder.id);
-    toasts.show(`Moved to ${folder.name}`);
+    const undo = await library.filing.move(ids, folder.id);
+    toasts.show(`Moved ${name ?? countOf(ids.length, 'document')} to ${folder.name}`, undo);
     onMoved?.();
   }
 

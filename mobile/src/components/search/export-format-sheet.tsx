@@ -6,10 +6,11 @@ import { type ExportFormat, exportResults } from '@/export/export-results';
 import { useAttempt } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useResultTally } from '@/hooks/use-documents';
+import { useQueryDescription } from '@/hooks/use-query-description';
 import { useToday } from '@/hooks/use-today';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
-import { ErrorText } from '../ui/field';
+import { ErrorText, Field } from '../ui/field';
 import { useOwnLayer } from '../ui/overlay-layer';
 import { SegmentedChoice } from '../ui/segmented-choice';
 import { Sheet } from '../ui/sheet';
@@ -30,6 +31,7 @@ export function ExportFormatSheet({ query }: { query: DocumentQuery }) {
   const { close } = useOwnLayer();
   const today = useToday();
   const { count = 0, leftOut = 0 } = useResultTally(query).data ?? {};
+  const description = useQueryDescription(query);
   const [format, setFormat] = useState<ExportFormat>('csv');
 
   const send = useAttempt(async () => {
@@ -49,6 +51,13 @@ export function ExportFormatSheet({ query }: { query: DocumentQuery }) {
         />
       }
     >
+      <Field label="What is exported">
+        {description.map((part) => (
+          <Text key={part} kind="rowTitle">
+            {part}
+          </Text>
+        ))}
+      </Field>
       <SegmentedChoice label="Format" options={FORMATS} value={format} onChange={setFormat} />
       <Text kind="paragraph" tone="muted">
         {USES[format]} Images are not included.

@@ -1,8 +1,14 @@
-import { describeAmountRange, describeDateRange } from '@/domain/filter-form';
 import type { Filters } from '@/domain/search';
-import { useFolderName } from '@/hooks/use-folders';
 import { usePremiumStatus } from '@/hooks/use-premium';
-import { Chip, ChipLine } from '../ui/chip';
+import { useFiltersInUse } from '@/hooks/use-query-description';
+import { Chip, ChipLine, ChipWrap } from '../ui/chip';
+
+const KINDS = [
+  { label: 'Date', spokenLabel: 'Filter by date' },
+  { label: 'Amount', spokenLabel: 'Filter by amount' },
+  { label: 'Tags', spokenLabel: 'Filter by tags' },
+  { label: 'Folder', spokenLabel: 'Filter by folder' },
+];
 
 interface Props {
   filters: Filters;
@@ -10,49 +16,33 @@ interface Props {
   onOpen: () => void;
 }
 
-/** The filters in use, each removed by a tap, and then the others, which open the filter sheet. */
+/** The filters in use, all in sight and each removed by a tap. With none, the kinds there are. */
 export function FilterChips({ filters, onChange, onOpen }: Props) {
-  const unlocked = usePremiumStatus() === 'active';
-  const folderName = useFolderName(filters.folderId);
+  const icon = usePremiumStatus() === 'active' ? 'chevron-down' : 'lock-closed';
+  const inUse = useFiltersInUse(filters);
 
-  const kinds: { name: string; value: string | null; cleared: Partial<Filters> }[] = [
-    { name: 'Date', value: describeDateRange(filters), cleared: { from: null, to: null } },
-    {
-      name: 'Amount',
-      value: describeAmountRange(filters),
-      cleared: { minAmount: null, maxAmount: null },
-    },
-    { name: 'Tags', value: filters.tags.join(' + ') || null, cleared: { tags: [] } },
-    { name: 'Folder', value: filters.folderId && folderName, cleared: { folderId: null } },
-  ];
-
+  if (inUse.length === 0) {
+    return (
+      <ChipLine>
+        {KINDS.map((kind) => (
+          <Chip key={kind.label} {...kind} icon={icon} onPress={onOpen} />
+        ))}
+      </ChipLine>
+    );
+  }
   return (
-    <ChipLine>
-      {kinds.map(
-        ({ name, value, cleared }) =>
-          value !== null && (
-            <Chip
-              key={name}
-              label={value}
-              spokenLabel={`Remove filter ${value}`}
-              icon="close"
-              active
-              onPress={() => onChange({ ...filters, ...cleared })}
-            />
-          ),
-      )}
-      {kinds.map(
-        ({ name, value }) =>
-          value === null && (
-            <Chip
-              key={name}
-              label={name}
-              spokenLabel={`Filter by ${name.toLowerCase()}`}
-              icon={unlocked ? 'chevron-down' : 'lock-closed'}
-              onPress={onOpen}
-            />
-          ),
-      )}
-    </ChipLine>
+    <ChipWrap>
+      {inUse.map(({ label, cleared }) => (
+        <Chip
+          key={label}
+          label={label}
+          spokenLabel={`Remove filter ${label}`}
+          icon="close"
+          active
+          onPress={() => onChange({ ...filters, ...cleared })}
+        />
+      ))}
+      <Chip label="More" spokenLabel="More filters" icon={icon} onPress={onOpen} />
+    </ChipWrap>
   );
 }

@@ -8,6 +8,7 @@ import {
 import { type Filters, NO_FILTERS } from '@/domain/search';
 import { useSetting } from '@/hooks/use-app';
 import { useFolders } from '@/hooks/use-folders';
+import { useTagsByLastUse } from '@/hooks/use-tags';
 import { useToday } from '@/hooks/use-today';
 import { FolderChips } from '../folders/folder-chips';
 import { Button } from '../ui/button';
@@ -31,7 +32,7 @@ export function FilterSheet({ filters, onApply }: Props) {
   const folders = useFolders();
   const [form, setForm] = useState(filterFormOf(filters));
   const [refused, setRefused] = useState(false);
-  const read = readFilterForm(form, useSetting('defaultCurrency'));
+  const read = readFilterForm(form, useSetting('defaultCurrency'), useTagsByLastUse());
   const errors = refused ? read.errors : {};
   const change = (changes: Partial<FilterForm>) =>
     setForm((current) => ({ ...current, ...changes }));
@@ -44,7 +45,7 @@ export function FilterSheet({ filters, onApply }: Props) {
 
   const footer = (
     <>
-      {refused && !read.filters && <ErrorText>Check the dates and amounts above.</ErrorText>}
+      {refused && !read.filters && <ErrorText>Check the filters above.</ErrorText>}
       <SideBySide>
         <Button kind="secondary" label="Clear all" onPress={() => apply(NO_FILTERS)} />
         <Button label="Apply" onPress={() => apply(read.filters)} />
@@ -89,7 +90,7 @@ export function FilterSheet({ filters, onApply }: Props) {
           onChangeText={(maxAmount) => change({ maxAmount })}
         />
       </SideBySide>
-      <TagFilter chosen={form.tags} onChange={(tags) => change({ tags })} />
+      <TagFilter value={form} error={errors.typedTag} onChange={change} />
       <Field label="Folder">
         <ChipWrap>
           <FolderChips

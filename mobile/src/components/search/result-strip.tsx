@@ -1,51 +1,67 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { formatAmount } from '@/domain/amount';
 import { describeLeftOut } from '@/domain/filter-form';
 import { countOf } from '@/domain/numbers';
-import type { DocumentQuery } from '@/domain/search';
+import type { DocumentQuery, Total } from '@/domain/search';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useResultTally } from '@/hooks/use-documents';
-import { usePremiumGate } from '@/hooks/use-premium';
 import { Banner } from '../ui/banner';
-import { Button } from '../ui/button';
-import { Row } from '../ui/layout';
-import { useOverlays } from '../ui/overlay-host';
+import { Card, Divider } from '../ui/card';
+import { Icon } from '../ui/icon';
+import { Column } from '../ui/layout';
 import { Text } from '../ui/text';
-import { ExportFormatSheet } from './export-format-sheet';
+import { Touchable } from '../ui/touchable';
 
-/** How many documents were found, what they add up to, and Export. */
-export function ResultStrip({ query }: { query: DocumentQuery }) {
-  const overlays = useOverlays();
-  const withPremium = usePremiumGate();
-  const tally = useResultTally(query).data;
+interface Props {
+  query: DocumentQuery;
+  /** The folder, tag or person that is listed. A search has none. */
+  name?: string;
+  /** A link to stand beside the others. */
+  action?: ReactNode;
+}
+
+/** Above a list: how many documents it has, what they add up to, and ways to send them on. */
+export function ResultStrip({ query, name, action }: Props) {
   const navigation = useNavigation();
-  useAnnouncement(tally && countOf(tally.count, 'result'));
-  if (!tally) return null;
+  const tally = useResultTally(query).data;
+  const count = tally && countOf(tally.count, name === undefined ? 'result' : 'document');
+  useAnnouncement(count);
+  if (!tally || (tally.count === 0 && !action)) return null;
 
   const showLeftOut = () =>
     navigation.navigate('Matches', { title: 'Left out', query: { ...query, leftOut: true } });
 
   return (
-    <>
-      <Row style={styles.strip}>
-        <Text kind="rowTitle" grow>
-          {countOf(tally.count, 'result')}
-        </Text>
-        <Button
-          kind="link"
-          icon="download-outline"
-          label="Export"
-          onPress={() => withPremium(() => overlays.show(<ExportFormatSheet query={query} />))}
-        />
-      </Row>
-      {tally.totals.length > 0 && (
-        <Text kind="small" tone="muted" style={styles.totals}>
-          Total{' '}
-          {tally.totals.map(({ amount, currency }) => formatAmount(amount, currency)).join(' + ')}
-        </Text>
-      )}
+    <Column>
+      <Card flush>
+        {tally.totals.length > 0 && (
+          <>
+            <Touchable
+              accessibilityHint="Shows spending by month and merchant"
+              onPress={() => navigation.navigate('Spending', { query })}
+              style={styles.totalsRow}
+            >
+              <View style={styles.figures}>
+                <Text kind="small">{count}</Text>
+                <Totals totals={tally.totals} />
+              </View>
+              <Icon name="stats-chart" size={16} tone="accentText" />
+            </Touchable>
+            <Divider inset={SPACE.m} />
+          </>
+        )}
+        <View style={styles.links}>
+          {tally.totals.length === 0 && (
+            <Text kind="small" style={styles.loneCount}>
+              {count}
+            </Text>
+          )}
+          {action}
+        </View>
+      </Card>
       {tally.leftOut > 0 && (
         <Banner
           kind="tip"
@@ -53,16 +69,37 @@ export function ResultStrip({ query }: { query: DocumentQuery }) {
           action={{ label: 'See which', onPress: showLeftOut }}
         />
       )}
-    </>
+    </Column>
   );
 }
 
+/** Each is a text of its own, so that a line never breaks inside an amount. */
+function Totals({ totals }: { totals: Total[] }) {
+  return (
+    <View style={styles.totals}>
+      {totals.map(({ amount, currency }, index) => (
+        <Text key={currency} kind="rowTitle" whole>
+          {index === 0
+            ? `Total ${formatAmount(amount, currency)}`
+            : `+ ${formatAmount(amount, currency)}`}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const WRAPPING_ROW = { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' } as const;
+
 const styles = StyleSheet.create({
-  strip: { paddingLeft: SPACE.s },
-  totals: {
-    marginTop: -SPACE.s,
-    marginBottom: SPACE.xs,
-    paddingHorizontal: SPACE.s,
-    pointerEvents: 'none',
+  totalsRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
   },
+  figures: { ...WRAPPING_ROW, flex: 1, justifyContent: 'space-between', columnGap: SPACE.s },
+  totals: { ...WRAPPING_ROW, flexShrink: 1, columnGap: SPACE.xs },
+  links: { ...WRAPPING_ROW, justifyContent: 'space-between', paddingHorizontal: SPACE.s },
+  loneCount: { padding: SPACE.s },
 });

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { suggest } from '@/domain/search';
 import { toggleTag } from '@/domain/tags';
 import { useTagsByLastUse } from '@/hooks/use-tags';
+import type { TagInput } from '../tags/tag-field';
 import { Chip, ChipWrap } from '../ui/chip';
 import { Field, InputBox } from '../ui/field';
 import { Input } from '../ui/text-field';
@@ -9,19 +9,20 @@ import { Input } from '../ui/text-field';
 const TAGS_SHOWN = 16;
 
 interface Props {
-  chosen: string[];
-  onChange: (tags: string[]) => void;
+  value: TagInput;
+  error?: string;
+  onChange: (changes: Partial<TagInput>) => void;
 }
 
 /** The recent tags to choose from, and a box to find the others once there are too many to show. */
-export function TagFilter({ chosen, onChange }: Props) {
+export function TagFilter({ value: { tags: chosen, typedTag }, error, onChange }: Props) {
   const tags = useTagsByLastUse();
-  const [typed, setTyped] = useState('');
-  const shown = new Set([...suggest(tags, typed, TAGS_SHOWN), ...chosen]);
+  const shown = new Set([...suggest(tags, typedTag, TAGS_SHOWN), ...chosen]);
 
   return (
     <Field
       label="Tags (all must match)"
+      error={error}
       hint={tags.length === 0 ? 'No document has a tag yet.' : undefined}
     >
       {tags.length > TAGS_SHOWN && (
@@ -30,8 +31,8 @@ export function TagFilter({ chosen, onChange }: Props) {
             aria-label="Find a tag"
             placeholder="Find a tag"
             autoCapitalize="none"
-            value={typed}
-            onChangeText={setTyped}
+            value={typedTag}
+            onChangeText={(text) => onChange({ typedTag: text })}
           />
         </InputBox>
       )}
@@ -41,7 +42,7 @@ export function TagFilter({ chosen, onChange }: Props) {
             key={tag}
             label={tag}
             active={chosen.includes(tag)}
-            onPress={() => onChange(toggleTag(chosen, tag))}
+            onPress={() => onChange({ tags: toggleTag(chosen, tag), typedTag: '' })}
           />
         ))}
       </ChipWrap>

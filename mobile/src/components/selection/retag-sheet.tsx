@@ -24,18 +24,26 @@ export function RetagSheet({ ids, onChanged }: Props) {
   const [remove, setRemove] = useState<string[]>([]);
 
   const apply = useAttempt(async () => {
-    await library.tagging.change(ids, { add: addTypedTags(added.tags, added.typedTag), remove });
-    toasts.show('Tags updated');
+    const undo = await library.tagging.change(ids, {
+      add: addTypedTags(added.tags, added.typedTag),
+      remove,
+    });
+    toasts.show('Tags updated', undo);
     close();
     onChanged();
   });
+
+  function changeAdded(value: TagInput) {
+    setAdded(value);
+    apply.clearError();
+  }
 
   return (
     <Sheet
       title={`Tags of ${countOf(ids.length, 'document')}`}
       footer={<Button label="Apply" busy={apply.busy} onPress={apply.run} />}
     >
-      <TagField label="Add tags" value={added} error={apply.error} onChange={setAdded} />
+      <TagField label="Add tags" value={added} error={apply.error} onChange={changeAdded} />
       {present.length > 0 && (
         <Field label="Remove tags">
           <ChipWrap>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { groupInLakhs } from '@/domain/numbers';
@@ -6,8 +7,8 @@ import { useBackButton } from '@/hooks/use-back-button';
 import { useColours } from '@/hooks/use-theme';
 import { DeleteDialog } from '../document/delete-dialog';
 import { MoveSheet } from '../folders/move-sheet';
-import { PdfSheet } from '../share/pdf-sheet';
 import { type Action, ActionStrip } from '../ui/actions';
+import { BottomBar } from '../ui/bottom-bar';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { IconButton } from '../ui/icon-button';
@@ -24,6 +25,7 @@ interface Props {
 
 export function SelectionBar({ ids, onSelectAll, onFinish }: Props) {
   const colours = useColours();
+  const navigation = useNavigation();
   const { show } = useOverlays();
   const tally = `${groupInLakhs(ids.length)} selected`;
   useAnnouncement(tally);
@@ -42,8 +44,8 @@ export function SelectionBar({ ids, onSelectAll, onFinish }: Props) {
     },
     {
       icon: 'document-text-outline',
-      label: 'Share PDF',
-      onPress: () => show(<PdfSheet ids={ids} severalPages />),
+      label: 'Send as one PDF',
+      onPress: () => navigation.navigate('SendAsPdf', { ids }),
     },
     {
       icon: 'trash-outline',
@@ -54,16 +56,18 @@ export function SelectionBar({ ids, onSelectAll, onFinish }: Props) {
   ];
 
   return (
-    <Card flush style={[styles.bar, { borderColor: colours.accent }]}>
-      <Row gap={0}>
-        <IconButton icon="close" label="Stop selecting" onPress={onFinish} />
-        <Text kind="rowTitle" grow>
-          {tally}
-        </Text>
-        <Button kind="link" label="Select all" onPress={onSelectAll} />
-      </Row>
-      <ActionStrip actions={actions} />
-    </Card>
+    <BottomBar>
+      <Card flush style={[styles.bar, { borderColor: colours.accent }]}>
+        <Row gap={0}>
+          <IconButton icon="close" label="Stop selecting" onPress={onFinish} />
+          <Text kind="rowTitle" grow>
+            {tally}
+          </Text>
+          <Button kind="link" label="Select all" onPress={onSelectAll} />
+        </Row>
+        <ActionStrip actions={actions} />
+      </Card>
+    </BottomBar>
   );
 }
 

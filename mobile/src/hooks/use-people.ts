@@ -1,0 +1,6 @@
+import { listPeople } from '@/db/people';
+import { useRead } from './use-database';
+
+export function usePeople() {
+  return useRead(['library', 'people'], listPeople);
+}
