@@ -15,10 +15,12 @@ import { LinkDriveScreen } from '@/screens/link-drive-screen';
 import { MatchesScreen } from '@/screens/matches-screen';
 import { PageViewerScreen } from '@/screens/page-viewer-screen';
 import { PaywallScreen } from '@/screens/paywall-screen';
+import { PeopleScreen } from '@/screens/people-screen';
 import { PrivacyScreen } from '@/screens/privacy-screen';
 import { RecentlyDeletedScreen } from '@/screens/recently-deleted-screen';
 import { RestoreScreen } from '@/screens/restore-screen';
 import { SignInScreen } from '@/screens/sign-in-screen';
+import { SpendingScreen } from '@/screens/spending-screen';
 import { TagsScreen } from '@/screens/tags-screen';
 import { ThemeScreen } from '@/screens/theme-screen';
 import { WelcomeScreen } from '@/screens/welcome-screen';
@@ -50,7 +52,9 @@ export const RootStack = createNativeStackNavigator({
 
     Folder: FolderScreen,
     Tags: TagsScreen,
+    People: PeopleScreen,
     Matches: MatchesScreen,
+    Spending: SpendingScreen,
     RecentlyDeleted: RecentlyDeletedScreen,
 
     Paywall: PaywallScreen,

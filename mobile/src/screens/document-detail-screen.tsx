@@ -6,6 +6,7 @@ import { DeadlineRow, OverdueBanner } from '@/components/detail/deadline-row';
 import { DetailActions } from '@/components/detail/detail-actions';
 import { DetailFacts } from '@/components/detail/detail-facts';
 import { PagePager } from '@/components/detail/page-pager';
+import { PinButton } from '@/components/pins/pin-button';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -52,7 +53,11 @@ function Detail({ record }: { record: DocumentRecord }) {
   const pagerSize = { width: width - 2 * SPACE.s, height: height * PAGER_SHARE_OF_SCREEN };
 
   return (
-    <PushedScreen title={TITLE} footer={<DetailActions record={record} pageIndex={pageIndex} />}>
+    <PushedScreen
+      title={TITLE}
+      actions={<PinButton record={record} />}
+      footer={<DetailActions record={record} pageIndex={pageIndex} />}
+    >
       <ScrollBody>
         <OverdueBanner record={record} />
         <Card flush style={{ backgroundColor: colours.raised }}>

@@ -6,6 +6,7 @@ import { CapturePrompt } from '@/components/folders/capture-prompt';
 import { FolderChips } from '@/components/folders/folder-chips';
 import { ComingUpCard } from '@/components/home/coming-up-card';
 import { DraftBanners } from '@/components/home/draft-banners';
+import { PinnedDocuments } from '@/components/pins/pinned-documents';
 import { HomeRestoreBanner } from '@/components/restore/home-restore-banner';
 import { ChipLine } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
@@ -33,6 +34,7 @@ export function HomeScreen({ route }: StaticScreenProps<HomeParams | undefined>)
       <HomeBackupBanner />
       <HomeRestoreBanner />
       <DraftBanners />
+      <PinnedDocuments />
       <ComingUpCard />
       {folders.length > 0 && (
         <ChipLine>
