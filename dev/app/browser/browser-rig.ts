@@ -79,6 +79,8 @@ export async function createBrowserRig(): Promise<Rig> {
     'Network: Wi-Fi': () => network.switchTo('wifi'),
     'Network: mobile data': () => network.switchTo('mobile'),
     'Network: none': () => network.switchTo('none'),
+    'Account: sign-in expired': () => backend.expireSignIns(),
+    'Account: damage the link': () => backend.damageLink(app.session.getState().email ?? ''),
     'Deny contacts': () => contacts.deny(),
     'Deny notifications': () => notifications.deny(),
     'Fingerprints: none': () => biometrics.setScreenLock('passcode_only'),
