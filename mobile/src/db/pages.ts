@@ -73,10 +73,13 @@ export function listPageFiles(sql: Sql, documentIds: string[]): Promise<string[]
   );
 }
 
+/** Those that are neither a page nor the photo that a page was cut from. */
 export function findFilesWithoutPage(sql: Sql, fileNames: string[]): Promise<string[]> {
   return selectValues(
     sql,
-    'SELECT value FROM json_each(?) WHERE NOT EXISTS (SELECT 1 FROM pages WHERE file_name = value)',
+    `SELECT value FROM json_each(?)
+     WHERE NOT EXISTS (SELECT 1 FROM pages WHERE file_name = value)
+       AND NOT EXISTS (SELECT 1 FROM page_photos WHERE file_name = value AND page_id IS NOT NULL)`,
     [JSON.stringify(fileNames)],
   );
 }

@@ -3,6 +3,7 @@ import {
   launchImageLibraryAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { UserError } from '@/domain/errors/user-error';
 import type { Gallery } from '@/services/photos';
 
 function urisOf(result: ImagePickerResult): string[] {
@@ -11,8 +12,11 @@ function urisOf(result: ImagePickerResult): string[] {
 
 /** The system's own picker, which needs no permission. */
 export function createGallery(): Gallery {
+  let unsettledPicks = 0;
+
   return {
     async pick(limit) {
+      unsettledPicks += 1;
       const result = await launchImageLibraryAsync({
         mediaTypes: ['images'],
         allowsMultipleSelection: true,
@@ -20,7 +24,10 @@ export function createGallery(): Gallery {
         selectionLimit: limit,
         // Anything lower makes the picker decode each photo at its full size.
         quality: 1,
-      });
+      }).finally(() => (unsettledPicks -= 1));
+      // When Android drops the app's screen behind the picker, that pick never settles. Every later
+      // one is then reported as cancelled, without opening anything, until the process ends.
+      if (result.canceled && unsettledPicks > 0) throw new UserError('gallery_stuck');
       return urisOf(result);
     },
 

@@ -4,6 +4,7 @@ import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipula
 import pLimit from 'p-limit';
 import { shrinkToFit, type JpegFormat } from '@/domain/image';
 import { UserError } from '@/domain/errors/user-error';
+import { rowsOf, type Band } from '@/domain/long-image';
 import type { ImageCompressor } from '@/services/photos';
 import { deleteIfPresent } from './file-access';
 import type { SkiaApi } from './imaging/skia-api';
@@ -20,13 +21,16 @@ type Own = <Native extends { release(): void }>(native: Native) => Native;
 export function createImageCompressor(loadSkia: () => SkiaApi): ImageCompressor {
   // Even a shrunken photo holds tens of megabytes.
   const oneAtATime = pLimit(1);
-  return { toJpeg: (uri, format) => oneAtATime(() => compress(loadSkia, uri, format)) };
+  return {
+    toJpeg: (uri, format, band) => oneAtATime(() => compress(loadSkia, uri, format, band)),
+  };
 }
 
 async function compress(
   loadSkia: () => SkiaApi,
   uri: string,
   { longestEdge, quality }: JpegFormat,
+  band?: Band,
 ) {
   const owned: { release(): void }[] = [];
   const own: Own = (native) => {
@@ -35,7 +39,7 @@ async function compress(
   };
 
   try {
-    const image = await loadUpright(uri, longestEdge, own);
+    const image = await loadUpright(uri, longestEdge, own, band);
     if (!mayBeTransparent(uri)) return await encode(image, SaveFormat.JPEG, quality);
     const png = await encode(image, SaveFormat.PNG, 1);
     return layOnWhite(loadSkia(), png.bytes, quality);
@@ -46,18 +50,28 @@ async function compress(
   }
 }
 
-async function loadUpright(uri: string, longestEdge: number, own: Own): Promise<ImageRef> {
+async function loadUpright(
+  uri: string,
+  longestEdge: number,
+  own: Own,
+  band?: Band,
+): Promise<ImageRef> {
+  const maxHeight = Math.round(longestEdge / (band?.height ?? 1));
   try {
     // This shrinks as it decodes. The manipulator would decode all 200 MB of a 50 MP photo.
-    const loaded = own(
-      await Image.loadAsync(uri, { maxWidth: longestEdge, maxHeight: longestEdge }),
-    );
+    const loaded = own(await Image.loadAsync(uri, { maxWidth: longestEdge, maxHeight }));
     // The manipulator refuses a loaded animation, but reads its first frame from the file.
     const context = own(ImageManipulator.manipulate(loaded.isAnimated ? uri : loaded));
-    const image = own(await context.renderAsync());
+    let image = own(await context.renderAsync());
+    if (band) {
+      const { top, height } = rowsOf(band, image);
+      image = own(
+        await context.crop({ originX: 0, originY: top, width: image.width, height }).renderAsync(),
+      );
+    }
     if (Math.max(image.width, image.height) <= longestEdge) return image;
     return own(await context.resize(shrinkToFit(image, longestEdge)).renderAsync());
-  } catch (cause) {
+  } catch {
     throw new UserError('image_not_opened');
   }
 }

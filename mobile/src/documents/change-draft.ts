@@ -2,6 +2,10 @@ import { readDraft, writeDraft } from '@/db/drafts';
 import type { Draft } from '@/domain/draft';
 import type { LibraryDependencies } from './dependencies';
 
+export type DraftChange = (
+  draft: Draft,
+) => Partial<Pick<Draft, 'form' | 'pages' | 'waitingPhotos' | 'isPile' | 'changed'>>;
+
 /**
  * Reads, changes and stores a draft in one step, so that typing and a page still being processed
  * never undo each other. Does nothing once the draft has been saved or discarded.
@@ -9,10 +13,10 @@ import type { LibraryDependencies } from './dependencies';
 export function changeDraft(
   { db, clock }: Pick<LibraryDependencies, 'db' | 'clock'>,
   id: string,
-  change: (draft: Draft) => Partial<Pick<Draft, 'form' | 'pages'>>,
+  change: DraftChange,
 ): Promise<void> {
   return db.write('draft', async (sql) => {
     const draft = await readDraft(sql, id);
-    if (draft) await writeDraft(sql, { ...draft, ...change(draft), changed: true }, clock.now());
+    if (draft) await writeDraft(sql, { ...draft, changed: true, ...change(draft) }, clock.now());
   });
 }

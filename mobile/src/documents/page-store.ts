@@ -1,14 +1,18 @@
 import type { Database } from '@/db/database';
 import { listDrafts } from '@/db/drafts';
+import { deleteOrphanedPhotos, deleteUncroppedPhotos } from '@/db/page-photos';
 import { findFilesWithoutPage } from '@/db/pages';
 import { type Page, thumbnailOf } from '@/domain/document';
 import { fileNamesOf } from '@/domain/draft';
 import { type Jpeg, THUMBNAIL_FORMAT } from '@/domain/image';
+import { inSlices } from '@/domain/slices';
 import type { ImageCompressor } from '@/services/photos';
 import type { PageFiles } from '@/services/storage';
 import type { Crypto } from '@/services/system';
 
 export type PageStore = ReturnType<typeof createPageStore>;
+
+const DELETIONS_PER_SLICE = 50;
 
 interface Dependencies {
   db: Database;
@@ -45,6 +49,11 @@ export function createPageStore({ db, files, compressor, crypto }: Dependencies)
     }
   }
 
+  const deleteFiles = (fileNames: string[]) =>
+    inSlices(fileNames, DELETIONS_PER_SLICE, async (slice) => {
+      for (const name of slice) await files.delete(name);
+    });
+
   function findUnused(fileNames: string[]): Promise<string[]> {
     return db.read(async (sql) => {
       const inDrafts = new Set(
@@ -54,23 +63,29 @@ export function createPageStore({ db, files, compressor, crypto }: Dependencies)
     });
   }
 
+  /**
+   * Deletes those of the files, and their thumbnails, that no page or draft names any more. The
+   * photos of pages that are gone go with them, whoever removed the pages.
+   */
+  async function release(fileNames: string[]): Promise<void> {
+    // No screen shows these rows, so there is no write to announce.
+    const orphaned = await db.read(deleteOrphanedPhotos);
+    const unused = await findUnused([...fileNames, ...orphaned]);
+    await deleteFiles(unused.flatMap((name) => [thumbnailOf(name), name]));
+  }
+
   return {
+    release,
     storePhoto,
     storeImage,
 
-    async storePage({ bytes, width, height }: Jpeg): Promise<Page> {
+    async storePage({ bytes, width, height }: Jpeg): Promise<Page & { fileName: string }> {
       const sha256 = await crypto.sha256(bytes);
       const fileName = await storeImage(bytes);
       return { id: crypto.randomId(), fileName, width, height, bytes: bytes.length, sha256 };
     },
 
-    /** Deletes those of the files, and their thumbnails, that no page or draft names any more. */
-    async release(fileNames: string[]): Promise<void> {
-      for (const name of await findUnused(fileNames)) {
-        await files.delete(thumbnailOf(name));
-        await files.delete(name);
-      }
-    },
+    clearUncroppedPhotos: async () => release(await db.write('library', deleteUncroppedPhotos)),
 
     /** Deletes the files that a killed app left without a row. */
     async sweepStrays(): Promise<void> {
@@ -78,9 +93,7 @@ export function createPageStore({ db, files, compressor, crypto }: Dependencies)
       const unused = new Set(await findUnused(stored));
       const wanted = [...stored.filter((name) => !unused.has(name)), ...writtenSinceLaunch];
       const kept = new Set([...wanted, ...wanted.map(thumbnailOf)]);
-      for (const name of stored) {
-        if (!kept.has(name)) await files.delete(name);
-      }
+      await deleteFiles(stored.filter((name) => !kept.has(name)));
     },
   };
 }

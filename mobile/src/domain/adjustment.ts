@@ -46,3 +46,7 @@ export function moveCorner(adjustment: Adjustment, index: number, by: Point): Ad
 export function turnedClockwise(adjustment: Adjustment): Adjustment {
   return { ...adjustment, quarterTurns: (adjustment.quarterTurns + 1) % 4 };
 }
+
+export function isSameAdjustment(one: Adjustment, other: Adjustment): boolean {
+  return JSON.stringify(one) === JSON.stringify(other);
+}

@@ -1,16 +1,17 @@
+import { carryCovers } from './covers';
 import type { DocumentRecord, Page } from './document';
-import { changeType, type DocumentForm, formOf } from './document-form';
+import { changeType, type DocumentForm } from './document-form';
 import { TYPE_FIELDS } from './document-types';
-import { type Draft, type DraftPage, draftPageOf } from './draft';
+import { type Draft, type DraftPage, draftPageOf, originalOf } from './draft';
 
 function mergeForms(
   original: DocumentForm,
   edited: DocumentForm,
   saved: DocumentForm,
 ): DocumentForm {
-  const keys = Object.keys(edited) as (keyof DocumentForm)[];
-  const editedKeys = keys.filter(
-    (key) => JSON.stringify(edited[key]) !== JSON.stringify(original[key]),
+  const unedited = changeType(original, edited.type);
+  const editedKeys = (Object.keys(edited) as (keyof DocumentForm)[]).filter(
+    (key) => JSON.stringify(edited[key]) !== JSON.stringify(unedited[key]),
   );
   const edits = Object.fromEntries(editedKeys.map((key) => [key, edited[key]]));
 
@@ -22,26 +23,35 @@ function mergeForms(
 
   // A field that was typed under one type would be hidden, and then cleared, under another.
   const reliesOnType =
-    editedKeys.includes('type') ||
+    edited.type !== original.type ||
     TYPE_FIELDS[edited.type].some(({ key }) => editedKeys.includes(key));
-  return changeType(
-    { ...saved, ...edits, tags, type: saved.type },
-    reliesOnType ? edited.type : saved.type,
-  );
+  return { ...changeType(saved, reliesOnType ? edited.type : saved.type), ...edits, tags };
 }
 
-/** Recovering a document gives its pages new ids, and leaves their files as they were. */
+/** A page can get a new id and keep its file. */
 function findSame(pages: Page[], { id, fileName }: Page): Page | undefined {
   return pages.find((page) => page.id === id || (fileName !== null && page.fileName === fileName));
 }
 
+/** A page that was made afresh goes on hiding what the one that it replaces hides. */
+function withCoversOfSource(draftPage: DraftPage, newestFirst: Page[]): DraftPage {
+  const { page, source, adjustment } = draftPage;
+  const replaced = newestFirst.find(({ id }) => id === source?.pageId);
+  if (!source || !replaced) return draftPage;
+  const covers = replaced.covers && carryCovers(replaced.covers, source.adjustment, adjustment);
+  return { ...draftPage, page: { ...page, covers } };
+}
+
 function mergePages(original: Page[], edited: DraftPage[], saved: Page[]): DraftPage[] {
   const kept = edited.flatMap((draftPage) => {
-    if (!findSame(original, draftPage.page)) return [draftPage];
+    if (!findSame(original, draftPage.page)) {
+      return [withCoversOfSource(draftPage, [...saved, ...original])];
+    }
     const stillSaved = findSame(saved, draftPage.page);
     return stillSaved ? [draftPageOf(stillSaved)] : [];
   });
-  return [...kept, ...saved.filter((page) => !findSame(original, page)).map(draftPageOf)];
+  const arrived = saved.filter((page) => !findSame(original, page));
+  return [...kept, ...arrived.map((page) => draftPageOf(page))];
 }
 
 /**
@@ -50,11 +60,11 @@ function mergePages(original: Page[], edited: DraftPage[], saved: Page[]): Draft
  */
 export function catchUp(draft: Draft, saved: DocumentRecord | null): Draft {
   if (!draft.original || !saved) return draft;
-  const form = formOf(saved);
+  const original = originalOf(saved);
   return {
     ...draft,
-    original: { form, pages: saved.pages },
-    form: mergeForms(draft.original.form, draft.form, form),
+    original,
+    form: mergeForms(draft.original.form, draft.form, original.form),
     pages: mergePages(draft.original.pages, draft.pages, saved.pages),
   };
 }

@@ -1,13 +1,14 @@
 import { type Day, shiftDays, shiftMonths } from './day';
-import type { DocumentForm } from './document-form';
+import { type DateKey, dayIn, type DocumentForm } from './document-form';
 import { countOf } from './numbers';
 
 /** The days most likely to be meant for one of a document's dates. */
 export function dateShortcuts(
-  { type, primaryDate }: DocumentForm,
-  key: 'primaryDate' | 'secondaryDate',
+  form: DocumentForm,
+  key: DateKey,
   today: Day,
 ): { label: string; day: Day }[] {
+  const { type } = form;
   const fromToday = (label: string, days: number) => ({ label, day: shiftDays(today, days) });
 
   if (key === 'primaryDate') {
@@ -20,7 +21,7 @@ export function dateShortcuts(
     // A warranty runs from the purchase, not from the day that it is filed.
     return [1, 2, 3, 5].map((years) => ({
       label: countOf(years, 'year'),
-      day: shiftMonths(primaryDate ?? today, 12 * years),
+      day: shiftMonths(dayIn(form, 'primaryDate') ?? today, 12 * years),
     }));
   }
   if (type === 'personal') {

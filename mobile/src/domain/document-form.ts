@@ -3,20 +3,43 @@ import { LIMITS } from '@/constants/limits';
 import { amountToText, parseAmount } from './amount';
 import type { Day } from './day';
 import type { DocumentDetails } from './document';
-import { type DocumentType, TYPE_FIELDS, type TypeField, typeHasField } from './document-types';
+import {
+  carriesOver,
+  type DocumentType,
+  TYPE_FIELDS,
+  type TypeField,
+  typeHasField,
+} from './document-types';
 import { addTypedTags, tagListSchema } from './tags';
 import { textUpTo, normaliseParagraphs } from './text';
+import { parseTypedDay } from './typed-day';
 import { type FieldErrors, findFieldErrors } from './validation';
+
+export const DEFAULT_TYPE: DocumentType = 'receipt_bill';
+
+export type DateKey = 'primaryDate' | 'secondaryDate';
+
+/** A value, and the type that gives it its meaning. */
+interface EnteredValue {
+  type: DocumentType;
+  key: TypeField['key'];
+  value: string;
+}
 
 /** A document's details exactly as typed so far. */
 export interface DocumentForm {
   name: string;
   type: DocumentType;
+  /** False while the type is only the one that every new document starts with. */
+  typeChosen: boolean;
   folderId: string | null;
   amount: string;
   currency: string;
-  primaryDate: Day | null;
-  secondaryDate: Day | null;
+  /** Both dates hold a `Day`, or the text of one that is being typed. */
+  primaryDate: string | null;
+  secondaryDate: string | null;
+  /** Whether a deadline in the past is paid or renewed. Null until the user says. */
+  alreadySettled: boolean | null;
   orderId: string;
   referenceNo: string;
   party: string;
@@ -26,30 +49,39 @@ export interface DocumentForm {
   tags: string[];
   /** A tag that is typed but not yet confirmed. It is saved too. */
   typedTag: string;
-  /** Filled in under an earlier type and unused by this one. Their values are kept until Save. */
-  hiddenFields: TypeField[];
+  /** Entered under earlier types, and with no place in this one. They are kept until Save. */
+  hiddenValues: EnteredValue[];
 }
+
+export type Person = Pick<DocumentForm, 'contactId' | 'contactName'>;
+
+export const NOBODY: Person = { contactId: null, contactName: '' };
+
+const BLANK_FIELDS = {
+  amount: '',
+  primaryDate: null,
+  secondaryDate: null,
+  orderId: '',
+  referenceNo: '',
+  party: '',
+} satisfies Pick<DocumentForm, TypeField['key']>;
 
 export type FormErrors = FieldErrors<DocumentForm>;
 
 export function blankForm(currency: string, folderId: string | null = null): DocumentForm {
   return {
+    ...BLANK_FIELDS,
+    ...NOBODY,
     name: '',
-    type: 'receipt_bill',
+    type: DEFAULT_TYPE,
+    typeChosen: false,
     folderId,
-    amount: '',
     currency,
-    primaryDate: null,
-    secondaryDate: null,
-    orderId: '',
-    referenceNo: '',
-    party: '',
+    alreadySettled: null,
     note: '',
-    contactId: null,
-    contactName: '',
     tags: [],
     typedTag: '',
-    hiddenFields: [],
+    hiddenValues: [],
   };
 }
 
@@ -58,6 +90,7 @@ export function formOf(details: DocumentDetails): DocumentForm {
     ...blankForm(details.currency, details.folderId),
     name: details.name,
     type: details.type,
+    typeChosen: true,
     amount: amountToText(details.amount),
     primaryDate: details.primaryDate,
     secondaryDate: details.secondaryDate,
@@ -72,19 +105,44 @@ export function formOf(details: DocumentDetails): DocumentForm {
 }
 
 export function changeType(form: DocumentForm, type: DocumentType): DocumentForm {
-  const shownFields = TYPE_FIELDS[form.type].filter(
-    ({ key }) => !form.hiddenFields.some((hidden) => hidden.key === key),
-  );
-  const hiddenFields = [...form.hiddenFields, ...shownFields].filter(
-    ({ key }) => form[key]?.trim() && !typeHasField(type, key),
-  );
-  return { ...form, type, hiddenFields };
+  const shown = TYPE_FIELDS[form.type].map(({ key }) => ({
+    type: form.type,
+    key,
+    value: form[key] ?? '',
+  }));
+  const entered = [...form.hiddenValues, ...shown].filter(({ value }) => value.trim() !== '');
+  const fitting = entered.filter((each) => carriesOver(each.key, each.type, type));
+  return {
+    ...form,
+    ...BLANK_FIELDS,
+    ...Object.fromEntries(fitting.map(({ key, value }) => [key, value])),
+    type,
+    alreadySettled: type === form.type ? form.alreadySettled : null,
+    hiddenValues: entered.filter((each) => !fitting.includes(each)),
+  };
 }
 
-const optionalLine = textUpTo(LIMITS.shortText).transform((text) => text || null);
+/** Null where the type has no such date, or none that can be read has been entered. */
+export function dayIn(form: DocumentForm, key: DateKey): Day | null {
+  return typeHasField(form.type, key) ? parseTypedDay(form[key] ?? '') : null;
+}
+
+const optionalDay = z
+  .string()
+  .nullable()
+  .transform((text) => text?.trim() ?? '')
+  .refine(
+    (text) => text === '' || parseTypedDay(text),
+    'Type a day, a month and a year, such as 8/1/27 or 8 Jan 2027.',
+  )
+  .transform(parseTypedDay);
+
+export const optionalLine = textUpTo(LIMITS.shortText).transform((text) => text || null);
 
 const typedTextSchema = z.object({
   name: textUpTo(LIMITS.name).refine((name) => name !== '', 'Give the document a name.'),
+  primaryDate: optionalDay,
+  secondaryDate: optionalDay,
   orderId: optionalLine,
   referenceNo: optionalLine,
   party: optionalLine,
@@ -93,11 +151,9 @@ const typedTextSchema = z.object({
   tags: tagListSchema,
 });
 
-/** The form as Save takes it: hidden fields cleared, and the half-typed tag confirmed. */
+/** The form as Save takes it: only its own type's fields, and the half-typed tag confirmed. */
 function asSubmitted(form: DocumentForm): DocumentForm {
-  const blank = blankForm(form.currency);
-  const cleared = Object.fromEntries(form.hiddenFields.map(({ key }) => [key, blank[key]]));
-  return { ...form, ...cleared, tags: addTypedTags(form.tags, form.typedTag) };
+  return { ...changeType(form, form.type), tags: addTypedTags(form.tags, form.typedTag) };
 }
 
 /** The details to save, or null and a message for each field that is wrong. */
@@ -114,20 +170,8 @@ export function readForm(typed: DocumentForm): {
     return { details: null, errors: amountError ? { ...errors, amount: amountError } : errors };
   }
 
-  const { type, folderId, currency, primaryDate, secondaryDate, contactId } = form;
-  return {
-    details: {
-      ...text.data,
-      amount,
-      type,
-      folderId,
-      currency,
-      primaryDate,
-      secondaryDate,
-      contactId,
-    },
-    errors: {},
-  };
+  const { type, folderId, currency, contactId } = form;
+  return { details: { ...text.data, amount, type, folderId, currency, contactId }, errors: {} };
 }
 
 /** What the form calls the fields with these keys, in the order that it shows them. */

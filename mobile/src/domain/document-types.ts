@@ -43,6 +43,16 @@ export const TYPE_LABELS: Record<DocumentType, string> = {
   medical: 'Medical',
 };
 
+/** For where there is room for one word only. */
+export const SHORT_TYPE_LABELS: Record<DocumentType, string> = {
+  receipt_bill: 'Receipt',
+  warranty_invoice: 'Warranty',
+  ticket: 'Ticket',
+  delivery: 'Delivery',
+  personal: 'Personal',
+  medical: 'Medical',
+};
+
 /** The fields that each type has, in the order that the form and the detail page show them. */
 export const TYPE_FIELDS: Record<DocumentType, TypeField[]> = {
   receipt_bill: [
@@ -78,6 +88,15 @@ export const TYPE_FIELDS: Record<DocumentType, TypeField[]> = {
   ],
 };
 
+export function fieldOf(type: DocumentType, key: TypeField['key']): TypeField | undefined {
+  return TYPE_FIELDS[type].find((field) => field.key === key);
+}
+
 export function typeHasField(type: DocumentType, key: TypeField['key']): boolean {
-  return TYPE_FIELDS[type].some((field) => field.key === key);
+  return fieldOf(type, key) !== undefined;
+}
+
+/** A value survives a change of type only where it goes on meaning the same. */
+export function carriesOver(key: TypeField['key'], from: DocumentType, to: DocumentType): boolean {
+  return typeHasField(from, key) && fieldOf(from, key)?.meaning === fieldOf(to, key)?.meaning;
 }

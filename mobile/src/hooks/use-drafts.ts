@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { LIMITS } from '@/constants/limits';
 import { listUnfinishedDrafts, readDraft } from '@/db/drafts';
-import { blankForm } from '@/domain/document-form';
+import { countNeedingDetails } from '@/db/needs-details';
+import { blankForm, type DocumentForm } from '@/domain/document-form';
 import type { Draft } from '@/domain/draft';
-import { UserError } from '@/domain/errors/user-error';
+import { errorMessage, UserError } from '@/domain/errors/user-error';
 import { useAction } from './use-action';
 import { useApp, useSetting } from './use-app';
 import { useRead } from './use-database';
@@ -20,6 +22,10 @@ export function useUnfinishedDrafts(): Draft[] {
   return useRead(['draft', 'unfinished'], listUnfinishedDrafts).data ?? [];
 }
 
+export function useCountNeedingDetails(): number {
+  return useRead(['library', 'needing details'], countNeedingDetails).data ?? 0;
+}
+
 /** Returns a function that opens the form on a saved document. */
 export function useStartEdit(): (documentId: string) => void {
   const { library } = useApp();
@@ -30,13 +36,36 @@ export function useStartEdit(): (documentId: string) => void {
   }).run;
 }
 
-/** Returns a function that opens the camera on a new document. */
-export function useStartCapture(folderId: string | null = null): () => void {
+/** Returns a function that opens the camera on a new document, which starts with the given form. */
+export function useStartCaptureWith(): (form: DocumentForm) => void {
   const { library } = useApp();
+  const navigation = useNavigation();
+  return useAction(async (form: DocumentForm) => {
+    const draftId = await library.drafts.startNew(form);
+    navigation.navigate('Capture', { draftId, fromForm: false });
+  }).run;
+}
+
+export function useStartCapture(folderId: string | null = null): () => void {
+  const startCapture = useStartCaptureWith();
+  const currency = useSetting('defaultCurrency');
+  return () => startCapture(blankForm(currency, folderId));
+}
+
+/** Returns a function that starts from the gallery, and so never asks for the camera. */
+export function useStartFromGallery(folderId: string | null): () => void {
+  const { library, scanner, services, toasts } = useApp();
   const navigation = useNavigation();
   const currency = useSetting('defaultCurrency');
   return useAction(async () => {
+    // The draft comes first, in case Android closes the app behind the picker.
     const draftId = await library.drafts.startNew(blankForm(currency, folderId));
-    navigation.navigate('Capture', { draftId, fromForm: false });
+    const uris = await services.gallery.pick(LIMITS.photosPerPile);
+    if (uris.length === 0) return;
+
+    const isPile = uris.length > 1;
+    await library.draftPages.setPile(draftId, isPile);
+    scanner.addPhotos(draftId, uris).catch((error: unknown) => toasts.show(errorMessage(error)));
+    navigation.navigate(isPile ? 'Pile' : 'DocumentForm', { draftId });
   }).run;
 }

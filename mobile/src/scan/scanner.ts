@@ -1,79 +1,118 @@
-import pLimit from 'p-limit';
-import { listDrafts } from '@/db/drafts';
+import pLimit, { type LimitFunction } from 'p-limit';
+import { createStore } from 'zustand/vanilla';
 import type { Database } from '@/db/database';
+import { listDrafts, readDraft } from '@/db/drafts';
 import type { Library } from '@/documents/library';
-import { type Adjustment, NO_ADJUSTMENT } from '@/domain/adjustment';
-import type { DraftPage } from '@/domain/draft';
-import { type JpegFormat, PAGE_FORMAT } from '@/domain/image';
-import { isStorageFull, UserError } from '@/domain/errors/user-error';
-import type { Imaging } from '@/services/imaging';
-import type { PageFiles, TemporaryFiles } from '@/services/storage';
-import { findPage, SAMPLE_EDGE } from './finder/find-page';
+import { type Adjustment, isSameAdjustment } from '@/domain/adjustment';
+import { countPages, type DraftPage, fileNamesOf, keyOf } from '@/domain/draft';
+import { addWaitingPhotos } from './add-waiting-photos';
+import { createPageRenderer, type RendererServices } from './page-renderer';
 
-const PREVIEW_FORMAT: JpegFormat = { longestEdge: 1100, quality: 0.8 };
-
-interface Dependencies {
+interface Dependencies extends RendererServices {
   db: Database;
   library: Library;
-  imaging: Imaging;
-  files: PageFiles;
-  temporaryFiles: TemporaryFiles;
 }
 
-/** Turns photos into a draft's pages. */
-export function createScanner({ db, library, imaging, files, temporaryFiles }: Dependencies) {
-  const enqueue = pLimit(1);
+type Change = (page: DraftPage) => Adjustment;
 
-  function readPhoto({ photo }: DraftPage): Promise<Uint8Array> {
-    if (!photo) throw new UserError('cannot_adjust');
-    return files.read(photo.fileName);
+/** Turns photos into a draft's pages, and adjusts them, while the user carries on. */
+export function createScanner({ db, library, ...services }: Dependencies) {
+  const { draftPages, pageStore } = library;
+  const { render, remake, crop } = createPageRenderer(services, pageStore);
+  const queues = new Map<string, { add: LimitFunction; adjust: LimitFunction }>();
+  /** By draft, while several of its pages are being made afresh. */
+  const adjusting = createStore<Partial<Record<string, { done: number; total: number }>>>(
+    () => ({}),
+  );
+
+  const read = (draftId: string) => db.read((sql) => readDraft(sql, draftId));
+
+  /** Each draft has its own, so that a new receipt does not wait behind a whole pile. */
+  function queuesOf(draftId: string) {
+    const own = queues.get(draftId) ?? { add: pLimit(1), adjust: pLimit(1) };
+    queues.set(draftId, own);
+    return own;
   }
 
-  async function adjust(draftId: string, page: DraftPage, adjustment: Adjustment): Promise<void> {
-    const image = await imaging.render(await readPhoto(page), adjustment, PAGE_FORMAT);
-    await library.draftPages.replace(draftId, page, image, adjustment);
-  }
+  const finishAdding = (draftId: string) =>
+    queuesOf(draftId).add(() => addWaitingPhotos({ db, library, crop }, draftId));
+  const finishAdjusting = (draftId: string) => queuesOf(draftId).adjust(() => undefined);
 
-  async function addPhoto(draftId: string, uri: string): Promise<void> {
-    const page = await library.draftPages.add(draftId, uri);
+  /** The pages change together or not at all, so a kill never leaves half of them turned. */
+  async function remakePages(
+    draftId: string,
+    change: Change,
+    isChosen: (page: DraftPage) => boolean,
+  ): Promise<void> {
+    const draft = await read(draftId);
+    const pages = (draft?.pages ?? [])
+      .filter(isChosen)
+      .filter((page) => !isSameAdjustment(page.adjustment, change(page)));
+    const remade: DraftPage[] = [];
     try {
-      const corners = findPage(await imaging.sample(await readPhoto(page), SAMPLE_EDGE));
-      if (corners) await adjust(draftId, page, { ...NO_ADJUSTMENT, corners });
-    } catch {
-      // The plain photo is in the draft already, and stays there as the page.
-    }
-  }
-
-  /** One image that cannot be added does not stop the rest. The error says how many were left out. */
-  async function addPhotos(draftId: string, uris: string[]): Promise<void> {
-    const failures: unknown[] = [];
-    for (const uri of uris) {
-      if (failures.some(isStorageFull)) {
-        failures.push(failures.at(-1));
-        await temporaryFiles.discard(uri);
-      } else {
-        await addPhoto(draftId, uri).catch((error: unknown) => failures.push(error));
+      for (const page of pages) {
+        if (pages.length > 1)
+          adjusting.setState({ [draftId]: { done: remade.length, total: pages.length } });
+        remade.push(await remake(page, change(page)));
       }
+      await draftPages.replace(draftId, remade);
+    } catch (error) {
+      await pageStore.release(fileNamesOf(remade));
+      throw error;
+    } finally {
+      adjusting.setState({ [draftId]: undefined });
     }
-    if (failures.length === 0) return;
-    if (uris.length === 1) throw failures[0];
-    const code = failures.some(isStorageFull) ? 'no_room_for_images' : 'some_images_unreadable';
-    throw new UserError(code, { failed: failures.length, total: uris.length });
   }
 
   return {
-    adjust,
-    addPhotos: (draftId: string, uris: string[]) => enqueue(addPhotos, draftId, uris),
-    /** Resolves once every photo handed over so far has become a page. */
-    finishAdding: () => enqueue(() => undefined),
+    adjusting,
+    finishAdjusting,
+    preview: render,
 
-    preview: async (page: DraftPage, adjustment: Adjustment) =>
-      imaging.render(await readPhoto(page), adjustment, PREVIEW_FORMAT),
+    async addPhotos(draftId: string, uris: string[]): Promise<void> {
+      await draftPages.queue(draftId, uris);
+      await finishAdding(draftId);
+    },
+
+    adjustPage: (draftId: string, key: string, change: Change) =>
+      queuesOf(draftId).adjust(() => remakePages(draftId, change, (page) => keyOf(page) === key)),
+
+    /** Those that are still waiting to be added are included. */
+    adjustAllPages: (draftId: string, change: Change) =>
+      queuesOf(draftId).adjust(async () => {
+        await finishAdding(draftId);
+        await remakePages(draftId, change, ({ photo }) => photo !== null);
+      }),
+
+    /** Resolves once the draft's pages are all there. Saving without one must be the user's choice. */
+    async finishPages(draftId: string): Promise<void> {
+      const before = await read(draftId);
+      await finishAdding(draftId);
+      await finishAdjusting(draftId);
+      const after = await read(draftId);
+      if (before && after && countPages(after) < countPages(before))
+        throw new UserError('page_left_out');
+    },
+
+    /** The temporary files that a sweep must leave. */
+    async listWaitingPhotos(): Promise<string[]> {
+      const all = await db.read(listDrafts);
+      return all.flatMap(({ waitingPhotos }) => waitingPhotos.map(({ uri }) => uri));
+    },
 
     /** For photos chosen while Android had closed the app: their draft was marked as the latest. */
-    async addToLatestDraft(uris: string[]): Promise<void> {
+    async queueForLatestDraft(uris: string[]): Promise<void> {
       const [draft] = await db.read(listDrafts);
-      if (draft) await enqueue(addPhotos, draft.id, uris);
+      if (draft && uris.length > 0) await draftPages.queue(draft.id, uris);
+    },
+
+    /** Carries on with the photos that were waiting when the app last closed. */
+    async resume(): Promise<void> {
+      const interrupted = (await db.read(listDrafts)).filter(
+        ({ waitingPhotos, savedCount }) => waitingPhotos.length > 0 || savedCount !== null,
+      );
+      for (const { id } of interrupted) await draftPages.recordInterruption(id);
+      await Promise.all(interrupted.map(({ id }) => finishAdding(id)));
     },
   };
 }

@@ -1,9 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AdjustedPreview } from '@/components/adjust/adjusted-preview';
 import { CornerEditor } from '@/components/adjust/corner-editor';
+import { PageProgress } from '@/components/capture/page-progress';
 import { ActionStrip } from '@/components/ui/actions';
 import { AlwaysDark } from '@/components/ui/always-dark';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/field';
 import { LeaveGuard } from '@/components/ui/leave-guard';
@@ -11,14 +14,16 @@ import { Measured } from '@/components/ui/measured';
 import { PendingScreen } from '@/components/ui/pending-screen';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { SegmentedChoice } from '@/components/ui/segmented-choice';
+import { SPACE } from '@/constants/layout';
 import {
   type Adjustment,
   type PageFilter,
+  isSameAdjustment,
   moveCorner,
   turnedClockwise,
   WHOLE_PHOTO,
 } from '@/domain/adjustment';
-import type { DraftPage } from '@/domain/draft';
+import { countPages, type Draft, type DraftPage, keyOf } from '@/domain/draft';
 import { useAttempt } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useDraft } from '@/hooks/use-drafts';
@@ -38,8 +43,8 @@ export function AdjustPageScreen({ route }: StaticScreenProps<{ draftId: string;
   const page = draft.data?.pages[index];
   return (
     <AlwaysDark>
-      {page ? (
-        <AdjustPage draftId={draftId} page={page} />
+      {draft.data && page ? (
+        <AdjustPage draft={draft.data} page={page} />
       ) : (
         <PendingScreen title={TITLE} query={draft} />
       )}
@@ -47,21 +52,27 @@ export function AdjustPageScreen({ route }: StaticScreenProps<{ draftId: string;
   );
 }
 
-function AdjustPage({ draftId, page }: { draftId: string; page: DraftPage }) {
+function AdjustPage({ draft, page }: { draft: Draft; page: DraftPage }) {
   const { scanner } = useApp();
   const finish = useFinishScreen();
   const [adjustment, setAdjustment] = useState(page.adjustment);
   const [showing, setShowing] = useState<'corners' | 'result'>('corners');
-  const changed = JSON.stringify(adjustment) !== JSON.stringify(page.adjustment);
+  const changed = !isSameAdjustment(adjustment, page.adjustment);
   const { photo } = page;
 
   function change(changes: Partial<Adjustment>, show: typeof showing) {
     setAdjustment({ ...adjustment, ...changes });
     setShowing(show);
+    apply.clearError();
   }
 
-  const apply = useAttempt(async () => {
-    if (changed) await scanner.adjust(draftId, page, adjustment);
+  const key = keyOf(page);
+  const withThisFilter = (other: DraftPage) =>
+    keyOf(other) === key ? adjustment : { ...other.adjustment, filter: adjustment.filter };
+
+  const apply = useAttempt(async (to: 'this page' | 'all pages') => {
+    if (to === 'all pages') await scanner.adjustAllPages(draft.id, withThisFilter);
+    else if (changed) await scanner.adjustPage(draft.id, key, () => adjustment);
     finish();
   });
 
@@ -90,8 +101,17 @@ function AdjustPage({ draftId, page }: { draftId: string; page: DraftPage }) {
         value={adjustment.filter}
         onChange={(filter) => change({ filter }, 'result')}
       />
+      {countPages(draft) > 1 && (
+        <Button
+          kind="link"
+          label="Use this filter on all pages"
+          disabled={apply.busy}
+          onPress={() => apply.run('all pages')}
+        />
+      )}
+      {apply.busy && <PageProgress draft={draft} />}
       <ErrorText>{apply.error}</ErrorText>
-      <Button label="Done" busy={apply.busy} onPress={apply.run} />
+      <Button label="Done" busy={apply.busy} onPress={() => apply.run('this page')} />
     </>
   );
 
@@ -99,9 +119,18 @@ function AdjustPage({ draftId, page }: { draftId: string; page: DraftPage }) {
     <PushedScreen title={TITLE} footer={footer}>
       <LeaveGuard
         when={changed}
+        busy={apply.busy}
         title="Discard these adjustments?"
         message="The page will stay as it was."
       />
+      {page.keptPhoto?.isWhole === false && (
+        <View style={styles.note}>
+          <Banner
+            kind="tip"
+            message="The uncropped photo is not on this phone, so an earlier crop or filter cannot be undone."
+          />
+        </View>
+      )}
       {showing === 'corners' && photo ? (
         <Measured>
           {(room) => (
@@ -109,9 +138,10 @@ function AdjustPage({ draftId, page }: { draftId: string; page: DraftPage }) {
               photo={photo}
               room={room}
               corners={adjustment.corners}
-              onMoveCorner={(index, by) =>
-                setAdjustment((current) => moveCorner(current, index, by))
-              }
+              onMoveCorner={(index, by) => {
+                setAdjustment((current) => moveCorner(current, index, by));
+                if (apply.error) apply.clearError();
+              }}
             />
           )}
         </Measured>
@@ -121,3 +151,7 @@ function AdjustPage({ draftId, page }: { draftId: string; page: DraftPage }) {
     </PushedScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { paddingTop: SPACE.s },
+});

@@ -1,9 +1,4 @@
-import {
-  StackActions,
-  type StaticScreenProps,
-  useIsFocused,
-  useNavigation,
-} from '@react-navigation/native';
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { impactAsync } from 'expo-haptics';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,21 +6,25 @@ import { CameraStage } from '@/components/capture/camera-stage';
 import { CaptureControls } from '@/components/capture/capture-controls';
 import { CapturedStrip } from '@/components/capture/captured-strip';
 import { CropReview } from '@/components/capture/crop-review';
+import { SavingOptions } from '@/components/capture/saving-options';
 import { DraftGuard } from '@/components/form/draft-guard';
 import { AlwaysDark } from '@/components/ui/always-dark';
 import { ErrorBanner } from '@/components/ui/banner';
+import { BottomBar } from '@/components/ui/bottom-bar';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/layout';
 import { PendingScreen } from '@/components/ui/pending-screen';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { SPACE } from '@/constants/layout';
 import { LIMITS } from '@/constants/limits';
-import type { Draft } from '@/domain/draft';
-import { useAttempt } from '@/hooks/use-action';
+import { countPages, type Draft } from '@/domain/draft';
+import { useAddPhotos } from '@/hooks/use-add-photos';
 import { useApp } from '@/hooks/use-app';
 import { useDraft } from '@/hooks/use-drafts';
+import { useSaveForLater } from '@/hooks/use-save-for-later';
 import type { Shutter } from '@/services/photos';
 
+/** With `fromForm`, it was opened to add to a form or a pile, and leads back there. */
 export function CaptureScreen({
   route,
 }: StaticScreenProps<{ draftId: string; fromForm: boolean }>) {
@@ -42,39 +41,42 @@ export function CaptureScreen({
 }
 
 function Capture({ draft, fromForm }: { draft: Draft; fromForm: boolean }) {
-  const { scanner, library, services } = useApp();
+  const { library, services } = useApp();
   const navigation = useNavigation();
-  const inFront = useIsFocused();
   const shutter = useRef<Shutter>(null);
   const [cameraReady, setCameraReady] = useState(false);
   const [torch, setTorch] = useState(false);
-  const { id: draftId, pages } = draft;
-  const room = LIMITS.pagesPerDocument - pages.length;
+  const [openedIndex, setOpenedIndex] = useState<number | null>(null);
+  const add = useAddPhotos(draft.id);
+  const save = useSaveForLater(draft);
 
-  const [pagesSeen, setPagesSeen] = useState(pages.length);
-  if (pagesSeen > pages.length) setPagesSeen(pages.length);
-  const unseen = pages[pagesSeen];
+  const count = countPages(draft);
+  const limit = draft.isPile ? LIMITS.photosPerPile : LIMITS.pagesPerDocument;
+  // Picking more than one document can hold makes a pile.
+  const galleryLimit = fromForm ? limit : LIMITS.photosPerPile;
+  const reviewed = openedIndex !== null && openedIndex < count ? openedIndex : null;
+  const showCamera = () => setOpenedIndex(null);
 
   async function takePhoto(): Promise<string[]> {
     void impactAsync();
+    showCamera();
     return shutter.current ? [await shutter.current.takePhoto()] : [];
   }
 
   async function pickPhotos(): Promise<string[]> {
     // Android may close the app behind the picker, and the next launch must know whose photos these are.
-    await library.drafts.markAsLatest(draftId);
-    return services.gallery.pick(room);
+    await library.drafts.markAsLatest(draft.id);
+    const uris = await services.gallery.pick(galleryLimit - count);
+    if (uris.length > 0) setOpenedIndex(count);
+    return uris;
   }
 
-  const add = useAttempt(async (getPhotos: () => Promise<string[]>) => {
-    setPagesSeen(pages.length);
-    await scanner.addPhotos(draftId, await getPhotos());
-  });
-  const adjust = (index: number) => navigation.navigate('AdjustPage', { draftId, index });
   const finish = () =>
     fromForm
       ? navigation.goBack()
-      : navigation.dispatch(StackActions.replace('DocumentForm', { draftId }));
+      : navigation.dispatch(
+          StackActions.replace(draft.isPile ? 'Pile' : 'DocumentForm', { draftId: draft.id }),
+        );
 
   const torchButton = cameraReady && (
     <IconButton
@@ -88,36 +90,46 @@ function Capture({ draft, fromForm }: { draft: Draft; fromForm: boolean }) {
 
   return (
     <PushedScreen title="Capture" actions={torchButton}>
-      {!fromForm && <DraftGuard draft={draft} />}
-      <Column grow style={styles.body}>
+      {!fromForm && <DraftGuard draft={draft} saving={save.busy} />}
+      <Column grow style={[styles.body, save.busy && styles.frozen]}>
         <CameraStage shutterRef={shutter} torch={torch} onReadyChange={setCameraReady}>
-          {unseen && inFront && !add.busy && (
-            <CropReview
-              draftId={draftId}
-              draftPage={unseen}
-              index={pagesSeen}
-              onAdjust={() => adjust(pagesSeen)}
-
-              onSeen={() => setPagesSeen(pagesSeen + 1)}
-            />
-          )}
+          {reviewed !== null && <CropReview draft={draft} index={reviewed} />}
         </CameraStage>
         <ErrorBanner message={add.error} />
-        <CapturedStrip pages={pages} onOpen={adjust} />
-        <CaptureControls
-          busy={add.busy}
-          hasRoom={room > 0}
-          cameraReady={cameraReady}
-          finishLabel={pages.length > 0 ? finishLabel : null}
-          onPick={() => add.run(pickPhotos)}
-          onShoot={() => add.run(takePhoto)}
-          onFinish={finish}
-        />
+        <BottomBar style={styles.bar}>
+          <CapturedStrip
+            draft={draft}
+            limit={limit}
+            chosenIndex={reviewed}
+            onChoose={setOpenedIndex}
+          />
+          {!fromForm && (
+            <SavingOptions
+              draft={draft}
+              canSave={count > 0 && !add.busy}
+              saving={save.busy}
+              onSave={save.run}
+            />
+          )}
+          <CaptureControls
+            busy={add.busy}
+            canPick={count < galleryLimit}
+            canShoot={count < limit && cameraReady}
+            finishLabel={count > 0 ? finishLabel : null}
+            onPick={() => add.run(pickPhotos)}
+            onShoot={() => add.run(takePhoto)}
+            onFinish={finish}
+            onShowCamera={reviewed === null ? undefined : showCamera}
+          />
+        </BottomBar>
       </Column>
     </PushedScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { paddingVertical: SPACE.s },
+  body: { paddingTop: SPACE.s },
+  bar: { gap: SPACE.xs },
+  // A photo taken now would find its draft gone.
+  frozen: { pointerEvents: 'none' },
 });

@@ -1,100 +1,94 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
-import { DraftGuard } from '@/components/form/draft-guard';
+import { PageProgress } from '@/components/capture/page-progress';
 import { FilingFields } from '@/components/form/filing-fields';
-import { PageStrip } from '@/components/form/page-strip';
+import { NameField } from '@/components/form/name-field';
+import { PageBar } from '@/components/form/page-bar';
+import { PinnedPage } from '@/components/form/pinned-page';
+import { SaveButtons } from '@/components/form/save-buttons';
 import { TypeFields } from '@/components/form/type-fields';
 import { TypeGrid } from '@/components/form/type-grid';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Dialog } from '@/components/ui/dialog';
-import { ErrorText } from '@/components/ui/field';
-import { useOverlays } from '@/components/ui/overlay-host';
 import { PendingScreen } from '@/components/ui/pending-screen';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
-import { TextField } from '@/components/ui/text-field';
-import { changeType, labelsOfFields } from '@/domain/document-form';
-import { TYPE_LABELS } from '@/domain/document-types';
-import type { Draft } from '@/domain/draft';
-import { useAttempt } from '@/hooks/use-action';
+import { changeType } from '@/domain/document-form';
+import { countPages, type Draft } from '@/domain/draft';
+import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useDocumentForm } from '@/hooks/use-document-form';
-import { useDraft } from '@/hooks/use-drafts';
+import { useCountNeedingDetails, useDraft } from '@/hooks/use-drafts';
 
 export function DocumentFormScreen({ route }: StaticScreenProps<{ draftId: string }>) {
   const draft = useDraft(route.params.draftId);
+  const needingDetails = useCountNeedingDetails();
   return draft.data ? (
-    <DraftForm draft={draft.data} />
+    <DraftForm draft={draft.data} needingDetails={needingDetails} />
   ) : (
     <PendingScreen title="Document" query={draft} />
   );
 }
 
-function DraftForm({ draft }: { draft: Draft }) {
-  const { library, scanner } = useApp();
+function DraftForm({ draft, needingDetails }: { draft: Draft; needingDetails: number }) {
+  const { drafts } = useApp().library;
   const navigation = useNavigation();
-  const overlays = useOverlays();
   const { form, errors, hasTyping, change, check } = useDocumentForm(draft);
   const nameInput = useRef<TextInput>(null);
   const amountInput = useRef<TextInput>(null);
+  const [chosenIndex, setChosenIndex] = useState(0);
+  const pageIndex = Math.min(chosenIndex, countPages(draft) - 1);
+  const savedForLater = draft.original?.needsDetails ? draft.original : null;
+  const hasNext = savedForLater !== null && needingDetails > 1;
 
-  async function saveAndOpen() {
-    await scanner.finishAdding();
-    await library.drafts.save(draft.id, form);
-    navigation.dispatch(StackActions.popTo('DocumentDetail', { id: draft.id }));
-  }
-  const save = useAttempt(saveAndOpen);
+  // Whatever was typed stays in the skipped draft, which Home offers again.
+  const skip = useAction(async () => {
+    const draftId = await drafts.startNextNeedingDetails(draft.id, null);
+    if (draftId) navigation.dispatch(StackActions.replace('DocumentForm', { draftId }));
+  });
 
-  function submit() {
+  function checkAndFocus(): boolean {
     const found = check();
-    if (found.name) return nameInput.current?.focus();
-    if (found.amount) return amountInput.current?.focus();
-    if (Object.keys(found).length > 0) return;
-    if (form.hiddenFields.length === 0) return save.run();
-
-    const unused = form.hiddenFields.map(({ label }) => label).join(', ');
-    overlays.show(
-      <Dialog
-        title="Clear the unused details?"
-        message={`${TYPE_LABELS[form.type]} does not use these, so saving clears them: ${unused}.`}
-        confirmLabel="Clear and save"
-        onConfirm={saveAndOpen}
-      />,
-    );
+    if (found.name) nameInput.current?.focus();
+    else if (found.amount) amountInput.current?.focus();
+    return Object.keys(found).length === 0;
   }
 
   const section = { form, errors, onChange: change };
-  const toCheck = labelsOfFields(form.type, Object.keys(errors));
-  const footer = (
-    <>
-      <ErrorText>
-        {toCheck.length > 0 ? `Check before saving: ${toCheck.join(', ')}.` : save.error}
-      </ErrorText>
-      <Button label="Save" busy={save.busy} onPress={submit} />
-    </>
-  );
+  const title = draft.original ? 'Edit document' : 'New document';
 
   return (
-    <PushedScreen title={draft.original ? 'Edit document' : 'New document'} footer={footer}>
-      <DraftGuard draft={draft} hasTyping={hasTyping} />
+    <PushedScreen
+      title={hasNext ? `${needingDetails} need details` : title}
+      actions={hasNext && <Button kind="link" label="Skip" onPress={skip.run} />}
+      footer={
+        <SaveButtons
+          draft={draft}
+          form={form}
+          errors={errors}
+          hasTyping={hasTyping}
+          hasNext={hasNext}
+          onCheck={checkAndFocus}
+        />
+      }
+    >
+      {pageIndex >= 0 && <PinnedPage page={draft.pages[pageIndex]?.page} number={pageIndex + 1} />}
       <ScrollBody>
-        <PageStrip draft={draft} />
+        <PageBar draft={draft} index={pageIndex} onIndexChange={setChosenIndex} />
+        <PageProgress draft={draft} />
         <Card>
-          <TextField
+          <NameField
+            {...section}
             ref={nameInput}
-            label="Name"
-            placeholder="What is this document?"
-            autoFocus={form.name === ''}
-            returnKeyType="next"
-            value={form.name}
-            error={errors.name}
-            onChangeText={(name) => change({ name })}
-            onSubmitEditing={() => amountInput.current?.focus()}
+            madeUpName={savedForLater?.form.name}
+            onNext={() => amountInput.current?.focus()}
           />
-          <TypeGrid value={form.type} onChange={(type) => change(changeType(form, type))} />
-          <TypeFields {...section} amountRef={amountInput} />
+          <TypeGrid
+            value={form.type}
+            onChange={(type) => change({ ...changeType(form, type), typeChosen: true })}
+          />
+          <TypeFields {...section} documentId={draft.id} amountRef={amountInput} />
         </Card>
         <Card>
           <FilingFields {...section} />

@@ -1,5 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 import type { Jpeg, JpegFormat } from '@/domain/image';
+import type { Band } from '@/domain/long-image';
 
 export interface Shutter {
   /** Resolves to the address of a temporary photo. Call it after `onReady`, one at a time. */
@@ -28,6 +29,6 @@ export interface Gallery {
 }
 
 export interface ImageCompressor {
-  /** Encodes any image afresh: upright, and with no position or other EXIF data. */
-  toJpeg(uri: string, format: JpegFormat): Promise<Jpeg>;
+  /** Encodes any image, or one band of it, afresh: upright, and with no position or other EXIF data. */
+  toJpeg(uri: string, format: JpegFormat, band?: Band): Promise<Jpeg>;
 }

@@ -1,4 +1,5 @@
 import { shrinkToFit, type Size } from '@/domain/image';
+import { rowsOf } from '@/domain/long-image';
 import type { ImageCompressor } from '@/services/photos';
 import type { FakeDisk } from './fake-disk';
 
@@ -18,9 +19,9 @@ export function readFakeImage(bytes: Uint8Array): FakeImage {
 
 export function createFakeCompressor(disk: FakeDisk): ImageCompressor {
   return {
-    async toJpeg(uri, { longestEdge }) {
+    async toJpeg(uri, { longestEdge }, band) {
       const image = readFakeImage(disk.readUri(uri));
-      const size = shrinkToFit(image, longestEdge);
+      const size = shrinkToFit({ ...image, ...(band && rowsOf(band, image)) }, longestEdge);
       return { ...size, bytes: fakeImage(image.shows, size) };
     },
   };

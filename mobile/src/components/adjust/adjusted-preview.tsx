@@ -1,35 +1,42 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import type { Adjustment } from '@/domain/adjustment';
-import type { DraftPage } from '@/domain/draft';
+import { type DraftPage, keyOf } from '@/domain/draft';
 import { useApp } from '@/hooks/use-app';
-import { JpegImage } from '../document/page-image';
+import { usePreviewFile } from '@/hooks/use-preview-file';
+import { PrivateImage } from '../document/page-image';
 import { Column } from '../ui/layout';
 import { Loaded } from '../ui/loaded';
+import { Measured } from '../ui/measured';
+import { Zoomable } from '../ui/zoomable';
 
 interface Props {
   page: DraftPage;
   adjustment: Adjustment;
 }
 
-/** The page as it would be saved. The last one stays, dimmed, while the next is drawn. */
+/** The very pixels that would be saved. The last ones stay, dimmed, while the next are drawn. */
 export function AdjustedPreview({ page, adjustment }: Props) {
   const { scanner } = useApp();
-  const preview = useQuery({
-    queryKey: ['preview', page.page.id, adjustment],
-    queryFn: () => scanner.preview(page, adjustment),
-    placeholderData: keepPreviousData,
-  });
+  const preview = usePreviewFile(['adjusted', keyOf(page), adjustment], () =>
+    scanner.preview(page, adjustment),
+  );
   return (
     <Column grow style={[styles.stage, preview.isPlaceholderData && styles.outdated]}>
       <Loaded query={preview}>
-        {(jpeg) => (
-          <JpegImage
-            jpeg={jpeg}
-            accessibilityLabel="The page as it will be saved"
-            style={styles.page}
-          />
+        {({ uri }) => (
+          <Measured>
+            {(size) => (
+              <Zoomable size={size}>
+                <PrivateImage
+                  uri={uri}
+                  accessibilityLabel="The page as it will be saved"
+                  allowDownscaling={false}
+                  style={size}
+                />
+              </Zoomable>
+            )}
+          </Measured>
         )}
       </Loaded>
     </Column>
@@ -37,7 +44,6 @@ export function AdjustedPreview({ page, adjustment }: Props) {
 }
 
 const styles = StyleSheet.create({
-  stage: { justifyContent: 'center', paddingVertical: SPACE.m },
+  stage: { justifyContent: 'center', paddingVertical: SPACE.s },
   outdated: { opacity: 0.5 },
-  page: { flex: 1 },
 });

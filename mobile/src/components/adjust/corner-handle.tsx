@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { RADIUS, TOUCH_TARGET } from '@/constants/layout';
 import { tint } from '@/constants/themes';
@@ -12,12 +12,27 @@ const NUDGES = [
   { name: 'down', label: 'Move down', right: 0, down: NUDGE },
 ];
 
+type OnMove = (right: number, down: number) => void;
+
+/** What a screen reader offers in place of dragging. */
+export function nudgeActions(
+  onMove: OnMove,
+): Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+  return {
+    accessibilityActions: NUDGES.map(({ name, label }) => ({ name, label })),
+    onAccessibilityAction: ({ nativeEvent }) => {
+      const nudge = NUDGES.find(({ name }) => name === nativeEvent.actionName);
+      if (nudge) onMove(nudge.right, nudge.down);
+    },
+  };
+}
+
 interface Props {
   label: string;
   left: number;
   top: number;
-  onMove: (right: number, down: number) => void;
-  onHoldChange: (held: boolean) => void;
+  onMove: OnMove;
+  onHoldChange?: (held: boolean) => void;
 }
 
 export function CornerHandle({ label, left, top, onMove, onHoldChange }: Props) {
@@ -25,9 +40,9 @@ export function CornerHandle({ label, left, top, onMove, onHoldChange }: Props) 
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
-    .onBegin(() => onHoldChange(true))
+    .onBegin(() => onHoldChange?.(true))
     .onChange(({ changeX, changeY }) => onMove(changeX, changeY))
-    .onFinalize(() => onHoldChange(false));
+    .onFinalize(() => onHoldChange?.(false));
 
   return (
     <GestureDetector gesture={drag}>
@@ -35,11 +50,7 @@ export function CornerHandle({ label, left, top, onMove, onHoldChange }: Props) 
         accessible
         role="button"
         aria-label={label}
-        accessibilityActions={NUDGES.map(({ name, label: spoken }) => ({ name, label: spoken }))}
-        onAccessibilityAction={({ nativeEvent }) => {
-          const nudge = NUDGES.find(({ name }) => name === nativeEvent.actionName);
-          if (nudge) onMove(nudge.right, nudge.down);
-        }}
+        {...nudgeActions(onMove)}
         style={[styles.target, { left, top }]}
       >
         <View

@@ -8,44 +8,48 @@ import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
 interface Props {
+  /** The camera or the gallery has yet to hand its photos over. */
   busy: boolean;
-  hasRoom: boolean;
-  cameraReady: boolean;
+  canPick: boolean;
+  canShoot: boolean;
   /** Null until there is a page to go on with. */
   finishLabel: string | null;
   onPick: () => void;
   onShoot: () => void;
   onFinish: () => void;
+  /** Given while a page lies over the viewfinder. The shutter then leads back to it. */
+  onShowCamera?: () => void;
 }
 
 export function CaptureControls({
   busy,
-  hasRoom,
-  cameraReady,
+  canPick,
+  canShoot,
   finishLabel,
   onPick,
   onShoot,
   onFinish,
+  onShowCamera,
 }: Props) {
   const colours = useColours();
-  const canAdd = hasRoom && !busy;
   return (
     <Row gap={SPACE.m} style={styles.controls}>
-      <Touchable disabled={!canAdd} onPress={onPick} style={[styles.side, styles.gallery]}>
+      <Touchable disabled={busy || !canPick} onPress={onPick} style={[styles.side, styles.gallery]}>
         <Icon name="images-outline" size={26} />
         <Text kind="meta" centred tight>
           Pick from gallery
         </Text>
       </Touchable>
       <Touchable
-        aria-label="Take photo"
+        aria-label={onShowCamera ? 'Show the camera' : 'Take photo'}
         aria-busy={busy}
-        disabled={!canAdd || !cameraReady}
-        onPress={onShoot}
+        disabled={busy || !(onShowCamera ?? canShoot)}
+        onPress={onShowCamera ?? onShoot}
         style={[styles.ring, { borderColor: colours.text }]}
       >
         <View style={[styles.shutter, { backgroundColor: colours.accent }]}>
           {busy && <ActivityIndicator color={colours.onAccent} />}
+          {!busy && onShowCamera && <Icon name="camera" size={28} tone="onAccent" />}
         </View>
       </Touchable>
       <View style={styles.side}>

@@ -1,55 +1,49 @@
-import { useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
-import { LIMITS } from '@/constants/limits';
-import type { DraftPage } from '@/domain/draft';
-import { countOf } from '@/domain/numbers';
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/layout';
+import { countPages } from '@/domain/draft';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { PageImage } from '../document/page-image';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
-import { Touchable } from '../ui/touchable';
+import { PageProgress } from './page-progress';
+import { PageThumbnails, THUMBNAIL_HEIGHT } from './page-thumbnails';
 
-const THUMBNAIL_HEIGHT = 56;
-
-interface Props {
-  pages: DraftPage[];
-  onOpen: (index: number) => void;
-}
-
-export function CapturedStrip({ pages, onOpen }: Props) {
-  const scroller = useRef<ScrollView>(null);
-  useAnnouncement(countOf(pages.length, 'page'));
-  const full = pages.length === LIMITS.pagesPerDocument;
+export function CapturedStrip({
+  limit,
+  ...thumbnails
+}: ComponentProps<typeof PageThumbnails> & { limit: number }) {
+  const count = countPages(thumbnails.draft);
+  const tally = `${count} of ${limit}`;
+  const isFull = count >= limit;
+  useAnnouncement(tally);
   return (
     <Row style={styles.strip}>
-      <ScrollView
-        ref={scroller}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.pages}
-        onContentSizeChange={() => scroller.current?.scrollToEnd()}
-      >
-        {pages.map(({ page }, index) => (
-          <Touchable
-            key={page.id}
-            aria-label={`Adjust page ${index + 1}`}
-            onPress={() => onOpen(index)}
-          >
-            <PageImage thumbnail fileName={page.fileName} style={styles.thumbnail} />
-          </Touchable>
-        ))}
-      </ScrollView>
-      <Text kind="small" tone={full ? 'accentText' : 'muted'} centred tight>
-        {pages.length} of {LIMITS.pagesPerDocument}
-        {full && '\nPage limit'}
-      </Text>
+      <View style={styles.progress}>
+        <PageProgress draft={thumbnails.draft} />
+      </View>
+      <PageThumbnails {...thumbnails} />
+      <View>
+        <Text kind="small" tone={isFull ? 'accentText' : 'muted'} centred tight>
+          {tally}
+        </Text>
+        {isFull && (
+          <Text kind="meta" tone="accentText" centred tight>
+            Page limit
+          </Text>
+        )}
+      </View>
     </Row>
   );
 }
 
+const PROGRESS_ROOM = 10;
+
 const styles = StyleSheet.create({
-  strip: { minHeight: THUMBNAIL_HEIGHT, paddingHorizontal: SPACE.s },
-  pages: { gap: SPACE.s },
-  thumbnail: { width: TOUCH_TARGET, height: THUMBNAIL_HEIGHT, borderRadius: RADIUS.thumbnail },
+  // The bar's room is always there, so that the viewfinder does not jump at each photo.
+  strip: {
+    minHeight: PROGRESS_ROOM + THUMBNAIL_HEIGHT,
+    paddingTop: PROGRESS_ROOM,
+    paddingHorizontal: SPACE.s,
+  },
+  progress: { position: 'absolute', top: 0, left: SPACE.s, right: SPACE.s },
 });

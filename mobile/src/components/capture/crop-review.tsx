@@ -1,69 +1,58 @@
-import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
-import { turnedClockwise } from '@/domain/adjustment';
-import type { DraftPage } from '@/domain/draft';
-import { useAction } from '@/hooks/use-action';
-import { useApp } from '@/hooks/use-app';
+import { countPages, type Draft } from '@/domain/draft';
 import { useColours } from '@/hooks/use-theme';
 import { PageImage } from '../document/page-image';
-import { ActionStrip } from '../ui/actions';
+import { type Action, ActionStrip } from '../ui/actions';
 import { Column } from '../ui/layout';
-import { useOverlays } from '../ui/overlay-host';
+import { Spinner } from '../ui/loaded';
 import { Text } from '../ui/text';
-import { RemovePageDialog } from './remove-page-dialog';
+import { usePageActions } from './use-page-actions';
 
-const SHOWN_FOR_MS = 2500;
-
-interface Props {
-  draftId: string;
-  draftPage: DraftPage;
-  index: number;
-  onAdjust: () => void;
-  onSeen: () => void;
-}
-
-/** Shows a new page large for a moment and then gives way, so a good crop costs no tap. */
-export function CropReview({ draftId, draftPage, index, onAdjust, onSeen }: Props) {
-  const { scanner } = useApp();
+/** One of a draft's pages, large, in the viewfinder's place. It stays until the user moves on. */
+export function CropReview({ draft, index }: { draft: Draft; index: number }) {
   const colours = useColours();
-  const overlays = useOverlays();
-  const { page, adjustment } = draftPage;
-  const rotate = useAction(() => scanner.adjust(draftId, draftPage, turnedClockwise(adjustment)));
-
-  const moveOn = useEffectEvent(onSeen);
-  useEffect(() => {
-    if (rotate.busy) return;
-    const timer = setTimeout(() => moveOn(), SHOWN_FOR_MS);
-    return () => clearTimeout(timer);
-  }, [page.id, rotate.busy]);
+  const { rotate, isRotating, adjust, confirmRemoval } = usePageActions(draft.id);
+  const shown = draft.pages[index];
+  const number = index + 1;
+  const rotateAll: Action = {
+    icon: 'sync-outline',
+    label: 'Rotate all',
+    onPress: () => rotate('all'),
+  };
 
   return (
-    <Column style={[StyleSheet.absoluteFill, { backgroundColor: colours.page }]}>
+    <Column style={[StyleSheet.absoluteFill, styles.review, { backgroundColor: colours.page }]}>
       <Text kind="small" tone="muted" centred tight>
-        Page {index + 1}
+        Page {number}
       </Text>
-      <PageImage
-        fileName={page.fileName}
-        accessibilityLabel="The page just added"
-        style={[styles.page, rotate.busy && styles.outdated]}
-      />
-      <ActionStrip
-        actions={[
-          {
-            icon: 'trash-outline',
-            label: 'Remove',
-            onPress: () =>
-              overlays.show(<RemovePageDialog draftId={draftId} pageId={page.id} index={index} />),
-          },
-          { icon: 'refresh-outline', label: 'Rotate', onPress: rotate.run },
-          { icon: 'crop-outline', label: 'Adjust', onPress: onAdjust },
-        ]}
-      />
+      {shown ? (
+        <>
+          <PageImage
+            fileName={shown.page.fileName}
+            style={[styles.page, isRotating && styles.outdated]}
+          />
+          <ActionStrip
+            actions={[
+              {
+                icon: 'trash-outline',
+                label: 'Remove',
+                onPress: () => confirmRemoval(shown, number),
+              },
+              { icon: 'refresh-outline', label: 'Rotate', onPress: () => rotate(shown) },
+              ...(countPages(draft) > 1 ? [rotateAll] : []),
+              { icon: 'crop-outline', label: 'Adjust', onPress: () => adjust(index) },
+            ]}
+          />
+        </>
+      ) : (
+        <Spinner />
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  review: { justifyContent: 'center' },
   page: { flex: 1 },
   outdated: { opacity: 0.5 },
 });

@@ -6,19 +6,25 @@ interface Props {
   draft: Draft;
   /** On a full disk, typing may not have reached the stored draft. */
   hasTyping?: boolean;
+  /** Back then waits, since it is too late to discard. */
+  saving: boolean;
 }
 
-export function DraftGuard({ draft, hasTyping = false }: Props) {
+function wordQuestion({ original, isPile }: Draft) {
+  if (original)
+    return { title: 'Discard your changes?', message: 'The document will stay as it was.' };
+  return isPile
+    ? { title: 'Discard these documents?', message: 'Their pages have not been saved.' }
+    : { title: 'Discard this document?', message: 'Its pages and details have not been saved.' };
+}
+
+export function DraftGuard({ draft, hasTyping = false, saving }: Props) {
   const { drafts } = useApp().library;
   return (
     <LeaveGuard
+      {...wordQuestion(draft)}
       when={draft.changed || hasTyping}
-      title={draft.original ? 'Discard your changes?' : 'Discard this document?'}
-      message={
-        draft.original
-          ? 'The document will stay as it was.'
-          : 'Its pages and details have not been saved.'
-      }
+      busy={saving}
       onDiscard={() => drafts.discard(draft.id)}
     />
   );

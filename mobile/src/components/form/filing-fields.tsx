@@ -9,8 +9,7 @@ import type { FormSectionProps } from './form-section';
 import { PersonField } from './person-field';
 
 /** The fields that every type has, and that help to find the document again. */
-export function FilingFields(section: FormSectionProps) {
-  const { form, errors, onChange } = section;
+export function FilingFields({ form, errors, onChange }: FormSectionProps) {
   const overlays = useOverlays();
   const folderName = useFolderName(form.folderId);
   const chooseFolder = () =>
@@ -33,7 +32,7 @@ export function FilingFields(section: FormSectionProps) {
         error={errors.note}
         onChangeText={(note) => onChange({ note })}
       />
-      <PersonField {...section} />
+      <PersonField person={form} error={errors.contactName} onChange={onChange} />
     </>
   );
 }

@@ -1,32 +1,48 @@
-import { suggest } from '@/domain/search';
-import { useEarlierParties } from '@/hooks/use-documents';
+import { useState } from 'react';
+import { suggestByParty } from '@/db/suggestions';
+import { fillFromEarlier } from '@/domain/prefill';
+import { useRead } from '@/hooks/use-database';
 import { Chip, ChipLine } from '../ui/chip';
 import { Column } from '../ui/layout';
 import { TextField } from '../ui/text-field';
 import type { FormSectionProps } from './form-section';
 
-/** The merchant, courier, venue or provider, with those used before a tap away. */
+/** The merchant, courier, venue or provider. Choosing an earlier one files the document as before. */
 export function PartyField({
   label,
   form,
   errors,
   onChange,
 }: FormSectionProps & { label: string }) {
-  const earlier = useEarlierParties(form.type).data ?? [];
-  const suggestions = suggest(earlier, form.party).filter((party) => party !== form.party);
+  const { type, party } = form;
+  const [isTyping, setIsTyping] = useState(false);
+  const earlier = useRead(['library', 'parties', type, party], (sql) =>
+    suggestByParty(sql, type, party),
+  ).data;
   return (
     <Column gap={0}>
       <TextField
         label={label}
         autoCapitalize="words"
-        value={form.party}
+        value={party}
         error={errors.party}
-        onChangeText={(party) => onChange({ party })}
+        onChangeText={(text) => {
+          setIsTyping(true);
+          onChange({ party: text });
+        }}
       />
       <ChipLine>
-        {suggestions.map((party) => (
-          <Chip key={party} label={party} onPress={() => onChange({ party })} />
-        ))}
+        {(isTyping || party === '') &&
+          earlier?.map((record) => (
+            <Chip
+              key={record.id}
+              label={record.party ?? ''}
+              onPress={() => {
+                setIsTyping(false);
+                onChange(fillFromEarlier({ ...form, party: '' }, record));
+              }}
+            />
+          ))}
       </ChipLine>
     </Column>
   );

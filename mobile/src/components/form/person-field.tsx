@@ -1,61 +1,97 @@
 import { useState } from 'react';
+import { NOBODY, type Person } from '@/domain/document-form';
+import { suggest } from '@/domain/search';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
+import { usePeople } from '@/hooks/use-people';
 import { Button } from '../ui/button';
+import { Chip, ChipLine } from '../ui/chip';
+import { Field } from '../ui/field';
 import { IconButton } from '../ui/icon-button';
+import { Column } from '../ui/layout';
 import { PickerField } from '../ui/picker-field';
+import { SideBySide } from '../ui/side-by-side';
 import { TextField } from '../ui/text-field';
-import type { FormSectionProps } from './form-section';
 
-/** A person from the phone's contacts, or a typed name where those cannot be read. */
-export function PersonField({ form, errors, onChange }: FormSectionProps) {
+interface Props {
+  person: Person;
+  error?: string;
+  onChange: (person: Person) => void;
+}
+
+/** A person from the phone's contacts, from an earlier document, or a typed name. */
+export function PersonField({ person: { contactId, contactName }, error, onChange }: Props) {
   const { contacts } = useApp().services;
-  const [wasTyped] = useState(form.contactId === null && form.contactName !== '');
-  const [contactsUnavailable, setContactsUnavailable] = useState(false);
+  const [typing, setTyping] = useState<'by choice' | 'without contacts' | null>(null);
+  const earlier = usePeople().map(({ name }) => name);
 
   const pick = useAction(async () => {
     const choice = await contacts.pick();
-    setContactsUnavailable(choice.outcome === 'unavailable');
-    if (choice.outcome === 'picked') onChange({ contactId: choice.id, contactName: choice.name });
+    if (choice.outcome === 'unavailable') setTyping('without contacts');
+    if (choice.outcome !== 'picked') return;
+    setTyping(null);
+    onChange({ contactId: choice.id, contactName: choice.name });
   });
 
-  if (form.contactId !== null && !contactsUnavailable) {
+  if (contactId !== null && !typing) {
     return (
       <PickerField
         label="Person"
         icon="person-outline"
-        value={form.contactName}
-        error={errors.contactName}
+        value={contactName}
+        error={error}
         onPress={pick.run}
-        onClear={() => onChange({ contactId: null, contactName: '' })}
-      />
-    );
-  }
-  if (wasTyped || contactsUnavailable || form.contactName !== '') {
-    return (
-      <TextField
-        label="Person's name"
-        hint={
-          contactsUnavailable ? 'Paperpeti cannot read your contacts, so type the name.' : undefined
-        }
-        autoFocus={contactsUnavailable}
-        autoCapitalize="words"
-        value={form.contactName}
-        error={errors.contactName}
-        onChangeText={(contactName) => onChange({ contactId: null, contactName })}
-        accessory={
-          <IconButton
-            icon="people-outline"
-            label="Choose from contacts"
-            size={20}
-            tone="muted"
-            onPress={pick.run}
-          />
-        }
+        onClear={() => onChange(NOBODY)}
       />
     );
   }
   return (
-    <Button kind="secondary" icon="person-add-outline" label="Link person" onPress={pick.run} />
+    <Column gap={0}>
+      {typing || contactName !== '' ? (
+        <TextField
+          label="Person's name"
+          hint={
+            typing === 'without contacts'
+              ? 'Paperpeti cannot read your contacts, so type the name.'
+              : undefined
+          }
+          autoFocus={typing !== null}
+          autoCapitalize="words"
+          value={contactName}
+          error={error}
+          onChangeText={(name) => {
+            setTyping(typing ?? 'by choice');
+            onChange({ contactId: null, contactName: name });
+          }}
+          accessory={
+            <IconButton
+              icon="people-outline"
+              label="Choose from contacts"
+              size={20}
+              tone="muted"
+              onPress={pick.run}
+            />
+          }
+        />
+      ) : (
+        <Field label="Person">
+          <SideBySide>
+            <Button kind="secondary" label="Link person" onPress={pick.run} />
+            <Button kind="secondary" label="Type a name" onPress={() => setTyping('by choice')} />
+          </SideBySide>
+        </Field>
+      )}
+      <ChipLine>
+        {suggest(earlier, contactName)
+          .filter((name) => name !== contactName)
+          .map((name) => (
+            <Chip
+              key={name}
+              label={name}
+              onPress={() => onChange({ contactId: null, contactName: name })}
+            />
+          ))}
+      </ChipLine>
+    </Column>
   );
 }

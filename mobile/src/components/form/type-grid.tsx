@@ -1,6 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { RADIUS, SPACE } from '@/constants/layout';
-import { DOCUMENT_TYPES, type DocumentType, TYPE_LABELS } from '@/domain/document-types';
+import { CONTROL_HEIGHT, RADIUS, SPACE } from '@/constants/layout';
+import {
+  DOCUMENT_TYPES,
+  type DocumentType,
+  SHORT_TYPE_LABELS,
+  TYPE_LABELS,
+} from '@/domain/document-types';
 import { useColours } from '@/hooks/use-theme';
 import { TYPE_ICONS } from '../document/type-icons';
 import { useFill } from '../ui/card';
@@ -9,8 +14,8 @@ import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
-// On anything narrower, "Warranty/invoice" would break in the middle of a word.
-const WIDTH_FOR_THREE_COLUMNS = 360;
+// On anything narrower, "Warranty" would break in the middle.
+const WIDTH_FOR_ONE_ROW = 360;
 
 interface Props {
   value: DocumentType;
@@ -21,7 +26,7 @@ export function TypeGrid({ value, onChange }: Props) {
   const colours = useColours();
   const fill = useFill();
   const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale >= WIDTH_FOR_THREE_COLUMNS ? '30%' : '45%';
+  const flexBasis = width / fontScale >= WIDTH_FOR_ONE_ROW ? 'auto' : '30%';
 
   return (
     <Field label="Type">
@@ -33,13 +38,14 @@ export function TypeGrid({ value, onChange }: Props) {
             <Touchable
               key={type}
               role="radio"
+              aria-label={TYPE_LABELS[type]}
               aria-checked={chosen}
               onPress={() => onChange(type)}
               style={[styles.tile, { flexBasis, backgroundColor: chosen ? colours.accent : fill }]}
             >
-              <Icon name={TYPE_ICONS[type]} size={22} tone={tone} />
+              <Icon name={TYPE_ICONS[type]} size={20} tone={tone} />
               <Text kind="tab" tone={tone} centred tight>
-                {TYPE_LABELS[type]}
+                {SHORT_TYPE_LABELS[type]}
               </Text>
             </Touchable>
           );
@@ -50,10 +56,10 @@ export function TypeGrid({ value, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xxs },
   tile: {
     flexGrow: 1,
-    minHeight: 64,
+    minHeight: CONTROL_HEIGHT,
     alignItems: 'center',
     gap: SPACE.xxs,
     paddingVertical: SPACE.xs,

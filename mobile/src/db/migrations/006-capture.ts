@@ -14,17 +14,14 @@ export const capture = `
   CREATE INDEX documents_for_name_suggestions
     ON documents (name, created_at, deleted_at, needs_details_since)
     WHERE deleted_at IS NULL AND needs_details_since IS NULL;
-  CREATE INDEX documents_for_person_suggestions
-    ON documents (contact_name, created_at, contact_id, deleted_at)
-    WHERE deleted_at IS NULL AND contact_name IS NOT NULL;
 
   -- A hidden value was known by its label, and is now known by the type that it was entered under.
-  UPDATE drafts SET json = json_set(json,
+  UPDATE drafts SET json = json_remove(json_set(json,
     '$.waitingPhotos', json_array(),
     '$.isPile', json('false'),
     '$.savedCount', NULL,
     '$.form.typeChosen', json('true'),
-    '$.form.settled', NULL,
+    '$.form.alreadySettled', NULL,
     '$.form.hiddenValues', json((
       SELECT json_group_array(json_object(
         'type', CASE
@@ -38,5 +35,8 @@ export const capture = `
         'key', field,
         'value', drafts.json -> 'form' ->> field))
       FROM (SELECT value ->> 'label' AS label, value ->> 'key' AS field
-            FROM json_each(drafts.json, '$.form.hiddenFields')))))
+            FROM json_each(drafts.json, '$.form.hiddenFields'))))),
+    '$.form.hiddenFields');
+  UPDATE drafts SET json = json_set(json, '$.original.form.hiddenValues', json_array())
+    WHERE json ->> 'original' IS NOT NULL
 `;

@@ -15,9 +15,15 @@ export const CAPTURE_MESSAGES = {
     `${failed} of ${total} images could not be read. Try others, or take a photo of the page.`,
   no_room_for_images: ({ failed, total }: LeftOut) =>
     `${failed} of ${total} images could not be added. This phone's storage is full. Free some space and try again.`,
+  no_pages_left_for_images: ({ failed, total }: LeftOut) =>
+    `${failed} of ${total} images could not be added. A document can have at most ${LIMITS.pagesPerDocument} pages, and a long image takes several.`,
+  too_many_photos: () => `Up to ${LIMITS.photosPerPile} photos can be added at a time.`,
+  gallery_stuck: () =>
+    'The gallery has not answered your last choice. Close Paperpeti from your recent apps and open it again. Your pages are kept.',
   tangled_corners: () => 'These corners do not outline a page. Drag each to a corner of the page.',
   cannot_adjust: () => 'This page is missing, so it cannot be adjusted.',
   too_many_pages: () => `A document can have at most ${LIMITS.pagesPerDocument} pages.`,
+  page_left_out: () => 'A photo could not be added. Check the pages, and then save again.',
   no_pages: () => 'Add at least one page before saving.',
   document_deleted: () => 'This document has been deleted.',
   draft_gone: () => 'This draft has been saved or discarded.',

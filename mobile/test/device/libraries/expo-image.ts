@@ -86,6 +86,16 @@ export const ImageManipulator = {
         result = result.then((pixels) => stretch(pixels, size));
         return this;
       },
+      crop({ originX, originY, ...size }: Size & { originX: number; originY: number }) {
+        result = result.then(async (pixels) => {
+          if (originY + size.height > pixels.height())
+            throw new Error('y + height must be <= bitmap.height()');
+          return paint(await sharedSkia(), size, (canvas) =>
+            canvas.drawImage(pixels, -originX, -originY),
+          );
+        });
+        return this;
+      },
       renderAsync: async () => new NativeImage(await result),
       release() {},
     };

@@ -34,7 +34,7 @@ export function DateField(props: Props) {
   );
 }
 
-function DateSheet({ label, value, shortcuts, onChange }: Props) {
+export function DateSheet({ label, value, shortcuts, onChange }: Props) {
   const { close } = useOwnLayer();
   const today = useToday();
   const [month, setMonth] = useState(value ?? today);

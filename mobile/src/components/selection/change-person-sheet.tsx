@@ -1,0 +1,16 @@
+import { NOBODY, type Person } from '@/domain/document-form';
+import { useApp } from '@/hooks/use-app';
+import { PersonSheet } from '../form/choice-sheets';
+
+export function ChangePersonSheet({ ids, onChanged }: { ids: string[]; onChanged: () => void }) {
+  const { library, toasts } = useApp();
+
+  async function change(person: Person) {
+    const undo = await library.bulkEdits.changePerson(ids, person);
+    const name = person.contactName;
+    toasts.show(name === '' ? 'The person was removed.' : `The person is now ${name}.`, undo);
+    onChanged();
+  }
+
+  return <PersonSheet title="Person for all" chosen={NOBODY} onChoose={change} />;
+}

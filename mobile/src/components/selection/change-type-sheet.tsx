@@ -1,0 +1,25 @@
+import { type DocumentType, TYPE_LABELS } from '@/domain/document-types';
+import { useApp } from '@/hooks/use-app';
+import { TypeSheet } from '../form/choice-sheets';
+import { LossDialog } from '../form/loss-dialog';
+import { useOverlays } from '../ui/overlay-host';
+
+export function ChangeTypeSheet({ ids, onChanged }: { ids: string[]; onChanged: () => void }) {
+  const { library, toasts } = useApp();
+  const overlays = useOverlays();
+
+  async function change(type: DocumentType) {
+    await library.bulkEdits.changeType(ids, type);
+    const typeName = TYPE_LABELS[type];
+    toasts.show(`The type is now ${typeName}.`);
+    onChanged();
+  }
+
+  async function choose(type: DocumentType) {
+    const losses = await library.bulkEdits.listLosses(ids, type);
+    if (losses.length === 0) return change(type);
+    overlays.show(<LossDialog type={type} losses={losses} onConfirm={() => change(type)} />);
+  }
+
+  return <TypeSheet title="Type for all" onChoose={choose} />;
+}

@@ -1,0 +1,82 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { PageProgress } from '@/components/capture/page-progress';
+import { PileChoices } from '@/components/capture/pile-choices';
+import { PILE_TEXT_INSET, PileRow } from '@/components/capture/pile-row';
+import { usePageActions } from '@/components/capture/use-page-actions';
+import { DraftGuard } from '@/components/form/draft-guard';
+import { Button } from '@/components/ui/button';
+import { CardList } from '@/components/ui/card-list';
+import { IconButton } from '@/components/ui/icon-button';
+import { PendingScreen } from '@/components/ui/pending-screen';
+import { PushedScreen } from '@/components/ui/pushed-screen';
+import { LIMITS } from '@/constants/limits';
+import { countPages, type Draft, keyOf } from '@/domain/draft';
+import { countOf } from '@/domain/numbers';
+import { groupIntoDocuments } from '@/domain/pile';
+import { useDraft } from '@/hooks/use-drafts';
+import { useSaveForLater } from '@/hooks/use-save-for-later';
+
+const TITLE = 'New documents';
+
+export function PileScreen({ route }: StaticScreenProps<{ draftId: string }>) {
+  const draft = useDraft(route.params.draftId);
+  return draft.data ? <Pile draft={draft.data} /> : <PendingScreen title={TITLE} query={draft} />;
+}
+
+function Pile({ draft }: { draft: Draft }) {
+  const navigation = useNavigation();
+  const { rotate, isRotating } = usePageActions(draft.id);
+  const save = useSaveForLater(draft);
+  const addPhotos = () => navigation.navigate('Capture', { draftId: draft.id, fromForm: true });
+
+  const documents = groupIntoDocuments(draft.pages);
+  const count = documents.length + draft.waitingPhotos.length;
+  const rows = documents
+    .flatMap((pages, at) =>
+      pages.map((page, within) => ({ page, documentNumber: at + 1, pageNumber: within + 1 })),
+    )
+    .map((row, index) => ({ ...row, index }));
+
+  const actions = (
+    <>
+      <IconButton
+        icon="sync-outline"
+        label="Rotate all"
+        size={22}
+        disabled={isRotating || save.busy}
+        onPress={() => rotate('all')}
+      />
+      {countPages(draft) < LIMITS.photosPerPile && (
+        <IconButton
+          icon="camera-outline"
+          label="Add more photos"
+          disabled={save.busy}
+          onPress={addPhotos}
+        />
+      )}
+    </>
+  );
+  const footer = (
+    <>
+      <PageProgress draft={draft} />
+      {count > 0 ? (
+        <Button label={`Save ${countOf(count, 'document')}`} busy={save.busy} onPress={save.run} />
+      ) : (
+        <Button label="Add photos" onPress={addPhotos} />
+      )}
+    </>
+  );
+
+  return (
+    <PushedScreen title={TITLE} actions={actions} footer={footer}>
+      <DraftGuard draft={draft} saving={save.busy} />
+      <CardList
+        items={rows}
+        keyOf={({ page }) => keyOf(page)}
+        renderRow={(row) => <PileRow draftId={draft.id} {...row} />}
+        textInset={PILE_TEXT_INSET}
+        header={<PileChoices draft={draft} />}
+      />
+    </PushedScreen>
+  );
+}
