@@ -1,10 +1,11 @@
-import pLimit, { type LimitFunction } from 'p-limit';
+import pLimit, { type Limit } from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { Database } from '@/db/database';
 import { listDrafts, readDraft } from '@/db/drafts';
 import type { Library } from '@/documents/library';
 import { type Adjustment, isSameAdjustment } from '@/domain/adjustment';
 import { countPages, type DraftPage, fileNamesOf, keyOf } from '@/domain/draft';
+import { UserError } from '@/domain/errors/user-error';
 import { addWaitingPhotos } from './add-waiting-photos';
 import { createPageRenderer, type RendererServices } from './page-renderer';
 
@@ -19,7 +20,7 @@ type Change = (page: DraftPage) => Adjustment;
 export function createScanner({ db, library, ...services }: Dependencies) {
   const { draftPages, pageStore } = library;
   const { render, remake, crop } = createPageRenderer(services, pageStore);
-  const queues = new Map<string, { add: LimitFunction; adjust: LimitFunction }>();
+  const queues = new Map<string, { add: Limit; adjust: Limit }>();
   /** By draft, while several of its pages are being made afresh. */
   const adjusting = createStore<Partial<Record<string, { done: number; total: number }>>>(
     () => ({}),

@@ -1,15 +1,24 @@
 import { createGallery } from '@/device/gallery';
 
-const mockPhone: { tapped: string[]; pending: object | null } = { tapped: [], pending: null };
+const mockPhone: {
+  tapped: string[];
+  pending: object | null;
+  dropsScreen: boolean;
+  isPickerOpen: boolean;
+} = { tapped: [], pending: null, dropsScreen: false, isPickerOpen: false };
 
 jest.mock('expo-image-picker', () => ({
   async launchImageLibraryAsync({ allowsMultipleSelection = false, selectionLimit = 0 }) {
-    if (mockPhone.tapped.length === 0) return { canceled: true, assets: null };
+    if (mockPhone.isPickerOpen || mockPhone.tapped.length === 0)
+      return { canceled: true, assets: null };
+    if (mockPhone.dropsScreen) return new Promise(() => (mockPhone.isPickerOpen = true));
     const limit = allowsMultipleSelection ? selectionLimit || Infinity : 1;
     return { canceled: false, assets: mockPhone.tapped.slice(0, limit).map((uri) => ({ uri })) };
   },
   getPendingResultAsync: async () => mockPhone.pending,
 }));
+
+beforeEach(() => void Object.assign(mockPhone, { dropsScreen: false, isPickerOpen: false }));
 
 test('as many photos can be picked as there is room for', async () => {
   mockPhone.tapped = ['c', 'a', 'b'];
@@ -21,6 +30,14 @@ test('closing the gallery picks nothing', async () => {
   mockPhone.tapped = [];
 
   expect(await createGallery().pick(10)).toEqual([]);
+});
+
+test('after a pick that Android never answered, the next one says what to do', async () => {
+  Object.assign(mockPhone, { tapped: ['a'], dropsScreen: true });
+  const gallery = createGallery();
+  void gallery.pick(10);
+
+  await expect(gallery.pick(10)).rejects.toThrow('Close Paperpeti from your recent apps');
 });
 
 test('photos picked while Android had closed the app are recovered', async () => {

@@ -1,6 +1,7 @@
 import { createImageCompressor } from '@/device/image-compressor';
 import type { SkiaApi } from '@/device/imaging/skia-api';
 import { PAGE_FORMAT, THUMBNAIL_FORMAT } from '@/domain/image';
+import { planBands } from '@/domain/long-image';
 import type { ImageCompressor } from '@/services/photos';
 import { disk } from './libraries/expo-file-system';
 import { images, sharedSkia } from './libraries/expo-image';
@@ -65,6 +66,20 @@ test('a PNG with a clear background lands on white paper, whatever its file is c
 
   expect(colourAt(skia, page.bytes, 70, 50)).toBe('#fff');
   expect(colourAt(skia, page.bytes, 5, 5)).toBe('#f00');
+});
+
+test('the bands of a long screenshot keep its width, start at its top, and overlap', async () => {
+  const size = { width: 540, height: 3001 };
+  const uri = disk.put(PICKED, photo(size.width, size.height));
+
+  const pages = await Promise.all(
+    planBands(size).map((band) => compressor.toJpeg(uri, PAGE_FORMAT, band)),
+  );
+
+  expect(pages.map(({ width }) => width)).toEqual([540, 540, 540, 540]);
+  expect(pages.reduce((sum, { height }) => sum + height, 0)).toBe(3001 + 3 * 54);
+  const leftEdges = pages.map(({ bytes }) => colourAt(skia, bytes, 5, 5));
+  expect([leftEdges[0], leftEdges[3]]).toEqual(['#f00', '#fff']);
 });
 
 test('a GIF becomes a page of its first frame', async () => {

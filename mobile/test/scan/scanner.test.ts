@@ -1,11 +1,12 @@
 import { fakeImage } from '../fakes/fake-compressor';
-import { createPhone } from '../support/test-phone';
+import { createPhone, reboot } from '../support/test-phone';
 
 async function withEmptyDraft() {
   const phone = await createPhone();
   const id = await phone.papers.startDraft([]);
   return {
     ...phone,
+    id,
     add: (images: Uint8Array[]) =>
       phone.app.scanner.addPhotos(
         id,
@@ -46,9 +47,7 @@ test('an unreadable image is named as the cause, and the others are still added'
 
   const adding = phone.add([fakeImage('one'), new Uint8Array([1, 2, 3]), fakeImage('three')]);
 
-  await expect(adding).rejects.toThrow(
-    '1 of 3 images could not be read.',
-  );
+  await expect(adding).rejects.toThrow('1 of 3 images could not be read.');
   expect(await phone.pages()).toHaveLength(2);
 });
 
@@ -58,4 +57,57 @@ test('when finding the page fails, the plain photo is kept', async () => {
   await phone.add([fakeImage('bill', { width: 4000, height: 3000 })]);
 
   expect(await phone.pages()).toMatchObject([{ page: { width: 2000, height: 1500 } }]);
+});
+
+test('a 1080x12000 screenshot becomes seven pages of its full width', async () => {
+  const phone = await withEmptyDraft();
+
+  await phone.add([fakeImage('order', { width: 1080, height: 12000 })]);
+
+  expect((await phone.pages()).map(({ page }) => page.width)).toEqual(Array(7).fill(1080));
+});
+
+test('an ordinary screenshot stays one page', async () => {
+  const phone = await withEmptyDraft();
+
+  await phone.add([fakeImage('order', { width: 1440, height: 3200 })]);
+
+  expect(await phone.pages()).toHaveLength(1);
+});
+
+test('a long screenshot with no room left in the document names the page limit', async () => {
+  const phone = await withEmptyDraft();
+  const long = fakeImage('order', { width: 1080, height: 12000 });
+
+  await expect(phone.add([long, long])).rejects.toThrow(/1 of 2 images .* at most 10 pages/);
+});
+
+test('more than a hundred photos are refused at once', async () => {
+  const phone = await withEmptyDraft();
+
+  await expect(phone.add(Array.from({ length: 101 }, () => fakeImage('page')))).rejects.toThrow(
+    'Up to 100 photos',
+  );
+});
+
+test('a photo on which the app closes at every launch is given up, and the next one added', async () => {
+  const phone = await withEmptyDraft();
+  const { draftPages } = phone.app.library;
+  await draftPages.queue(
+    phone.id,
+    ['fatal', 'fine'].map((shows) => phone.disk.putInCache(fakeImage(shows))),
+  );
+  for (let launch = 0; launch < 3; launch++) await draftPages.recordInterruption(phone.id);
+
+  await expect(reboot(phone).app.scanner.resume()).rejects.toThrow('1 of 2 images');
+
+  expect(await phone.pages()).toHaveLength(1);
+});
+
+test('discarding a draft whose photos are still being added leaves no file and no error', async () => {
+  const phone = await withEmptyDraft();
+
+  await Promise.all([phone.add(TEN_PAGES), phone.app.library.drafts.discard(phone.id)]);
+
+  expect([...(await phone.files.list()), ...phone.disk.listCache()]).toEqual([]);
 });

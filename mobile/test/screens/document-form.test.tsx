@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { DocumentForm } from '@/domain/document-form';
 import { fakeImage } from '../fakes/fake-compressor';
-import { createPhone, reboot } from '../support/test-phone';
-import { capturePage, killAndReopen, open, tap, type, wait } from '../support/user';
+import { withSlowPhotos } from '../support/slow-photos';
+import { createPhone } from '../support/test-phone';
+import { capturePage, happen, killAndReopen, open, tap, type, wait } from '../support/user';
 
 async function openNamedForm(earlierDocument?: Partial<DocumentForm>) {
   const phone = await createPhone();
@@ -100,7 +101,7 @@ test('a date ten years off takes four taps', async () => {
 
   for (const step of [/choose a year/, '2036', 'Mar', '9 March 2036']) await tap(step);
 
-  expect(screen.getByRole('button', { name: 'Due date: 9 Mar 2036' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Due date')).toHaveDisplayValue('9 Mar 2036');
 });
 
 test('Save asks before clearing what the new type does not use', async () => {
@@ -142,17 +143,13 @@ test('a draft is offered again after the app is killed', async () => {
   await tap('Continue');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Groceries');
-  expect(screen.getByRole('button', { name: 'Remove page 1' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Adjust page 1' })).toBeOnTheScreen();
 });
 
 test('Save waits for pages that a slow phone is still adding', async () => {
   const phone = await createPhone();
   const id = await phone.papers.save({ name: 'Claim' }, ['one']);
-  const toJpeg: typeof phone.compressor.toJpeg = async (uri, format) => {
-    await new Promise((resolve) => setTimeout(resolve, 1000));
-    return phone.compressor.toJpeg(uri, format);
-  };
-  await open(reboot(phone, { compressor: { toJpeg } }));
+  await open(withSlowPhotos(phone));
   phone.gallery.willPick([fakeImage('two'), fakeImage('three')]);
 
   for (const step of [/^Claim/, 'Edit', 'Add page', 'Pick from gallery', 'Back', 'Save'])
@@ -160,6 +157,104 @@ test('Save waits for pages that a slow phone is still adding', async () => {
   await wait(10_000);
 
   expect(await phone.papers.pagesShown(id)).toEqual(['one', 'two', 'three']);
+});
+
+test('Back waits while Save is at work', async () => {
+  await open(withSlowPhotos(await createPhone()));
+  await capturePage();
+  await type('Name', 'Groceries');
+  await tap('Save');
+
+  await tap('Back');
+
+  expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeBusy();
+});
+
+test('changing a paid bill to a warranty names all that goes', async () => {
+  const phone = await createPhone();
+  const id = await phone.papers.save({
+    name: 'Fridge',
+    secondaryDate: '2026-07-01',
+    party: 'Croma',
+  });
+  await phone.app.library.filing.setSettled(id, true);
+  await open(phone);
+  await tap(/^Fridge/);
+  await tap('Edit');
+  await tap('Warranty/invoice', 'radio');
+
+  await tap('Save');
+
+  expect(screen.getByText(/clears them: Due date, Merchant, Paid\./)).toBeOnTheScreen();
+});
+
+test('a typed date is written out once the field is left', async () => {
+  await openNamedForm();
+  await type('Bill date', '8/1/27');
+
+  await happen(() => fireEvent(screen.getByLabelText('Bill date'), 'blur'));
+
+  expect(screen.getByLabelText('Bill date')).toHaveDisplayValue('8 Jan 2027');
+});
+
+test('a due date before the bill date is pointed out', async () => {
+  await openNamedForm();
+  await type('Bill date', '10/6/26');
+
+  await type('Due date', '1/6/26');
+
+  expect(screen.getByText(/The due date is before the bill date/)).toBeOnTheScreen();
+});
+
+test('an earlier person is one tap away', async () => {
+  await openNamedForm({ contactName: 'Dadima' });
+
+  await tap('Dadima');
+
+  expect(screen.getByLabelText("Person's name")).toHaveDisplayValue('Dadima');
+});
+
+test('a child with no contact card can be typed', async () => {
+  await openNamedForm();
+  await tap('Type a name');
+  await type("Person's name", 'Chintu');
+
+  await tap('Save');
+
+  expect(screen.getByLabelText(/^Person: Chintu/)).toBeOnTheScreen();
+});
+
+test('the first due date saved offers reminders', async () => {
+  const phone = await openNamedForm();
+  await type('Due date', '1/7/26');
+  await tap('Save');
+
+  await tap('Turn on');
+
+  expect(await phone.notifications.listScheduled()).not.toEqual([]);
+});
+
+test('once declined, reminders are not offered again', async () => {
+  await openNamedForm();
+  await type('Due date', '1/7/26');
+  for (const step of ['Save', 'Not now', 'Edit']) await tap(step);
+
+  await tap('Save');
+
+  expect(screen.queryByText('Turn on reminders?')).toBeNull();
+});
+
+test('Add another like this starts from the same details, without the amount', async () => {
+  const phone = await createPhone();
+  await phone.papers.save({ name: 'Rent', amount: '18000', party: 'Landlord' });
+  await open(phone);
+
+  for (const step of [/^Rent/, 'Add another like this', 'Take photo', 'Next']) await tap(step);
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rent');
+  expect(screen.getByLabelText('Merchant')).toHaveDisplayValue('Landlord');
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
 });
 
 test('Back still asks first when the typing could not be stored', async () => {
