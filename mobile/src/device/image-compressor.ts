@@ -19,10 +19,27 @@ const LAST_BYTES = {
 type Own = <Native extends { release(): void }>(native: Native) => Native;
 
 export function createImageCompressor(loadSkia: () => SkiaApi): ImageCompressor {
-  // Even a shrunken photo holds tens of megabytes.
-  const oneAtATime = pLimit(1);
+  // Each job has a native thread to itself, and holds tens of megabytes.
+  const threeAtATime = pLimit(3);
+  let running = 0;
+  let clearing: Promise<unknown> = Promise.resolve();
+
   return {
-    toJpeg: (uri, format, band) => oneAtATime(() => compress(loadSkia, uri, format, band)),
+    toJpeg: (uri, format, band) =>
+      threeAtATime(async () => {
+        running += 1;
+        try {
+          await Promise.allSettled([clearing]);
+          return await compress(loadSkia, uri, format, band);
+        } finally {
+          running -= 1;
+          // Loading always leaves a copy there. Clearing it under another load could fail that load.
+          if (running === 0) {
+            clearing = Image.clearDiskCache();
+            await clearing;
+          }
+        }
+      }),
   };
 }
 
@@ -45,8 +62,6 @@ async function compress(
     return layOnWhite(loadSkia(), png.bytes, quality);
   } finally {
     owned.forEach((native) => native.release());
-    // Loading always leaves a copy there.
-    await Image.clearDiskCache();
   }
 }
 

@@ -86,12 +86,12 @@ test('a GIF becomes a page of its first frame', async () => {
   expect(await toPage(ONE_PIXEL_GIF)).toMatchObject({ width: 1, height: 1 });
 });
 
-test('photos picked together are in memory one at a time, and never at their full size', async () => {
-  const uris = ['a', 'b', 'c'].map((name) => disk.put(`/cache/${name}.jpg`, photo(800, 600)));
+test('photos are in memory three at a time, and never at their full size', async () => {
+  const uris = [...'abcdef'].map((name) => disk.put(`/cache/${name}.jpg`, photo(800, 600)));
 
   await Promise.all(uris.map((uri) => compressor.toJpeg(uri, THUMBNAIL_FORMAT)));
 
-  expect(images.mostPixelsAtOnce).toBe(240 * 180);
+  expect(images.mostPixelsAtOnce).toBe(3 * 240 * 180);
 });
 
 test('compressing leaves no copy of the photo on the disk', async () => {

@@ -12,7 +12,7 @@ async function withBlackAndWhitePage() {
   const setFilter = (filter: PageFilter) =>
     app.scanner.adjustAllPages(id, ({ adjustment }) => ({ ...adjustment, filter }));
   await setFilter('black_and_white');
-  await papers.saveDraft(id);
+  await papers.saveDraft(id, { name: 'Water bill' });
 
   /** What each stored file shows, thumbnails aside. */
   async function imagesOnDisk() {
