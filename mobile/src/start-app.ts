@@ -11,21 +11,21 @@ export async function openApp({ settings, db }: App): Promise<void> {
 
 async function cleanUpAfterLastRun({ services, library, scanner }: App): Promise<void> {
   const launchedAt = services.clock.now();
-  const interruptedPick = await services.gallery.takeInterruptedPick();
-  await services.temporaryFiles.sweep({ madeBefore: launchedAt, keep: interruptedPick });
-  await scanner.addToLatestDraft(interruptedPick);
+  await scanner.queueForLatestDraft(await services.gallery.takeInterruptedPick());
+  await services.temporaryFiles.sweep({
+    madeBefore: launchedAt,
+    keep: await scanner.listWaitingPhotos(),
+  });
   await library.drafts.deleteUnchanged(launchedAt);
   await library.trash.eraseExpired();
   await library.pageStore.sweepStrays();
 }
 
 async function cleanUpOnReturn({ services, library, scanner }: App): Promise<void> {
-  // On iOS a picked photo's copy keeps the photo's own date, so it would look old enough to sweep.
-  await scanner.finishAdding();
   // A file shared a moment ago may still be being read by the app that received it.
   await services.temporaryFiles.sweep({
     madeBefore: services.clock.now() - millisecondsInHour,
-    keep: [],
+    keep: await scanner.listWaitingPhotos(),
   });
   await library.trash.eraseExpired();
 }
@@ -42,7 +42,10 @@ export function startApp(app: App): Unsubscribe {
   }
 
   refreshAccounts();
-  cleanUpAfterLastRun(app).catch(reportCleanUp);
+  cleanUpAfterLastRun(app)
+    .catch(reportCleanUp)
+    .then(() => app.scanner.resume())
+    .catch(report('Some of your photos could not be added.'));
 
   const subscriptions = [
     app.services.lifecycle.onChange((phase) => {

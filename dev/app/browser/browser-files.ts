@@ -1,4 +1,5 @@
 import { shrinkToFit } from '@/domain/image';
+import { rowsOf } from '@/domain/long-image';
 import type { ImageCompressor } from '@/services/photos';
 import type { Sharing } from '@/services/sharing';
 import type { PageFiles, TemporaryFiles } from '@/services/storage';
@@ -43,8 +44,10 @@ export const browserTemporaryFiles: TemporaryFiles = {
 };
 
 export const browserCompressor: ImageCompressor = {
-  async toJpeg(uri, { longestEdge, quality }) {
-    const image = await createImageBitmap(await fetchBlob(uri));
+  async toJpeg(uri, { longestEdge, quality }, band = { top: 0, height: 1 }) {
+    const whole = await createImageBitmap(await fetchBlob(uri));
+    const rows = rowsOf(band, whole);
+    const image = await createImageBitmap(whole, 0, rows.top, whole.width, rows.height);
     const { width, height } = shrinkToFit(image, longestEdge);
     const canvas = new OffscreenCanvas(width, height);
     canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(

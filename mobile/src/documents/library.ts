@@ -1,4 +1,5 @@
 import type { Database } from '@/db/database';
+import { createBulkEdits } from './bulk-edits';
 import type { LibraryServices } from './dependencies';
 import { createDraftPages } from './draft-pages';
 import { createDrafts } from './drafts';
@@ -21,6 +22,7 @@ export function createLibrary(db: Database, services: LibraryServices) {
     draftPages: createDraftPages(dependencies),
     filing: createFiling(dependencies),
     tagging: createTagging(dependencies),
+    bulkEdits: createBulkEdits(dependencies),
     trash: createTrash(dependencies),
     wipe: () => wipeLibrary(dependencies),
   };

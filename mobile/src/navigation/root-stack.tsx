@@ -16,6 +16,7 @@ import { MatchesScreen } from '@/screens/matches-screen';
 import { PageViewerScreen } from '@/screens/page-viewer-screen';
 import { PaywallScreen } from '@/screens/paywall-screen';
 import { PeopleScreen } from '@/screens/people-screen';
+import { PileScreen } from '@/screens/pile-screen';
 import { PrivacyScreen } from '@/screens/privacy-screen';
 import { RecentlyDeletedScreen } from '@/screens/recently-deleted-screen';
 import { RestoreScreen } from '@/screens/restore-screen';
@@ -45,6 +46,7 @@ export const RootStack = createNativeStackNavigator({
     Capture: CaptureScreen,
     // Dragging a corner to the right must not count as swiping back.
     AdjustPage: { screen: AdjustPageScreen, options: { gestureEnabled: false } },
+    Pile: PileScreen,
     DocumentForm: DocumentFormScreen,
     DocumentDetail: DocumentDetailScreen,
     PageViewer: PageViewerScreen,

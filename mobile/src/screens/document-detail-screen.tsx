@@ -2,6 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DocumentBackupBanner } from '@/components/backup/document-backup-banner';
+import { AddAnotherButton } from '@/components/capture/add-another-button';
 import { DeadlineRow, OverdueBanner } from '@/components/detail/deadline-row';
 import { DetailActions } from '@/components/detail/detail-actions';
 import { DetailFacts } from '@/components/detail/detail-facts';
@@ -80,6 +81,7 @@ function Detail({ record }: { record: DocumentRecord }) {
         <DocumentBackupBanner record={record} />
         <DetailFacts record={record} backupStatus={backupStatus} />
         <DeadlineRow record={record} />
+        <AddAnotherButton record={record} />
       </ScrollBody>
     </PushedScreen>
   );

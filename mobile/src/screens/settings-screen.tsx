@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { UncroppedPhotosRow } from '@/components/adjust/uncropped-photos-row';
 import { CurrencySheet } from '@/components/settings/currency-sheet';
 import { LibraryCard } from '@/components/settings/library-card';
 import { WipeDialog } from '@/components/settings/wipe-dialog';
@@ -90,6 +91,7 @@ export function SettingsScreen() {
           label="Privacy"
           onPress={() => navigation.navigate('Privacy')}
         />
+        <UncroppedPhotosRow />
         <MenuRow
           icon="trash-outline"
           label="Delete all local data"
