@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useSetting } from '@/hooks/use-app';
+import { AboutScreen } from '@/screens/about-screen';
 import { AccountScreen } from '@/screens/account-screen';
 import { AdjustPageScreen } from '@/screens/adjust-page-screen';
 import { BackupScreen } from '@/screens/backup-screen';
@@ -69,6 +70,7 @@ export const RootStack = createNativeStackNavigator({
     LinkDrive: LinkDriveScreen,
     Theme: ThemeScreen,
     Privacy: PrivacyScreen,
+    About: AboutScreen,
   },
 });
 

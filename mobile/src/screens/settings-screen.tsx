@@ -91,6 +91,13 @@ export function SettingsScreen() {
           label="Privacy"
           onPress={() => navigation.navigate('Privacy')}
         />
+        <MenuRow
+          icon="information-circle-outline"
+          label="About"
+          onPress={() => navigation.navigate('About')}
+        />
+
+        <SectionTitle>Storage</SectionTitle>
         <UncroppedPhotosRow />
         <MenuRow
           icon="trash-outline"
