@@ -5,6 +5,7 @@ import { createAccountsClient } from '@/api/accounts-client';
 import { createWebDavDrives } from '@/api/webdav/drives';
 import { createDeviceServices } from '@/device';
 import { createCipher } from '@/device/cipher';
+import { createNotifications } from '@/device/notifications';
 import { DEV_API_PORT } from '../api/settings';
 import { createRig, type Rig } from './rig';
 
@@ -18,6 +19,8 @@ export function createPhoneRig(): Rig {
       ...device,
       // Expo Go has no background tasks.
       backgroundSchedule: createFakeBackgroundSchedule(),
+      // On Android it cannot make a notification channel either.
+      notifications: createNotifications({ ownChannel: false }),
       connectAccounts: (keeper) =>
         createAccountsClient({
           baseUrl: `http://${hostname}:${DEV_API_PORT}`,

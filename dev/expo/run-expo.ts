@@ -4,7 +4,10 @@ import path from 'node:path';
 
 export const DEV_ROOT = path.join(__dirname, '..');
 
-/** Runs Expo's command line in a way that needs no internet. If it fails, so does this process. */
+/**
+ * Runs Expo's command line, and fails if it does. It needs no internet unless `EXPO_OFFLINE=0` is
+ * set, which Expo Go on an iPhone requires.
+ */
 export function runExpo(project: string, args: string[]): void {
   const { status } = spawnSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd: project,

@@ -4,14 +4,17 @@ import type { LocalNotification, Notifications } from '@/services/notifications'
 
 const CHANNEL_ID = 'reminders';
 
-/** Local only. Asking for a push token would put this library on the network, so nothing does. */
-export function createNotifications(): Notifications {
+/**
+ * Local only. Asking for a push token would put this library on the network, so nothing does.
+ * With no channel of their own, Android shows reminders in the library's fallback channel.
+ */
+export function createNotifications({ ownChannel = true } = {}): Notifications {
   return {
     hasPermission: async () => isAllowed(await Expo.getPermissionsAsync()),
 
     async requestPermission() {
       // Android asks the user only once the app has a channel.
-      await createChannel();
+      if (ownChannel) await createChannel();
       return isAllowed(
         await Expo.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
       );
@@ -22,7 +25,7 @@ export function createNotifications(): Notifications {
     async schedule({ id, documentId, at, title, body }) {
       // A time can pass while the others are being scheduled, and iOS would throw.
       if (at <= Date.now()) return Expo.cancelScheduledNotificationAsync(id);
-      await createChannel();
+      if (ownChannel) await createChannel();
       await Expo.scheduleNotificationAsync({
         identifier: id,
         // iOS keeps only a countdown, so the time itself travels in the data.

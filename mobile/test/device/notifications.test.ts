@@ -56,6 +56,12 @@ test('a reminder whose time has just passed is dropped without an error on iOS',
   expect(await notifications.listScheduled()).toEqual([]);
 });
 
+test('a reminder can be scheduled without making a channel, as Expo Go requires', async () => {
+  await createNotifications({ ownChannel: false }).schedule(REMINDER);
+
+  expect([system.scheduled.size, system.channels.size]).toEqual([1, 0]);
+});
+
 test("reminders have their own channel in Android's settings", async () => {
   await notifications.schedule(REMINDER);
 

@@ -87,10 +87,28 @@ describe('Android', () => {
 
 describe('iOS', () => {
   const reasons = [...app.infoPlist.matchAll(/<key>NS(\w+)UsageDescription<\/key><string>(.*?)</g)];
+  const beforeJavaScript = /didFinishLaunching.*ExpoReactNativeFactory\(/s.exec(
+    app.appDelegate,
+  )?.[0];
+
+  test('the app has a scene, without which iOS 27 stops it at launch', () => {
+    expect(app.infoPlist).toContain(
+      '<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate</string>',
+    );
+  });
+
+  test('the app delegate leaves starting React Native to that scene', () => {
+    expect(app.appDelegate).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+    expect(app.appDelegate).not.toContain('startReactNative');
+  });
+
+  test('no request is ever kept in the URL cache', () => {
+    expect(beforeJavaScript).toContain(
+      'URLCache.shared = URLCache(memoryCapacity: 0, diskCapacity: 0',
+    );
+  });
 
   test('the database and pages are kept out of iCloud before any JavaScript runs', () => {
-    const [beforeJavaScript] = app.appDelegate.split('startReactNative');
-
     expect(beforeJavaScript).toMatch(/\["SQLite","pages"\] {[^}]*isExcludedFromBackup = true/);
   });
 
@@ -99,6 +117,8 @@ describe('iOS', () => {
       'Camera',
       'Contacts',
       'FaceID',
+      // For a drive at home, such as a NAS.
+      'LocalNetwork',
       'PhotoLibrary',
     ]);
   });
