@@ -48,3 +48,17 @@ test('the chosen theme is kept after a restart', async () => {
 test('with backup off, Settings says that a lost phone means lost papers', () => {
   expect(screen.getByText(/A lost phone means lost papers/)).toBeOnTheScreen();
 });
+
+test('About gives the version', async () => {
+  await tap(/^About/);
+
+  expect(screen.getByText(/^Version \d+\.\d+\.\d+$/)).toBeOnTheScreen();
+});
+
+test("About shows the font's licence in full", async () => {
+  await tap(/^About/);
+
+  await tap('Inter');
+
+  expect(screen.getByText(/THE FONT SOFTWARE IS PROVIDED "AS IS"/)).toBeOnTheScreen();
+});

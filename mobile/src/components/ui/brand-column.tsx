@@ -9,6 +9,10 @@ import { Column } from './layout';
 import { ScrollBody } from './scroll-body';
 import { Text } from './text';
 
+export function BrandMark() {
+  return <Image source={mark} style={styles.mark} />;
+}
+
 interface Props {
   title: string;
   message?: string;
@@ -20,7 +24,7 @@ export function BrandColumn({ title, message, children }: Props) {
   return (
     <ScrollBody>
       <Column gap={SPACE.m} style={styles.column}>
-        <Image source={mark} style={styles.mark} />
+        <BrandMark />
         <Text kind="title" role="heading" centred tight>
           {title}
         </Text>
