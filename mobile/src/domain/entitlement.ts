@@ -20,3 +20,9 @@ export function describeEntitlement(entitlement: Entitlement | null, now: number
   if (status !== 'active') return status === 'free' ? 'Free plan' : 'Ended';
   return entitlement?.expiresAt ? `Until ${formatDay(dayOf(entitlement.expiresAt))}` : 'On';
 }
+
+/** How much less a year costs than twelve months, in percent. Rounded down, so it never overstates. */
+export function yearlySaving(yearly: number, monthly: number): number {
+  const twelveMonths = 12 * monthly;
+  return twelveMonths > yearly ? Math.floor((100 * (twelveMonths - yearly)) / twelveMonths) : 0;
+}

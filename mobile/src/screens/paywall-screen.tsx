@@ -1,23 +1,18 @@
 import { useState } from 'react';
-import { Banner } from '@/components/ui/banner';
+import { PlanChoices, PLAN_WORDS } from '@/components/paywall/plan-choices';
+import { PremiumBenefits } from '@/components/paywall/premium-benefits';
+import { Banner, ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { ErrorText } from '@/components/ui/field';
 import { Loaded } from '@/components/ui/loaded';
-import { ChoiceRow } from '@/components/ui/menu-row';
-import { Point } from '@/components/ui/point';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { Footnote } from '@/components/ui/section-title';
-import { WHICH_DRIVES } from '@/constants/drives';
 import { UserError } from '@/domain/errors/user-error';
 import { useAttempt } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useFinishScreen } from '@/hooks/use-finish-screen';
 import { usePlans, usePremiumStatus } from '@/hooks/use-premium';
 import type { Plan } from '@/services/billing';
-
-const PLAN_NAMES: Record<Plan['period'], string> = { month: 'Monthly plan', year: 'Yearly plan' };
 
 export function PaywallScreen() {
   const { premium, toasts } = useApp();
@@ -41,18 +36,15 @@ export function PaywallScreen() {
     welcome();
   });
 
-  const footer = !active && (
-    <>
-      <ErrorText>{buy.error ?? restore.error}</ErrorText>
-      {chosen && (
-        <Button
-          label={`Buy for ${chosen.price} a ${chosen.period}`}
-          busy={buy.busy}
-          onPress={() => buy.run(chosen)}
-        />
-      )}
-      <Button kind="link" label="Restore purchases" busy={restore.busy} onPress={restore.run} />
-    </>
+  const footer = !active && chosen && (
+    <Button
+      label={PLAN_WORDS[chosen.period].buy(chosen.price)}
+      busy={buy.busy}
+      onPress={() => {
+        restore.clearError();
+        buy.run(chosen);
+      }}
+    />
   );
 
   return (
@@ -65,37 +57,20 @@ export function PaywallScreen() {
             message="You have Premium. To change or cancel it, open Subscriptions in your app store."
           />
         )}
-        <Card>
-          <Point
-            icon="cloud-upload-outline"
-            title="Back up to your own drive"
-            detail={WHICH_DRIVES}
-          />
-          <Point
-            icon="options-outline"
-            title="Advanced filters"
-            detail="Narrow a search by amount, dates, folder and several tags at once."
-          />
-          <Point
-            icon="download-outline"
-            title="Export"
-            detail="Send your results as CSV or JSON, ready for tax time."
-          />
-        </Card>
+        <PremiumBenefits />
         {!active && (
-          <Loaded query={plans}>
-            {(offered) =>
-              offered.map((plan) => (
-                <ChoiceRow
-                  key={plan.productId}
-                  label={`${plan.price} a ${plan.period}`}
-                  hint={PLAN_NAMES[plan.period]}
-                  chosen={plan === chosen}
-                  onPress={() => setPeriod(plan.period)}
-                />
-              ))
-            }
-          </Loaded>
+          <>
+            <Loaded query={plans}>
+              {(offered) => <PlanChoices plans={offered} chosen={chosen} onChoose={setPeriod} />}
+            </Loaded>
+            <ErrorBanner message={buy.error ?? restore.error} />
+            <Button
+              kind="link"
+              label="Restore purchases"
+              busy={restore.busy}
+              onPress={restore.run}
+            />
+          </>
         )}
         <Footnote>
           Renews until you cancel it in your app store. Your documents stay yours either way, and

@@ -18,6 +18,12 @@ test('a free user who taps a filter sees the plans, and which drives work', asyn
   expect(screen.getByText(/does not work with Google Drive or iCloud/)).toBeOnTheScreen();
 });
 
+test("the yearly saving is worked out from the store's prices", async () => {
+  await openPaywall();
+
+  expect(screen.getByRole('radio', { name: /Yearly/ })).toHaveTextContent(/Save 36%/);
+});
+
 test('buying a plan unlocks the filters', async () => {
   await openPaywall();
 

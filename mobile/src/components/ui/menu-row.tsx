@@ -16,6 +16,8 @@ interface Content {
   label: string;
   hint?: string;
   value?: string;
+  /** A few words on the accent, where the value would be. */
+  badge?: string;
 }
 
 interface Props extends Content, Pick<AccessibilityProps, 'role' | 'aria-checked'> {
@@ -34,6 +36,7 @@ export function MenuRow({
   label,
   hint,
   value,
+  badge,
   dangerous,
   outlined,
   trailing,
@@ -60,6 +63,15 @@ export function MenuRow({
           {value ? (
             <Text kind="small" tone="muted" style={styles.label}>
               {value}
+            </Text>
+          ) : null}
+          {badge ? (
+            <Text
+              kind="meta"
+              tone="onAccent"
+              style={[styles.badge, { backgroundColor: colours.accent }]}
+            >
+              {badge}
             </Text>
           ) : null}
         </View>
@@ -131,4 +143,10 @@ const styles = StyleSheet.create({
     columnGap: SPACE.s,
   },
   label: { flexShrink: 1 },
+  badge: {
+    paddingHorizontal: SPACE.s,
+    paddingVertical: SPACE.xxs,
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+  },
 });
