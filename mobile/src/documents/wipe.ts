@@ -1,6 +1,10 @@
 import { deleteEveryRow, shrinkFiles } from '@/db/upkeep';
 import { isStorageFull } from '@/domain/errors/user-error';
+import { inSlices } from '@/domain/slices';
 import type { LibraryDependencies } from './dependencies';
+
+// A phone deletes each file on the JavaScript thread.
+const FILES_PER_SLICE = 50;
 
 /** Leaves no row, file or trace of deleted text. It records no deletion, so the drive is untouched. */
 export async function wipeLibrary({
@@ -10,7 +14,9 @@ export async function wipeLibrary({
 }: LibraryDependencies): Promise<void> {
   const deleteRows = () => db.write('library', deleteEveryRow);
   async function deleteFiles() {
-    for (const name of await files.list()) await files.delete(name);
+    await inSlices(await files.list(), FILES_PER_SLICE, async (names) => {
+      for (const name of names) await files.delete(name);
+    });
   }
 
   await temporaryFiles.clear();

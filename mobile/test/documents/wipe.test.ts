@@ -20,3 +20,16 @@ test('Delete all local data works on a phone too full to write a row', async () 
 
   expect(await papers.find()).toEqual([]);
 });
+
+test('Delete all local data lets the screen draw before it has deleted every file', async () => {
+  const { library, disk } = createTestLibrary();
+  for (let n = 0; n < 200; n++) await disk.files.write(`${n}.jpg`, new Uint8Array(1));
+  const filesLeft: Promise<string[]>[] = [];
+  const frames = setInterval(() => filesLeft.push(disk.files.list()));
+
+  await library.wipe();
+
+  clearInterval(frames);
+  const counts = (await Promise.all(filesLeft)).map(({ length }) => length);
+  expect(counts.filter((count) => count > 0 && count < 200)).not.toEqual([]);
+});
