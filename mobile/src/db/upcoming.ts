@@ -34,10 +34,10 @@ export async function listOpenDates(sql: Sql, spans: Span[]): Promise<UpcomingIt
   return [...items.values()].sort((a, b) => Number(a.day > b.day) - Number(a.day < b.day));
 }
 
-export function listOverdue(sql: Sql, today: Day): Promise<UpcomingItem[]> {
+export function listOverdue(sql: Sql, today: Day, limit = NO_LIMIT): Promise<UpcomingItem[]> {
   return listOpenDates(
     sql,
-    TYPES_THAT_FALL_OVERDUE.map((type) => ({ type, to: shiftDays(today, -1) })),
+    TYPES_THAT_FALL_OVERDUE.map((type) => ({ type, to: shiftDays(today, -1), limit })),
   );
 }
 
@@ -58,6 +58,10 @@ export async function readUpcomingForHome(sql: Sql, today: Day) {
       limit: ITEMS_ON_HOME,
     })),
   );
+  const late = await listOverdue(sql, today, ITEMS_ON_HOME);
+  // What is overdue leads, but never crowds out the next date.
+  const lateShown = late.slice(0, soon.length > 0 ? ITEMS_ON_HOME - 1 : ITEMS_ON_HOME);
+
   let overdue = 0;
   for (const type of TYPES_THAT_FALL_OVERDUE) {
     overdue += await selectNumber(sql, `SELECT count(*) AS value FROM (SELECT 1 ${OPEN_DATES})`, [
@@ -67,5 +71,5 @@ export async function readUpcomingForHome(sql: Sql, today: Day) {
       MOST_OVERDUE_COUNTED - overdue,
     ]);
   }
-  return { next: soon.slice(0, ITEMS_ON_HOME), overdue };
+  return { next: [...lateShown, ...soon].slice(0, ITEMS_ON_HOME), overdue };
 }

@@ -23,7 +23,7 @@ export function createReminders({ db, settings, notifications, lifecycle, clock 
 
   async function plan(): Promise<LocalNotification[]> {
     const { remindersEnabled, lockEnabled } = settings.getState();
-    if (!remindersEnabled) return [];
+    if (!remindersEnabled || !(await notifications.hasPermission())) return [];
 
     const now = clock.now();
     // The nearest of all reminders are among the nearest of each kind, so no more need reading.
@@ -50,11 +50,10 @@ export function createReminders({ db, settings, notifications, lifecycle, clock 
   return {
     align,
 
-    /** False when the user refuses the permission. */
-    async turnOn(): Promise<boolean> {
-      const allowed = await notifications.requestPermission();
-      if (allowed) await settings.update({ remindersEnabled: true });
-      return allowed;
+    /** The choice is kept when the permission is refused, and takes effect once that is given. */
+    async turnOn(): Promise<void> {
+      await notifications.requestPermission();
+      await settings.update({ remindersEnabled: true });
     },
 
     turnOff: () => settings.update({ remindersEnabled: false }),
@@ -83,5 +82,6 @@ export function createReminders({ db, settings, notifications, lifecycle, clock 
 }
 
 function without(some: LocalNotification[], others: LocalNotification[]): LocalNotification[] {
-  return some.filter((one) => !others.some((other) => shallow(one, other)));
+  const byId = new Map(others.map((other) => [other.id, other]));
+  return some.filter((one) => !shallow(one, byId.get(one.id)));
 }

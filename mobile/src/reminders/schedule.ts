@@ -1,4 +1,5 @@
 import { setHours } from 'date-fns/setHours';
+import { subDays } from 'date-fns/subDays';
 import { formatAmount } from '@/domain/amount';
 import { type Day, dayOf, shiftDays, startOf } from '@/domain/day';
 import { DATE_RULES, describeUpcoming, type UpcomingItem } from '@/domain/upcoming';
@@ -34,22 +35,24 @@ export function planReminders(
   now: number,
   { discreet }: { discreet: boolean },
 ): LocalNotification[] {
-  const firstDay = firstReminderDay(now);
   return items
-    .flatMap((item) =>
-      DATE_RULES[item.type].remindDaysBefore.map((days) => ({
+    .flatMap((item) => {
+      const onTheDay = reminderTimeOn(item.day);
+      return DATE_RULES[item.type].remindDaysBefore.map((days) => ({
         item,
-        day: shiftDays(item.day, -days),
-      })),
-    )
-    .filter(({ day }) => day >= firstDay)
-    .map((reminder) => ({ ...reminder, at: reminderTimeOn(reminder.day) }))
+        at: subDays(onTheDay, days).getTime(),
+      }));
+    })
+    .filter(({ at }) => at > now)
     .sort((a, b) => a.at - b.at)
     .slice(0, MOST_REMINDERS)
-    .map(({ item, day, at }) => ({
-      id: `${item.id}.${day}`,
-      documentId: item.id,
-      at,
-      ...wordReminder(item, day, discreet),
-    }));
+    .map(({ item, at }) => {
+      const day = dayOf(at);
+      return {
+        id: `${item.id}.${day}`,
+        documentId: item.id,
+        at,
+        ...wordReminder(item, day, discreet),
+      };
+    });
 }

@@ -48,22 +48,46 @@ test('bills and IDs stay as overdue, while tickets and warranties drop off', asy
   expect(await papers.overdueOn(inDays(400))).toEqual(['Bill', 'Passport']);
 });
 
-test('a deadline that had passed when it was entered never nags', async () => {
+test('Home names overdue bills first, and keeps a place for the next date', async () => {
   const papers = createPapers();
+  await papers.save({ name: 'Next', secondaryDate: inDays(1) });
+  for (const days of [1, 2, 3])
+    await papers.save({ name: `${days} late`, secondaryDate: inDays(-days) });
 
-  await papers.save({ secondaryDate: inDays(-1) });
-
-  expect(await papers.overdueOn(TODAY)).toEqual([]);
+  expect(await papers.onHome()).toEqual(['3 late', '2 late', 'Next']);
 });
 
-test('a passed deadline added to an older document never nags', async () => {
+test.each<[string, Partial<DocumentForm>, boolean]>([
+  ['a bill entered a day late', { secondaryDate: inDays(-1) }, true],
+  ['one marked as already paid', { secondaryDate: inDays(-1), alreadySettled: true }, false],
+  ['a bill from last year', { secondaryDate: inDays(-365) }, false],
+  ['one marked as not paid', { secondaryDate: inDays(-365), alreadySettled: false }, true],
+  ['an ID that expired last year', { type: 'personal', secondaryDate: inDays(-365) }, true],
+])('whether %s is overdue', async (_, fields, overdue) => {
   const papers = createPapers();
-  const id = await papers.save();
-  papers.clock.setTo(new Date(2026, 8, 1));
 
-  await papers.edit(id, { secondaryDate: '2026-08-01' });
+  await papers.save(fields);
 
-  expect(await papers.overdueOn('2026-09-01')).toEqual([]);
+  expect(await papers.overdueOn(TODAY)).toHaveLength(overdue ? 1 : 0);
+});
+
+test('an overdue bill whose date is corrected to another past day stays overdue', async () => {
+  const papers = createPapers();
+  const id = await papers.save({ name: 'Bill', secondaryDate: inDays(-1) });
+
+  await papers.edit(id, { secondaryDate: inDays(-60) });
+
+  expect(await papers.overdueOn(TODAY)).toEqual(['Bill']);
+});
+
+test('a paid bill whose date is corrected to a past day stays paid', async () => {
+  const papers = createPapers();
+  const id = await papers.save({ secondaryDate: inDays(-1) });
+  await papers.library.filing.setSettled(id, true);
+
+  await papers.edit(id, { secondaryDate: inDays(-2) });
+
+  expect(await papers.overdueOn(TODAY)).toEqual([]);
 });
 
 test('an overdue bill is still overdue after its note is edited', async () => {

@@ -38,6 +38,9 @@ export function createFakeNotifications() {
     deny() {
       permission = 'denied';
     },
+    allowInSettings() {
+      permission = 'granted';
+    },
     showAllScheduled() {
       shown = [...scheduled.values()];
       scheduled.clear();

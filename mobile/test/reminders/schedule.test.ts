@@ -23,9 +23,13 @@ test.each<[DatedType, string, string[]]>([
   ['receipt_bill', '2027-03-01', ['2027-02-26 09:00', '2027-03-01 09:00']],
   ['receipt_bill', '2028-03-01', ['2028-02-27 09:00', '2028-03-01 09:00']],
   ['receipt_bill', '2028-01-02', ['2027-12-30 09:00', '2028-01-02 09:00']],
-  ['warranty_invoice', '2027-03-31', ['2027-03-01 09:00', '2027-03-24 09:00']],
-  ['personal', '2028-02-29', ['2027-12-01 09:00', '2028-01-30 09:00']],
-  ['ticket', '2028-03-01', ['2028-02-29 09:00']],
+  ['warranty_invoice', '2027-03-31', ['2027-03-01 09:00', '2027-03-24 09:00', '2027-03-31 09:00']],
+  [
+    'personal',
+    '2028-02-29',
+    ['2027-12-01 09:00', '2028-01-30 09:00', '2028-02-22 09:00', '2028-02-29 09:00'],
+  ],
+  ['ticket', '2028-03-01', ['2028-02-29 09:00', '2028-03-01 09:00']],
 ])('a %s dated %s has reminders at %j', (type, day, times) => {
   expect(reminderTimes([item(type, day)])).toEqual(times);
 });
@@ -39,6 +43,16 @@ test.each([
   ).toEqual(times);
 });
 
+test.each<[DatedType, number]>([
+  ['personal', 20],
+  ['warranty_invoice', 5],
+  ['ticket', 1],
+])('a %s added at noon with %i days left still gets a reminder', (type, days) => {
+  const noon = new Date(2027, 0, 1, 12).getTime();
+
+  expect(reminderTimes([item(type, shiftDays('2027-01-01', days))], noon)).not.toEqual([]);
+});
+
 test('only the nearest 64 reminders are kept', () => {
   const tickets = Array.from({ length: 100 }, (_, index) =>
     item('ticket', shiftDays('2027-01-02', 99 - index)),
@@ -49,7 +63,7 @@ test('only the nearest 64 reminders are kept', () => {
   expect([times.length, times[0], times.at(-1)]).toEqual([
     64,
     '2027-01-01 09:00',
-    '2027-03-05 09:00',
+    '2027-02-02 09:00',
   ]);
 });
 

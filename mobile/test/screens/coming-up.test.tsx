@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createPhone } from '../support/test-phone';
-import { leaveFor, listedDocuments, open, tap } from '../support/user';
+import { capturePage, leaveFor, listedDocuments, open, tap, wait } from '../support/user';
 
 async function openWithDates() {
   const phone = await createPhone();
@@ -26,7 +26,38 @@ test('a bill falls overdue while the app waits in the background', async () => {
 
   await leaveFor(phone, 4 * 24 * 3600);
 
-  expect(screen.getByText('1 overdue')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Gas.*Overdue by 1 day/ })).toBeOnTheScreen();
+});
+
+test('Home moves on to the next day at midnight', async () => {
+  const phone = await createPhone();
+  await phone.papers.save({ secondaryDate: '2026-06-16' });
+  phone.clock.setTo(new Date(2026, 5, 15, 23, 59, 55));
+  await open(phone);
+
+  phone.clock.advance(5000);
+  await wait(5000);
+
+  expect(screen.getByText('Due today')).toBeOnTheScreen();
+});
+
+test("an overdue bill's own page says so", async () => {
+  await leaveFor(await openWithDates(), 5 * 24 * 3600);
+
+  await tap(/^Gas, /);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Overdue by 2 days');
+});
+
+test('the form offers an old bill as already paid', async () => {
+  await open(await createPhone());
+  await capturePage();
+  await tap(/^Due date/);
+  await tap('Previous month');
+
+  await tap('1 May 2026');
+
+  expect(screen.getByRole('switch', { name: /Already paid/ })).toBeChecked();
 });
 
 test("choosing a marked day lists only that day's documents", async () => {
@@ -45,6 +76,15 @@ test('Paid takes a bill off the list', async () => {
   await tap('Mark Gas as paid');
 
   expect(listedDocuments()).toEqual(['Train']);
+});
+
+test('the toast names the bill that was marked as paid', async () => {
+  await openWithDates();
+  await tap('Open the calendar');
+
+  await tap('Mark Gas as paid');
+
+  expect(screen.getByText('Marked Gas as paid')).toBeOnTheScreen();
 });
 
 test('Paid can be undone', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { dayOf } from '@/domain/day';
 import { createPhone, type TestPhone } from '../support/test-phone';
-import { happen, killAndReopen, open, tap } from '../support/user';
+import { happen, killAndReopen, leaveFor, open, tap } from '../support/user';
 
 let phone: TestPhone;
 let billId: string;
@@ -34,6 +34,17 @@ test('with permission denied, reminders stay off and Open settings is offered', 
 
   expect(screen.getByRole('switch', { name: /Reminders/ })).not.toBeChecked();
   expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});
+
+test("allowing notifications in the phone's settings turns reminders on", async () => {
+  phone.notifications.deny();
+  await flipReminders();
+
+  phone.notifications.allowInSettings();
+  await leaveFor(phone, 10);
+
+  expect(screen.getByRole('switch', { name: /Reminders/ })).toBeChecked();
+  expect(await reminderDays()).toEqual(['2026-06-28', '2026-07-01']);
 });
 
 describe('with reminders on', () => {

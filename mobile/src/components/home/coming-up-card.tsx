@@ -34,6 +34,7 @@ export function ComingUpCard() {
         <View key={item.id}>
           <Divider inset={SPACE.m} />
           <Touchable
+            aria-label={`${item.name}: ${describeUpcoming(item, today)}`}
             onPress={() => navigation.navigate('DocumentDetail', { id: item.id })}
             style={styles.row}
           >
@@ -42,7 +43,11 @@ export function ComingUpCard() {
               <Text kind="small" numberOfLines={1} style={styles.phrase}>
                 {item.name}
               </Text>
-              <Text kind="small" tone="accentText" style={styles.phrase}>
+              <Text
+                kind="small"
+                tone={item.day < today ? 'danger' : 'accentText'}
+                style={styles.phrase}
+              >
                 {describeUpcoming(item, today)}
               </Text>
             </View>

@@ -1,27 +1,23 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useAction } from '@/hooks/use-action';
 import { useApp, useSetting } from '@/hooks/use-app';
 import { useOnReturn } from '@/hooks/use-on-return';
 import { Banner } from '../ui/banner';
 import { SwitchRow } from '../ui/menu-row';
+import { ScrollIntoView } from '../ui/scroll-into-view';
 
 export function RemindersSwitch() {
   const { reminders, services } = useApp();
-  const enabled = useSetting('remindersEnabled');
-  const [asked, setAsked] = useState(false);
+  const wanted = useSetting('remindersEnabled');
   const permission = useQuery({
-    queryKey: ['notification permission'],
+    queryKey: ['notification permission', wanted],
     queryFn: () => services.notifications.hasPermission(),
   });
   useOnReturn(() => void permission.refetch());
+  const blocked = wanted && permission.data === false;
 
   const openSettings = useAction(services.openSystemSettings);
-  const change = useAction(async (on: boolean) => {
-    await (on ? reminders.turnOn() : reminders.turnOff());
-    await permission.refetch();
-    setAsked(on);
-  });
+  const change = useAction((on: boolean) => (on ? reminders.turnOn() : reminders.turnOff()));
 
   return (
     <>
@@ -29,15 +25,18 @@ export function RemindersSwitch() {
         icon="notifications-outline"
         label="Reminders"
         hint="At 9 in the morning, ahead of due dates, expiries and tickets"
-        on={enabled}
+        on={wanted && !blocked}
         onChange={change.run}
       />
-      {(enabled || asked) && permission.data === false && (
-        <Banner
-          kind="error"
-          message="Paperpeti is not allowed to show notifications. Allow them in your phone's settings to get reminders."
-          action={{ label: 'Open settings', onPress: openSettings.run }}
-        />
+      {blocked && (
+        <ScrollIntoView>
+          <Banner
+            kind="error"
+            message="Paperpeti is not allowed to show notifications. Allow them in your phone's settings to get reminders."
+            action={{ label: 'Open settings', onPress: openSettings.run }}
+            onDismiss={() => change.run(false)}
+          />
+        </ScrollIntoView>
       )}
     </>
   );
