@@ -7,19 +7,20 @@ import { useColours } from '@/hooks/use-theme';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { IconButton } from './icon-button';
-import { Row } from './layout';
+import { Column, Row } from './layout';
 import { ScrollIntoView } from './scroll-into-view';
 import { Text } from './text';
 
 export interface BannerProps {
   kind: 'error' | 'tip';
+  title?: string;
   message: string;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
 }
 
-export function Banner({ kind, message, icon, action, onDismiss }: BannerProps) {
+export function Banner({ kind, title, message, icon, action, onDismiss }: BannerProps) {
   const colours = useColours();
   const largeText = useLargeText();
   const isError = kind === 'error';
@@ -37,9 +38,12 @@ export function Banner({ kind, message, icon, action, onDismiss }: BannerProps) 
             tone={isError ? 'danger' : 'accentText'}
           />
         )}
-        <Text kind="small" grow role={isError ? 'alert' : undefined}>
-          {message}
-        </Text>
+        <Column grow gap={SPACE.xxs}>
+          {title ? <Text kind="rowTitle">{title}</Text> : null}
+          <Text kind="small" role={isError ? 'alert' : undefined}>
+            {message}
+          </Text>
+        </Column>
         {onDismiss && (
           <View style={styles.dismiss}>
             <IconButton icon="close" label="Dismiss" size={20} tone="muted" onPress={onDismiss} />

@@ -34,6 +34,7 @@ export function ToastPill() {
 
   return (
     <KeyboardStickyView
+      testID="toast"
       pointerEvents="box-none"
       style={[styles.place, { bottom: bottom + raisedBy + SPACE.m }]}
     >

@@ -108,7 +108,9 @@ export function Zoomable({ size, contentHeight, onZoomChange, children }: Props)
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, drag, doubleTap)}>
       <View collapsable={false} style={[styles.frame, { width: across.frame, height: down.frame }]}>
-        <Animated.View style={[{ height: down.content }, zoom]}>{children}</Animated.View>
+        <Animated.View testID="zoomed" style={[{ height: down.content }, zoom]}>
+          {children}
+        </Animated.View>
       </View>
     </GestureDetector>
   );
