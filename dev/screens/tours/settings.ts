@@ -20,6 +20,12 @@ export async function settings({ page, find, tap, see, picture, command }: Walke
   await tap('Privacy');
   await picture('privacy');
   await tap('Back');
+  await tap('About');
+  await picture('about');
+  await tap(/^Inter/);
+  await picture('licence');
+  await tap('Close');
+  await tap('Back');
   await tap('Delete all local data');
   await picture('wipe-question');
   await tap('Cancel');

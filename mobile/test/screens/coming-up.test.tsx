@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createPhone } from '../support/test-phone';
-import { capturePage, leaveFor, listedDocuments, open, tap, wait } from '../support/user';
+import { capturePage, leaveFor, listedDocuments, open, tap, type, wait } from '../support/user';
 
 async function openWithDates() {
   const phone = await createPhone();
@@ -52,10 +52,8 @@ test("an overdue bill's own page says so", async () => {
 test('the form offers an old bill as already paid', async () => {
   await open(await createPhone());
   await capturePage();
-  await tap(/^Due date/);
-  await tap('Previous month');
 
-  await tap('1 May 2026');
+  await type('Due date', '1/5/26');
 
   expect(screen.getByRole('switch', { name: /Already paid/ })).toBeChecked();
 });

@@ -157,3 +157,17 @@ test('when the settings cannot be read, the app starts locked', async () => {
 
   expect(lockScreen()).toBeOnTheScreen();
 });
+
+test('the app is covered before a picker opens, and shown again after it', async () => {
+  let formWasInSight = true;
+  phone.contacts.pick = async () => {
+    formWasInSight = screen.queryByLabelText('Name') !== null;
+    return { outcome: 'cancelled' };
+  };
+  await capturePage();
+
+  await tap('Link person');
+
+  expect(formWasInSight).toBe(false);
+  expect(screen.getByLabelText('Name')).toBeOnTheScreen();
+});
