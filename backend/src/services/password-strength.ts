@@ -24,13 +24,15 @@ const estimator = new ZxcvbnFactory({
 
 // A phone or ID number looks random, but is known to others.
 const ONLY_A_NUMBER = /^[\p{Nd}\s+-]*$/u;
-// As in India@123 or Rahul@1990, which zxcvbn overrates.
-const USUAL_ENDING = /[\p{P}\p{S}\s]?(?:123\d{0,7}|(?:19|20)\d\d)[\p{P}\p{S}]?$/u;
+// As in India@123, Pooja#143 or Rahul1990, which zxcvbn overrates.
+const USUAL_ENDING = /(?:[\p{P}\p{S}\s]\d{2,}|123\d*|(?:19|20)\d\d)[\p{P}\p{S}]?$/u;
 
 /** Whoever copies the database can guess at passwords without limit, and one opens its drive link. */
 export function refuseWeakPassword({ email, password }: Credentials): void {
-  const stem = normalise(password).trim().replace(USUAL_ENDING, '');
+  const whole = normalise(password).trim();
   const ownWords = [email, ...email.split('@'), ...email.split(/[^a-z]+/)];
-  if (ONLY_A_NUMBER.test(stem) || estimator.check(stem, ownWords).guesses < MIN_GUESSES)
-    throw new ApiError('weak_password');
+  const isWeak = (text: string) =>
+    ONLY_A_NUMBER.test(text) || estimator.check(text, ownWords).guesses < MIN_GUESSES;
+
+  if (isWeak(whole) || isWeak(whole.replace(USUAL_ENDING, ''))) throw new ApiError('weak_password');
 }

@@ -1,7 +1,7 @@
 import { createFakeDrive } from '@paperpeti/mobile/test/fakes/fake-drive';
 import type { Walker } from '../walker';
 
-export async function account({ tap, type, picture }: Walker) {
+export async function account({ tap, type, picture, command }: Walker) {
   await tap('Restore from backup');
   await picture('restore-signed-out');
   await tap('Sign in');
@@ -18,8 +18,10 @@ export async function account({ tap, type, picture }: Walker) {
   await tap('Back');
 
   await tap('Create account');
-  await type('Password', 'a long password');
+  await type('Password', 'password');
+  await tap('Create account');
   await picture('create-account');
+  await type('Password', 'kettle monsoon ladder');
   await tap('Create account');
   await picture('restore-no-drive');
 
@@ -39,4 +41,15 @@ export async function account({ tap, type, picture }: Walker) {
   await picture('account');
   await tap('Delete account');
   await picture('delete-account');
+  await tap('Cancel');
+
+  await tap('Back');
+  await command('Account: damage the link');
+  await tap(/^Account and drive/);
+  await picture('link-unreadable');
+  await command('Account: sign-in expired');
+  await tap('Link your drive');
+  await picture('link-drive-expired');
+  await tap('Back');
+  await picture('expired');
 }

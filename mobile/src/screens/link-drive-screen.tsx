@@ -11,7 +11,7 @@ import { PushedScreen } from '@/components/ui/pushed-screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { Footnote } from '@/components/ui/section-title';
 import { TextField } from '@/components/ui/text-field';
-import { WHICH_DRIVES, WHO_KEEPS_THE_LINK } from '@/constants/drives';
+import { WHERE_DOCUMENTS_GO, WHICH_DRIVES, WHO_KEEPS_THE_LINK } from '@/constants/drives';
 import { driveLinkSchema } from '@/domain/link-form';
 import { useLinkedDrive, useReportLinkChange, useSignIn } from '@/hooks/use-account';
 import { useApp } from '@/hooks/use-app';
@@ -79,6 +79,7 @@ function LinkForm({ address = '', username = '' }) {
     <PushedScreen title={TITLE} footer={footer}>
       <LeaveGuard
         when={changed}
+        busy={form.busy}
         title="Discard these details?"
         message="This drive has not been linked yet."
       />
@@ -102,6 +103,7 @@ function LinkForm({ address = '', username = '' }) {
           />
         </Card>
         <Footnote>{WHO_KEEPS_THE_LINK}</Footnote>
+        <Footnote>{WHERE_DOCUMENTS_GO}</Footnote>
       </ScrollBody>
     </PushedScreen>
   );

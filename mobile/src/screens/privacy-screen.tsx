@@ -2,7 +2,7 @@ import { Card } from '@/components/ui/card';
 import { Point } from '@/components/ui/point';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
-import { WHO_KEEPS_THE_LINK } from '@/constants/drives';
+import { WHERE_DOCUMENTS_GO, WHO_KEEPS_THE_LINK } from '@/constants/drives';
 
 export function PrivacyScreen() {
   return (
@@ -24,11 +24,7 @@ export function PrivacyScreen() {
             title="No tracking"
             detail="There are no ads and no analytics. The network is used only for signing in, backup, restore and buying Premium."
           />
-          <Point
-            icon="server-outline"
-            title="If you use backup"
-            detail="Your documents go straight to your own drive, never to our server. They are not encrypted there, so they are as private as the drive is."
-          />
+          <Point icon="server-outline" title="If you use backup" detail={WHERE_DOCUMENTS_GO} />
           <Point
             icon="lock-closed-outline"
             title="The link to your drive"
@@ -37,7 +33,7 @@ export function PrivacyScreen() {
           <Point
             icon="person-circle-outline"
             title="What our server sees"
-            detail="It keeps your email address. It sees your password each time you enter it, and makes the key then, but stores neither. Someone who controlled it at that moment, or who guessed your password, could open the link."
+            detail="It keeps your email address and a one-way hash of your password. It sees the password itself whenever you enter it, and makes the key without keeping it. Someone who controlled our server at that moment, or who guessed your password, could open the link."
           />
           <Point
             icon="key-outline"
