@@ -1,10 +1,20 @@
 import type { Walker } from '../walker';
 
-export async function search({ find, tap, longPress, type, picture, command }: Walker) {
+export async function search({ page, find, tap, longPress, type, picture, command }: Walker) {
   await tap('Start');
   await command('Load the sample library');
   await tap('Search', 'tab');
   await picture('everything');
+  await tap(/results Total/);
+  await picture('spending');
+  await page.getByText('In all').scrollIntoViewIfNeeded();
+  await picture('spending-figures');
+  await tap('Back');
+  await tap('Sort');
+  await picture('sort-sheet');
+  await tap(/^Amount/, 'radio');
+  await type('Search documents', 'kiraya tax');
+  await picture('close-match');
   await type('Search documents', 'passport');
   await picture('no-match');
   await type('Search documents', 'tax');
@@ -22,6 +32,7 @@ export async function search({ find, tap, longPress, type, picture, command }: W
   await picture('paywall-refused');
   await command('Store: sell');
   await tap(/^Buy/);
+  await tap('Close');
 
   await tap('Filters');
   await type('Minimum amount', '50000');
@@ -31,6 +42,7 @@ export async function search({ find, tap, longPress, type, picture, command }: W
   await type('Minimum amount', '1000');
   await type('Maximum amount', '50000');
   await tap('This financial year');
+  await tap('tax');
   await find('Apply').hover();
   await picture('filter-sheet');
   await tap('Apply');

@@ -32,19 +32,33 @@ const MOST_TYPED_WORDS = 6;
 /** Added for each word that is somewhere other than the document's name. */
 const OUTSIDE_THE_NAME = 0.2;
 
-/** The word as typed comes first, and then the nearest. */
-async function listReadings(sql: Sql, term: SearchTerm, keywords: KnownWord[]): Promise<Reading[]> {
-  const asTyped = { term, distance: 0 };
-  const [typed] = vocabularyOf(term.unspaced).map(toKnownWord);
-  if (!typed) return [asTyped];
+/** For each typed word: itself, and then the words close to it, the nearest first. */
+async function listReadings(sql: Sql, terms: SearchTerm[]): Promise<Reading[][]> {
+  const keywords = listKeywords().map(toKnownWord);
 
-  const known = [...(await listWordsNear(sql, typed)), ...keywords];
-  const distances = findCloseWords(typed, known);
-  const close = toWholeWordTerms([...distances.keys()]).map((each) => ({
-    term: each,
-    distance: distances.get(each.unspaced) ?? 0,
-  }));
-  return [asTyped, ...close];
+  async function closeTo(word: string, options?: { byStem: boolean }): Promise<Reading[]> {
+    const [typed] = vocabularyOf(word).map(toKnownWord);
+    if (!typed) return [];
+    const distances = findCloseWords(
+      typed,
+      [...(await listWordsNear(sql, typed)), ...keywords],
+      options,
+    );
+    return toWholeWordTerms([...distances.keys()]).map((term) => ({
+      term,
+      distance: distances.get(term.unspaced) ?? 0,
+    }));
+  }
+
+  // "janam patri" is stored as one word, जन्मपत्री. Its stem would be only the first of the two.
+  const joined = terms.map(({ unspaced }) => unspaced).join('');
+  const asOne = terms.length === 2 ? await closeTo(joined, { byStem: false }) : [];
+  const readingsByWord: Reading[][] = [];
+  for (const term of terms) {
+    const readings = [{ term, distance: 0 }, ...(await closeTo(term.unspaced)), ...asOne];
+    readingsByWord.push(readings.sort((a, b) => a.distance - b.distance));
+  }
+  return readingsByWord;
 }
 
 /** NULL for a document that has none of the readings. */
@@ -65,9 +79,7 @@ function nearestOf(readings: Reading[]): Condition {
 export async function findCloseMatches(sql: Sql, query: DocumentQuery): Promise<SearchResult[]> {
   const terms = readSearchTerms(query.text);
   if (terms.length === 0 || terms.length > MOST_TYPED_WORDS) return [];
-  const keywords = listKeywords().map(toKnownWord);
-  const readingsByWord: Reading[][] = [];
-  for (const term of terms) readingsByWord.push(await listReadings(sql, term, keywords));
+  const readingsByWord = await listReadings(sql, terms);
   if (readingsByWord.every((readings) => readings.length === 1)) return [];
 
   const termsByWord = readingsByWord.map((readings) => readings.map(({ term }) => term));

@@ -1,4 +1,4 @@
-import { type KnownWord, toKnownWord } from '@/domain/close-words';
+import { type KnownWord, SHORTEST_STEM, toKnownWord } from '@/domain/close-words';
 import { vocabularyOf } from '@/domain/search-text';
 import type { Sql } from '@/services/sql';
 import { selectValues } from './select';
@@ -27,16 +27,19 @@ export async function updateVocabulary(
 }
 
 /**
- * The words worth comparing with a typed one: those with about as many consonants, and the same
- * first or last one, since slips seldom strike both ends. This keeps most off the JavaScript thread.
+ * The words worth comparing with a typed one, which keeps most of them off the JavaScript thread:
+ * those that may share its stem, and those with about as many consonants and the same first or last
+ * one, since slips seldom strike both ends.
  */
 export async function listWordsNear(sql: Sql, typed: KnownWord): Promise<KnownWord[]> {
   const [json = '[]'] = await selectValues(
     sql,
     `SELECT json_group_array(json_object('word', word, 'sound', sound, 'consonants', consonants)) AS value
-     FROM vocabulary WHERE abs(length(consonants) - length(?1)) <= 1
-       AND (unicode(consonants) IS unicode(?1) OR substr(consonants, -1) = substr(?1, -1))`,
-    [typed.consonants],
+     FROM vocabulary
+     WHERE (abs(length(consonants) - length(?1)) <= 1
+         AND (unicode(consonants) IS unicode(?1) OR substr(consonants, -1) = substr(?1, -1)))
+       OR substr(consonants, 1, ?2) = substr(?1, 1, ?2)`,
+    [typed.consonants, SHORTEST_STEM.consonants],
   );
   return JSON.parse(json) as KnownWord[];
 }

@@ -16,9 +16,13 @@ const LETTERS_PER_SLIP = 3.6;
 /** People seldom get the first letter wrong, so that counts as more than one slip. */
 const WRONG_FIRST_LETTER = 0.5;
 
+export const SHORTEST_STEM = { sounds: 5, consonants: 3 };
+
 // Distances are in the units of `soundDistance`.
 const PLURAL_DISTANCE = 0.2;
 const SLIP_DISTANCE = 0.6;
+const STEM_DISTANCE = 0.9;
+const ALLOWED_IN_A_STEM = 0.35;
 const ALLOWED_PER_SOUND = { sameScript: 0.09, otherScript: 0.15 };
 /** Once a near word is known, those this much further off are noise. */
 const FURTHEST_BEHIND = 0.65;
@@ -61,17 +65,39 @@ function spokenDistance(typed: KnownWord, known: KnownWord): number {
   return soundDistance(typed.sound, known.sound, allowed * typed.sound.length);
 }
 
+/** One word sounds like the start of the other, as when an ending or a second word is joined on. */
+function stemDistance(typed: KnownWord, known: KnownWord): number {
+  const [stem, whole] = typed.sound.length < known.sound.length ? [typed, known] : [known, typed];
+  const isLongEnough =
+    stem.sound.length >= SHORTEST_STEM.sounds && stem.consonants.length >= SHORTEST_STEM.consonants;
+  if (!isLongEnough || !whole.consonants.startsWith(stem.consonants)) return Infinity;
+  const starts = [...whole.sound].map((_, index) => whole.sound.slice(0, index + 1));
+  return (
+    STEM_DISTANCE +
+    Math.min(...starts.map((start) => soundDistance(stem.sound, start, ALLOWED_IN_A_STEM)))
+  );
+}
+
 /**
  * The known words that a typed one may have been meant for, the nearest first, each with its
- * distance: those a slip or two away, its singular or plural, and those that sound the same.
+ * distance: those a slip or two away, its singular or plural, and those that sound the same or
+ * have the same stem.
  */
-export function findCloseWords(typed: KnownWord, known: KnownWord[]): Map<string, number> {
+export function findCloseWords(
+  typed: KnownWord,
+  known: KnownWord[],
+  { byStem } = { byStem: true },
+): Map<string, number> {
   const close = known
     // A word that holds the typed one is a match already.
     .filter(({ word }) => !word.includes(typed.word))
     .map((each): [string, number] => [
       each.word,
-      Math.min(spellingDistance(typed.word, each.word), spokenDistance(typed, each)),
+      Math.min(
+        spellingDistance(typed.word, each.word),
+        spokenDistance(typed, each),
+        byStem ? stemDistance(typed, each) : Infinity,
+      ),
     ])
     .filter(([, distance]) => distance < Infinity)
     .sort(([, a], [, b]) => a - b)

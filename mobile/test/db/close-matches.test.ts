@@ -33,6 +33,9 @@ test.each([
   ['adde', 'అద్దె'],
   ['baadige', 'ಬಾಡಿಗೆ'],
   ['vaidyuthi', 'വൈദ്യുതി'],
+  ['janam patri', 'जन्मपत्री'],
+  ['pramanpatra', 'प्रमाण पत्र'],
+  ['marundhu', 'மருந்துகள்'],
   ['ஆதார்', 'आधार'],
 ])('%s is a close match for %s', async (text, name) => {
   const papers = await libraryOf({ name }, { name: 'Scooter' });
