@@ -1,11 +1,16 @@
 import type { Walker } from '../walker';
 
-export async function library({ page, find, tap, longPress, see, picture, command }: Walker) {
+export async function library({ page, find, tap, longPress, picture, command }: Walker) {
   await tap('Start');
   await tap('Open the calendar');
   await picture('coming-up-empty');
   await tap('Back');
   await command('Load the sample library');
+  for (const name of [/^किराया/, /^Electricity bill,/]) {
+    await tap(name);
+    await tap('Pin to Home');
+    await tap('Back');
+  }
   await picture('home');
 
   await tap(/^Coming up/);
@@ -22,16 +27,6 @@ export async function library({ page, find, tap, longPress, see, picture, comman
   await tap('Back');
   await tap('Move');
   await picture('move-sheet');
-  await tap('Close');
-  await tap('Share PDF');
-  await tap('100 KB');
-  await tap(/^Both sides/, 'switch');
-  await see(/^Share \d+ KB/);
-  await picture('pdf-sheet');
-  await tap('Close');
-  await tap('Share image');
-  await see(/^Share \d+ KB/);
-  await picture('image-sheet');
   await tap('Close');
   await tap('Delete');
   await picture('delete-question');
@@ -55,11 +50,6 @@ export async function library({ page, find, tap, longPress, see, picture, comman
   await tap('Tags');
   await picture('retag-sheet');
   await tap('Close');
-  await tap('Share PDF');
-  await tap('100 KB');
-  await see('unreadable');
-  await picture('pdf-too-small');
-  await tap('Close');
   await tap('Back');
 
   await tap('Tags');
@@ -68,6 +58,12 @@ export async function library({ page, find, tap, longPress, see, picture, comman
   await tap('Rename');
   await picture('rename-tag');
   await tap('Cancel');
+  await tap('Back');
+  await tap('People');
+  await picture('people');
+  await tap(/^Amma/);
+  await picture('person');
+  await tap('Back');
   await tap('Back');
   await tap(/^Recently deleted/);
   await picture('recently-deleted');

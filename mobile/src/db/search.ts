@@ -1,4 +1,3 @@
-import type { DocumentType } from '@/domain/document-types';
 import { explainMatch } from '@/domain/match-reasons';
 import type { DocumentQuery, ResultTally, SearchResult } from '@/domain/search';
 import { readSearchTerms, type SearchTerm } from '@/domain/search-terms';
@@ -116,14 +115,4 @@ export async function tallyResults(sql: Sql, query: DocumentQuery): Promise<Resu
     leftOut: rows.reduce((sum, row) => sum + row.leftOut, 0),
     totals: rows.flatMap(({ currency, amount }) => (amount === null ? [] : [{ currency, amount }])),
   };
-}
-
-/** The merchants, couriers, venues or providers used before with this type, the latest first. */
-export function listParties(sql: Sql, type: DocumentType): Promise<string[]> {
-  return selectValues(
-    sql,
-    `SELECT party AS value FROM documents WHERE deleted_at IS NULL AND party IS NOT NULL AND type = ?
-     GROUP BY party ORDER BY max(created_at) DESC LIMIT 300`,
-    [type],
-  );
 }

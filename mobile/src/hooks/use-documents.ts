@@ -2,10 +2,9 @@ import { findCloseMatches } from '@/db/close-matches';
 import { countDeleted, type DeletedSummary, listDeleted } from '@/db/deleted-documents';
 import { readDocument } from '@/db/documents';
 import { listPinned } from '@/db/pins';
-import { listParties, searchDocuments, searchIds, tallyResults } from '@/db/search';
+import { searchDocuments, searchIds, tallyResults } from '@/db/search';
 import { countOnlyOnPhone, readLibraryStats } from '@/db/upkeep';
 import type { DocumentSummary } from '@/domain/document';
-import type { DocumentType } from '@/domain/document-types';
 import type { DocumentQuery, SearchResult } from '@/domain/search';
 import { useApp } from './use-app';
 import { usePagedRead, useRead } from './use-database';
@@ -41,10 +40,6 @@ export function useFindAll(query: DocumentQuery) {
 /** Under the backup topic, because a record carries its backup state. */
 export function useDocument(id: string) {
   return useRead(['backup', 'document', id], (sql) => readDocument(sql, id));
-}
-
-export function useEarlierParties(type: DocumentType) {
-  return useRead(['library', 'parties', type], (sql) => listParties(sql, type));
 }
 
 export function useDeletedDocuments() {

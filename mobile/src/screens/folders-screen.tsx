@@ -5,6 +5,7 @@ import {
   NewFolderDialog,
   RenameFolderDialog,
 } from '@/components/folders/folder-dialogs';
+import { StarterFolders } from '@/components/folders/starter-folders';
 import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card-list';
 import { Column } from '@/components/ui/layout';
@@ -43,8 +44,9 @@ export function FoldersScreen() {
     );
   }
 
-  const footer = (
+  const renderFooter = (items: CountedFolder[]) => (
     <Column>
+      <StarterFolders folders={items} />
       <MenuRow icon="pricetags-outline" label="Tags" onPress={() => navigation.navigate('Tags')} />
       <MenuRow icon="people-outline" label="People" onPress={() => navigation.navigate('People')} />
       <MenuRow
@@ -76,7 +78,7 @@ export function FoldersScreen() {
             keyOf={({ id }) => id}
             renderRow={renderRow}
             textInset={COUNTED_TEXT_INSET}
-            footer={footer}
+            footer={renderFooter(items)}
           />
         )}
       </Loaded>

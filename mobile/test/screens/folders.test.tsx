@@ -5,10 +5,51 @@ import { capturePage, listedDocuments, open, tap, type } from '../support/user';
 beforeEach(async () => {
   const phone = await createPhone();
   const folder = await phone.app.library.filing.createFolder('Bills');
-  await phone.papers.save({ name: 'Gas', folderId: folder.id, tags: ['taxes'] });
+  await phone.papers.save({
+    name: 'Gas',
+    folderId: folder.id,
+    tags: ['taxes'],
+    primaryDate: '2026-05-01',
+  });
   await phone.papers.save({ name: 'Cinema', tags: ['tax'] });
   await open(phone);
   await tap('Folders', 'tab');
+});
+
+test('a starter folder is made with one tap', async () => {
+  await tap('Actions for Bills');
+  await tap('Delete');
+  await tap('Delete');
+
+  await tap('Add the folder Bills');
+
+  expect(screen.getByRole('button', { name: 'Bills, 0 documents' })).toBeOnTheScreen();
+});
+
+async function openRecentlyDeletedWithGas() {
+  await tap('Bills, 1 document');
+  await tap(/^Gas/);
+  await tap('Delete');
+  await tap('Delete');
+  await tap('Back');
+  await tap(/^Recently deleted/);
+}
+
+test('a deleted document shows its own date and when it was deleted', async () => {
+  await openRecentlyDeletedWithGas();
+
+  expect(
+    screen.getByRole('button', { name: /^Gas.*1 May 2026.*Deleted 15 Jun 2026/ }),
+  ).toBeOnTheScreen();
+});
+
+test('a deleted document can be viewed', async () => {
+  await openRecentlyDeletedWithGas();
+  await tap(/^Gas/);
+
+  await tap('View');
+
+  expect(screen.getByLabelText('Page 1')).toBeOnTheScreen();
 });
 
 test('a free user can open a folder', async () => {

@@ -48,6 +48,20 @@ test('selected documents gain and lose tags together', async () => {
   ]);
 });
 
+test('changing the type of a selection asks before it clears anything', async () => {
+  const phone = await createPhone();
+  const id = await phone.papers.save({ name: 'Fridge', party: 'Croma' });
+  await open(phone);
+  await longPress(/^Fridge/);
+  await tap('Edit');
+  await tap('Type');
+
+  await tap('Ticket', 'radio');
+
+  expect(screen.getByText(/clears them: Merchant/)).toBeOnTheScreen();
+  expect((await phone.papers.read(id)).type).toBe('receipt_bill');
+});
+
 test('selected documents are deleted together', async () => {
   await selectGasAndWater();
 

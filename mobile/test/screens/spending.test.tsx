@@ -18,7 +18,7 @@ beforeEach(async () => {
   await open(phone);
   await tap('Folders', 'tab');
   await tap(/^Bills/);
-  await tap('6 documents Total ₹1,050 + $7');
+  await tap(/Total ₹1,050/);
 });
 
 const bars = () =>

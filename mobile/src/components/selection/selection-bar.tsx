@@ -7,7 +7,7 @@ import { useBackButton } from '@/hooks/use-back-button';
 import { useColours } from '@/hooks/use-theme';
 import { DeleteDialog } from '../document/delete-dialog';
 import { MoveSheet } from '../folders/move-sheet';
-import { type Action, ActionStrip } from '../ui/actions';
+import { type Action, ActionSheet, ActionStrip } from '../ui/actions';
 import { BottomBar } from '../ui/bottom-bar';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
@@ -15,6 +15,8 @@ import { IconButton } from '../ui/icon-button';
 import { Row } from '../ui/layout';
 import { useOverlays } from '../ui/overlay-host';
 import { Text } from '../ui/text';
+import { ChangePersonSheet } from './change-person-sheet';
+import { ChangeTypeSheet } from './change-type-sheet';
 import { RetagSheet } from './retag-sheet';
 
 interface Props {
@@ -31,6 +33,18 @@ export function SelectionBar({ ids, onSelectAll, onFinish }: Props) {
   useAnnouncement(tally);
   useBackButton(onFinish);
 
+  const lessUsed: Action[] = [
+    {
+      icon: 'shapes-outline',
+      label: 'Type',
+      onPress: () => show(<ChangeTypeSheet ids={ids} onChanged={onFinish} />),
+    },
+    {
+      icon: 'person-outline',
+      label: 'Person',
+      onPress: () => show(<ChangePersonSheet ids={ids} onChanged={onFinish} />),
+    },
+  ];
   const actions: Action[] = [
     {
       icon: 'folder-outline',
@@ -41,6 +55,11 @@ export function SelectionBar({ ids, onSelectAll, onFinish }: Props) {
       icon: 'pricetags-outline',
       label: 'Tags',
       onPress: () => show(<RetagSheet ids={ids} onChanged={onFinish} />),
+    },
+    {
+      icon: 'create-outline',
+      label: 'Edit',
+      onPress: () => show(<ActionSheet title="What to change" actions={lessUsed} />),
     },
     {
       icon: 'document-text-outline',
