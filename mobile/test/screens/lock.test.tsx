@@ -158,16 +158,27 @@ test('when the settings cannot be read, the app starts locked', async () => {
   expect(lockScreen()).toBeOnTheScreen();
 });
 
-test('the app is covered before a picker opens, and shown again after it', async () => {
-  let formWasInSight = true;
-  phone.contacts.pick = async () => {
-    formWasInSight = screen.queryByLabelText('Name') !== null;
-    return { outcome: 'cancelled' };
-  };
-  await capturePage();
+describe("with one of the system's pickers open", () => {
+  let coveredBeforehand: boolean;
+  let cancelPicker: () => void;
 
-  await tap('Link person');
+  beforeEach(async () => {
+    phone.contacts.pick = () => {
+      coveredBeforehand = phone.app.lock.getState().away;
+      return new Promise((resolve) => (cancelPicker = () => resolve({ outcome: 'cancelled' })));
+    };
+    await capturePage();
+    await tap('Link person');
+  });
 
-  expect(formWasInSight).toBe(false);
-  expect(screen.getByLabelText('Name')).toBeOnTheScreen();
+  test('the app was covered before it opened', () => {
+    expect(coveredBeforehand).toBe(true);
+    expect(screen.queryByLabelText('Name')).toBeNull();
+  });
+
+  test('closing it shows the app again', async () => {
+    await happen(cancelPicker);
+
+    expect(screen.getByLabelText('Name')).toBeOnTheScreen();
+  });
 });
