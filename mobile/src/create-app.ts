@@ -24,7 +24,7 @@ export function createApp(given: Services) {
   const lock = createLockStore({ biometrics, lifecycle, clock, settings, warn: toasts.show });
 
   const services = coverSystemWindows(given, lock);
-  const { billing, compressor, files, imaging, notifications } = services;
+  const { billing, compressor, files, imaging, notifications, temporaryFiles } = services;
   const session = createSessionStore(services.secrets);
   // The iOS keychain outlives an uninstall, and a fresh install must not inherit its sign-in.
   const db = createDatabase(services.openSql, { beforeCreating: session.getState().clear });
@@ -34,7 +34,7 @@ export function createApp(given: Services) {
   const premium = createPremium({ billing, settings, clock });
   const reminders = createReminders({ db, settings, notifications, lifecycle, clock });
   const scanner = createScanner({ db, library, imaging, compressor, files });
-  const pageSharing = createPageSharing({ db, files, imaging });
+  const pageSharing = createPageSharing({ db, files, temporaryFiles, compressor, imaging });
 
   const core = { ...services, db, settings, session };
   const backup = createBackupEngine({ ...core, accounts, premium });

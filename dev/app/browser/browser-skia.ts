@@ -1,3 +1,4 @@
+import { withFonts } from '@paperpeti/mobile/test/support/skia-fonts';
 import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
 import type { CanvasKit } from 'canvaskit-wasm';
 import type { SkiaApi } from '@/device/imaging/skia-api';
@@ -11,5 +12,12 @@ export async function loadBrowserSkia(): Promise<SkiaApi> {
       Object.assign(document.createElement('script'), { src: '/canvaskit.js', onload, onerror }),
     );
   });
-  return JsiSkApi(await CanvasKitInit());
+  return withFonts(JsiSkApi(await CanvasKitInit()), await fetchFonts());
+}
+
+async function fetchFonts(): Promise<Uint8Array[]> {
+  const names = (await (await fetch('/fonts.json')).json()) as string[];
+  return Promise.all(
+    names.map(async (name) => new Uint8Array(await (await fetch(`/${name}`)).arrayBuffer())),
+  );
 }

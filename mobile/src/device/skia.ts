@@ -12,5 +12,7 @@ export function createImaging(): Imaging {
   return {
     sample: (...request) => imaging().sample(...request),
     render: (...request) => imaging().render(...request),
+    draw: (...request) => imaging().draw(...request),
+    measure: (...request) => imaging().measure(...request),
   };
 }

@@ -1,7 +1,8 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import type { TemporaryFiles } from '@/services/storage';
-import { deleteIfPresent, SHARED_FOLDER } from './file-access';
+import { deleteIfPresent, fileIn, SHARED_FOLDER, writeWhole } from './file-access';
 
 /** Folders of the system's cache. Expo's modules choose all of these names but the last. */
 const COPY_FOLDERS = ['Camera', 'ImagePicker', 'ImageManipulator', 'Contacts', SHARED_FOLDER];
@@ -15,6 +16,14 @@ function listCopies(): (File | Directory)[] {
 // Copies are told apart by their random names, since a phone can spell one path in two ways.
 export function createTemporaryFiles(): TemporaryFiles {
   return {
+    async writeJpeg(bytes) {
+      const folder = new Directory(Paths.cache, SHARED_FOLDER);
+      folder.create({ idempotent: true });
+      const file = fileIn(folder, `${randomUUID()}.jpg`);
+      writeWhole(file, bytes);
+      return file.uri;
+    },
+
     async discard(uri) {
       try {
         const photo = new File(uri);

@@ -5,6 +5,7 @@ import { createDraftPages } from './draft-pages';
 import { createDrafts } from './drafts';
 import { createFiling } from './filing';
 import { createPageStore } from './page-store';
+import { type CoversByPage, saveCovers } from './save-covers';
 import { createTagging } from './tagging';
 import { createTrash } from './trash';
 import { wipeLibrary } from './wipe';
@@ -24,6 +25,7 @@ export function createLibrary(db: Database, services: LibraryServices) {
     tagging: createTagging(dependencies),
     bulkEdits: createBulkEdits(dependencies),
     trash: createTrash(dependencies),
+    saveCovers: (id: string, covers: CoversByPage) => saveCovers(dependencies, id, covers),
     wipe: () => wipeLibrary(dependencies),
   };
 }

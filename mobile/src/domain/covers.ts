@@ -5,7 +5,7 @@ import { pageToPhoto, photoToPage, turnClockwise } from './perspective';
 /** Covers all of the photo, under this crop and any later one. */
 const EVERYWHERE: Area = { x: -1e6, y: -1e6, width: 2e6, height: 2e6 };
 
-export function boundingBox(points: Point[]): Area {
+function boundingBox(points: Point[]): Area {
   const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
   const [x, y] = [Math.min(...xs), Math.min(...ys)];
   return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
@@ -28,4 +28,22 @@ export function carryCovers(covers: Area[], from: Adjustment, to: Adjustment): A
     if (new Set(corners.map(({ depth }) => Math.sign(depth))).size > 1) return EVERYWHERE;
     return boundingBox(corners.map((at) => ({ x: at.x / at.depth, y: at.y / at.depth })));
   });
+}
+
+export const clamp = (fraction: number, most = 1) => Math.max(0, Math.min(most, fraction));
+
+/** The box between two opposite corners, stopped at the edges of the page. */
+export function boxBetween(a: Point, b: Point): Area {
+  return boundingBox([a, b].map(({ x, y }) => ({ x: clamp(x), y: clamp(y) })));
+}
+
+export const farCorner = ({ x, y, width, height }: Area): Point => ({
+  x: x + width,
+  y: y + height,
+});
+
+/** Null for a cover that is cropped out of view. */
+export function visiblePart(cover: Area): Area | null {
+  const part = boxBetween(cover, farCorner(cover));
+  return part.width > 0 && part.height > 0 ? part : null;
 }

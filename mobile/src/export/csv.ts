@@ -6,17 +6,18 @@ import type { ExportedDocument } from './records';
 // apostrophes there, which lets a reader take exactly one off again.
 const NOT_READ_AS_TEXT = /^'*([=+\-@\t\r]|(0\d+|\d{12,}|\d+e\d+)$)/i;
 
-/** RFC 4180, with the byte order mark that Excel needs to read it as UTF-8. */
-export function toCsv(documents: ExportedDocument[]): string {
+/** RFC 4180. The first slice has the byte order mark that Excel needs to read UTF-8, and the header. */
+export function toCsv(documents: ExportedDocument[], isFirstSlice = true): string {
   const rows = documents.map((exported) => ({
     ...exported,
     tags: exported.tags.join(';'),
     pages: exported.pages.length,
   }));
   const table = Papa.unparse(rows, {
+    header: isFirstSlice,
     newline: '\r\n',
     quotes: (value) => typeof value === 'string',
     escapeFormulae: NOT_READ_AS_TEXT,
   });
-  return `${Papa.BYTE_ORDER_MARK}${table}\r\n`;
+  return `${isFirstSlice ? Papa.BYTE_ORDER_MARK : ''}${table}\r\n`;
 }

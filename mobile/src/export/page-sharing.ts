@@ -1,75 +1,118 @@
 import type { Database } from '@/db/database';
 import { readDocuments } from '@/db/documents';
 import type { DocumentRecord } from '@/domain/document';
-import { safeFileName } from '@/domain/file-name';
 import { UserError } from '@/domain/errors/user-error';
-import type { Imaging } from '@/services/imaging';
+import { safeFileName } from '@/domain/file-name';
 import type { SharedFile } from '@/services/sharing';
-import type { PageFiles } from '@/services/storage';
-import { fitImage } from './pdf/fit-image';
-import type { FitOptions, SourcePage } from './pdf/fit-pages';
-import { makePdf, type PdfOptions } from './pdf/make-pdf';
-import type { Sheet } from './pdf/sheets';
+import { fitPages, type FitOptions, type FittedPages } from './fit/fit-pages';
+import {
+  createPageSources,
+  type Marks,
+  type SourceServices,
+  type StoredPage,
+  storedPage,
+} from './page-sources';
+import { checkContents } from './pdf/contents';
+import { listPictures } from './pdf/list-pictures';
+import { groupIntoSheets, layOutSheet, type Sheet } from './pdf/sheets';
+import { pdfOverhead, writePdf } from './pdf/write-pdf';
 
-export interface PreparedFile {
+export type ImageRequest = {
+  id: string;
+  pageIndex: number;
+};
+
+export type PdfRequest = {
+  /** In the order that their pages go in. */
+  ids: string[];
+  /** The first document's name, unless given. A PDF with a title of its own has numbered pages. */
+  title?: string;
+  withList?: boolean;
+};
+
+export interface ShareOptions extends FitOptions, Marks {
+  /** Takes the pages in twos, as the front and back of a card. */
+  bothSides?: boolean;
+}
+
+export interface PreparedFile extends Pick<FittedPages, 'readableBytes'> {
   file: SharedFile;
-  /** False when the limit would make it unreadable: this is then the smallest readable file. */
-  fits: boolean;
-  preview: Sheet;
-  sheetCount: number;
+  /** Exactly as they are in the file, each with the stored pages that it shows. */
+  sheets: (Sheet & { pages: StoredPage[] })[];
 }
 
-interface Dependencies {
-  db: Database;
-  files: PageFiles;
-  imaging: Imaging;
+/** The indexes of the page and, where both sides are wanted and it has one, its other side. */
+export function pagesOfImage({ pages }: DocumentRecord, index: number, bothSides: boolean) {
+  const groups = groupIntoSheets([[...pages.keys()]], bothSides);
+  return groups.find((group) => group.includes(index)) ?? [index];
 }
 
-/** Makes the files behind "Share PDF" and "Share image". */
-export function createPageSharing({ db, files, imaging }: Dependencies) {
-  function sourceOf({ name, pages }: DocumentRecord, index: number): SourcePage {
-    const page = pages[index];
-    const fileName = page?.fileName;
-    if (!fileName) throw new UserError('page_missing', { number: index + 1, name });
-    return {
-      width: page.width,
-      height: page.height,
-      byteCount: page.bytes,
-      read: () => files.read(fileName),
-    };
+/** Makes the images and PDFs that are shared. It reads covers afresh, so none can be missed. */
+export function createPageSharing({ db, ...services }: SourceServices & { db: Database }) {
+  const sources = createPageSources(services);
+
+  async function readRecords(ids: string[]): Promise<[DocumentRecord, ...DocumentRecord[]]> {
+    const [first, ...others] = await db.read((sql) => readDocuments(sql, ids));
+    if (!first) throw new UserError('nothing_to_share');
+    return [first, ...others];
+  }
+
+  async function drawList(title: string, records: DocumentRecord[], groups: StoredPage[][]) {
+    const entries = records.map((record) => {
+      const showsIt = (pages: StoredPage[]) => pages.some((page) => page.documentId === record.id);
+      const [first, last] = [groups.findIndex(showsIt), groups.findLastIndex(showsIt)];
+      return { record, firstSheet: first + 1, lastSheet: last + 1 };
+    });
+    const pictures = await listPictures(services.imaging, title, entries);
+    return Promise.all(pictures.map((picture) => sources.ofPicture(picture)));
   }
 
   return {
-    async preparePdf(documentIds: string[], options: PdfOptions): Promise<PreparedFile> {
-      const records = await db.read((sql) => readDocuments(sql, documentIds));
-      const pages = records.flatMap((record) =>
-        record.pages.map((_, index) => sourceOf(record, index)),
-      );
-      const { bytes, fits, firstSheet, sheetCount } = await makePdf(imaging, pages, options);
+    async preparePdf(request: PdfRequest, options: ShareOptions = {}): Promise<PreparedFile> {
+      const records = await readRecords(request.ids);
+      const error = checkContents(records);
+      if (error) throw error;
 
-      const title = records.length > 1 ? `${records.length} documents` : (records[0]?.name ?? '');
-      return {
-        file: { name: safeFileName(title, 'pdf'), mimeType: 'application/pdf', bytes },
-        fits,
-        preview: firstSheet,
-        sheetCount,
-      };
+      const documents = records.map((record) =>
+        record.pages.map((_, at) => storedPage(record, at)),
+      );
+      const pages = documents.flat();
+      const title = request.title ?? records[0].name;
+      const groups = groupIntoSheets(documents, options.bothSides ?? false);
+      const list = request.withList ? await drawList(title, records, groups) : [];
+      const images = [...list, ...pages.map((page) => sources.ofPages([page], options))];
+      const { jpegs, readableBytes } = await fitPages(images, options, pdfOverhead(images.length));
+
+      const numbered = request.title !== undefined;
+      const takeSheet = (imageCount: number) => layOutSheet(jpegs.splice(0, imageCount), numbered);
+      const sheets = [
+        ...list.map(() => ({ ...takeSheet(1), pages: [] })),
+        ...groups.map((group) => ({ ...takeSheet(group.length), pages: group })),
+      ];
+      const bytes = await writePdf(sheets, numbered);
+      const name = safeFileName(title, 'pdf');
+      return { file: { name, mimeType: 'application/pdf', bytes }, sheets, readableBytes };
     },
 
     async prepareImage(
-      record: DocumentRecord,
-      index: number,
-      options: FitOptions,
+      { id, pageIndex }: ImageRequest,
+      options: ShareOptions = {},
     ): Promise<PreparedFile> {
-      const { fits, ...jpeg } = await fitImage(imaging, sourceOf(record, index), options);
-      const { bytes, ...size } = jpeg;
+      const [record] = await readRecords([id]);
+      const indexes = pagesOfImage(record, pageIndex, options.bothSides ?? false);
+      const pages = indexes.map((index) => storedPage(record, index));
 
-      const title = record.pages.length > 1 ? `${record.name} (${index + 1})` : record.name;
+      const { jpegs, readableBytes } = await fitPages([sources.ofPages(pages, options)], options);
+      const [jpeg] = jpegs;
+      if (!jpeg) throw new Error('Fitting a page gave no image.');
+
+      const { bytes, ...size } = jpeg;
+      const isWhole = pages.length === record.pages.length;
+      const name = safeFileName(record.name, 'jpg', isWhole ? undefined : pageIndex + 1);
       return {
-        file: { name: safeFileName(title, 'jpg'), mimeType: 'image/jpeg', bytes },
-        fits,
-        preview: { ...size, images: [{ x: 0, y: 0, ...size, jpeg }] },
-        sheetCount: 1,
+        file: { name, mimeType: 'image/jpeg', bytes },
+        sheets: [{ ...size, images: [{ x: 0, y: 0, ...size, jpeg }], pages }],
+        readableBytes,
       };
     },
   };

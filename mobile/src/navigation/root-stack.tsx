@@ -7,6 +7,7 @@ import { AdjustPageScreen } from '@/screens/adjust-page-screen';
 import { BackupScreen } from '@/screens/backup-screen';
 import { CaptureScreen } from '@/screens/capture-screen';
 import { ComingUpScreen } from '@/screens/coming-up-screen';
+import { CoverPageScreen } from '@/screens/cover-page-screen';
 import { CreateAccountScreen } from '@/screens/create-account-screen';
 import { DocumentDetailScreen } from '@/screens/document-detail-screen';
 import { DocumentFormScreen } from '@/screens/document-form-screen';
@@ -21,6 +22,9 @@ import { PileScreen } from '@/screens/pile-screen';
 import { PrivacyScreen } from '@/screens/privacy-screen';
 import { RecentlyDeletedScreen } from '@/screens/recently-deleted-screen';
 import { RestoreScreen } from '@/screens/restore-screen';
+import { SendAsPdfScreen } from '@/screens/send-as-pdf-screen';
+import { ShareImageScreen } from '@/screens/share-image-screen';
+import { SharePdfScreen } from '@/screens/share-pdf-screen';
 import { SignInScreen } from '@/screens/sign-in-screen';
 import { SpendingScreen } from '@/screens/spending-screen';
 import { TagsScreen } from '@/screens/tags-screen';
@@ -52,6 +56,12 @@ export const RootStack = createNativeStackNavigator({
     DocumentDetail: DocumentDetailScreen,
     PageViewer: PageViewerScreen,
     ComingUp: ComingUpScreen,
+
+    ShareImage: ShareImageScreen,
+    SharePdf: SharePdfScreen,
+    SendAsPdf: SendAsPdfScreen,
+    // Drawing a box from the left edge must not count as swiping back.
+    CoverPage: { screen: CoverPageScreen, options: { gestureEnabled: false } },
 
     Folder: FolderScreen,
     Tags: TagsScreen,

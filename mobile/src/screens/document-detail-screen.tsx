@@ -1,5 +1,4 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DocumentBackupBanner } from '@/components/backup/document-backup-banner';
 import { AddAnotherButton } from '@/components/capture/add-another-button';
@@ -26,7 +25,10 @@ import { useColours } from '@/hooks/use-theme';
 const TITLE = 'Document';
 const PAGER_SHARE_OF_SCREEN = 0.42;
 
-export function DocumentDetailScreen({ route }: StaticScreenProps<{ id: string }>) {
+/** The page in view is a param, so that the full-screen viewer can turn it too. */
+export function DocumentDetailScreen({
+  route,
+}: StaticScreenProps<{ id: string; pageId?: string }>) {
   const { library } = useApp();
   const query = useDocument(route.params.id);
   const recover = useAction(() => library.trash.recover([route.params.id]));
@@ -35,7 +37,13 @@ export function DocumentDetailScreen({ route }: StaticScreenProps<{ id: string }
   if (record === undefined) return <PendingScreen title={TITLE} query={query} />;
   // Other pages are another pager, which starts again from the first.
   if (record?.deletedAt === null)
-    return <Detail key={record.pages.map(({ id }) => id).join()} record={record} />;
+    return (
+      <Detail
+        key={record.pages.map(({ id }) => id).join()}
+        record={record}
+        pageId={route.params.pageId}
+      />
+    );
   return (
     <PushedScreen title={TITLE}>
       <EmptyState icon="trash-outline" message="This document has been deleted.">
@@ -45,13 +53,21 @@ export function DocumentDetailScreen({ route }: StaticScreenProps<{ id: string }
   );
 }
 
-function Detail({ record }: { record: DocumentRecord }) {
+function Detail({ record, pageId }: { record: DocumentRecord; pageId?: string }) {
   const colours = useColours();
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
-  const [pageIndex, setPageIndex] = useState(0);
+  const pageIndex = Math.max(
+    0,
+    record.pages.findIndex(({ id }) => id === pageId),
+  );
   const backupStatus = useDocumentBackupStatus(record);
   const pagerSize = { width: width - 2 * SPACE.s, height: height * PAGER_SHARE_OF_SCREEN };
+
+  function turnTo(index: number) {
+    if (index === pageIndex) return;
+    navigation.dispatch(CommonActions.setParams({ pageId: record.pages[index]?.id }));
+  }
 
   return (
     <PushedScreen
@@ -66,7 +82,7 @@ function Detail({ record }: { record: DocumentRecord }) {
             pages={record.pages}
             size={pagerSize}
             index={pageIndex}
-            onIndexChange={setPageIndex}
+            onIndexChange={turnTo}
           />
           <View style={styles.corner}>
             <IconButton

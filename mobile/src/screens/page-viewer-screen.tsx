@@ -1,28 +1,55 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { PagePager } from '@/components/detail/page-pager';
 import { AlwaysDark } from '@/components/ui/always-dark';
+import { IconButton } from '@/components/ui/icon-button';
 import { Measured } from '@/components/ui/measured';
 import { PendingScreen } from '@/components/ui/pending-screen';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { useDocument } from '@/hooks/use-documents';
+import { useTellOpener } from '@/hooks/use-tell-opener';
 
 export function PageViewerScreen({ route }: StaticScreenProps<{ id: string; pageIndex: number }>) {
-  const query = useDocument(route.params.id);
+  const { id } = route.params;
+  const navigation = useNavigation();
+  const tellOpener = useTellOpener();
+  const query = useDocument(id);
   const [pageIndex, setPageIndex] = useState(route.params.pageIndex);
   const record = query.data;
+  const page = record?.pages[pageIndex];
+
+  function turnTo(index: number) {
+    if (index === pageIndex) return;
+    setPageIndex(index);
+    tellOpener({ pageId: record?.pages[index]?.id });
+  }
+
+  const actions = page?.fileName && record?.deletedAt === null && (
+    <>
+      <IconButton
+        icon="eye-off-outline"
+        label="Cover part of this page"
+        onPress={() => navigation.navigate('CoverPage', { id, pageId: page.id })}
+      />
+      <IconButton
+        icon="share-outline"
+        label="Share this page"
+        onPress={() => navigation.navigate('ShareImage', { id, pageIndex })}
+      />
+    </>
+  );
 
   return (
     <AlwaysDark>
       {record ? (
-        <PushedScreen title={record.name}>
+        <PushedScreen title={record.name} actions={actions}>
           <Measured>
             {(size) => (
               <PagePager
                 pages={record.pages}
                 size={size}
                 index={pageIndex}
-                onIndexChange={setPageIndex}
+                onIndexChange={turnTo}
               />
             )}
           </Measured>

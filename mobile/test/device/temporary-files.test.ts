@@ -19,6 +19,20 @@ test('a discarded photo is gone', async () => {
   expect(disk.filePaths()).toEqual([]);
 });
 
+test('a preview can be discarded', async () => {
+  await temporaryFiles.discard(await temporaryFiles.writeJpeg(Uint8Array.of(1)));
+
+  expect(disk.filePaths()).toEqual([]);
+});
+
+test('a preview that a killed app left behind is swept', async () => {
+  await temporaryFiles.writeJpeg(Uint8Array.of(1));
+
+  await temporaryFiles.sweep({ madeBefore: Infinity, keep: [] });
+
+  expect(disk.filePaths()).toEqual([]);
+});
+
 test('discarding never deletes a saved page', async () => {
   await temporaryFiles.discard(disk.put('/files/pages/a.jpg'));
 

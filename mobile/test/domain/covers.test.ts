@@ -43,7 +43,7 @@ test('no run of crops and turns uncovers any of what was covered', () => {
 
   fc.assert(
     fc.property(fc.array(anyAdjustment, { maxLength: 4 }), (steps) => {
-      const [cover] = [...steps, NO_ADJUSTMENT].reduce(
+      const [cover] = [...steps, NO_ADJUSTMENT].reduce<Area[]>(
         (covers, to, index) => carryCovers(covers, steps[index - 1] ?? NO_ADJUSTMENT, to),
         [NUMBER],
       );

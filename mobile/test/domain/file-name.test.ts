@@ -9,6 +9,10 @@ test.each([
   expect(safeFileName(title, 'pdf')).toBe(name);
 });
 
+test('the page number is kept under a name that is cut short', () => {
+  expect(safeFileName('a'.repeat(120), 'jpg', 2)).toBe(`${'a'.repeat(60)} (2).jpg`);
+});
+
 test('the longest name still fits a file system', () => {
-  expect(Buffer.byteLength(safeFileName('🧾'.repeat(120), 'json'))).toBeLessThanOrEqual(255);
+  expect(Buffer.byteLength(safeFileName('🧾'.repeat(120), 'jpg', 10))).toBeLessThanOrEqual(255);
 });

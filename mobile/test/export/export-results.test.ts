@@ -1,11 +1,10 @@
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { searchDocuments, tallyResults } from '@/db/search';
-import type { DocumentSummary } from '@/domain/document';
-import { type DocumentQuery, EVERYTHING } from '@/domain/search';
+import { type DocumentQuery, EVERYTHING, type SearchResult } from '@/domain/search';
 import { toCsv } from '@/export/csv';
 import { type ExportFormat, exportResults } from '@/export/export-results';
-import { toExported } from '@/export/records';
+import { type ExportedDocument, toExported } from '@/export/records';
 import { createTestLibrary } from '../support/test-library';
 
 const readCsv = (csv: string) => parse<Record<string, string>>(csv, { bom: true, columns: true });
@@ -110,7 +109,7 @@ test('with 2,000 matches, the count, the list and the CSV agree', async () => {
     await papers.save({ name: number % 21 ? 'Rent' : 'Other' });
   const query = { ...EVERYTHING, text: 'rent' };
 
-  const listed: DocumentSummary[] = [];
+  const listed: SearchResult[] = [];
   const nextRows = () => papers.db.read((sql) => searchDocuments(sql, query, listed.at(-1)));
   for (let rows = await nextRows(); rows.length > 0; rows = await nextRows()) listed.push(...rows);
 
@@ -119,4 +118,29 @@ test('with 2,000 matches, the count, the list and the CSV agree', async () => {
   expect(readCsv(await papers.exported('csv', query)).map(({ id }) => id)).toEqual(
     listed.map(({ id }) => id),
   );
+});
+
+describe('an export that is written in several slices', () => {
+  const papers = createPapers();
+
+  beforeAll(async () => {
+    for (let count = 0; count < 101; count++) await papers.save({ name: `Bill ${count}` });
+  });
+
+  test('is one JSON array', async () => {
+    const json = await papers.exported('json');
+
+    expect(json).toBe(JSON.stringify(JSON.parse(json), null, 2));
+    expect(JSON.parse(json)).toHaveLength(101);
+  });
+
+  test('is one CSV table', async () => {
+    const documents = JSON.parse(await papers.exported('json')) as ExportedDocument[];
+
+    expect(await papers.exported('csv')).toBe(toCsv(documents));
+  });
+});
+
+test('a JSON export of no results is an empty array', async () => {
+  expect(await createPapers().exported('json')).toBe('[]');
 });

@@ -4,8 +4,6 @@ import { UNFILED } from '@/domain/folder';
 import { useStartEdit } from '@/hooks/use-drafts';
 import { DeleteDialog } from '../document/delete-dialog';
 import { MoveSheet } from '../folders/move-sheet';
-import { ImageSheet } from '../share/image-sheet';
-import { PdfSheet } from '../share/pdf-sheet';
 import { ActionStrip } from '../ui/actions';
 import { useOverlays } from '../ui/overlay-host';
 
@@ -33,12 +31,12 @@ export function DetailActions({ record, pageIndex }: Props) {
         {
           icon: 'image-outline',
           label: 'Share image',
-          onPress: () => show(<ImageSheet record={record} pageIndex={pageIndex} />),
+          onPress: () => navigation.navigate('ShareImage', { id: record.id, pageIndex }),
         },
         {
           icon: 'document-text-outline',
           label: 'Share PDF',
-          onPress: () => show(<PdfSheet ids={ids} severalPages={record.pages.length > 1} />),
+          onPress: () => navigation.navigate('SharePdf', { ids }),
         },
         {
           icon: 'trash-outline',

@@ -1,46 +1,47 @@
 import { StyleSheet, View } from 'react-native';
+import { type Box, centreIn, type Jpeg, type Size } from '@/domain/image';
 import type { Sheet } from '@/export/pdf/sheets';
-import { useColours } from '@/hooks/use-theme';
-import { JpegImage } from '../document/page-image';
+import { usePreviewFile } from '@/hooks/use-preview-file';
+import { PrivateImage } from '../document/page-image';
 
-export const PREVIEW_EDGE = 260;
+interface Props {
+  /** Another sheet has another id. */
+  id: string;
+  getSheet: () => Sheet;
+  room: Size;
+}
 
-/** The first sheet of a file, drawn from the very images that are in it. */
-export function SheetPreview({ sheet }: { sheet: Sheet }) {
-  const colours = useColours();
-  const scale = PREVIEW_EDGE / Math.max(sheet.width, sheet.height);
+/** A sheet of a file, drawn from the very images that are in it. */
+export function SheetPreview({ id, getSheet, room }: Props) {
+  const sheet = getSheet();
+  const paper = centreIn({ x: 0, y: 0, ...room }, sheet);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label="Preview"
-      style={[
-        styles.paper,
-        { width: sheet.width * scale, height: sheet.height * scale, outlineColor: colours.raised },
-      ]}
-    >
-      {sheet.images.map(({ jpeg, x, y, width, height }) => (
-        <JpegImage
-          key={y}
-          jpeg={jpeg}
-          style={{
-            position: 'absolute',
-            left: x * scale,
-            top: y * scale,
-            width: width * scale,
-            height: height * scale,
-          }}
-        />
+    <View accessible role="img" aria-label="Preview" style={[styles.paper, placeOf(paper, 1)]}>
+      {sheet.images.map(({ jpeg, ...box }, index) => (
+        <View key={`${id} ${index}`} style={placeOf(box, paper.width / sheet.width)}>
+          <SheetImage id={`${id} ${index}`} getJpeg={() => jpeg} />
+        </View>
       ))}
     </View>
   );
 }
 
+function SheetImage({ id, getJpeg }: { id: string; getJpeg: () => Jpeg }) {
+  const { data } = usePreviewFile([id], async () => getJpeg());
+  return data && <PrivateImage uri={data.uri} allowDownscaling={false} style={styles.image} />;
+}
+
+function placeOf({ x, y, width, height }: Box, scale: number) {
+  return {
+    position: 'absolute',
+    left: x * scale,
+    top: y * scale,
+    width: width * scale,
+    height: height * scale,
+  } as const;
+}
+
 const styles = StyleSheet.create({
-  paper: {
-    alignSelf: 'center',
-    backgroundColor: '#FFFFFF',
-    outlineWidth: 1,
-    outlineStyle: 'solid',
-  },
+  paper: { backgroundColor: '#FFFFFF' },
+  image: { flex: 1 },
 });

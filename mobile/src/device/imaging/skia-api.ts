@@ -3,9 +3,11 @@ import type {
   BlendMode,
   ColorType,
   FilterMode,
+  FontWeight,
   ImageFormat,
   MipmapMode,
   Skia,
+  TextAlign,
   TileMode,
 } from '@shopify/react-native-skia';
 
@@ -21,6 +23,13 @@ export const CLAMP: TileMode.Clamp = 0;
 export const REPLACE: BlendMode.Src = 1;
 export const COLOUR_DODGE: BlendMode.ColorDodge = 18;
 export const JPEG: ImageFormat.JPEG = 3;
+export const REGULAR: FontWeight.Normal = 400;
+export const BOLD: FontWeight.Bold = 700;
+export const ALIGN: { left: TextAlign.Left; right: TextAlign.Right; centre: TextAlign.Center } = {
+  left: 0,
+  right: 1,
+  centre: 2,
+};
 export const RGBA: { colorType: ColorType.RGBA_8888; alphaType: AlphaType.Unpremul } = {
   colorType: 4,
   alphaType: 3,

@@ -5,6 +5,7 @@ import type { Imaging } from '@/services/imaging';
 import { openSkiaScope, resized, sizeOf, type SkiaScope } from './skia-scope';
 import { applyFilter } from './filters';
 import { outlinesPage, turnClockwise } from '@/domain/perspective';
+import { drawShapes, layOut } from './shapes';
 import type { SkiaApi } from './skia-api';
 import { straighten } from './straighten';
 
@@ -43,5 +44,15 @@ export function createSkiaImaging(skia: SkiaApi): Imaging {
         await letScreenUpdate();
         return scope.encode(page, quality);
       }),
+
+    draw: (picture, quality) =>
+      inScope(async (scope) => {
+        const image = drawShapes(scope, picture);
+        await letScreenUpdate();
+        return scope.encode(image, quality);
+      }),
+
+    measure: (paragraphs) =>
+      inScope(async (scope) => paragraphs.map((each) => layOut(scope, each).getHeight())),
   };
 }

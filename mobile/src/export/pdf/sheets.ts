@@ -1,11 +1,6 @@
-import type { Jpeg, Size } from '@/domain/image';
+import { type Box, centreIn, type Jpeg, type Size } from '@/domain/image';
 
-/** In points, from the sheet's top left corner. */
-interface Box extends Size {
-  x: number;
-  y: number;
-}
-
+/** In points. */
 export interface Sheet extends Size {
   images: (Box & { jpeg: Jpeg })[];
 }
@@ -13,36 +8,33 @@ export interface Sheet extends Size {
 const A4: Size = { width: 595.28, height: 841.89 };
 const A4_LANDSCAPE: Size = { width: A4.height, height: A4.width };
 /** Printers cannot reach the very edge. */
-const PAGE_MARGIN = 14;
+export const PAGE_MARGIN = 14;
 /** Leaves room to sign beside a card, as offices ask. */
 const CARD_MARGIN = 72;
+const ROOM_FOR_NUMBER = 18;
 
-export function layOutSheets(jpegs: Jpeg[], bothSidesOnOneSheet: boolean): Sheet[] {
-  const [front, back] = jpegs;
-  if (!front) return [];
-  if (!back || !bothSidesOnOneSheet) return jpegs.map(wholeSheet);
-  return [sharedSheet(front, back), ...layOutSheets(jpegs.slice(2), true)];
+/**
+ * Which pages share a sheet. A document's pages pair only with each other, unless every document
+ * has one page: then front and back were saved apart.
+ */
+export function groupIntoSheets<Page>(documents: Page[][], bothSides: boolean): Page[][] {
+  const pages = documents.flat();
+  if (!bothSides) return pages.map((page) => [page]);
+  const inTwos = (run: Page[]) => run.flatMap((_, at) => (at % 2 ? [] : [run.slice(at, at + 2)]));
+  return pages.length === documents.length ? inTwos(pages) : documents.flatMap(inTwos);
 }
 
-function wholeSheet(jpeg: Jpeg): Sheet {
-  const paper = jpeg.width > jpeg.height ? A4_LANDSCAPE : A4;
-  return { ...paper, images: [centre(jpeg, { x: 0, y: 0, ...paper }, PAGE_MARGIN)] };
-}
+/** One image fills its sheet. Two go one above the other. */
+export function layOutSheet(jpegs: Jpeg[], numbered: boolean): Sheet {
+  const alone = jpegs.length === 1;
+  const paper = alone && jpegs.some(({ width, height }) => width > height) ? A4_LANDSCAPE : A4;
+  const margin = alone ? PAGE_MARGIN : CARD_MARGIN;
+  const heightEach = (paper.height - (numbered ? ROOM_FOR_NUMBER : 0)) / jpegs.length;
+  const room = { x: margin, width: paper.width - 2 * margin, height: heightEach - 2 * margin };
 
-function sharedSheet(front: Jpeg, back: Jpeg): Sheet {
-  const top = { x: 0, y: 0, width: A4.width, height: A4.height / 2 };
-  const bottom = { ...top, y: top.height };
-  return { ...A4, images: [centre(front, top, CARD_MARGIN), centre(back, bottom, CARD_MARGIN)] };
-}
-
-function centre(jpeg: Jpeg, space: Box, margin: number) {
-  const scale = Math.min(
-    (space.width - 2 * margin) / jpeg.width,
-    (space.height - 2 * margin) / jpeg.height,
-  );
-  const width = jpeg.width * scale;
-  const height = jpeg.height * scale;
-  const x = space.x + (space.width - width) / 2;
-  const y = space.y + (space.height - height) / 2;
-  return { jpeg, x, y, width, height };
+  const images = jpegs.map((jpeg, row) => ({
+    jpeg,
+    ...centreIn({ ...room, y: row * heightEach + margin }, jpeg),
+  }));
+  return { ...paper, images };
 }

@@ -1,0 +1,51 @@
+import type { Walker } from '../walker';
+
+const FILE_IS_READY = /^Share [\d.]+ [KM]B/;
+
+export async function sharing({ page, tap, type, see, picture, command }: Walker) {
+  async function pictureFile(name: string) {
+    await see(FILE_IS_READY);
+    await page.getByRole('img', { name: 'Preview' }).scrollIntoViewIfNeeded();
+    await picture(name);
+  }
+
+  async function dragOverNumber() {
+    const card = await page.getByAltText('The page to cover').last().boundingBox();
+    if (!card) throw new Error('The page to cover is not on screen.');
+    const moveTo = (x: number, y: number) =>
+      page.mouse.move(card.x + x * card.width, card.y + y * card.height, { steps: 5 });
+    await moveTo(0.33, 0.37);
+    await page.mouse.down();
+    await moveTo(0.62, 0.49);
+    await page.mouse.up();
+  }
+
+  await tap('Start');
+  await command('Load the sample library');
+  await tap('Folders', 'tab');
+  await tap(/^Family IDs, /);
+  await tap(/^Driving licence/);
+  await tap('Share image');
+  await pictureFile('image');
+  await tap('Cover part of a page');
+  await dragOverNumber();
+  await picture('cover');
+  await tap('Done');
+  await tap(/^Purpose stamp/);
+  await tap('Hotel');
+  await picture('stamp-sheet');
+  await tap('Stamp it');
+  await tap(/^Both sides/, 'switch');
+  await pictureFile('covered-and-stamped');
+  for (let screens = 0; screens < 3; screens++) await tap('Back');
+
+  await tap(/^Home, /);
+  await tap('Send as one PDF');
+  await type('Name of the PDF', 'Bills for the landlord');
+  await tap(/Water bill/, 'checkbox');
+  await picture('contents');
+  await tap('Next');
+  await pictureFile('list');
+  await tap('100 KB');
+  await pictureFile('too-small');
+}

@@ -1,0 +1,133 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/layout';
+import { visiblePart } from '@/domain/covers';
+import type { DocumentRecord, Page } from '@/domain/document';
+import { formatBytes } from '@/domain/numbers';
+import type { PreparedFile, ShareOptions } from '@/export/page-sharing';
+import { useAttempt } from '@/hooks/use-action';
+import { useApp } from '@/hooks/use-app';
+import { usePreparedFile } from '@/hooks/use-sharing';
+import { Button } from '../ui/button';
+import { ErrorText } from '../ui/field';
+import { MenuRow, SwitchRow } from '../ui/menu-row';
+import { useOverlays } from '../ui/overlay-host';
+import { PushedScreen } from '../ui/pushed-screen';
+import { ScrollBody } from '../ui/scroll-body';
+import { FilePreview } from './file-preview';
+import { SizeLimitField, UnreadableBanner } from './size-limit-field';
+import { StampSheet } from './stamp-sheet';
+
+const DEFAULTS = { maxBytes: Infinity, bothSides: false, uncovered: false, stamp: '' };
+
+interface Props {
+  title: string;
+  records: DocumentRecord[];
+  /** The pages that go into the file. */
+  pagesIn: (bothSides: boolean) => Page[];
+  /** Left out where there is no second side. */
+  bothSidesLabel?: string;
+  prepare: (options: ShareOptions) => Promise<PreparedFile>;
+  onShared?: () => void;
+}
+
+/** Makes a file as the user chooses, and shows its real size and look before it is shared. */
+export function ShareForm({ title, records, pagesIn, bothSidesLabel, prepare, onShared }: Props) {
+  const { sharing } = useApp().services;
+  const navigation = useNavigation();
+  const { show } = useOverlays();
+  const [choices, setChoices] = useState(DEFAULTS);
+  const [wantedSheet, setWantedSheet] = useState(0);
+  const choose = (changes: Partial<typeof DEFAULTS>) =>
+    setChoices((old) => ({ ...old, ...changes }));
+
+  const versions = records.map(({ id, updatedAt, pages }) => [id, updatedAt, pages]);
+  const preparation = usePreparedFile([title, versions, choices], (options) =>
+    prepare({ ...options, ...choices }),
+  );
+  const { query, readableBytes } = preparation;
+  const prepared = query.data?.();
+  const sheetIndex = Math.min(wantedSheet, (prepared?.sheets.length ?? 1) - 1);
+
+  const share = useAttempt(async () => {
+    if (!prepared) return;
+    await sharing.share(prepared.file);
+    // Sending a page uncovered is a choice each time.
+    choose({ uncovered: false });
+    onShared?.();
+  });
+
+  const pages = pagesIn(choices.bothSides);
+  const hasCovers = pages.some(({ covers }) => covers?.some(visiblePart));
+
+  function coverPageInView() {
+    const pageId = (prepared?.sheets[sheetIndex]?.pages[0] ?? pages[0])?.id;
+    const record = records.find((each) => each.pages.some(({ id }) => id === pageId));
+    if (!record || !pageId) return;
+    choose({ uncovered: false });
+    navigation.navigate('CoverPage', { id: record.id, pageId });
+  }
+
+  const size = formatBytes(prepared?.file.bytes.length ?? 0);
+  const limit = { limit: choices.maxBytes, onChange: (maxBytes: number) => choose({ maxBytes }) };
+  const footer = (
+    <>
+      <ErrorText>{share.error}</ErrorText>
+      <Button
+        icon="share-outline"
+        label={prepared ? `Share ${size}` : 'Share'}
+        busy={share.busy || !(prepared ?? query.error)}
+        disabled={!prepared}
+        onPress={share.run}
+      />
+    </>
+  );
+
+  return (
+    <PushedScreen title={title} footer={footer}>
+      <ScrollBody>
+        <FilePreview preparation={preparation} index={sheetIndex} onIndexChange={setWantedSheet} />
+        {readableBytes !== null && <UnreadableBanner {...limit} readableBytes={readableBytes} />}
+        <View style={styles.limits}>
+          <SizeLimitField {...limit} />
+        </View>
+        {hasCovers && (
+          <SwitchRow
+            icon="shield-checkmark-outline"
+            label="Send it covered"
+            hint={choices.uncovered ? 'This copy will show everything' : undefined}
+            on={!choices.uncovered}
+            onChange={(covered) => choose({ uncovered: !covered })}
+          />
+        )}
+        <MenuRow
+          icon="eye-off-outline"
+          label={hasCovers ? 'Change what is covered' : 'Cover part of a page'}
+          onPress={coverPageInView}
+        />
+        <MenuRow
+          icon="text-outline"
+          label="Purpose stamp"
+          hint={choices.stamp}
+          onPress={() =>
+            show(<StampSheet stamp={choices.stamp} onChange={(stamp) => choose({ stamp })} />)
+          }
+        />
+        {bothSidesLabel && (
+          <SwitchRow
+            icon="card-outline"
+            label={bothSidesLabel}
+            hint="For the front and back of an ID"
+            on={choices.bothSides}
+            onChange={(bothSides) => choose({ bothSides })}
+          />
+        )}
+      </ScrollBody>
+    </PushedScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  limits: { paddingHorizontal: SPACE.s },
+});

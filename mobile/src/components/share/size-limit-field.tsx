@@ -1,0 +1,69 @@
+import { formatSizeLimit, limitAbove, parseSizeLimit, SIZE_LIMITS } from '@/export/fit/size-limit';
+import { Banner } from '../ui/banner';
+import { Chip, ChipWrap } from '../ui/chip';
+import { Field } from '../ui/field';
+import { useOverlays } from '../ui/overlay-host';
+import { PromptDialog } from '../ui/prompt-dialog';
+
+interface Props {
+  /** In bytes. No limit is `Infinity`. */
+  limit: number;
+  onChange: (limit: number) => void;
+}
+
+export function SizeLimitField({ limit, onChange }: Props) {
+  const { show } = useOverlays();
+  const isTyped = limit !== Infinity && !SIZE_LIMITS.includes(limit);
+
+  const ask = () =>
+    show(
+      <PromptDialog
+        title="Another size limit"
+        confirmLabel="Set limit"
+        field={{ label: 'Largest size', placeholder: '300 KB', autoCorrect: false, maxLength: 12 }}
+        initialText={isTyped ? formatSizeLimit(limit) : ''}
+        onConfirm={async (text) => onChange(parseSizeLimit(text))}
+      />,
+    );
+
+  return (
+    <Field label="Size limit">
+      <ChipWrap>
+        <Chip label="No limit" active={limit === Infinity} onPress={() => onChange(Infinity)} />
+        {SIZE_LIMITS.map((bytes) => (
+          <Chip
+            key={bytes}
+            label={formatSizeLimit(bytes)}
+            active={bytes === limit}
+            onPress={() => onChange(bytes)}
+          />
+        ))}
+        <Chip
+          label={isTyped ? formatSizeLimit(limit) : 'Other'}
+          icon="pencil"
+          active={isTyped}
+          onPress={ask}
+        />
+      </ChipWrap>
+    </Field>
+  );
+}
+
+/** The file on show keeps to the limit. This offers the larger one that can be read. */
+export function UnreadableBanner({
+  limit,
+  readableBytes,
+  onChange,
+}: Props & { readableBytes: number }) {
+  const readableLimit = limitAbove(readableBytes);
+  const size = formatSizeLimit(limit);
+  const largerSize = formatSizeLimit(readableLimit);
+  return (
+    <Banner
+      kind="error"
+      icon="eye-outline"
+      message={`At ${size}, small print may be unreadable. Zoom in on the preview before you share it.`}
+      action={{ label: `Allow ${largerSize} instead`, onPress: () => onChange(readableLimit) }}
+    />
+  );
+}

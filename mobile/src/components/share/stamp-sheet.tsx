@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { formatDay } from '@/domain/day';
+import { normaliseLine } from '@/domain/text';
+import { useToday } from '@/hooks/use-today';
+import { Button } from '../ui/button';
+import { Chip, ChipWrap } from '../ui/chip';
+import { useOwnLayer } from '../ui/overlay-layer';
+import { Sheet } from '../ui/sheet';
+import { SideBySide } from '../ui/side-by-side';
+import { TextField } from '../ui/text-field';
+
+/** Any longer, and it would hide the page that it is written over. */
+const LONGEST_STAMP = 80;
+
+interface Props {
+  stamp: string;
+  onChange: (stamp: string) => void;
+}
+
+export function StampSheet({ stamp, onChange }: Props) {
+  const { close } = useOwnLayer();
+  const [text, setText] = useState(stamp);
+  const date = formatDay(useToday());
+
+  const suggestions = [
+    { label: 'Hotel', words: `For hotel check-in only, ${date}` },
+    { label: 'Bank', words: `For bank KYC only, ${date}` },
+    { label: 'SIM card', words: `For a SIM card only, ${date}` },
+    { label: 'Renting', words: `For a rent agreement only, ${date}` },
+    { label: 'Insurance', words: `For an insurance claim only, ${date}` },
+  ];
+
+  function finish(words: string) {
+    onChange(normaliseLine(words));
+    close();
+  }
+
+  const footer = (
+    <SideBySide>
+      <Button kind="secondary" label="No stamp" onPress={() => finish('')} />
+      <Button label="Stamp it" onPress={() => finish(text)} />
+    </SideBySide>
+  );
+
+  return (
+    <Sheet title="Purpose stamp" footer={footer}>
+      <ChipWrap>
+        {suggestions.map(({ label, words }) => (
+          <Chip key={label} label={label} active={text === words} onPress={() => setText(words)} />
+        ))}
+      </ChipWrap>
+      <TextField
+        label="What this copy is for"
+        hint="It is written across each page, so the copy is of little use for anything else."
+        value={text}
+        maxLength={LONGEST_STAMP}
+        returnKeyType="done"
+        onChangeText={setText}
+        onSubmitEditing={() => finish(text)}
+      />
+    </Sheet>
+  );
+}
