@@ -4,5 +4,6 @@ import { capture } from './capture';
 import { library } from './library';
 import { search } from './search';
 import { settings } from './settings';
+import { sharing } from './sharing';
 
-export const TOURS = { capture, library, search, settings, account, backup };
+export const TOURS = { capture, library, search, sharing, settings, account, backup };
