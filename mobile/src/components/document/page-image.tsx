@@ -1,8 +1,6 @@
-import { fromByteArray } from 'base64-js';
 import { Image, type ImageProps } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { thumbnailOf } from '@/domain/document';
-import type { Jpeg } from '@/domain/image';
 import { useApp } from '@/hooks/use-app';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -45,11 +43,6 @@ export function PageImage({ fileName, thumbnail, ...props }: PageProps) {
   if (thumbnail)
     return <PrivateImage uri={files.uri(thumbnailOf(fileName))} contentFit="cover" {...props} />;
   return <PrivateImage uri={files.uri(fileName)} {...props} />;
-}
-
-/** An image that is only in memory. */
-export function JpegImage({ jpeg, ...props }: Props & { jpeg: Jpeg }) {
-  return <PrivateImage uri={`data:image/jpeg;base64,${fromByteArray(jpeg.bytes)}`} {...props} />;
 }
 
 const styles = StyleSheet.create({

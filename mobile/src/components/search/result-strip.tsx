@@ -8,6 +8,7 @@ import { countOf } from '@/domain/numbers';
 import type { DocumentQuery, Total } from '@/domain/search';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useResultTally } from '@/hooks/use-documents';
+import { SendAsPdfButton } from '../share/send-as-pdf-button';
 import { Banner } from '../ui/banner';
 import { Card, Divider } from '../ui/card';
 import { Icon } from '../ui/icon';
@@ -59,6 +60,7 @@ export function ResultStrip({ query, name, action }: Props) {
               {count}
             </Text>
           )}
+          {tally.count > 0 && <SendAsPdfButton query={query} name={name ?? query.text} />}
           {action}
         </View>
       </Card>
