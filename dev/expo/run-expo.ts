@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
-import { cpSync } from 'node:fs';
+import { cpSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { FONT_FILES } from '@paperpeti/mobile/test/support/font-files';
 
 export const DEV_ROOT = path.join(__dirname, '..');
 
@@ -17,9 +18,11 @@ export function runExpo(project: string, args: string[]): void {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-/** The browser fetches CanvasKit from the folder that Expo serves as it is. */
+/** The browser fetches CanvasKit and its fonts from the folder that Expo serves as it is. */
 export function publishCanvasKit(): void {
-  cpSync(path.dirname(require.resolve('canvaskit-wasm/full')), path.join(DEV_ROOT, 'public'), {
-    recursive: true,
-  });
+  const folder = path.join(DEV_ROOT, 'public');
+  cpSync(path.dirname(require.resolve('canvaskit-wasm/full')), folder, { recursive: true });
+  for (const file of FONT_FILES) cpSync(file, path.join(folder, path.basename(file)));
+  const names = FONT_FILES.map((file) => path.basename(file));
+  writeFileSync(path.join(folder, 'fonts.json'), JSON.stringify(names));
 }
