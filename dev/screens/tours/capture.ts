@@ -10,10 +10,11 @@ export async function capture({ page, find, tap, type, see, picture, command }: 
   await find('Turn the light on').waitFor();
   await picture('camera');
   await tap('Take photo');
+  await tap('Show page 1');
   await find('Adjust').waitFor();
   await picture('crop-review');
 
-  await tap('Adjust page 1');
+  await tap('Adjust');
   await picture('adjust-corners');
   await find('Bottom right corner').hover();
   await page.mouse.down();
@@ -22,7 +23,7 @@ export async function capture({ page, find, tap, type, see, picture, command }: 
   await page.mouse.up();
   await tap('Black and white', 'radio');
   await page.getByAltText('The page as it will be saved').waitFor();
-  await picture('adjust-look');
+  await picture('adjust-filter');
   await tap('Done');
 
   await tap('Next');
@@ -40,6 +41,8 @@ export async function capture({ page, find, tap, type, see, picture, command }: 
   await tap(/choose a year/);
   await picture('date-sheet-years');
   await tap('Today');
+  await type('Due date', '8/1/24');
+  await picture('form-old-bill');
 
   await tap(/^Folder/);
   await tap('New folder');
@@ -54,15 +57,10 @@ export async function capture({ page, find, tap, type, see, picture, command }: 
   await picture('discard-question');
   await tap('Keep editing');
 
-  await page.context().clearPermissions();
   await page.reload();
   await see('is not saved yet');
   await picture('home-draft');
   await tap('Continue');
-  await tap('Add page');
-  await see('not allowed to use the camera');
-  await picture('camera-denied');
-  await tap('Done');
 
   await tap('Ticket', 'radio');
   await tap('Save');
@@ -71,6 +69,30 @@ export async function capture({ page, find, tap, type, see, picture, command }: 
   await tap('Receipt/bill', 'radio');
   await tap('Save');
   await picture('saved');
+  await tap('Back');
+
+  await tap('Capture');
+  await tap('Separate documents', 'checkbox');
+  for (let photo = 0; photo < 3; photo++) await tap('Take photo');
+  await picture('camera-pile');
+  await tap('Next');
+  await tap('Join page 2 to the one above');
+  await find('Remove page 3').waitFor();
+  await picture('pile');
+  await tap(/^Person/);
+  await picture('pile-person');
+  await tap('Close');
+  await tap('Save 2 documents');
+  await picture('home-needs-details');
+  await tap('2 documents need details');
+  await type('Name', 'gr');
+  await picture('form-suggestion');
+
+  await page.context().clearPermissions();
+  await page.reload();
+  await tap('Capture');
+  await see('not allowed to use the camera');
+  await picture('camera-denied');
 
   await page.goto(`${page.url()}?damaged-database`);
   await see('could not be opened');
