@@ -45,11 +45,3 @@ export function suggestByParty(
     values: [JSON.stringify(types)],
   });
 }
-
-export function listRecentPeople(sql: Sql): Promise<string[]> {
-  return selectValues(
-    sql,
-    `SELECT contact_name AS value FROM documents WHERE deleted_at IS NULL AND contact_name IS NOT NULL
-     GROUP BY contact_name ORDER BY max(created_at) DESC`,
-  );
-}

@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { listRecentPeople } from '@/db/suggestions';
 import { NOBODY, type Person } from '@/domain/document-form';
 import { suggest } from '@/domain/search';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
-import { useRead } from '@/hooks/use-database';
+import { usePeople } from '@/hooks/use-people';
 import { Button } from '../ui/button';
 import { Chip, ChipLine } from '../ui/chip';
 import { Field } from '../ui/field';
@@ -24,7 +23,9 @@ interface Props {
 export function PersonField({ person: { contactId, contactName }, error, onChange }: Props) {
   const { contacts } = useApp().services;
   const [typing, setTyping] = useState<'by choice' | 'without contacts' | null>(null);
-  const earlier = useRead(['library', 'recent people'], listRecentPeople).data ?? [];
+  const earlier = [...(usePeople().data ?? [])]
+    .sort((a, b) => b.count - a.count)
+    .map(({ name }) => name);
 
   const pick = useAction(async () => {
     const choice = await contacts.pick();
