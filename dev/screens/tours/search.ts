@@ -1,6 +1,6 @@
 import type { Walker } from '../walker';
 
-export async function search({ page, find, tap, longPress, type, picture, command }: Walker) {
+export async function search({ page, find, tap, longPress, type, see, picture, command }: Walker) {
   await tap('Start');
   await command('Load the sample library');
   await tap('Search', 'tab');
@@ -14,6 +14,7 @@ export async function search({ page, find, tap, longPress, type, picture, comman
   await picture('sort-sheet');
   await tap(/^Amount/, 'radio');
   await type('Search documents', 'kiraya tax');
+  await see('Close matches');
   await picture('close-match');
   await type('Search documents', 'passport');
   await picture('no-match');

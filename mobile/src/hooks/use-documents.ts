@@ -13,14 +13,14 @@ export function useDocumentList(query: DocumentQuery) {
   const { result, loadMore } = usePagedRead<SearchResult>(['library', 'list', query], (sql, last) =>
     searchDocuments(sql, query, last),
   );
-  const { data: close = [] } = useRead(['library', 'close matches', query], (sql) =>
+  const { data: close = [], isFetching } = useRead(['library', 'close matches', query], (sql) =>
     findCloseMatches(sql, query),
   );
   // For a moment they can be the last query's, and hold a document that this one matches.
   const closeMatches = result.hasNextPage
     ? []
     : close.filter(({ id }) => !result.data?.some((match) => match.id === id));
-  return { result, closeMatches, loadMore };
+  return { result, closeMatches, isStillLooking: isFetching && query.text !== '', loadMore };
 }
 
 export function usePinnedDocuments(): DocumentSummary[] {

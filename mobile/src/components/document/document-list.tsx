@@ -16,11 +16,11 @@ interface Props extends Pick<CardListProps<SearchResult>, 'header' | 'empty' | '
 }
 
 /** A query's documents, and then its close matches. A tap opens one; a long press starts selecting. */
-export function DocumentList({ query, ...list }: Props) {
+export function DocumentList({ query, empty, ...list }: Props) {
   const navigation = useNavigation();
   const inFront = useIsFocused();
   const identity = JSON.stringify(query);
-  const { result, closeMatches, loadMore } = useDocumentList(query);
+  const { result, closeMatches, isStillLooking, loadMore } = useDocumentList(query);
   const selection = useSelection(inFront ? identity : null);
   const findAll = useFindAll(query);
   const selectAll = useAction(async () => selection.replace(await findAll()));
@@ -50,6 +50,7 @@ export function DocumentList({ query, ...list }: Props) {
         {(items) => (
           <CardList
             {...list}
+            empty={isStillLooking ? undefined : empty}
             identity={identity}
             items={[...items, ...closeMatches]}
             keyOf={({ id }) => id}

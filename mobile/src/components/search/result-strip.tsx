@@ -80,7 +80,7 @@ function Totals({ totals }: { totals: Total[] }) {
   return (
     <View style={styles.totals}>
       {totals.map(({ amount, currency }, index) => (
-        <Text key={currency} kind="rowTitle" whole>
+        <Text key={currency} kind="rowTitle" tight whole>
           {index === 0
             ? `Total ${formatAmount(amount, currency)}`
             : `+ ${formatAmount(amount, currency)}`}

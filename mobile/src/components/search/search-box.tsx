@@ -20,7 +20,7 @@ export function SearchBox({ text, onChange }: Props) {
       <Input
         role="searchbox"
         aria-label="Search documents"
-        placeholder="Name, tag, folder or note"
+        placeholder="Name, tag, amount or date"
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}

@@ -25,7 +25,7 @@ export function AmountsCard({ title, total, currency, rows }: Props) {
           {title}
         </Text>
         {total !== undefined && (
-          <Text kind="section" whole>
+          <Text kind="section" tight whole>
             {formatAmount(total, currency)}
           </Text>
         )}
