@@ -14,9 +14,15 @@ function scaled(props: TextProps, fontScale: number): TextProps {
   return { ...props, style: [props.style, size] };
 }
 
+function shrinkToFit(text: HTMLElement | null) {
+  if (!text || text.scrollWidth <= text.clientWidth) return;
+  const size = (parseFloat(text.style.fontSize) * text.clientWidth) / text.scrollWidth;
+  text.style.fontSize = `${Math.floor(size)}px`;
+}
+
 /**
  * A browser has no text size setting, so this applies `localStorage.fontScale` as a phone would
- * apply its own. Text that a phone shrinks to fit is cut short instead.
+ * apply its own.
  */
 export function applyTextSize(): void {
   const fontScale = Number(localStorage.getItem('fontScale') ?? 1);
@@ -27,6 +33,7 @@ export function applyTextSize(): void {
 
   for (const component of [Text, TextInput] as unknown as ForwardRef[]) {
     const { render } = component;
-    component.render = (props, ref) => render(scaled(props, fontScale), ref);
+    component.render = (props, ref) =>
+      render(scaled(props, fontScale), props.adjustsFontSizeToFit ? shrinkToFit : ref);
   }
 }

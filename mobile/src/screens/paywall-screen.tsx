@@ -11,6 +11,7 @@ import { UserError } from '@/domain/errors/user-error';
 import { useAttempt } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useFinishScreen } from '@/hooks/use-finish-screen';
+import { useLargeText } from '@/hooks/use-large-text';
 import { usePlans, usePremiumStatus } from '@/hooks/use-premium';
 import type { Plan } from '@/services/billing';
 
@@ -18,6 +19,7 @@ export function PaywallScreen() {
   const { premium, toasts } = useApp();
   const finish = useFinishScreen();
   const active = usePremiumStatus() === 'active';
+  const largeText = useLargeText();
   const plans = usePlans();
   const [period, setPeriod] = useState<Plan['period']>('year');
   const chosen = plans.data?.find((plan) => plan.period === period) ?? plans.data?.[0];
@@ -36,19 +38,26 @@ export function PaywallScreen() {
     welcome();
   });
 
-  const footer = !active && chosen && (
-    <Button
-      label={PLAN_WORDS[chosen.period].buy(chosen.price)}
-      busy={buy.busy}
-      onPress={() => {
-        restore.clearError();
-        buy.run(chosen);
-      }}
-    />
+  const buyButton = !active && (
+    <Loaded query={plans}>
+      {() =>
+        chosen && (
+          <Button
+            label={PLAN_WORDS[chosen.period].buy(chosen.price)}
+            busy={buy.busy}
+            onPress={() => {
+              restore.clearError();
+              buy.run(chosen);
+            }}
+          />
+        )
+      }
+    </Loaded>
   );
 
+  // With large text, a pinned button would come into sight before the words about drives do.
   return (
-    <PushedScreen title="Paperpeti Premium" footer={footer}>
+    <PushedScreen title="Paperpeti Premium" footer={!largeText && buyButton}>
       <ScrollBody>
         {active && (
           <Banner
@@ -60,9 +69,8 @@ export function PaywallScreen() {
         <PremiumBenefits />
         {!active && (
           <>
-            <Loaded query={plans}>
-              {(offered) => <PlanChoices plans={offered} chosen={chosen} onChoose={setPeriod} />}
-            </Loaded>
+            <PlanChoices plans={plans.data ?? []} chosen={chosen} onChoose={setPeriod} />
+            {largeText && buyButton}
             <ErrorBanner message={buy.error ?? restore.error} />
             <Button
               kind="link"

@@ -65,7 +65,7 @@ export function PagePager({ pages, size, index, onIndexChange }: Props) {
         )}
       />
       {pages.length > 1 && (
-        <Text kind="meta" style={[styles.counter, { backgroundColor: colours.card }]}>
+        <Text kind="meta" tight style={[styles.counter, { backgroundColor: colours.card }]}>
           {index + 1} of {pages.length}
         </Text>
       )}

@@ -6,7 +6,7 @@ import { Card } from '../ui/card';
 import { Point } from '../ui/point';
 import { Text } from '../ui/text';
 
-/** What Premium gives, and then what backup needs, so that nobody pays for what they cannot use. */
+/** What Premium gives. It also says what backup needs, so that nobody pays for what they cannot use. */
 export function PremiumBenefits() {
   return (
     <>
@@ -16,9 +16,10 @@ export function PremiumBenefits() {
       <Card>
         <Point
           icon="cloud-done-outline"
-          title="Backed up without a thought"
+          title="Automatic backup"
           detail="Each new paper goes to your own drive, even on a network that keeps dropping."
         />
+        <Banner kind="tip" message={WHICH_DRIVES} />
         <Point
           icon="options-outline"
           title="The right paper in seconds"
@@ -30,7 +31,6 @@ export function PremiumBenefits() {
           detail="Export any search as CSV or JSON."
         />
       </Card>
-      <Banner kind="tip" message={WHICH_DRIVES} />
     </>
   );
 }

@@ -59,11 +59,11 @@ export function ChipLine({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: 264 },
+  target: { maxWidth: 264, paddingVertical: SPACE.xs },
   pill: {
     paddingHorizontal: 15,
     paddingVertical: SPACE.s,
-    borderRadius: RADIUS.round,
+    borderRadius: RADIUS.sheet,
     justifyContent: 'center',
   },
   label: { flexShrink: 1 },

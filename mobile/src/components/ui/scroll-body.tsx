@@ -1,5 +1,5 @@
 import { type ComponentProps, useRef } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -13,24 +13,28 @@ const ROOM_ABOVE_KEYBOARD = 140;
 const keyboardHeight = () => Keyboard.metrics()?.height ?? 0;
 
 /** A screen's scrolling content. It keeps the field being typed in clear of the keyboard. */
-export function ScrollBody(props: ComponentProps<typeof KeyboardAwareScrollView>) {
+export function ScrollBody({ children, ...props }: ComponentProps<typeof KeyboardAwareScrollView>) {
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
-  const { reveal, scrollProps } = useReveal(scroller, keyboardHeight);
+  const content = useRef<View>(null);
+  const { reveal, scrollProps } = useReveal(scroller, content, keyboardHeight);
   return (
-    <RevealContext value={reveal}>
-      <KeyboardAwareScrollView
-        ref={scroller}
-        bottomOffset={ROOM_ABOVE_KEYBOARD}
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.content}
-        {...scrollProps}
-        {...props}
-      />
-    </RevealContext>
+    <KeyboardAwareScrollView
+      ref={scroller}
+      bottomOffset={ROOM_ABOVE_KEYBOARD}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.container}
+      {...scrollProps}
+      {...props}
+    >
+      <View ref={content} collapsable={false} style={styles.content}>
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </View>
+    </KeyboardAwareScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACE.s, paddingTop: SPACE.s, paddingBottom: SPACE.xxl },
 });

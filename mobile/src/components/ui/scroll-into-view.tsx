@@ -11,10 +11,13 @@ export const RevealContext = createContext<Reveal | null>(null);
 
 /**
  * For a scroll view: the props to give it, and a function that scrolls it just far enough to show
- * something inside. `coveredHeight` says how much of its lower end is out of sight.
+ * a part of its content. `coveredHeight` says how much of its lower end is out of sight.
  */
-export function useReveal(scroller: RefObject<ScrollView | null>, coveredHeight = () => 0) {
-  const content = useRef<View>(null);
+export function useReveal(
+  scroller: RefObject<ScrollView | null>,
+  content: RefObject<View | null>,
+  coveredHeight = () => 0,
+) {
   const view = useRef({ offset: 0, height: 0 });
   const highestTop = useRef(Infinity);
 
@@ -33,7 +36,6 @@ export function useReveal(scroller: RefObject<ScrollView | null>, coveredHeight 
   };
 
   const scrollProps: ScrollViewProps = {
-    innerViewRef: content as RefObject<View>,
     scrollEventThrottle: 16,
     onScroll: ({ nativeEvent }) => (view.current.offset = nativeEvent.contentOffset.y),
     onLayout: ({ nativeEvent }) => (view.current.height = nativeEvent.layout.height),

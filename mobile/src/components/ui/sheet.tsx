@@ -53,7 +53,7 @@ export function Sheet({ title, footer, children }: Props) {
             <View collapsable={false}>
               <View style={[styles.handle, { backgroundColor: colours.raised }]} />
               <Row style={styles.header}>
-                <Text kind="section" role="heading" grow numberOfLines={2}>
+                <Text kind="section" role="heading" grow tight numberOfLines={2}>
                   {title}
                 </Text>
                 <IconButton icon="close" label="Close" tone="muted" onPress={close} />

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { Fragment, useState } from 'react';
 import { useAction } from '@/hooks/use-action';
 import { useApp, useSetting } from '@/hooks/use-app';
 import { useOnReturn } from '@/hooks/use-on-return';
@@ -17,7 +18,13 @@ export function RemindersSwitch() {
   const blocked = wanted && permission.data === false;
 
   const openSettings = useAction(services.openSystemSettings);
-  const change = useAction((on: boolean) => (on ? reminders.turnOn() : reminders.turnOff()));
+  const [tapped, setTapped] = useState(false);
+  const change = useAction((on: boolean) => {
+    setTapped(true);
+    return on ? reminders.turnOn() : reminders.turnOff();
+  });
+  // A screen that opens with the banner on it should still start at its top.
+  const Place = tapped ? ScrollIntoView : Fragment;
 
   return (
     <>
@@ -29,14 +36,14 @@ export function RemindersSwitch() {
         onChange={change.run}
       />
       {blocked && (
-        <ScrollIntoView>
+        <Place>
           <Banner
             kind="error"
             message="Paperpeti is not allowed to show notifications. Allow them in your phone's settings to get reminders."
             action={{ label: 'Open settings', onPress: openSettings.run }}
             onDismiss={() => change.run(false)}
           />
-        </ScrollIntoView>
+        </Place>
       )}
     </>
   );
