@@ -71,7 +71,7 @@ function stemDistance(typed: KnownWord, known: KnownWord): number {
   const isLongEnough =
     stem.sound.length >= SHORTEST_STEM.sounds && stem.consonants.length >= SHORTEST_STEM.consonants;
   if (!isLongEnough || !whole.consonants.startsWith(stem.consonants)) return Infinity;
-  const starts = [...whole.sound].map((_, index) => whole.sound.slice(0, index + 1));
+  const starts = [-2, -1, 0, 1, 2].map((extra) => whole.sound.slice(0, stem.sound.length + extra));
   return (
     STEM_DISTANCE +
     Math.min(...starts.map((start) => soundDistance(stem.sound, start, ALLOWED_IN_A_STEM)))

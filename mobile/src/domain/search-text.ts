@@ -14,6 +14,7 @@ const RESPELLINGS: Record<string, string> = {
   '”': '"',
   '\u0901': '\u0902',
   '\u0949': '\u093e',
+  ς: 'σ',
   ऑ: 'आ',
   ൺ: 'ണ്',
   ൻ്: 'ന്',
@@ -28,6 +29,9 @@ const RESPELT_LETTERS = new RegExp(Object.keys(RESPELLINGS).join('|'), 'g');
 // हिन्दी is also written हिंदी, and पम्प as पंप.
 const HALF_NASALS = /[ङञणन]\u094d(?=[क-घच-झट-ढत-धशस])|म\u094d(?=[प-भ])/g;
 const ANUSVARA = '\u0902';
+
+// A number with a slip in it is another number, and anything longer is a link or the like.
+const SPELLABLE_WORD = /^\D{2,40}$/;
 
 const MOST_WORDS_JOINED = 4;
 const DIGITS_IN_A_SORT_KEY = 12;
@@ -93,9 +97,9 @@ export function joinWords(spaced: string): string {
   return ` ${runs.filter((run) => !isNumber(run)).join(' ')} `;
 }
 
-/** The distinct words that close matches can find. A number with a slip in it is another number. */
+/** The distinct words that close matches can find. */
 export function vocabularyOf(spaced: string): string[] {
-  return [...new Set(spaced.split(' '))].filter((word) => /^\D{2,}$/.test(word));
+  return [...new Set(spaced.split(' '))].filter((word) => SPELLABLE_WORD.test(word));
 }
 
 /** Orders names as people do: whatever their case and accents, and "Class 2" before "Class 10". */
