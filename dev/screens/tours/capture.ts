@@ -5,6 +5,8 @@ export async function capture({ page, find, tap, type, see, picture, command }: 
   await picture('welcome');
   await tap('Start');
   await picture('home-empty');
+  await tap('Folders', 'tab');
+  await picture('starter-folders');
 
   await tap('Capture');
   await find('Turn the light on').waitFor();
@@ -42,6 +44,7 @@ export async function capture({ page, find, tap, type, see, picture, command }: 
   await picture('date-sheet-years');
   await tap('Today');
   await type('Due date', '8/1/24');
+  await see('Already paid');
   await picture('form-old-bill');
 
   await tap(/^Folder/);
@@ -68,12 +71,16 @@ export async function capture({ page, find, tap, type, see, picture, command }: 
   await tap('Cancel');
   await tap('Receipt/bill', 'radio');
   await tap('Save');
+  await see('Add another like this');
   await picture('saved');
   await tap('Back');
 
   await tap('Capture');
   await tap('Separate documents', 'checkbox');
-  for (let photo = 0; photo < 3; photo++) await tap('Take photo');
+  for (const number of [1, 2, 3]) {
+    await tap('Take photo');
+    await see(`${number} of 100`);
+  }
   await picture('camera-pile');
   await tap('Next');
   await tap('Join page 2 to the one above');
@@ -83,13 +90,19 @@ export async function capture({ page, find, tap, type, see, picture, command }: 
   await picture('pile-person');
   await tap('Close');
   await tap('Save 2 documents');
+  await see('2 documents need details');
   await picture('home-needs-details');
   await tap('2 documents need details');
   await type('Name', 'gr');
+  await find('Groceries').waitFor();
   await picture('form-suggestion');
 
   await page.context().clearPermissions();
   await page.reload();
+  await tap('Settings', 'tab');
+  await tap(/^Uncropped photos/);
+  await picture('clear-uncropped-photos');
+  await tap('Cancel');
   await tap('Capture');
   await see('not allowed to use the camera');
   await picture('camera-denied');

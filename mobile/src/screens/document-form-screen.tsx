@@ -1,19 +1,20 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import { PageProgress } from '@/components/capture/page-progress';
 import { FilingFields } from '@/components/form/filing-fields';
 import { NameField } from '@/components/form/name-field';
 import { PageBar } from '@/components/form/page-bar';
-import { PinnedPage } from '@/components/form/pinned-page';
+import { PageWindow, usePageWindowLayout } from '@/components/form/page-window';
 import { SaveButtons } from '@/components/form/save-buttons';
 import { TypeFields } from '@/components/form/type-fields';
 import { TypeGrid } from '@/components/form/type-grid';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
+import { Card, Divider } from '@/components/ui/card';
 import { PendingScreen } from '@/components/ui/pending-screen';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
+import { SPACE } from '@/constants/layout';
 import { changeType } from '@/domain/document-form';
 import { countPages, type Draft } from '@/domain/draft';
 import { useAction } from '@/hooks/use-action';
@@ -37,6 +38,7 @@ function DraftForm({ draft, needingDetails }: { draft: Draft; needingDetails: nu
   const { form, errors, hasTyping, change, check } = useDocumentForm(draft);
   const nameInput = useRef<TextInput>(null);
   const amountInput = useRef<TextInput>(null);
+  const { size, isPinned } = usePageWindowLayout();
   const [chosenIndex, setChosenIndex] = useState(0);
   const pageIndex = Math.min(chosenIndex, countPages(draft) - 1);
   const savedForLater = draft.original?.needsDetails ? draft.original : null;
@@ -55,6 +57,9 @@ function DraftForm({ draft, needingDetails }: { draft: Draft; needingDetails: nu
     return Object.keys(found).length === 0;
   }
 
+  const pageWindow = pageIndex >= 0 && (
+    <PageWindow page={draft.pages[pageIndex]?.page} number={pageIndex + 1} size={size} />
+  );
   const section = { form, errors, onChange: change };
   const title = draft.original ? 'Edit document' : 'New document';
 
@@ -73,8 +78,14 @@ function DraftForm({ draft, needingDetails }: { draft: Draft; needingDetails: nu
         />
       }
     >
-      {pageIndex >= 0 && <PinnedPage page={draft.pages[pageIndex]?.page} number={pageIndex + 1} />}
+      {isPinned && pageWindow && (
+        <View style={styles.pinned}>
+          {pageWindow}
+          <Divider />
+        </View>
+      )}
       <ScrollBody>
+        {!isPinned && pageWindow}
         <PageBar draft={draft} index={pageIndex} onIndexChange={setChosenIndex} />
         <PageProgress draft={draft} />
         <Card>
@@ -97,3 +108,7 @@ function DraftForm({ draft, needingDetails }: { draft: Draft; needingDetails: nu
     </PushedScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  pinned: { paddingTop: SPACE.s, gap: SPACE.s },
+});

@@ -65,5 +65,11 @@ const styles = StyleSheet.create({
   side: { flex: 1, minWidth: TOUCH_TARGET },
   gallery: { alignItems: 'center', gap: SPACE.xs },
   ring: { padding: SPACE.xs, borderWidth: 3, borderRadius: RADIUS.round },
-  shutter: { width: 62, height: 62, borderRadius: RADIUS.round, justifyContent: 'center' },
+  shutter: {
+    width: 62,
+    height: 62,
+    borderRadius: RADIUS.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -48,6 +48,6 @@ export function SavingOptions({ draft: { id, isPile }, canSave, saving, onSave }
 }
 
 const styles = StyleSheet.create({
-  options: { paddingLeft: SPACE.s, marginBottom: -SPACE.s },
+  options: { paddingLeft: SPACE.s },
   checkbox: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
 });

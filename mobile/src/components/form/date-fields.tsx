@@ -2,6 +2,7 @@ import { dateShortcuts } from '@/domain/date-shortcuts';
 import { formatDay } from '@/domain/day';
 import { type DateKey, dayIn } from '@/domain/document-form';
 import { warnOfDateOrder } from '@/domain/form-dates';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useToday } from '@/hooks/use-today';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
@@ -26,6 +27,7 @@ export function TypedDateField({
 }: Props & { dateKey: DateKey }) {
   const overlays = useOverlays();
   const today = useToday();
+  const hasRoomToClear = !useLargeText();
   const typed = form[dateKey] ?? '';
   const day = dayIn(form, dateKey);
   const set = (text: string | null) => onChange({ [dateKey]: text || null });
@@ -53,14 +55,15 @@ export function TypedDateField({
       onBlur={() => day && day !== typed && set(day)}
       accessory={
         <>
-          {typed === '' ? (
+          {typed === '' && (
             <Button
               kind="link"
               label="Today"
               spokenLabel={`Today as ${label}`}
               onPress={() => set(today)}
             />
-          ) : (
+          )}
+          {typed !== '' && hasRoomToClear && (
             <IconButton
               icon="close-circle"
               label={`Clear ${label}`}
