@@ -1,8 +1,9 @@
 import { type ComponentProps, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
+  KeyboardController,
 } from 'react-native-keyboard-controller';
 import { SPACE } from '@/constants/layout';
 import { RevealContext, useReveal } from './scroll-into-view';
@@ -10,7 +11,8 @@ import { RevealContext, useReveal } from './scroll-into-view';
 // Room under the caret for a pinned footer, and for the field's error or suggestions.
 const ROOM_ABOVE_KEYBOARD = 140;
 
-const keyboardHeight = () => Keyboard.metrics()?.height ?? 0;
+const keyboardHeight = () =>
+  KeyboardController.isVisible() ? KeyboardController.state().height : 0;
 
 /** A screen's scrolling content. It keeps the field being typed in clear of the keyboard. */
 export function ScrollBody({ children, ...props }: ComponentProps<typeof KeyboardAwareScrollView>) {
