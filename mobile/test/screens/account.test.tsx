@@ -172,13 +172,16 @@ describe('signed in', () => {
     expect(screen.getByText('Needed only for backup and restore')).toBeOnTheScreen();
   });
 
-  test('Link your drive offers Sign in when the sign-in has expired', async () => {
-    await tap(/Account and drive/);
+  test('Link your drive leads through Sign in when the sign-in has expired', async () => {
+    await phone.app.accounts.removeDriveLink();
+    await tap(/^Restore from backup/);
     phone.cloud.accounts.expireSignIns();
+    await tap('Link your drive');
 
-    await tap(/Change/);
+    await tap('Sign in');
+    await signIn(LOGIN);
 
-    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Drive address')).toBeOnTheScreen();
   });
 
   test('a typed app password outlives signing in again', async () => {

@@ -12,7 +12,7 @@ const CLOUD_WEB_PAGE = /\/(?:index\.php|apps|login|settings|f)\/.*$/;
 // These answer in WebDAV too, but hold calendars and users, and take no files.
 const CLOUD_DAV_INDEX = /remote\.php\/(?:dav\/(?:files\/)?)?$/;
 const BACKUP_FOLDER = 'Paperpeti/';
-const ENDS_IN_BACKUP_FOLDER = new RegExp(`/${BACKUP_FOLDER}?$`, 'i');
+const ENDS_IN_BACKUP_FOLDER = new RegExp(`/${BACKUP_FOLDER}?$`);
 const MOST_TRIES = 6;
 
 /** The WebDAV address of the folder that holds the backup folder, or is going to. */

@@ -63,6 +63,13 @@ test.each([
   expect(await check(nextcloudWith(...folders), address)).toMatchObject({ address });
 });
 
+test('a drive served at /paperpeti/ links, whatever the rest of its site answers', async () => {
+  const address = `${SITE}/paperpeti/`;
+  const answer: Answer = ({ url }) => (url === address ? emptyFolder() : status(405));
+
+  expect(await check(answer, address)).toMatchObject({ address });
+});
+
 test('a busy drive is not taken for one with no backup in its Paperpeti folder', async () => {
   const answer: Answer = ({ url }) => (url.endsWith('/manifests/') ? status(503) : emptyFolder());
 
