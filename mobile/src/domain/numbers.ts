@@ -1,9 +1,6 @@
-// Grouped here and not by Intl, which on a phone gives whatever the system's locale data holds.
+import { groupInLakhs } from '@/i18n/digits';
 
-/** 1,23,45,678 */
-export function groupInLakhs(whole: number): string {
-  return String(whole).replace(/\B(?=(\d{2})*\d{3}$)/g, ',');
-}
+export { groupInLakhs };
 
 /** 12,345,678 */
 export function groupInThousands(whole: number): string {
