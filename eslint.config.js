@@ -1,6 +1,7 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const typescript = require('typescript-eslint');
+const messages = require('./eslint.messages.config');
 
 const CAPABILITIES = ['backup', 'export', 'scan', 'reminders'];
 
@@ -16,9 +17,10 @@ const LAYERS = [
   ['services'],
   ['domain'],
   ['constants'],
+  ['i18n'],
 ];
 const ADAPTERS = ['device', 'api'];
-const OPEN_TO_ADAPTERS = ['services', 'domain', 'constants'];
+const OPEN_TO_ADAPTERS = ['services', 'domain', 'constants', 'i18n'];
 
 const inSource = (folder) => `./mobile/src/${folder}`;
 const forbid = (folder, others) => ({
@@ -41,7 +43,7 @@ const zones = [
   { target: './backend/src', from: ['./backend/test', './mobile'] },
 ];
 
-const PLAIN_TYPESCRIPT = [...CAPABILITIES, 'documents', 'store', 'db', 'domain', 'api'];
+const PLAIN_TYPESCRIPT = [...CAPABILITIES, 'documents', 'store', 'db', 'domain', 'i18n', 'api'];
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '{mobile,dev}/{android,ios}', 'dev/{screenshots,public}']),
@@ -138,4 +140,5 @@ module.exports = defineConfig([
       ],
     },
   },
+  messages,
 ]);

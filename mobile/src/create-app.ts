@@ -8,6 +8,7 @@ import { createReminders } from './reminders/reminders';
 import { createScanner } from './scan/scanner';
 import type { Services } from './services';
 import { coverSystemWindows } from './store/covered-services';
+import { createLanguageStore } from './store/language-store';
 import { createLockStore } from './store/lock-store';
 import { createPremium } from './store/premium';
 import { createSessionStore } from './store/session-store';
@@ -21,6 +22,7 @@ export function createApp(given: Services) {
   const { biometrics, clock, lifecycle } = given;
   const toasts = createToastStore();
   const settings = createSettingsStore(given.preferences);
+  const language = createLanguageStore(settings, given.localization);
   const lock = createLockStore({ biometrics, lifecycle, clock, settings, warn: toasts.show });
 
   const services = coverSystemWindows(given, lock);
@@ -58,6 +60,7 @@ export function createApp(given: Services) {
     db,
     queryClient: createQueryClient(db),
     settings,
+    language,
     session,
     toasts,
     lock,

@@ -50,6 +50,7 @@ export function startApp(app: App): Unsubscribe {
   const subscriptions = [
     app.services.lifecycle.onChange((phase) => {
       if (phase !== 'active') return;
+      app.language.refresh();
       refreshAccounts();
       cleanUpOnReturn(app).catch(reportCleanUp);
     }),

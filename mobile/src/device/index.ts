@@ -10,6 +10,7 @@ import { createGallery } from './gallery';
 import { createImageCompressor } from './image-compressor';
 import { createPreferences, createSecrets } from './key-value-storage';
 import { createLifecycle } from './lifecycle';
+import { createLocalization } from './localization';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { createPageFiles } from './page-files';
@@ -32,6 +33,7 @@ export function createDeviceServices() {
     clock: createClock(),
     crypto: createCrypto(),
     lifecycle: createLifecycle(),
+    localization: createLocalization(),
     network: createNetwork(),
     backgroundSchedule: createBackgroundSchedule(),
     camera: createCamera(),

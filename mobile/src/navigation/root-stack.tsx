@@ -13,6 +13,7 @@ import { DocumentDetailScreen } from '@/screens/document-detail-screen';
 import { DocumentFormScreen } from '@/screens/document-form-screen';
 import { FolderScreen } from '@/screens/folder-screen';
 import { ForgotPasswordScreen } from '@/screens/forgot-password-screen';
+import { LanguageScreen } from '@/screens/language-screen';
 import { LinkDriveScreen } from '@/screens/link-drive-screen';
 import { MatchesScreen } from '@/screens/matches-screen';
 import { PageViewerScreen } from '@/screens/page-viewer-screen';
@@ -78,6 +79,7 @@ export const RootStack = createNativeStackNavigator({
     CreateAccount: CreateAccountScreen,
     ForgotPassword: ForgotPasswordScreen,
     LinkDrive: LinkDriveScreen,
+    Language: LanguageScreen,
     Theme: ThemeScreen,
     Privacy: PrivacyScreen,
     About: AboutScreen,

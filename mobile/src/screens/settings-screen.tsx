@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { UncroppedPhotosRow } from '@/components/adjust/uncropped-photos-row';
+import { LanguageRow } from '@/components/language/language-choices';
 import { CurrencySheet } from '@/components/settings/currency-sheet';
 import { LibraryCard } from '@/components/settings/library-card';
 import { WipeDialog } from '@/components/settings/wipe-dialog';
@@ -65,6 +66,7 @@ export function SettingsScreen() {
         <SignInRow />
 
         <SectionTitle>Preferences</SectionTitle>
+        <LanguageRow />
         <RemindersSwitch />
         <MenuRow
           icon="cash-outline"

@@ -3,6 +3,7 @@ import type { Billing } from './billing';
 import type { Drives } from './cloud-drive';
 import type { Contacts } from './contacts';
 import type { Imaging } from './imaging';
+import type { Localization } from './localization';
 import type { Notifications } from './notifications';
 import type { Camera, Gallery, ImageCompressor } from './photos';
 import type { Biometrics, ScreenPrivacy } from './security';
@@ -22,6 +23,7 @@ export interface Services {
   clock: Clock;
   crypto: Crypto;
   lifecycle: Lifecycle;
+  localization: Localization;
   network: Network;
   backgroundSchedule: BackgroundSchedule;
   openSystemSettings: () => Promise<void>;

@@ -4,10 +4,12 @@ import { RUPEE } from '@/constants/currencies';
 import type { ThemeChoice } from '@/constants/themes';
 import type { Entitlement } from '@/domain/entitlement';
 import type { Sort } from '@/domain/sort';
+import type { LanguageChoice } from '@/i18n/languages';
 import type { KeyValueStorage } from '@/services/storage';
 
 export interface Settings {
   welcomed: boolean;
+  language: LanguageChoice;
   theme: ThemeChoice;
   defaultCurrency: string;
   sort: Sort;
@@ -23,6 +25,7 @@ export interface Settings {
 
 const DEFAULTS: Settings = {
   welcomed: false,
+  language: 'system',
   theme: 'system',
   defaultCurrency: RUPEE,
   sort: 'added',

@@ -9,6 +9,7 @@ import { createFakeDrive } from '../fakes/fake-drive';
 import { createFakeDrives } from '../fakes/fake-drives';
 import { createFakeImaging } from '../fakes/fake-imaging';
 import { createFakeKeyValueStorage } from '../fakes/fake-key-value-storage';
+import { createFakeLocalization } from '../fakes/fake-localization';
 import { createFakeNotifications } from '../fakes/fake-notifications';
 import { createFakeCamera, createFakeGallery } from '../fakes/fake-photos';
 import { createFakeBiometrics, createFakeScreenPrivacy } from '../fakes/fake-security';
@@ -45,6 +46,7 @@ function createFakeServices(seed: number, cloud: ReturnType<typeof createCloud>)
     clock,
     crypto: createFakeCrypto(seed),
     lifecycle: createFakeLifecycle(),
+    localization: createFakeLocalization(),
     network,
     backgroundSchedule: createFakeBackgroundSchedule(),
     openSystemSettings: async () => void (systemSettings.opened = true),
