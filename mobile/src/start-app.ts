@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import type { App } from './create-app';
 import { errorMessage } from './domain/errors/user-error';
+import { t } from './i18n';
 import type { Unsubscribe } from './services/system';
 
 /** All that the first screen must wait for. It can be tried again after a failure. */
@@ -32,9 +33,10 @@ async function cleanUpOnReturn({ services, library, scanner }: App): Promise<voi
 
 /** All that can wait until the first screen is up, and then goes on for as long as the app is open. */
 export function startApp(app: App): Unsubscribe {
-  const report = (otherwise: string) => (error: unknown) =>
+  const report = (error: unknown, otherwise: string) =>
     app.toasts.show(errorMessage(error, otherwise));
-  const reportCleanUp = report('Some old files could not be cleared. Paperpeti will try again.');
+  const reportCleanUp = (error: unknown) =>
+    report(error, t('Some old files could not be cleared. Paperpeti will try again.'));
 
   function refreshAccounts() {
     void app.session.getState().load();
@@ -45,7 +47,7 @@ export function startApp(app: App): Unsubscribe {
   cleanUpAfterLastRun(app)
     .catch(reportCleanUp)
     .then(() => app.scanner.resume())
-    .catch(report('Some of your photos could not be added.'));
+    .catch((error) => report(error, t('Some of your photos could not be added.')));
 
   const subscriptions = [
     app.services.lifecycle.onChange((phase) => {
@@ -59,7 +61,9 @@ export function startApp(app: App): Unsubscribe {
     app.services.network.onChange((connection) => {
       if (connection !== 'none') void app.queryClient.invalidateQueries({ queryKey: ['online'] });
     }),
-    app.reminders.start(report('Your reminders could not be updated. Paperpeti will try again.')),
+    app.reminders.start((error) =>
+      report(error, t('Your reminders could not be updated. Paperpeti will try again.')),
+    ),
     app.restorer.start(),
     app.backup.start(),
   ];

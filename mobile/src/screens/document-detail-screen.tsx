@@ -21,8 +21,8 @@ import { useApp } from '@/hooks/use-app';
 import { useDocumentBackupStatus } from '@/hooks/use-backup';
 import { useDocument } from '@/hooks/use-documents';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 
-const TITLE = 'Document';
 const PAGER_SHARE_OF_SCREEN = 0.42;
 
 /** The page in view is a param, so that the full-screen viewer can turn it too. */
@@ -34,7 +34,7 @@ export function DocumentDetailScreen({
   const recover = useAction(() => library.trash.recover([route.params.id]));
   const record = query.data;
 
-  if (record === undefined) return <PendingScreen title={TITLE} query={query} />;
+  if (record === undefined) return <PendingScreen title={t('Document')} query={query} />;
   // Other pages are another pager, which starts again from the first.
   if (record?.deletedAt === null)
     return (
@@ -45,9 +45,9 @@ export function DocumentDetailScreen({
       />
     );
   return (
-    <PushedScreen title={TITLE}>
-      <EmptyState icon="trash-outline" message="This document has been deleted.">
-        {record && <Button label="Recover" busy={recover.busy} onPress={recover.run} />}
+    <PushedScreen title={t('Document')}>
+      <EmptyState icon="trash-outline" message={t('This document has been deleted.')}>
+        {record && <Button label={t('Recover')} busy={recover.busy} onPress={recover.run} />}
       </EmptyState>
     </PushedScreen>
   );
@@ -71,7 +71,7 @@ function Detail({ record, pageId }: { record: DocumentRecord; pageId?: string })
 
   return (
     <PushedScreen
-      title={TITLE}
+      title={t('Document')}
       actions={<PinButton record={record} />}
       footer={<DetailActions record={record} pageIndex={pageIndex} />}
     >
@@ -87,7 +87,7 @@ function Detail({ record, pageId }: { record: DocumentRecord; pageId?: string })
           <View style={styles.corner}>
             <IconButton
               icon="expand-outline"
-              label="View full screen"
+              label={t('View full screen')}
               size={20}
               raised
               onPress={() => navigation.navigate('PageViewer', { id: record.id, pageIndex })}

@@ -16,6 +16,7 @@ import { EVERYTHING } from '@/domain/search';
 import { useBackUpOnPull } from '@/hooks/use-backup';
 import { useExistingFolderId, useFolders } from '@/hooks/use-folders';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 
 export type HomeParams = { folderId?: string | null };
 
@@ -50,7 +51,7 @@ export function HomeScreen({ route }: StaticScreenProps<HomeParams | undefined>)
       actions={
         <IconButton
           icon="calendar-outline"
-          label="Open the calendar"
+          label={t('Open the calendar')}
           onPress={() => navigation.navigate('ComingUp')}
         />
       }

@@ -18,6 +18,7 @@ import { useAttempt } from '@/hooks/use-action';
 import { useApp, useSetting } from '@/hooks/use-app';
 import { useChangeSettings } from '@/hooks/use-change-settings';
 import { useNow } from '@/hooks/use-today';
+import { t } from '@/i18n';
 
 export function SettingsScreen() {
   const { lock } = useApp();
@@ -33,77 +34,77 @@ export function SettingsScreen() {
   const chooseCurrency = () =>
     show(
       <CurrencySheet
-        title="Default currency"
+        title={t('Default currency')}
         chosen={currency}
         onChoose={(defaultCurrency) => changeSettings({ defaultCurrency })}
       />,
     );
 
   return (
-    <TabScreen title="Settings">
+    <TabScreen title={t('Settings')}>
       <ScrollBody>
         <LibraryCard />
 
-        <SectionTitle>Keep safe</SectionTitle>
+        <SectionTitle>{t('Keep safe')}</SectionTitle>
         <SwitchRow
           icon="finger-print"
-          label="App lock"
-          hint="Asks for your fingerprint or face on opening, and after a minute away"
+          label={t('App lock')}
+          hint={t('Asks for your fingerprint or face on opening, and after a minute away')}
           on={lockEnabled}
           onChange={setLock.run}
         />
         <ErrorBanner message={setLock.error} />
         <MenuRow
           icon="cloud-upload-outline"
-          label="Backup"
+          label={t('Backup')}
           onPress={() => navigation.navigate('Backup')}
         />
         <MenuRow
           icon="cloud-download-outline"
-          label="Restore from backup"
+          label={t('Restore from backup')}
           onPress={() => navigation.navigate('Restore')}
         />
         <SignInRow />
 
-        <SectionTitle>Preferences</SectionTitle>
+        <SectionTitle>{t('Preferences')}</SectionTitle>
         <LanguageRow />
         <RemindersSwitch />
         <MenuRow
           icon="cash-outline"
-          label="Default currency"
+          label={t('Default currency')}
           value={currency}
           onPress={chooseCurrency}
         />
         <MenuRow
           icon="color-palette-outline"
-          label="Theme"
-          value={theme === 'system' ? 'Automatic' : THEMES[theme].label}
+          label={t('Theme')}
+          value={theme === 'system' ? t('Automatic') : THEMES[theme].label}
           onPress={() => navigation.navigate('Theme')}
         />
 
         <SectionTitle>Paperpeti</SectionTitle>
         <MenuRow
           icon="star-outline"
-          label="Premium"
+          label={t('Premium')}
           value={premium}
           onPress={() => navigation.navigate('Paywall')}
         />
         <MenuRow
           icon="shield-outline"
-          label="Privacy"
+          label={t('Privacy')}
           onPress={() => navigation.navigate('Privacy')}
         />
         <MenuRow
           icon="information-circle-outline"
-          label="About"
+          label={t('About')}
           onPress={() => navigation.navigate('About')}
         />
 
-        <SectionTitle>Storage</SectionTitle>
+        <SectionTitle>{t('Storage')}</SectionTitle>
         <UncroppedPhotosRow />
         <MenuRow
           icon="trash-outline"
-          label="Delete all local data"
+          label={t('Delete all local data')}
           dangerous
           trailing={null}
           onPress={() => show(<WipeDialog />)}

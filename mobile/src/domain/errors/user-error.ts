@@ -1,3 +1,4 @@
+import { t } from '@/i18n';
 import { ACCOUNT_MESSAGES } from './account-messages';
 import { BACKUP_MESSAGES } from './backup-messages';
 import { CAPTURE_MESSAGES } from './capture-messages';
@@ -16,7 +17,7 @@ const MESSAGES = {
   ...SHARING_MESSAGES,
   /** A schema words each of its own rules. */
   broken_rule: ({ rule }: { rule: string }) => rule,
-  unknown: () => 'That did not work. Please try again.',
+  unknown: () => t('That did not work. Please try again.'),
 };
 
 export type ErrorCode = keyof typeof MESSAGES;
