@@ -29,7 +29,7 @@ module.exports = defineConfig({
         ignore: Object.values(NOT_FOR_USERS),
         // Any other string that users never read is marked `as const`.
         ignoreNames: ['screen', 'queryKey', 'FONTS'],
-        ignoreFunctions: ['Error', 'RegExp', 'use*Query', 'navigation.*', 'StackActions.*'],
+        ignoreFunctions: ['Error', 'RegExp', 'useRead', 'navigation.*', 'StackActions.*'],
       },
     ],
     'no-restricted-syntax': [

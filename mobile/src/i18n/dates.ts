@@ -20,7 +20,7 @@ export const monthNames = (): Names[] => [
   [t('December'), t('Dec')],
 ];
 
-const weekdayNames = (): Names[] => [
+export const weekdayNames = (): Names[] => [
   [t('Sunday'), t('Sun')],
   [t('Monday'), t('Mon')],
   [t('Tuesday'), t('Tue')],

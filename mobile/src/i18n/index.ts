@@ -54,6 +54,11 @@ export function inEnglish<Text>(word: () => Text): Text {
   }
 }
 
+/** For words that the user may type in the app's language or in English, in that order. */
+export function inBothLanguages<Text>(word: () => Text): [Text, Text] {
+  return [word(), inEnglish(word)];
+}
+
 /** "Amount, Due date and Merchant" */
 export function formatList(items: string[]): string {
   const others = items.slice(0, -1).join(', ');
