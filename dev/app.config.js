@@ -1,7 +1,7 @@
 const { expo: release } = require('../mobile/app.json');
 
 // The release's plugins stay out: they forbid the plain HTTP that the local API and drive speak.
-const { plugins, icon, ios, android, ...shared } = release;
+const { plugins, icon, ios, android, locales, ...shared } = release;
 
 module.exports = {
   ...shared,

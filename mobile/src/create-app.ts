@@ -34,7 +34,7 @@ export function createApp(given: Services) {
   const library = createLibrary(db, services);
   const accounts = services.connectAccounts(session.getState());
   const premium = createPremium({ billing, settings, clock });
-  const reminders = createReminders({ db, settings, notifications, lifecycle, clock });
+  const reminders = createReminders({ db, settings, language, notifications, lifecycle, clock });
   const scanner = createScanner({ db, library, imaging, compressor, files });
   const pageSharing = createPageSharing({ db, files, temporaryFiles, compressor, imaging });
 
