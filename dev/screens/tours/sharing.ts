@@ -16,7 +16,7 @@ export async function sharing({ page, tap, type, see, picture, command }: Walker
       page.mouse.move(card.x + x * card.width, card.y + y * card.height, { steps: 5 });
     await moveTo(0.33, 0.37);
     await page.mouse.down();
-    await moveTo(0.62, 0.49);
+    await moveTo(0.56, 0.47);
     await page.mouse.up();
   }
 
@@ -47,5 +47,6 @@ export async function sharing({ page, tap, type, see, picture, command }: Walker
   await tap('Next');
   await pictureFile('list');
   await tap('100 KB');
-  await pictureFile('too-small');
+  await see(FILE_IS_READY);
+  await picture('too-small');
 }

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { readDocuments } from '@/db/documents';
 import type { FitOptions } from '@/export/fit/fit-pages';
 import type { PreparedFile } from '@/export/page-sharing';
@@ -24,7 +24,7 @@ export function usePreparedFile(
   inputs: unknown[],
   prepare: (options: FitOptions) => Promise<PreparedFile>,
 ) {
-  const key = JSON.stringify(inputs);
+  const key = JSON.stringify([useId(), inputs]);
   const [reported, setReported] = useState<Progress>({ key });
 
   const { data, error, refetch } = useQuery({

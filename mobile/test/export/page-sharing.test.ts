@@ -65,6 +65,14 @@ describe('a size limit', () => {
     expect(file.bytes.length).toBeLessThanOrEqual(70_000);
   });
 
+  test('is not judged by the lightest pages, however many there are', async () => {
+    const scrap = drawFlatScan(skia, PAPERS.card, 1, 20);
+
+    const { readableBytes } = await pdfOf([scrap, scrap, bill], { maxBytes: 100_000 });
+
+    expect(readableBytes).toBeNull();
+  });
+
   test('is kept by a page that its stamp makes heavier', async () => {
     const maxBytes = card.bytes.length;
 

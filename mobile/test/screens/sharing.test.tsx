@@ -110,3 +110,19 @@ describe('a full page under a size limit', () => {
     expect(phone.disk.listCache()).toEqual([]);
   });
 });
+
+test('a limit that cannot be met at all offers a larger one, and no Retry', async () => {
+  const skia = await loadNodeSkia();
+  phone = withRealPixels(await createPhone(), skia);
+  const pages = Array.from({ length: 10 }, () => drawFlatScan(skia, PAPERS.card, 1, 60));
+  await saveScans(phone, pages, { name: 'Lease' });
+  await open(phone);
+  for (const step of [/^Lease/, 'Share PDF', 'Other']) await tap(step);
+
+  await type('Largest size', '10');
+  await tap('Set limit');
+
+  expect(screen.getByText(/cannot be made that small/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Allow \d+ KB instead/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACE, TOUCH_TARGET } from '@/constants/layout';
+import { hasCode } from '@/domain/errors/user-error';
 import type { Preparation } from '@/hooks/use-sharing';
 import { useColours } from '@/hooks/use-theme';
 import { Card } from '../ui/card';
@@ -29,7 +30,7 @@ export function FilePreview({ preparation, index, onIndexChange }: Props) {
   const colours = useColours();
   const screen = useWindowDimensions();
   const [enlarged, setEnlarged] = useState(false);
-  const { key, query, fraction } = preparation;
+  const { key, query, fraction, readableBytes } = preparation;
 
   const height = enlarged
     ? screen.height * ENLARGED_SHARE_OF_SCREEN
@@ -39,6 +40,8 @@ export function FilePreview({ preparation, index, onIndexChange }: Props) {
   const sheet = prepared?.sheets[index];
   const id = `${key} ${index}`;
 
+  // Trying again cannot help. The banner under the size limits offers what can.
+  if (hasCode(query.error, 'limit_out_of_reach') && readableBytes !== null) return null;
   if (!prepared || !sheet) {
     return (
       <Card style={[styles.waiting, { minHeight: height + TOUCH_TARGET }]}>

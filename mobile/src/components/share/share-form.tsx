@@ -16,7 +16,7 @@ import { useOverlays } from '../ui/overlay-host';
 import { PushedScreen } from '../ui/pushed-screen';
 import { ScrollBody } from '../ui/scroll-body';
 import { FilePreview } from './file-preview';
-import { SizeLimitField, UnreadableBanner } from './size-limit-field';
+import { SizeLimitField, TooSmallBanner } from './size-limit-field';
 import { StampSheet } from './stamp-sheet';
 
 const DEFAULTS = { maxBytes: Infinity, bothSides: false, uncovered: false, stamp: '' };
@@ -43,7 +43,7 @@ export function ShareForm({ title, records, pagesIn, bothSidesLabel, prepare, on
     setChoices((old) => ({ ...old, ...changes }));
 
   const versions = records.map(({ id, updatedAt, pages }) => [id, updatedAt, pages]);
-  const preparation = usePreparedFile([title, versions, choices], (options) =>
+  const preparation = usePreparedFile([versions, choices], (options) =>
     prepare({ ...options, ...choices }),
   );
   const { query, readableBytes } = preparation;
@@ -88,10 +88,12 @@ export function ShareForm({ title, records, pagesIn, bothSidesLabel, prepare, on
     <PushedScreen title={title} footer={footer}>
       <ScrollBody>
         <FilePreview preparation={preparation} index={sheetIndex} onIndexChange={setWantedSheet} />
-        {readableBytes !== null && <UnreadableBanner {...limit} readableBytes={readableBytes} />}
         <View style={styles.limits}>
           <SizeLimitField {...limit} />
         </View>
+        {readableBytes !== null && (
+          <TooSmallBanner {...limit} readableBytes={readableBytes} error={query.error} />
+        )}
         {hasCovers && (
           <SwitchRow
             icon="shield-checkmark-outline"

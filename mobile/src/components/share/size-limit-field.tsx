@@ -1,9 +1,11 @@
+import { errorMessage } from '@/domain/errors/user-error';
 import { formatSizeLimit, limitAbove, parseSizeLimit, SIZE_LIMITS } from '@/export/fit/size-limit';
 import { Banner } from '../ui/banner';
 import { Chip, ChipWrap } from '../ui/chip';
 import { Field } from '../ui/field';
 import { useOverlays } from '../ui/overlay-host';
 import { PromptDialog } from '../ui/prompt-dialog';
+import { ScrollIntoView } from '../ui/scroll-into-view';
 
 interface Props {
   /** In bytes. No limit is `Infinity`. */
@@ -49,21 +51,25 @@ export function SizeLimitField({ limit, onChange }: Props) {
   );
 }
 
-/** The file on show keeps to the limit. This offers the larger one that can be read. */
-export function UnreadableBanner({
-  limit,
-  readableBytes,
-  onChange,
-}: Props & { readableBytes: number }) {
+interface BannerProps extends Props {
+  readableBytes: number;
+  /** Why there is no file at this limit. */
+  error: Error | null;
+}
+
+/** Offers a larger limit, at which the pages can be read. */
+export function TooSmallBanner({ limit, readableBytes, error, onChange }: BannerProps) {
   const readableLimit = limitAbove(readableBytes);
   const size = formatSizeLimit(limit);
   const largerSize = formatSizeLimit(readableLimit);
+  const warning = `At ${size}, small print may be unreadable. Zoom in on the preview before you share it.`;
   return (
-    <Banner
-      kind="error"
-      icon="eye-outline"
-      message={`At ${size}, small print may be unreadable. Zoom in on the preview before you share it.`}
-      action={{ label: `Allow ${largerSize} instead`, onPress: () => onChange(readableLimit) }}
-    />
+    <ScrollIntoView>
+      <Banner
+        kind="error"
+        message={error ? errorMessage(error) : warning}
+        action={{ label: `Allow ${largerSize} instead`, onPress: () => onChange(readableLimit) }}
+      />
+    </ScrollIntoView>
   );
 }

@@ -122,13 +122,12 @@ export async function fitPages(
   return { jpegs: shrunk.map(({ jpeg }) => jpeg), readableBytes: readable ? null : readableBytes };
 }
 
-/** With the pages in order of weight and cut into equal runs, the middle one of each run. */
+/** Evenly spaced by bytes and not by count, so that a few blank pages cannot stand for a full one. */
 function lightToHeavySample(pages: SourcePage[]): SourcePage[] {
   const count = Math.min(MOST_SAMPLES, Math.ceil(pages.length / PAGES_PER_SAMPLE));
-  const middles = Array.from({ length: count }, (_, run) =>
-    Math.floor(((run + 0.5) * pages.length) / count),
-  );
-  return [...pages]
-    .sort((a, b) => a.byteCount - b.byteCount)
-    .filter((_, index) => middles.includes(index));
+  const spacing = sourceBytes(pages) / count;
+  const sorted = [...pages].sort((a, b) => a.byteCount - b.byteCount);
+  const samplesBefore = (index: number) =>
+    Math.round(sourceBytes(sorted.slice(0, index)) / spacing);
+  return sorted.filter((_, index) => samplesBefore(index + 1) > samplesBefore(index));
 }
