@@ -178,7 +178,7 @@ export function readForm(typed: DocumentForm): {
 export function labelsOfFields(type: DocumentType, keys: string[]): string[] {
   const fields = [
     { key: 'name', label: 'Name' },
-    ...TYPE_FIELDS[type],
+    ...TYPE_FIELDS[type].map(({ key, label }) => ({ key, label: label() })),
     { key: 'tags', label: 'Tags' },
     { key: 'note', label: 'Note' },
     { key: 'contactName', label: 'Person' },

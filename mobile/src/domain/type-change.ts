@@ -6,7 +6,7 @@ import { DATE_RULES } from './upcoming';
 
 /** The labels of all that saving the form would clear, because its type has no place for it. */
 export function listLosses(form: DocumentForm, saved: Original | null): string[] {
-  const labels = form.hiddenValues.map(({ type, key }) => fieldOf(type, key)?.label);
+  const labels = form.hiddenValues.map(({ type, key }) => fieldOf(type, key)?.label());
   if (saved?.settled && saved.form.type !== form.type) {
     labels.push(DATE_RULES[saved.form.type]?.done?.state());
   }

@@ -48,7 +48,7 @@ export function PileChoices({ draft: { id, form } }: { draft: Draft }) {
         <PickerField
           label="Type"
           icon="chevron-down"
-          value={SHORT_TYPE_LABELS[form.type]}
+          value={SHORT_TYPE_LABELS[form.type]()}
           onPress={chooseType}
         />
       </SideBySide>

@@ -34,7 +34,7 @@ export function TypeSheet({
         <ChoiceRow
           key={type}
           icon={TYPE_ICONS[type]}
-          label={TYPE_LABELS[type]}
+          label={TYPE_LABELS[type]()}
           chosen={type === chosen}
           onPress={() => choose.run(type)}
         />

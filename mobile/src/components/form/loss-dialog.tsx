@@ -8,7 +8,7 @@ interface Props extends Pick<DialogProps, 'onConfirm'> {
 
 /** Asks before a change of type clears anything, and names all that it would. */
 export function LossDialog({ type, losses, onConfirm }: Props) {
-  const typeName = TYPE_LABELS[type];
+  const typeName = TYPE_LABELS[type]();
   const details = losses.join(', ');
   return (
     <Dialog

@@ -15,7 +15,9 @@ export function TypeFields({
 }: FormSectionProps & { documentId: string; amountRef: Ref<TextInput> }) {
   const { form, errors, onChange } = section;
 
-  return TYPE_FIELDS[form.type].map(({ kind, key, label }) => {
+  return TYPE_FIELDS[form.type].map((field) => {
+    const { kind, key } = field;
+    const label = field.label();
     if (kind === 'amount') return <AmountField key={key} ref={amountRef} {...section} />;
     if (key === 'secondaryDate')
       return <DeadlineField key={key} documentId={documentId} label={label} {...section} />;

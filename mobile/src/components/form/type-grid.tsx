@@ -38,14 +38,14 @@ export function TypeGrid({ value, onChange }: Props) {
             <Touchable
               key={type}
               role="radio"
-              aria-label={TYPE_LABELS[type]}
+              aria-label={TYPE_LABELS[type]()}
               aria-checked={chosen}
               onPress={() => onChange(type)}
               style={[styles.tile, { flexBasis, backgroundColor: chosen ? colours.accent : fill }]}
             >
               <Icon name={TYPE_ICONS[type]} size={20} tone={tone} />
               <Text kind="tab" tone={tone} centred tight>
-                {SHORT_TYPE_LABELS[type]}
+                {SHORT_TYPE_LABELS[type]()}
               </Text>
             </Touchable>
           );

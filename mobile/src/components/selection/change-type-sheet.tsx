@@ -10,7 +10,7 @@ export function ChangeTypeSheet({ ids, onChanged }: { ids: string[]; onChanged: 
 
   async function change(type: DocumentType) {
     await library.bulkEdits.changeType(ids, type);
-    const typeName = TYPE_LABELS[type];
+    const typeName = TYPE_LABELS[type]();
     toasts.show(`The type is now ${typeName}.`);
     onChanged();
   }
