@@ -18,6 +18,7 @@ import { createSkiaImaging } from '@/device/imaging/skia-imaging';
 import { createSessionStore } from '@/store/session-store';
 import { TEST_LOGIN } from '../../api/settings';
 import { createRig, type Rig } from '../rig';
+import { withShortAddresses } from './browser-camera';
 import {
   browserCompressor,
   browserTemporaryFiles,
@@ -57,6 +58,7 @@ export async function createBrowserRig(): Promise<Rig> {
       files: await openBrowserFiles(),
       temporaryFiles: browserTemporaryFiles,
       secrets: createFakeKeyValueStorage(),
+      camera: withShortAddresses(device.camera),
       compressor: browserCompressor,
       imaging: createSkiaImaging(skia),
       sharing: downloadInsteadOfSharing,
