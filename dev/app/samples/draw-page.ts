@@ -5,6 +5,7 @@ import type { SkiaApi } from '@/device/imaging/skia-api';
 import { formatDay } from '@/domain/day';
 import { TYPE_FIELDS } from '@/domain/document-types';
 import { type Jpeg, PAGE_FORMAT } from '@/domain/image';
+import { inEnglish } from '@/i18n';
 import type { Sample } from './samples';
 
 const A4 = { width: 1240, height: 1754 };
@@ -18,7 +19,7 @@ function factsOf(sample: Sample): [label: string, value: string][] {
   return TYPE_FIELDS[sample.type ?? 'receipt_bill'].flatMap(({ kind, key, label }) => {
     const value = sample[key];
     if (!value) return [];
-    return [[label, kind === 'date' ? formatDay(value) : value]];
+    return [[inEnglish(label), kind === 'date' ? formatDay(value) : value]];
   });
 }
 
