@@ -6,7 +6,11 @@ export function findBrokenWords(): string[] {
 
   for (let text = texts.nextNode(); text; text = texts.nextNode()) {
     if (text.parentElement?.closest('[aria-hidden="true"]')) continue;
-    const words = (text.textContent ?? '').matchAll(/[\p{L}\p{M}]+|\p{Sc}?\d[\d,.]*/gu);
+    // An address may well be wider than the screen.
+    const prose = (text.textContent ?? '').replace(/\S*(@|:\/\/)\S*/g, (address) =>
+      ' '.repeat(address.length),
+    );
+    const words = prose.matchAll(/[\p{L}\p{M}]+|\p{Sc}?\d[\d,.]*/gu);
     for (const { 0: word, index } of words) {
       range.setStart(text, index);
       range.setEnd(text, index + word.length);

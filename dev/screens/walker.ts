@@ -13,6 +13,7 @@ const ANIMATION_MS = 300;
 const AS_ON_A_PHONE = `
   #dev-tab { display: none }
   :focus { outline: none }
+  ::selection { background: none }
   video { transform: none !important }
   div:has(+ input[role="switch"]) { background: white !important; transition: none }`;
 

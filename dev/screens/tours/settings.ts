@@ -3,6 +3,15 @@ import type { Walker } from '../walker';
 export async function settings({ page, find, tap, see, picture, command }: Walker) {
   await tap('Start');
   await command('Load the sample library');
+  await tap(/: Overdue by/);
+  await picture('overdue');
+  await tap('Back');
+  await tap('Open the calendar');
+  await tap(/^Mark Water bill/);
+  await picture('marked-paid');
+  await tap('Undo');
+  await tap('Back');
+
   await tap('Settings', 'tab');
   await picture('top');
 
@@ -13,6 +22,11 @@ export async function settings({ page, find, tap, see, picture, command }: Walke
   await tap(/^Reminders/, 'switch');
   await find('Delete all local data').scrollIntoViewIfNeeded();
   await picture('notifications-denied');
+
+  // The second tap lands on the sheet, and must neither pick from it nor close it.
+  await find(/^Default currency/).dblclick({ delay: 150 });
+  await picture('currency-after-a-double-tap');
+  await tap('Close');
 
   await tap(/^Theme/);
   await picture('theme');
