@@ -19,5 +19,8 @@ export const TYPE_SCALE = {
   tab: { fontSize: 11, lineHeight: 14, fontFamily: FONTS.medium },
 } as const;
 
+/** As a multiple of the font's size. Vowel signs stand above and below the letters of Indian scripts. */
+export const INDIAN_LINE_HEIGHT = 1.55;
+
 /** How far text may grow where its place cannot: tabs, calendar cells, bars. */
 export const TIGHT_TEXT_GROWTH = 1.3;

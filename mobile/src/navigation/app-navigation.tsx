@@ -10,6 +10,7 @@ import { useApp } from '@/hooks/use-app';
 import { useColours } from '@/hooks/use-theme';
 import { startApp } from '@/start-app';
 import { RootStack } from './root-stack';
+import { useLanguageRemount } from './use-language-remount';
 
 const Navigation = createStaticNavigation(RootStack);
 
@@ -18,6 +19,7 @@ export function AppNavigation() {
   const overlays = useOverlays();
   const { dark, page, card, raised, text, accent } = useColours();
   const container = useNavigationContainerRef();
+  const { language, initialState } = useLanguageRemount(container);
   const [ready, setReady] = useState(false);
 
   const openFromReminder = useEffectEvent((id: string) => {
@@ -46,7 +48,9 @@ export function AppNavigation() {
   };
   return (
     <Navigation
+      key={language}
       ref={container}
+      initialState={initialState}
       theme={{ ...DefaultTheme, dark, colors }}
       onReady={() => setReady(true)}
     />

@@ -6,19 +6,28 @@ import { shiftDays } from '@/domain/day';
 import { DATE_RULES, DATED_TYPES } from '@/domain/upcoming';
 import type { LocalNotification, Notifications } from '@/services/notifications';
 import type { Clock, Lifecycle, Unsubscribe } from '@/services/system';
+import type { LanguageStore } from '@/store/language-store';
 import type { SettingsStore } from '@/store/settings-store';
 import { firstReminderDay, MOST_REMINDERS, planReminders } from './schedule';
 
 interface Dependencies {
   db: Database;
   settings: SettingsStore;
+  language: LanguageStore;
   notifications: Notifications;
   lifecycle: Lifecycle;
   clock: Clock;
 }
 
 /** Keeps the system's list of scheduled notifications equal to what `planReminders` says. */
-export function createReminders({ db, settings, notifications, lifecycle, clock }: Dependencies) {
+export function createReminders({
+  db,
+  settings,
+  language,
+  notifications,
+  lifecycle,
+  clock,
+}: Dependencies) {
   const enqueue = pLimit(1);
 
   async function plan(): Promise<LocalNotification[]> {
@@ -66,6 +75,7 @@ export function createReminders({ db, settings, notifications, lifecycle, clock 
       const subscriptions = [
         db.onWrite((topic) => topic === 'library' && alignSoon()),
         lifecycle.onChange((phase) => phase === 'active' && alignSoon()),
+        language.subscribe(alignSoon),
         settings.subscribe((now, before) => {
           if (now.lockEnabled && !before.lockEnabled) notifications.dismissShown().catch(onFailure);
           if (

@@ -1,6 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { TIGHT_TEXT_GROWTH, TYPE_SCALE } from '@/constants/typography';
+import { FONTS, INDIAN_LINE_HEIGHT, TIGHT_TEXT_GROWTH, TYPE_SCALE } from '@/constants/typography';
 import { useColours } from '@/hooks/use-theme';
+import { emboldenIndianScript, hasIndianScript } from './indian-scripts';
 
 export type Tone = 'text' | 'muted' | 'accentText' | 'onAccent' | 'success' | 'danger' | 'card';
 
@@ -24,9 +25,13 @@ export function Text({
   tight,
   whole,
   style,
+  children,
   ...props
 }: Props) {
   const colours = useColours();
+  const { fontSize, fontFamily } = TYPE_SCALE[kind];
+  const isIndian = hasIndianScript(children);
+  const isBold = fontFamily === FONTS.semibold || fontFamily === FONTS.bold;
   return (
     <NativeText
       maxFontSizeMultiplier={tight ? TIGHT_TEXT_GROWTH : undefined}
@@ -34,6 +39,7 @@ export function Text({
       adjustsFontSizeToFit={whole}
       style={[
         TYPE_SCALE[kind],
+        isIndian && { lineHeight: Math.round(fontSize * INDIAN_LINE_HEIGHT) },
         { color: colours[tone] },
         centred && styles.centred,
         grow && styles.grow,
@@ -41,7 +47,9 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {isIndian && isBold ? emboldenIndianScript(children) : children}
+    </NativeText>
   );
 }
 
