@@ -3,6 +3,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { DATE_LOCALE } from '@/i18n/dates';
 
 /** A calendar day as `YYYY-MM-DD`. It never passes through UTC, so it is the same in every time zone. */
 export type Day = string;
@@ -48,10 +49,10 @@ export function financialYearOf(day: Day): DayRange {
 
 /** "1 Apr 2026", unless given another date-fns pattern. */
 export function formatDay(day: Day, pattern = 'd MMM yyyy'): string {
-  return format(startOf(day), pattern);
+  return format(startOf(day), pattern, { locale: DATE_LOCALE });
 }
 
-/** "1 Apr 2026, 9:05 am" */
-export function formatTime(time: number): string {
-  return format(time, 'd MMM yyyy, h:mm aaa');
+/** "1 Apr 2026, 9:05 am", unless given another date-fns pattern. */
+export function formatTime(time: number, pattern = 'd MMM yyyy, h:mm aaa'): string {
+  return format(time, pattern, { locale: DATE_LOCALE });
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '@/constants/limits';
+import { t } from '@/i18n';
 import { amountToText, parseAmount } from './amount';
 import type { Day } from './day';
 import type { DocumentDetails } from './document';
@@ -131,16 +132,17 @@ const optionalDay = z
   .string()
   .nullable()
   .transform((text) => text?.trim() ?? '')
-  .refine(
-    (text) => text === '' || parseTypedDay(text),
-    'Type a day, a month and a year, such as 8/1/27 or 8 Jan 2027.',
-  )
+  .refine((text) => text === '' || parseTypedDay(text), {
+    error: () => t('Type a day, a month and a year, such as 8/1/27 or 8 Jan 2027.'),
+  })
   .transform(parseTypedDay);
 
 export const optionalLine = textUpTo(LIMITS.shortText).transform((text) => text || null);
 
 const typedTextSchema = z.object({
-  name: textUpTo(LIMITS.name).refine((name) => name !== '', 'Give the document a name.'),
+  name: textUpTo(LIMITS.name).refine((name) => name !== '', {
+    error: () => t('Give the document a name.'),
+  }),
   primaryDate: optionalDay,
   secondaryDate: optionalDay,
   orderId: optionalLine,
@@ -177,11 +179,11 @@ export function readForm(typed: DocumentForm): {
 /** What the form calls the fields with these keys, in the order that it shows them. */
 export function labelsOfFields(type: DocumentType, keys: string[]): string[] {
   const fields = [
-    { key: 'name', label: 'Name' },
+    { key: 'name', label: t('Name') },
     ...TYPE_FIELDS[type].map(({ key, label }) => ({ key, label: label() })),
-    { key: 'tags', label: 'Tags' },
-    { key: 'note', label: 'Note' },
-    { key: 'contactName', label: 'Person' },
+    { key: 'tags', label: t('Tags') },
+    { key: 'note', label: t('Note') },
+    { key: 'contactName', label: t('Person') },
   ];
   return fields.filter(({ key }) => keys.includes(key)).map(({ label }) => label);
 }

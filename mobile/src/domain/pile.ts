@@ -1,5 +1,6 @@
-import { format } from 'date-fns/format';
 import { LIMITS } from '@/constants/limits';
+import { t } from '@/i18n';
+import { formatTime } from './day';
 import { type DraftPage, keyOf } from './draft';
 import { UserError } from './errors/user-error';
 
@@ -33,6 +34,6 @@ export function withoutPage(pages: DraftPage[], key: string): DraftPage[] {
 
 /** "Scan, 8 Jan, 6:42 pm". The documents of a pile share their minute, so those are numbered. */
 export function scanName(time: number, number?: number): string {
-  const when = format(time, 'd MMM, h:mm aaa');
-  return number === undefined ? `Scan, ${when}` : `Scan ${number}, ${when}`;
+  const when = formatTime(time, 'd MMM, h:mm aaa');
+  return number === undefined ? `Scan, ${when}` : t('Scan {number}, {when}', { number, when });
 }

@@ -28,13 +28,12 @@ import { useAttempt } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useDraft } from '@/hooks/use-drafts';
 import { useFinishScreen } from '@/hooks/use-finish-screen';
+import { t } from '@/i18n';
 
-const TITLE = 'Adjust page';
-
-const FILTERS: { value: PageFilter; label: string }[] = [
-  { value: 'original', label: 'Original' },
-  { value: 'clean', label: 'Clean' },
-  { value: 'black_and_white', label: 'Black and white' },
+const filterChoices = (): { value: PageFilter; label: string }[] => [
+  { value: 'original', label: t('Original') },
+  { value: 'clean', label: t('Clean') },
+  { value: 'black_and_white', label: t('Black and white') },
 ];
 
 export function AdjustPageScreen({ route }: StaticScreenProps<{ draftId: string; index: number }>) {
@@ -46,7 +45,7 @@ export function AdjustPageScreen({ route }: StaticScreenProps<{ draftId: string;
       {draft.data && page ? (
         <AdjustPage draft={draft.data} page={page} />
       ) : (
-        <PendingScreen title={TITLE} query={draft} />
+        <PendingScreen title={t('Adjust page')} query={draft} />
       )}
     </AlwaysDark>
   );
@@ -81,53 +80,55 @@ function AdjustPage({ draft, page }: { draft: Draft; page: DraftPage }) {
       <ActionStrip
         actions={[
           showing === 'corners'
-            ? { icon: 'eye-outline', label: 'Preview', onPress: () => setShowing('result') }
-            : { icon: 'crop-outline', label: 'Corners', onPress: () => setShowing('corners') },
+            ? { icon: 'eye-outline', label: t('Preview'), onPress: () => setShowing('result') }
+            : { icon: 'crop-outline', label: t('Corners'), onPress: () => setShowing('corners') },
           {
             icon: 'refresh-outline',
-            label: 'Rotate',
+            label: t('Rotate'),
             onPress: () => change(turnedClockwise(adjustment), 'result'),
           },
           {
             icon: 'scan-outline',
-            label: 'Whole photo',
+            label: t('Whole photo'),
             onPress: () => change({ corners: WHOLE_PHOTO }, showing),
           },
         ]}
       />
       <SegmentedChoice
-        label="Filter"
-        options={FILTERS}
+        label={t('Page filter')}
+        options={filterChoices()}
         value={adjustment.filter}
         onChange={(filter) => change({ filter }, 'result')}
       />
       {countPages(draft) > 1 && (
         <Button
           kind="link"
-          label="Use this filter on all pages"
+          label={t('Use this filter on all pages')}
           disabled={apply.busy}
           onPress={() => apply.run('all pages')}
         />
       )}
       {apply.busy && <PageProgress draft={draft} />}
       <ErrorText>{apply.error}</ErrorText>
-      <Button label="Done" busy={apply.busy} onPress={() => apply.run('this page')} />
+      <Button label={t('Done')} busy={apply.busy} onPress={() => apply.run('this page')} />
     </>
   );
 
   return (
-    <PushedScreen title={TITLE} footer={footer}>
+    <PushedScreen title={t('Adjust page')} footer={footer}>
       <LeaveGuard
         when={changed}
         busy={apply.busy}
-        title="Discard these adjustments?"
-        message="The page will stay as it was."
+        title={t('Discard these adjustments?')}
+        message={t('The page will stay as it was.')}
       />
       {page.keptPhoto?.isWhole === false && (
         <View style={styles.note}>
           <Banner
             kind="tip"
-            message="The uncropped photo is not on this phone, so an earlier crop or filter cannot be undone."
+            message={t(
+              'The uncropped photo is not on this phone, so an earlier crop or filter cannot be undone.',
+            )}
           />
         </View>
       )}

@@ -22,6 +22,7 @@ import { useAddPhotos } from '@/hooks/use-add-photos';
 import { useApp } from '@/hooks/use-app';
 import { useDraft } from '@/hooks/use-drafts';
 import { useSaveForLater } from '@/hooks/use-save-for-later';
+import { t } from '@/i18n';
 import type { Shutter } from '@/services/photos';
 
 /** With `fromForm`, it was opened to add to a form or a pile, and leads back there. */
@@ -34,7 +35,7 @@ export function CaptureScreen({
       {draft.data ? (
         <Capture draft={draft.data} fromForm={route.params.fromForm} />
       ) : (
-        <PendingScreen title="Capture" query={draft} />
+        <PendingScreen title={t('Capture')} query={draft} />
       )}
     </AlwaysDark>
   );
@@ -81,15 +82,15 @@ function Capture({ draft, fromForm }: { draft: Draft; fromForm: boolean }) {
   const torchButton = cameraReady && (
     <IconButton
       icon={torch ? 'flash' : 'flash-off-outline'}
-      label={torch ? 'Turn the light off' : 'Turn the light on'}
+      label={torch ? t('Turn the light off') : t('Turn the light on')}
       size={22}
       onPress={() => setTorch(!torch)}
     />
   );
-  const finishLabel = fromForm ? 'Done' : 'Next';
+  const finishLabel = fromForm ? t('Done') : t('Next');
 
   return (
-    <PushedScreen title="Capture" actions={torchButton}>
+    <PushedScreen title={t('Capture')} actions={torchButton}>
       {!fromForm && <DraftGuard draft={draft} saving={save.busy} />}
       <Column grow style={[styles.body, save.busy && styles.frozen]}>
         <CameraStage shutterRef={shutter} torch={torch} onReadyChange={setCameraReady}>

@@ -21,6 +21,7 @@ import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useDocumentForm } from '@/hooks/use-document-form';
 import { useCountNeedingDetails, useDraft } from '@/hooks/use-drafts';
+import { t } from '@/i18n';
 
 export function DocumentFormScreen({ route }: StaticScreenProps<{ draftId: string }>) {
   const draft = useDraft(route.params.draftId);
@@ -28,7 +29,7 @@ export function DocumentFormScreen({ route }: StaticScreenProps<{ draftId: strin
   return draft.data ? (
     <DraftForm draft={draft.data} needingDetails={needingDetails} />
   ) : (
-    <PendingScreen title="Document" query={draft} />
+    <PendingScreen title={t('Document')} query={draft} />
   );
 }
 
@@ -61,12 +62,18 @@ function DraftForm({ draft, needingDetails }: { draft: Draft; needingDetails: nu
     <PageWindow page={draft.pages[pageIndex]?.page} number={pageIndex + 1} size={size} />
   );
   const section = { form, errors, onChange: change };
-  const title = draft.original ? 'Edit document' : 'New document';
+  const title = draft.original ? t('Edit document') : t('New document');
 
   return (
     <PushedScreen
-      title={hasNext ? `${needingDetails} need details` : title}
-      actions={hasNext && <Button kind="link" label="Skip" onPress={skip.run} />}
+      title={
+        hasNext
+          ? t('{count, plural, one {# needs details} other {# need details}}', {
+              count: needingDetails,
+            })
+          : title
+      }
+      actions={hasNext && <Button kind="link" label={t('Skip')} onPress={skip.run} />}
       footer={
         <SaveButtons
           draft={draft}

@@ -11,16 +11,18 @@ import { PendingScreen } from '@/components/ui/pending-screen';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { LIMITS } from '@/constants/limits';
 import { countPages, type Draft, keyOf } from '@/domain/draft';
-import { countOf } from '@/domain/numbers';
 import { groupIntoDocuments } from '@/domain/pile';
 import { useDraft } from '@/hooks/use-drafts';
 import { useSaveForLater } from '@/hooks/use-save-for-later';
-
-const TITLE = 'New documents';
+import { t } from '@/i18n';
 
 export function PileScreen({ route }: StaticScreenProps<{ draftId: string }>) {
   const draft = useDraft(route.params.draftId);
-  return draft.data ? <Pile draft={draft.data} /> : <PendingScreen title={TITLE} query={draft} />;
+  return draft.data ? (
+    <Pile draft={draft.data} />
+  ) : (
+    <PendingScreen title={t('New documents')} query={draft} />
+  );
 }
 
 function Pile({ draft }: { draft: Draft }) {
@@ -41,7 +43,7 @@ function Pile({ draft }: { draft: Draft }) {
     <>
       <IconButton
         icon="sync-outline"
-        label="Rotate all"
+        label={t('Rotate all')}
         size={22}
         disabled={isRotating || save.busy}
         onPress={() => rotate('all')}
@@ -49,7 +51,7 @@ function Pile({ draft }: { draft: Draft }) {
       {countPages(draft) < LIMITS.photosPerPile && (
         <IconButton
           icon="camera-outline"
-          label="Add more photos"
+          label={t('Add more photos')}
           disabled={save.busy}
           onPress={addPhotos}
         />
@@ -60,15 +62,19 @@ function Pile({ draft }: { draft: Draft }) {
     <>
       <PageProgress draft={draft} />
       {count > 0 ? (
-        <Button label={`Save ${countOf(count, 'document')}`} busy={save.busy} onPress={save.run} />
+        <Button
+          label={t('{count, plural, one {Save # document} other {Save # documents}}', { count })}
+          busy={save.busy}
+          onPress={save.run}
+        />
       ) : (
-        <Button label="Add photos" onPress={addPhotos} />
+        <Button label={t('Add photos')} onPress={addPhotos} />
       )}
     </>
   );
 
   return (
-    <PushedScreen title={TITLE} actions={actions} footer={footer}>
+    <PushedScreen title={t('New documents')} actions={actions} footer={footer}>
       <DraftGuard draft={draft} saving={save.busy} />
       <CardList
         items={rows}

@@ -186,7 +186,7 @@ test('changing a paid bill to a warranty names all that goes', async () => {
 
   await tap('Save');
 
-  expect(screen.getByText(/clears them: Due date, Merchant, Paid\./)).toBeOnTheScreen();
+  expect(screen.getByText(/clears them: Due date, Merchant and Paid\./)).toBeOnTheScreen();
 });
 
 test('a typed date is written out once the field is left', async () => {

@@ -4,6 +4,7 @@ import type { Adjustment } from '@/domain/adjustment';
 import { type DraftPage, keyOf } from '@/domain/draft';
 import { useApp } from '@/hooks/use-app';
 import { usePreviewFile } from '@/hooks/use-preview-file';
+import { t } from '@/i18n';
 import { PrivateImage } from '../document/page-image';
 import { Column } from '../ui/layout';
 import { Loaded } from '../ui/loaded';
@@ -30,7 +31,7 @@ export function AdjustedPreview({ page, adjustment }: Props) {
               <Zoomable size={size}>
                 <PrivateImage
                   uri={uri}
-                  accessibilityLabel="The page as it will be saved"
+                  accessibilityLabel={t('The page as it will be saved')}
                   allowDownscaling={false}
                   style={size}
                 />

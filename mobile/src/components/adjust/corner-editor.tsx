@@ -6,11 +6,17 @@ import { SCRIM } from '@/constants/themes';
 import type { Corners, Point } from '@/domain/adjustment';
 import type { Size } from '@/domain/image';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import { PageImage } from '../document/page-image';
 import { CornerHandle } from './corner-handle';
 import { Magnifier } from './magnifier';
 
-const CORNER_NAMES = ['Top left', 'Top right', 'Bottom right', 'Bottom left'];
+const cornerNames = () => [
+  t('Top left corner'),
+  t('Top right corner'),
+  t('Bottom right corner'),
+  t('Bottom left corner'),
+];
 
 // On Android, a drag that starts this near the side of the screen means Back.
 const BACK_GESTURE_ZONE = 20;
@@ -39,7 +45,7 @@ export function CornerEditor({ photo, room, corners, onMoveCorner }: Props) {
       <View style={size}>
         <PageImage
           fileName={photo.fileName}
-          accessibilityLabel="The whole photo"
+          accessibilityLabel={t('The whole photo')}
           style={StyleSheet.absoluteFill}
         />
         <Svg {...size} style={StyleSheet.absoluteFill}>
@@ -54,7 +60,7 @@ export function CornerEditor({ photo, room, corners, onMoveCorner }: Props) {
       {corners.map(({ x, y }, index) => (
         <CornerHandle
           key={CORNER_NAMES[index]}
-          label={`${CORNER_NAMES[index]} corner`}
+          label={cornerNames()[index] ?? ''}
           left={x * size.width}
           top={y * size.height}
           onMove={(right, down) =>

@@ -3,13 +3,14 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { RADIUS, TOUCH_TARGET } from '@/constants/layout';
 import { tint } from '@/constants/themes';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 
 const NUDGE = 8;
 const NUDGES = [
-  { name: 'left', label: 'Move left', right: -NUDGE, down: 0 },
-  { name: 'right', label: 'Move right', right: NUDGE, down: 0 },
-  { name: 'up', label: 'Move up', right: 0, down: -NUDGE },
-  { name: 'down', label: 'Move down', right: 0, down: NUDGE },
+  { name: 'left', label: t('Move left'), right: -NUDGE, down: 0 },
+  { name: 'right', label: t('Move right'), right: NUDGE, down: 0 },
+  { name: 'up', label: t('Move up'), right: 0, down: -NUDGE },
+  { name: 'down', label: t('Move down'), right: 0, down: NUDGE },
 ];
 
 type OnMove = (right: number, down: number) => void;

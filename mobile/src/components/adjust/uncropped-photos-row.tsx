@@ -2,6 +2,7 @@ import { sumUncroppedBytes } from '@/db/page-photos';
 import { formatBytes } from '@/domain/numbers';
 import { useApp } from '@/hooks/use-app';
 import { useRead } from '@/hooks/use-database';
+import { t } from '@/i18n';
 import { Dialog } from '../ui/dialog';
 import { MenuRow } from '../ui/menu-row';
 import { useOverlays } from '../ui/overlay-host';
@@ -14,12 +15,15 @@ export function UncroppedPhotosRow() {
   const size = formatBytes(bytes);
 
   function offerToClear() {
-    if (bytes === 0) return toasts.show('There are no uncropped photos to clear.');
+    if (bytes === 0) return toasts.show(t('There are no uncropped photos to clear.'));
     overlays.show(
       <Dialog
-        title="Clear the uncropped photos?"
-        message={`This frees ${size}. Your pages stay as they are, but their crops and filters can no longer be undone.`}
-        confirmLabel="Clear"
+        title={t('Clear the uncropped photos?')}
+        message={t(
+          'This frees {size}. Your pages stay as they are, but their crops and filters can no longer be undone.',
+          { size },
+        )}
+        confirmLabel={t('Clear')}
         dangerous
         onConfirm={library.pageStore.clearUncroppedPhotos}
       />,
@@ -29,8 +33,8 @@ export function UncroppedPhotosRow() {
   return (
     <MenuRow
       icon="crop-outline"
-      label="Uncropped photos"
-      hint="Kept only on this phone, so that a crop can be undone"
+      label={t('Uncropped photos')}
+      hint={t('Kept only on this phone, so that a crop can be undone')}
       value={size}
       onPress={offerToClear}
     />

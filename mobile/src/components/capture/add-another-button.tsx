@@ -1,6 +1,7 @@
 import type { DocumentRecord } from '@/domain/document';
 import { formLike } from '@/domain/prefill';
 import { useStartCaptureWith } from '@/hooks/use-drafts';
+import { t } from '@/i18n';
 import { Button } from '../ui/button';
 
 export function AddAnotherButton({ record }: { record: DocumentRecord }) {
@@ -9,7 +10,7 @@ export function AddAnotherButton({ record }: { record: DocumentRecord }) {
     <Button
       kind="secondary"
       icon="duplicate-outline"
-      label="Add another like this"
+      label={t('Add another like this')}
       onPress={() => startCapture(formLike(record))}
     />
   );

@@ -6,6 +6,7 @@ import { useAction } from '@/hooks/use-action';
 import { useApp, useIsLocked } from '@/hooks/use-app';
 import { useCameraPermission } from '@/hooks/use-camera-permission';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import type { Shutter } from '@/services/photos';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -58,9 +59,11 @@ export function CameraStage({ shutterRef, torch, onReadyChange, children }: Prop
         <ScrollView>
           <EmptyState
             icon="camera-outline"
-            message="Paperpeti is not allowed to use the camera. Allow it in your phone's settings, or pick photos from the gallery."
+            message={t(
+              "Paperpeti is not allowed to use the camera. Allow it in your phone's settings, or pick photos from the gallery.",
+            )}
           >
-            <Button label="Open settings" onPress={openSettings.run} />
+            <Button label={t('Open settings')} onPress={openSettings.run} />
           </EmptyState>
         </ScrollView>
       )}
@@ -68,9 +71,11 @@ export function CameraStage({ shutterRef, torch, onReadyChange, children }: Prop
         <ScrollView>
           <EmptyState
             icon="camera-outline"
-            message="The camera did not start. Close any other app that is using it, or pick photos from the gallery."
+            message={t(
+              'The camera did not start. Close any other app that is using it, or pick photos from the gallery.',
+            )}
           >
-            <Button label="Try again" onPress={() => setFailed(false)} />
+            <Button label={t('Try again')} onPress={() => setFailed(false)} />
           </EmptyState>
         </ScrollView>
       )}

@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import { Button } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { Row } from '../ui/layout';
@@ -37,11 +38,11 @@ export function CaptureControls({
       <Touchable disabled={busy || !canPick} onPress={onPick} style={[styles.side, styles.gallery]}>
         <Icon name="images-outline" size={26} />
         <Text kind="meta" centred tight>
-          Pick from gallery
+          {t('Pick from gallery')}
         </Text>
       </Touchable>
       <Touchable
-        aria-label={onShowCamera ? 'Show the camera' : 'Take photo'}
+        aria-label={onShowCamera ? t('Show the camera') : t('Take photo')}
         aria-busy={busy}
         disabled={busy || !(onShowCamera ?? canShoot)}
         onPress={onShowCamera ?? onShoot}

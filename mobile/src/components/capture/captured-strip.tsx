@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { countPages } from '@/domain/draft';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { t } from '@/i18n';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { PageProgress } from './page-progress';
@@ -13,7 +14,7 @@ export function CapturedStrip({
   ...thumbnails
 }: ComponentProps<typeof PageThumbnails> & { limit: number }) {
   const count = countPages(thumbnails.draft);
-  const tally = `${count} of ${limit}`;
+  const tally = t('{count} of {limit}', { count, limit });
   const isFull = count >= limit;
   useAnnouncement(tally);
   return (
@@ -28,7 +29,7 @@ export function CapturedStrip({
         </Text>
         {isFull && (
           <Text kind="meta" tone="accentText" centred tight>
-            Page limit
+            {t('Page limit')}
           </Text>
         )}
       </View>

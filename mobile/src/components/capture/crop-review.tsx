@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { countPages, type Draft } from '@/domain/draft';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import { PageImage } from '../document/page-image';
 import { type Action, ActionStrip } from '../ui/actions';
 import { Column } from '../ui/layout';
@@ -16,14 +17,14 @@ export function CropReview({ draft, index }: { draft: Draft; index: number }) {
   const number = index + 1;
   const rotateAll: Action = {
     icon: 'sync-outline',
-    label: 'Rotate all',
+    label: t('Rotate all'),
     onPress: () => rotate('all'),
   };
 
   return (
     <Column style={[StyleSheet.absoluteFill, styles.review, { backgroundColor: colours.page }]}>
       <Text kind="small" tone="muted" centred tight>
-        Page {number}
+        {t('Page {number}', { number })}
       </Text>
       {shown ? (
         <>
@@ -35,12 +36,12 @@ export function CropReview({ draft, index }: { draft: Draft; index: number }) {
             actions={[
               {
                 icon: 'trash-outline',
-                label: 'Remove',
+                label: t('Remove'),
                 onPress: () => confirmRemoval(shown, number),
               },
-              { icon: 'refresh-outline', label: 'Rotate', onPress: () => rotate(shown) },
+              { icon: 'refresh-outline', label: t('Rotate'), onPress: () => rotate(shown) },
               ...(countPages(draft) > 1 ? [rotateAll] : []),
-              { icon: 'crop-outline', label: 'Adjust', onPress: () => adjust(index) },
+              { icon: 'crop-outline', label: t('Adjust'), onPress: () => adjust(index) },
             ]}
           />
         </>

@@ -3,6 +3,7 @@ import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { countPages, type Draft } from '@/domain/draft';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import { PageImage } from '../document/page-image';
 import { Touchable } from '../ui/touchable';
 
@@ -37,7 +38,7 @@ export function PageThumbnails({ draft, chosenIndex, onChoose }: Props) {
       onContentSizeChange={() => chosenIndex === null && list.current?.scrollToEnd()}
       renderItem={({ item: { page }, index }) => (
         <Touchable
-          aria-label={`Show page ${index + 1}`}
+          aria-label={t('Show page {number}', { number: index + 1 })}
           aria-selected={index === chosenIndex}
           aria-busy={!page}
           onPress={() => onChoose(index)}

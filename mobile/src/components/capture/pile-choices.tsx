@@ -4,6 +4,7 @@ import type { Draft } from '@/domain/draft';
 import { UNFILED } from '@/domain/folder';
 import { useApp } from '@/hooks/use-app';
 import { useFolderName } from '@/hooks/use-folders';
+import { t } from '@/i18n';
 import { FolderSheet } from '../folders/folder-sheet';
 import { PersonSheet, TagsSheet, TypeSheet } from '../form/choice-sheets';
 import { Card } from '../ui/card';
@@ -21,7 +22,7 @@ export function PileChoices({ draft: { id, form } }: { draft: Draft }) {
   const chooseFolder = () =>
     show(
       <FolderSheet
-        title="Folder for all"
+        title={t('Folder for all')}
         chosenId={form.folderId ?? UNFILED.id}
         onChoose={(folder) => change({ folderId: folder.id })}
       />,
@@ -29,24 +30,33 @@ export function PileChoices({ draft: { id, form } }: { draft: Draft }) {
   const chooseType = () =>
     show(
       <TypeSheet
-        title="Type for all"
+        title={t('Type for all')}
         chosen={form.type}
         onChoose={(type) => change(changeType(form, type))}
       />,
     );
   const chooseTags = () =>
     show(
-      <TagsSheet title="Tags for all" chosen={form.tags} onChoose={(tags) => change({ tags })} />,
+      <TagsSheet
+        title={t('Tags for all')}
+        chosen={form.tags}
+        onChoose={(tags) => change({ tags })}
+      />,
     );
   const choosePerson = () =>
-    show(<PersonSheet title="Person for all" chosen={form} onChoose={change} />);
+    show(<PersonSheet title={t('Person for all')} chosen={form} onChoose={change} />);
 
   return (
     <Card>
       <SideBySide>
-        <PickerField label="Folder" icon="chevron-down" value={folderName} onPress={chooseFolder} />
         <PickerField
-          label="Type"
+          label={t('Folder')}
+          icon="chevron-down"
+          value={folderName}
+          onPress={chooseFolder}
+        />
+        <PickerField
+          label={t('Type')}
           icon="chevron-down"
           value={SHORT_TYPE_LABELS[form.type]()}
           onPress={chooseType}
@@ -54,13 +64,13 @@ export function PileChoices({ draft: { id, form } }: { draft: Draft }) {
       </SideBySide>
       <SideBySide>
         <PickerField
-          label="Tags"
+          label={t('Tags')}
           icon="chevron-down"
           value={form.tags.join(', ') || null}
           onPress={chooseTags}
         />
         <PickerField
-          label="Person"
+          label={t('Person')}
           icon="chevron-down"
           value={form.contactName || null}
           onPress={choosePerson}

@@ -4,6 +4,7 @@ import { type DraftPage, keyOf } from '@/domain/draft';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import { PageImage } from '../document/page-image';
 import { Button } from '../ui/button';
 import { IconButton } from '../ui/icon-button';
@@ -36,7 +37,7 @@ export function PileRow({ draftId, page, index, documentNumber, pageNumber }: Pr
 
   return (
     <Row gap={ROW_GAP} style={styles.row}>
-      <Touchable aria-label={`Adjust page ${number}`} onPress={() => adjust(index)}>
+      <Touchable aria-label={t('Adjust page {number}', { number })} onPress={() => adjust(index)}>
         <PageImage
           thumbnail
           fileName={page.page.fileName}
@@ -46,18 +47,20 @@ export function PileRow({ draftId, page, index, documentNumber, pageNumber }: Pr
       <Column grow gap={0}>
         {isJoined ? (
           <Text kind="small" tone="muted">
-            Page {pageNumber} of document {documentNumber}
+            {t('Page {pageNumber} of document {documentNumber}', { pageNumber, documentNumber })}
           </Text>
         ) : (
-          <Text kind="rowTitle">Document {documentNumber}</Text>
+          <Text kind="rowTitle">{t('Document {documentNumber}', { documentNumber })}</Text>
         )}
         {index > 0 && (
           <View style={styles.link}>
             <Button
               kind="link"
-              label={isJoined ? 'Separate' : 'Join to above'}
+              label={isJoined ? t('Separate') : t('Join to above')}
               spokenLabel={
-                isJoined ? `Separate page ${number}` : `Join page ${number} to the one above`
+                isJoined
+                  ? t('Separate page {number}', { number })
+                  : t('Join page {number} to the one above', { number })
               }
               onPress={toggle.run}
             />
@@ -68,7 +71,7 @@ export function PileRow({ draftId, page, index, documentNumber, pageNumber }: Pr
         icon="trash-outline"
         size={20}
         tone="muted"
-        label={`Remove page ${number}`}
+        label={t('Remove page {number}', { number })}
         onPress={() => confirmRemoval(page, number)}
       />
     </Row>

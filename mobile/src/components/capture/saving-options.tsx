@@ -3,6 +3,7 @@ import { SPACE } from '@/constants/layout';
 import type { Draft } from '@/domain/draft';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
+import { t } from '@/i18n';
 import { Button } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { Row } from '../ui/layout';
@@ -23,7 +24,7 @@ export function SavingOptions({ draft: { id, isPile }, canSave, saving, onSave }
     <Row gap={0} style={styles.options}>
       <Touchable
         role="checkbox"
-        aria-label="Separate documents"
+        aria-label={t('Separate documents')}
         aria-checked={isPile}
         onPress={toggle.run}
         style={styles.checkbox}
@@ -33,12 +34,12 @@ export function SavingOptions({ draft: { id, isPile }, canSave, saving, onSave }
           tone={isPile ? 'accentText' : 'muted'}
         />
         <Text kind="small" tight grow>
-          Separate documents
+          {t('Separate documents')}
         </Text>
       </Touchable>
       <Button
         kind="link"
-        label="Save for later"
+        label={t('Save for later')}
         disabled={!canSave}
         busy={saving}
         onPress={onSave}

@@ -3,6 +3,7 @@ import { turnedClockwise } from '@/domain/adjustment';
 import { type DraftPage, keyOf } from '@/domain/draft';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
+import { t } from '@/i18n';
 import { Dialog } from '../ui/dialog';
 import { useOverlays } from '../ui/overlay-host';
 
@@ -26,8 +27,8 @@ export function usePageActions(draftId: string) {
     confirmRemoval: (page: DraftPage, number: number) =>
       overlays.show(
         <Dialog
-          title={`Remove page ${number}?`}
-          confirmLabel="Remove"
+          title={t('Remove page {number}?', { number })}
+          confirmLabel={t('Remove')}
           dangerous
           onConfirm={() => library.draftPages.remove(draftId, keyOf(page))}
         />,

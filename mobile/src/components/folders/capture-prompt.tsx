@@ -1,4 +1,5 @@
 import { useStartCapture, useStartFromGallery } from '@/hooks/use-drafts';
+import { t } from '@/i18n';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 
@@ -9,13 +10,13 @@ export function CapturePrompt({ folderId }: { folderId: string | null }) {
   return (
     <EmptyState
       icon="documents-outline"
-      message={folderId === null ? 'No documents yet' : 'No documents in this folder'}
+      message={folderId === null ? t('No documents yet') : t('No documents in this folder')}
     >
-      <Button icon="camera" label="Capture a document" onPress={startCapture} />
+      <Button icon="camera" label={t('Capture a document')} onPress={startCapture} />
       <Button
         kind="secondary"
         icon="images-outline"
-        label="Add from gallery"
+        label={t('Add from gallery')}
         onPress={startFromGallery}
       />
     </EmptyState>

@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
 import type { TextInput } from 'react-native';
+import { t } from '@/i18n';
 import { CurrencySheet } from '../settings/currency-sheet';
 import { Button } from '../ui/button';
 import { useOverlays } from '../ui/overlay-host';
@@ -16,7 +17,7 @@ export function AmountField({
   const chooseCurrency = () =>
     overlays.show(
       <CurrencySheet
-        title="Currency"
+        title={t('Currency')}
         chosen={form.currency}
         onChoose={(currency) => onChange({ currency })}
       />,
@@ -25,7 +26,7 @@ export function AmountField({
   return (
     <TextField
       ref={ref}
-      label="Amount"
+      label={t('Amount')}
       keyboardType="decimal-pad"
       value={form.amount}
       error={errors.amount}
@@ -35,7 +36,7 @@ export function AmountField({
           kind="link"
           icon="swap-vertical"
           label={form.currency}
-          spokenLabel={`Currency: ${form.currency}`}
+          spokenLabel={t('Currency: {currency}', { currency: form.currency })}
           onPress={chooseCurrency}
         />
       }

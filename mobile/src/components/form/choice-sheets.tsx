@@ -4,6 +4,7 @@ import { DOCUMENT_TYPES, type DocumentType, TYPE_LABELS } from '@/domain/documen
 import { addTypedTags, tagListSchema } from '@/domain/tags';
 import { parseOrThrow } from '@/domain/validation';
 import { useAttempt } from '@/hooks/use-action';
+import { t } from '@/i18n';
 import { TYPE_ICONS } from '../document/type-icons';
 import { TagField } from '../tags/tag-field';
 import { Button } from '../ui/button';
@@ -53,8 +54,19 @@ export function TagsSheet({ title, chosen, onChoose }: Props<string[]> & { chose
     close();
   });
   return (
-    <Sheet title={title} footer={<Button label="Apply" busy={apply.busy} onPress={apply.run} />}>
-      <TagField label="Tags" value={input} error={apply.error} onChange={setInput} />
+    <Sheet
+      title={title}
+      footer={<Button label={t('Apply')} busy={apply.busy} onPress={apply.run} />}
+    >
+      <TagField
+        label={t('Tags')}
+        value={input}
+        error={apply.error}
+        onChange={(next) => {
+          setInput(next);
+          apply.clearError();
+        }}
+      />
     </Sheet>
   );
 }
@@ -70,14 +82,21 @@ export function PersonSheet({ title, chosen, onChoose }: Props<Person> & { chose
   const button = (
     <Button
       kind={isNobody ? 'link' : 'primary'}
-      label={isNobody ? 'Set to nobody' : 'Apply'}
+      label={isNobody ? t('Set to nobody') : t('Apply')}
       busy={apply.busy}
       onPress={apply.run}
     />
   );
   return (
     <Sheet title={title} footer={button}>
-      <PersonField person={{ contactId, contactName }} error={apply.error} onChange={setPerson} />
+      <PersonField
+        person={{ contactId, contactName }}
+        error={apply.error}
+        onChange={(next) => {
+          setPerson(next);
+          apply.clearError();
+        }}
+      />
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { type DateKey, dayIn } from '@/domain/document-form';
 import { warnOfDateOrder } from '@/domain/form-dates';
 import { useLargeText } from '@/hooks/use-large-text';
 import { useToday } from '@/hooks/use-today';
+import { t } from '@/i18n';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { DateSheet } from '../ui/calendar/date-field';
@@ -45,7 +46,7 @@ export function TypedDateField({
   return (
     <TextField
       label={label}
-      placeholder="dd/mm/yy"
+      placeholder={t('dd/mm/yy')}
       keyboardType="numbers-and-punctuation"
       autoCorrect={false}
       value={day === typed ? formatDay(day) : typed}
@@ -58,15 +59,15 @@ export function TypedDateField({
           {typed === '' && (
             <Button
               kind="link"
-              label="Today"
-              spokenLabel={`Today as ${label}`}
+              label={t('Today')}
+              spokenLabel={t('Today as {label}', { label })}
               onPress={() => set(today)}
             />
           )}
           {typed !== '' && hasRoomToClear && (
             <IconButton
               icon="close-circle"
-              label={`Clear ${label}`}
+              label={t('Clear {label}', { label })}
               size={18}
               tone="muted"
               onPress={() => set(null)}
@@ -74,7 +75,7 @@ export function TypedDateField({
           )}
           <IconButton
             icon="calendar-outline"
-            label={`${label}: open the calendar`}
+            label={t('{label}: open the calendar', { label })}
             size={20}
             tone="muted"
             onPress={openCalendar}

@@ -1,5 +1,6 @@
 import type { Draft } from '@/domain/draft';
 import { useApp } from '@/hooks/use-app';
+import { t } from '@/i18n';
 import { LeaveGuard } from '../ui/leave-guard';
 
 interface Props {
@@ -12,10 +13,13 @@ interface Props {
 
 function wordQuestion({ original, isPile }: Draft) {
   if (original)
-    return { title: 'Discard your changes?', message: 'The document will stay as it was.' };
+    return { title: t('Discard your changes?'), message: t('The document will stay as it was.') };
   return isPile
-    ? { title: 'Discard these documents?', message: 'Their pages have not been saved.' }
-    : { title: 'Discard this document?', message: 'Its pages and details have not been saved.' };
+    ? { title: t('Discard these documents?'), message: t('Their pages have not been saved.') }
+    : {
+        title: t('Discard this document?'),
+        message: t('Its pages and details have not been saved.'),
+      };
 }
 
 export function DraftGuard({ draft, hasTyping = false, saving }: Props) {

@@ -1,5 +1,6 @@
 import { UNFILED } from '@/domain/folder';
 import { useFolderName } from '@/hooks/use-folders';
+import { t } from '@/i18n';
 import { FolderSheet } from '../folders/folder-sheet';
 import { TagField } from '../tags/tag-field';
 import { useOverlays } from '../ui/overlay-host';
@@ -15,7 +16,7 @@ export function FilingFields({ form, errors, onChange }: FormSectionProps) {
   const chooseFolder = () =>
     overlays.show(
       <FolderSheet
-        title="Folder"
+        title={t('Folder')}
         chosenId={form.folderId ?? UNFILED.id}
         onChoose={({ id }) => onChange({ folderId: id })}
       />,
@@ -23,10 +24,15 @@ export function FilingFields({ form, errors, onChange }: FormSectionProps) {
 
   return (
     <>
-      <PickerField label="Folder" icon="folder-outline" value={folderName} onPress={chooseFolder} />
-      <TagField label="Tags" value={form} error={errors.tags} onChange={onChange} />
+      <PickerField
+        label={t('Folder')}
+        icon="folder-outline"
+        value={folderName}
+        onPress={chooseFolder}
+      />
+      <TagField label={t('Tags')} value={form} error={errors.tags} onChange={onChange} />
       <TextField
-        label="Note"
+        label={t('Note')}
         multiline
         value={form.note}
         error={errors.note}

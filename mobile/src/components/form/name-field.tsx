@@ -3,6 +3,7 @@ import type { TextInput } from 'react-native';
 import { suggestByName } from '@/db/suggestions';
 import { fillFromEarlier } from '@/domain/prefill';
 import { useRead } from '@/hooks/use-database';
+import { t } from '@/i18n';
 import { Chip, ChipLine } from '../ui/chip';
 import { Column } from '../ui/layout';
 import { TextField } from '../ui/text-field';
@@ -25,8 +26,8 @@ export function NameField({ ref, form, madeUpName, errors, onChange, onNext }: P
     <Column gap={0}>
       <TextField
         ref={ref}
-        label="Name"
-        placeholder="What is this document?"
+        label={t('Name')}
+        placeholder={t('What is this document?')}
         autoFocus={form.name === '' || isMadeUp}
         selectTextOnFocus={isMadeUp}
         returnKeyType="next"

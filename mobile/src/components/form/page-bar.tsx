@@ -3,6 +3,7 @@ import { LIMITS } from '@/constants/limits';
 import { countPages, type Draft, type DraftPage, keyOf } from '@/domain/draft';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
+import { t } from '@/i18n';
 import { PageThumbnails } from '../capture/page-thumbnails';
 import { usePageActions } from '../capture/use-page-actions';
 import { type Action, ActionSheet } from '../ui/actions';
@@ -34,25 +35,25 @@ export function PageBar({ draft, index, onIndexChange }: Props) {
     const last = draft.pages.length - 1;
     const moveTo = (to: number) => () => move.run({ page, to });
     const actions: (Action | false)[] = [
-      { icon: 'refresh-outline', label: 'Rotate', onPress: () => rotate(page) },
-      last > 0 && { icon: 'sync-outline', label: 'Rotate all', onPress: () => rotate('all') },
+      { icon: 'refresh-outline', label: t('Rotate'), onPress: () => rotate(page) },
+      last > 0 && { icon: 'sync-outline', label: t('Rotate all'), onPress: () => rotate('all') },
       index > 1 && {
         icon: 'play-skip-back-outline',
-        label: 'Move to the front',
+        label: t('Move to the front'),
         onPress: moveTo(0),
       },
-      index > 0 && { icon: 'arrow-back', label: 'Move earlier', onPress: moveTo(index - 1) },
-      index < last && { icon: 'arrow-forward', label: 'Move later', onPress: moveTo(index + 1) },
+      index > 0 && { icon: 'arrow-back', label: t('Move earlier'), onPress: moveTo(index - 1) },
+      index < last && { icon: 'arrow-forward', label: t('Move later'), onPress: moveTo(index + 1) },
       {
         icon: 'trash-outline',
-        label: 'Remove',
+        label: t('Remove'),
         dangerous: true,
         onPress: () => confirmRemoval(page, number),
       },
     ];
     overlays.show(
       <ActionSheet
-        title={`Page ${number}`}
+        title={t('Page {number}', { number })}
         actions={actions.filter((action) => action !== false)}
       />,
     );
@@ -66,13 +67,13 @@ export function PageBar({ draft, index, onIndexChange }: Props) {
           <IconButton
             icon="crop-outline"
             size={20}
-            label={`Adjust page ${number}`}
+            label={t('Adjust page {number}', { number })}
             onPress={() => adjust(index)}
           />
           <IconButton
             icon="ellipsis-horizontal"
             size={20}
-            label={`More for page ${number}`}
+            label={t('More for page {number}', { number })}
             onPress={() => showActions(shown)}
           />
         </>
@@ -80,7 +81,7 @@ export function PageBar({ draft, index, onIndexChange }: Props) {
       {countPages(draft) < LIMITS.pagesPerDocument && (
         <Button
           kind="link"
-          label="Add page"
+          label={t('Add page')}
           onPress={() => navigation.navigate('Capture', { draftId: draft.id, fromForm: true })}
         />
       )}

@@ -5,6 +5,7 @@ import { CONTROL_HEIGHT, SPACE } from '@/constants/layout';
 import type { Page } from '@/domain/document';
 import type { Size } from '@/domain/image';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import { PageImage } from '../document/page-image';
 import { Card } from '../ui/card';
 import { Spinner } from '../ui/loaded';
@@ -52,7 +53,7 @@ export function PageWindow({ page, number, size }: Props) {
         <Zoomable key={page.id} size={size} contentHeight={(size.width * page.height) / page.width}>
           <PageImage
             fileName={page.fileName}
-            accessibilityLabel={`Page ${number}`}
+            accessibilityLabel={t('Page {number}', { number })}
             allowDownscaling={false}
             style={styles.page}
           />

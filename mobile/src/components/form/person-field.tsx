@@ -4,6 +4,7 @@ import { suggest } from '@/domain/search';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { usePeople } from '@/hooks/use-people';
+import { t } from '@/i18n';
 import { Button } from '../ui/button';
 import { Chip, ChipLine } from '../ui/chip';
 import { Field } from '../ui/field';
@@ -38,7 +39,7 @@ export function PersonField({ person: { contactId, contactName }, error, onChang
   if (contactId !== null && !typing) {
     return (
       <PickerField
-        label="Person"
+        label={t('Person')}
         icon="person-outline"
         value={contactName}
         error={error}
@@ -51,10 +52,10 @@ export function PersonField({ person: { contactId, contactName }, error, onChang
     <Column gap={0}>
       {typing || contactName !== '' ? (
         <TextField
-          label="Person's name"
+          label={t("Person's name")}
           hint={
             typing === 'without contacts'
-              ? 'Paperpeti cannot read your contacts, so type the name.'
+              ? t('Paperpeti cannot read your contacts, so type the name.')
               : undefined
           }
           autoFocus={typing !== null}
@@ -68,7 +69,7 @@ export function PersonField({ person: { contactId, contactName }, error, onChang
           accessory={
             <IconButton
               icon="people-outline"
-              label="Choose from contacts"
+              label={t('Choose from contacts')}
               size={20}
               tone="muted"
               onPress={pick.run}
@@ -76,10 +77,14 @@ export function PersonField({ person: { contactId, contactName }, error, onChang
           }
         />
       ) : (
-        <Field label="Person">
+        <Field label={t('Person')}>
           <SideBySide>
-            <Button kind="secondary" label="Link person" onPress={pick.run} />
-            <Button kind="secondary" label="Type a name" onPress={() => setTyping('by choice')} />
+            <Button kind="secondary" label={t('Link person')} onPress={pick.run} />
+            <Button
+              kind="secondary"
+              label={t('Type a name')}
+              onPress={() => setTyping('by choice')}
+            />
           </SideBySide>
         </Field>
       )}

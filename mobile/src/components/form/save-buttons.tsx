@@ -11,6 +11,7 @@ import { listLosses } from '@/domain/type-change';
 import { useAttempt } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useToday } from '@/hooks/use-today';
+import { formatList, t } from '@/i18n';
 import { Button } from '../ui/button';
 import { ErrorText } from '../ui/field';
 import { useOverlays } from '../ui/overlay-host';
@@ -62,23 +63,29 @@ export function SaveButtons({ draft, form, errors, hasTyping, hasNext, onCheck }
     );
   }
 
-  const toCheck = labelsOfFields(form.type, Object.keys(errors)).join(', ');
+  const toCheck = formatList(labelsOfFields(form.type, Object.keys(errors)));
   return (
     <>
       <DraftGuard draft={draft} hasTyping={hasTyping} saving={save.busy} />
-      <ErrorText>{toCheck ? `Check before saving: ${toCheck}.` : save.error}</ErrorText>
+      <ErrorText>
+        {toCheck ? t('Check before saving: {toCheck}.', { toCheck }) : save.error}
+      </ErrorText>
       {hasNext ? (
         <SideBySide>
           <Button
             kind="secondary"
-            label="Save"
+            label={t('Save')}
             disabled={save.busy}
             onPress={() => submit('open it')}
           />
-          <Button label="Save and next" busy={save.busy} onPress={() => submit('go to the next')} />
+          <Button
+            label={t('Save and next')}
+            busy={save.busy}
+            onPress={() => submit('go to the next')}
+          />
         </SideBySide>
       ) : (
-        <Button label="Save" busy={save.busy} onPress={() => submit('open it')} />
+        <Button label={t('Save')} busy={save.busy} onPress={() => submit('open it')} />
       )}
     </>
   );

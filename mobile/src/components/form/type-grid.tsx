@@ -7,6 +7,7 @@ import {
   TYPE_LABELS,
 } from '@/domain/document-types';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import { TYPE_ICONS } from '../document/type-icons';
 import { useFill } from '../ui/card';
 import { Field } from '../ui/field';
@@ -29,8 +30,8 @@ export function TypeGrid({ value, onChange }: Props) {
   const flexBasis = width / fontScale >= WIDTH_FOR_ONE_ROW ? 'auto' : '30%';
 
   return (
-    <Field label="Type">
-      <View role="radiogroup" aria-label="Type" style={styles.grid}>
+    <Field label={t('Type')}>
+      <View role="radiogroup" aria-label={t('Type')} style={styles.grid}>
         {DOCUMENT_TYPES.map((type) => {
           const chosen = type === value;
           const tone = chosen ? 'onAccent' : 'text';

@@ -1,4 +1,5 @@
 import { useApp } from '@/hooks/use-app';
+import { t } from '@/i18n';
 import { Dialog } from '../ui/dialog';
 import { useOverlays } from '../ui/overlay-host';
 
@@ -11,8 +12,8 @@ export function useOfferReminders(): () => Promise<void> {
     const allowed = await reminders.turnOn();
     toasts.show(
       allowed
-        ? 'Reminders are on.'
-        : "Allow notifications in your phone's settings to get reminders.",
+        ? t('Reminders are on.')
+        : t("Allow notifications in your phone's settings to get reminders."),
     );
   }
 
@@ -23,10 +24,12 @@ export function useOfferReminders(): () => Promise<void> {
     if (remindersEnabled) return;
     overlays.show(
       <Dialog
-        title="Turn on reminders?"
-        message="Paperpeti can remind you ahead of due dates, expiries and tickets. You can change this in Settings."
-        cancelLabel="Not now"
-        confirmLabel="Turn on"
+        title={t('Turn on reminders?')}
+        message={t(
+          'Paperpeti can remind you ahead of due dates, expiries and tickets. You can change this in Settings.',
+        )}
+        cancelLabel={t('Not now')}
+        confirmLabel={t('Turn on')}
         onConfirm={turnOn}
       />,
     );

@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { countPages, type Draft } from '@/domain/draft';
-import { countOf } from '@/domain/numbers';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useCountNeedingDetails, useStartEdit, useUnfinishedDrafts } from '@/hooks/use-drafts';
+import { t } from '@/i18n';
 import { Banner } from '../ui/banner';
 import { MenuRow } from '../ui/menu-row';
 
 function describeDraft({ original, form, isPile }: Draft): string {
   const name = form.name.trim();
-  if (isPile) return 'You have photos that are not saved yet.';
-  if (name === '') return 'You have an unfinished document.';
-  return original ? `Your changes to ${name} are not saved yet.` : `${name} is not saved yet.`;
+  if (isPile) return t('You have photos that are not saved yet.');
+  if (name === '') return t('You have an unfinished document.');
+  return original
+    ? t('Your changes to {name} are not saved yet.', { name })
+    : t('{name} is not saved yet.', { name });
 }
 
 function DraftBanner({ draft }: { draft: Draft }) {
@@ -20,12 +22,14 @@ function DraftBanner({ draft }: { draft: Draft }) {
   const { id, original, isPile, savedCount } = draft;
 
   if (savedCount !== null) {
-    const left = countPages(draft);
+    const count = countPages(draft);
     return (
       <Banner
         kind="tip"
         icon="hourglass-outline"
-        message={`Saving ${countOf(left, 'more photo')}.`}
+        message={t('{count, plural, one {Saving # more photo.} other {Saving # more photos.}}', {
+          count,
+        })}
       />
     );
   }
@@ -38,7 +42,7 @@ function DraftBanner({ draft }: { draft: Draft }) {
       kind="tip"
       icon="create-outline"
       message={describeDraft(draft)}
-      action={{ label: 'Continue', onPress: carryOn }}
+      action={{ label: t('Continue'), onPress: carryOn }}
     />
   );
 }
@@ -52,7 +56,10 @@ function NeedsDetailsRow() {
     if (draftId) navigation.navigate('DocumentForm', { draftId });
   });
   if (count === 0) return null;
-  const label = count === 1 ? '1 document needs details' : `${count} documents need details`;
+  const label = t(
+    '{count, plural, one {# document needs details} other {# documents need details}}',
+    { count },
+  );
   return <MenuRow icon="create-outline" label={label} onPress={start.run} />;
 }
 

@@ -1,5 +1,6 @@
 import { NOBODY, type Person } from '@/domain/document-form';
 import { useApp } from '@/hooks/use-app';
+import { t } from '@/i18n';
 import { PersonSheet } from '../form/choice-sheets';
 
 export function ChangePersonSheet({ ids, onChanged }: { ids: string[]; onChanged: () => void }) {
@@ -8,9 +9,12 @@ export function ChangePersonSheet({ ids, onChanged }: { ids: string[]; onChanged
   async function change(person: Person) {
     const undo = await library.bulkEdits.changePerson(ids, person);
     const name = person.contactName;
-    toasts.show(name === '' ? 'The person was removed.' : `The person is now ${name}.`, undo);
+    toasts.show(
+      name === '' ? t('The person was removed.') : t('The person is now {name}.', { name }),
+      undo,
+    );
     onChanged();
   }
 
-  return <PersonSheet title="Person for all" chosen={NOBODY} onChoose={change} />;
+  return <PersonSheet title={t('Person for all')} chosen={NOBODY} onChoose={change} />;
 }

@@ -1,5 +1,6 @@
 import { type DocumentType, TYPE_LABELS } from '@/domain/document-types';
 import { useApp } from '@/hooks/use-app';
+import { t } from '@/i18n';
 import { TypeSheet } from '../form/choice-sheets';
 import { LossDialog } from '../form/loss-dialog';
 import { useOverlays } from '../ui/overlay-host';
@@ -11,7 +12,7 @@ export function ChangeTypeSheet({ ids, onChanged }: { ids: string[]; onChanged: 
   async function change(type: DocumentType) {
     await library.bulkEdits.changeType(ids, type);
     const typeName = TYPE_LABELS[type]();
-    toasts.show(`The type is now ${typeName}.`);
+    toasts.show(t('The type is now {typeName}.', { typeName }));
     onChanged();
   }
 
@@ -21,5 +22,5 @@ export function ChangeTypeSheet({ ids, onChanged }: { ids: string[]; onChanged: 
     overlays.show(<LossDialog type={type} losses={losses} onConfirm={() => change(type)} />);
   }
 
-  return <TypeSheet title="Type for all" onChoose={choose} />;
+  return <TypeSheet title={t('Type for all')} onChoose={choose} />;
 }

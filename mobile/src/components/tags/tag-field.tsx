@@ -1,6 +1,7 @@
 import { suggest } from '@/domain/search';
 import { addTypedTags, TAG_SEPARATOR, toggleTag } from '@/domain/tags';
 import { useTagsByLastUse } from '@/hooks/use-tags';
+import { t } from '@/i18n';
 import { Chip, ChipLine, ChipWrap } from '../ui/chip';
 import { Column } from '../ui/layout';
 import { TextField } from '../ui/text-field';
@@ -32,7 +33,7 @@ export function TagField({ label, value: { tags, typedTag }, error, onChange }: 
     <Column gap={0}>
       <TextField
         label={label}
-        placeholder="Add a tag"
+        placeholder={t('Add a tag')}
         value={typedTag}
         error={error}
         autoCapitalize="none"
@@ -45,7 +46,7 @@ export function TagField({ label, value: { tags, typedTag }, error, onChange }: 
           <Chip
             key={tag}
             label={tag}
-            spokenLabel={`Remove tag ${tag}`}
+            spokenLabel={t('Remove tag {tag}', { tag })}
             icon="close"
             active
             onPress={() => onChange({ tags: toggleTag(tags, tag), typedTag })}
@@ -57,7 +58,7 @@ export function TagField({ label, value: { tags, typedTag }, error, onChange }: 
           <Chip
             key={tag}
             label={tag}
-            spokenLabel={`Add tag ${tag}`}
+            spokenLabel={t('Add tag {tag}', { tag })}
             icon="add"
             onPress={() => confirm(tag)}
           />

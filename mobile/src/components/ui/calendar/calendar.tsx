@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { type Day, formatDay, shiftMonths } from '@/domain/day';
+import { t } from '@/i18n';
 import { Chip } from '../chip';
 import { Icon } from '../icon';
 import { IconButton } from '../icon-button';
@@ -15,10 +16,14 @@ type Zoom = 'days' | 'months' | 'years';
 const YEARS_SHOWN = 20;
 const YEARS_BEFORE = 7;
 
-const STEPS: Record<Zoom, { months: number; name: string }> = {
-  days: { months: 1, name: 'month' },
-  months: { months: 12, name: 'year' },
-  years: { months: 12 * YEARS_SHOWN, name: 'years' },
+const STEPS: Record<Zoom, { months: number; back: () => string; forward: () => string }> = {
+  days: { months: 1, back: () => t('Previous month'), forward: () => t('Next month') },
+  months: { months: 12, back: () => t('Previous year'), forward: () => t('Next year') },
+  years: {
+    months: 12 * YEARS_SHOWN,
+    back: () => t('Previous years'),
+    forward: () => t('Next years'),
+  },
 };
 
 interface Props extends MonthGridProps {
@@ -30,7 +35,7 @@ export function Calendar({ onMonthChange, ...grid }: Props) {
   const { month } = grid;
   const [zoom, setZoom] = useState<Zoom>('days');
   const step = STEPS[zoom];
-  const title = formatDay(month, zoom === 'days' ? 'MMMM yyyy' : 'yyyy');
+  const title = formatDay(month, zoom === 'days' ? t('MMMM yyyy') : 'yyyy');
 
   const years = Array.from({ length: YEARS_SHOWN }, (_, index) =>
     shiftMonths(month, 12 * (index - YEARS_BEFORE)),
@@ -62,11 +67,11 @@ export function Calendar({ onMonthChange, ...grid }: Props) {
         <IconButton
           icon="chevron-back"
           size={20}
-          label={`Previous ${step.name}`}
+          label={step.back()}
           onPress={() => onMonthChange(shiftMonths(month, -step.months))}
         />
         <Touchable
-          aria-label={`${title}, choose a year`}
+          aria-label={t('{title}, choose a year', { title })}
           onPress={() => setZoom(zoom === 'years' ? 'days' : 'years')}
           style={styles.title}
         >
@@ -78,12 +83,12 @@ export function Calendar({ onMonthChange, ...grid }: Props) {
         <IconButton
           icon="chevron-forward"
           size={20}
-          label={`Next ${step.name}`}
+          label={step.forward()}
           onPress={() => onMonthChange(shiftMonths(month, step.months))}
         />
       </Row>
       {zoom === 'days' && <MonthGrid {...grid} />}
-      {zoom === 'months' && choices(months, 'MMM', 'days')}
+      {zoom === 'months' && choices(months, t('MMM'), 'days')}
       {zoom === 'years' && choices(years, 'yyyy', 'months')}
     </View>
   );

@@ -3,10 +3,9 @@ import { RADIUS } from '@/constants/layout';
 import { type Day, daysBetween, formatDay, monthOf, shiftDays, startOf } from '@/domain/day';
 import { useColours } from '@/hooks/use-theme';
 import { useToday } from '@/hooks/use-today';
+import { weekdayNames } from '@/i18n/dates';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
-
-const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
 export interface MonthGridProps {
   /** Any day of the month to show. */
@@ -20,6 +19,7 @@ export interface MonthGridProps {
 export function MonthGrid({ month, chosen, marks, onChoose }: MonthGridProps) {
   const colours = useColours();
   const today = useToday();
+  const weekdays = weekdayNames().map(([, short]) => short);
   const { from, to } = monthOf(month);
   const days = Array.from({ length: daysBetween(from, to) + 1 }, (_, index) =>
     shiftDays(from, index),
@@ -27,12 +27,12 @@ export function MonthGrid({ month, chosen, marks, onChoose }: MonthGridProps) {
 
   return (
     <View style={styles.grid}>
-      {WEEKDAYS.map((weekday) => (
+      {weekdays.map((weekday) => (
         <Text key={weekday} kind="meta" tone="muted" centred tight aria-hidden style={styles.cell}>
           {weekday}
         </Text>
       ))}
-      {WEEKDAYS.slice(0, startOf(from).getDay()).map((weekday) => (
+      {weekdays.slice(0, startOf(from).getDay()).map((weekday) => (
         <View key={weekday} style={styles.cell} />
       ))}
       {days.map((day, index) => {
