@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
-import { MINUTE } from '../src/config/time';
 import { sessionReply } from '@paperpeti/contract';
+import { MINUTE } from '../src/config/time';
+import { MAIL_LANGUAGES, resetMail } from '../src/services/reset-mail';
 import {
   type Api,
   newEmail,
@@ -179,3 +180,19 @@ test('a mail server that is down shows in the log and not in the answer', async 
   assert.equal(outcome, 'ok');
   assert.match(copy.logLines.join(''), /Mailbox unavailable/);
 });
+
+for (const [asked, written] of [
+  ...MAIL_LANGUAGES.map((language) => [language, language] as const),
+  ['fr', 'en'] as const,
+]) {
+  test(`a code asked for in "${asked}" is mailed in "${written}"`, async () => {
+    const { email } = await api.newUser();
+
+    await api.http.post('/auth/forgot-password').set('Accept-Language', asked).send({ email });
+
+    const mail = api.lastMailTo(email);
+    const code = mail?.text.match(/\d{6}/)?.[0];
+    assert.ok(code);
+    assert.deepEqual(mail, { to: email, ...resetMail(code, written) });
+  });
+}

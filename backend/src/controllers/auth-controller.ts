@@ -10,6 +10,12 @@ import {
 } from '@paperpeti/contract';
 import { sessionOf } from '../middleware/authenticate';
 import type { Services } from '../services';
+import { MAIL_LANGUAGES, type MailLanguage } from '../services/reset-mail';
+
+function languageOf(request: Request): MailLanguage {
+  const preferred = request.acceptsLanguages(MAIL_LANGUAGES);
+  return MAIL_LANGUAGES.find((language) => language === preferred) ?? 'en';
+}
 
 export function createAuthController({ accounts, sessions, passwordResets }: Services) {
   return {
@@ -17,7 +23,8 @@ export function createAuthController({ accounts, sessions, passwordResets }: Ser
     signIn: ({ body }: Request) => accounts.signIn(signInSchema.parse(body)),
     renew: ({ body }: Request) => sessions.renew(refreshTokenSchema.parse(body).refreshToken),
     signOut: ({ body }: Request) => sessions.end(refreshTokenSchema.parse(body).refreshToken),
-    sendCode: ({ body }: Request) => passwordResets.sendCode(resetRequestSchema.parse(body).email),
+    sendCode: (request: Request) =>
+      passwordResets.sendCode(resetRequestSchema.parse(request.body).email, languageOf(request)),
     resetPassword: ({ body }: Request) => passwordResets.complete(resetPasswordSchema.parse(body)),
     deleteAccount: (request: Request) => {
       const { password } = deleteAccountSchema.parse(request.body);

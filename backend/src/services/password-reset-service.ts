@@ -12,20 +12,11 @@ import {
 import type { AccountRepository, ResetCodeRepository } from '../db/repositories';
 import { ApiError } from './api-error';
 import type { KeyedHash } from './keyed-hash';
-import type { Mail, Mailer } from './mailer';
+import type { Mailer } from './mailer';
 import { refuseWeakPassword } from './password-strength';
 import { passwordMatches, storedFormOf } from './passwords';
+import { type MailLanguage, resetMail } from './reset-mail';
 import type { SessionService } from './session-service';
-
-function resetMail(to: string, code: string): Mail {
-  const paragraphs = [
-    `Your code is ${code}`,
-    `Enter it in Paperpeti within ${RESET_CODE_MINUTES} minutes to choose a new password.`,
-    'You will then need to link your drive again. Your backup stays on the drive as it is.',
-    'If you did not ask for this code, ignore this email and do not share it with anyone.',
-  ];
-  return { to, subject: 'Reset your Paperpeti password', text: paragraphs.join('\n\n') };
-}
 
 export function createPasswordResetService(deps: {
   accounts: AccountRepository;
@@ -41,7 +32,7 @@ export function createPasswordResetService(deps: {
     keyedHash('reset code', `${accountId}:${code}`);
 
   return {
-    async sendCode(email: string) {
+    async sendCode(email: string, language: MailLanguage) {
       const account = await accounts.findByEmail(email);
       if (!account) return;
 
@@ -55,7 +46,7 @@ export function createPasswordResetService(deps: {
       });
       // Not awaited: a slow or failing mail server would show which emails have an account.
       mailer
-        .send(resetMail(email, code))
+        .send({ to: email, ...resetMail(code, language) })
         .catch((error: unknown) => logger.error({ err: error }, 'Could not mail a reset code'));
     },
 

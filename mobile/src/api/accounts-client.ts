@@ -3,6 +3,7 @@ import axios, { type AxiosResponse } from 'axios';
 import { z } from 'zod';
 
 import { AccountError } from '@/domain/errors/account-error';
+import { currentLanguage } from '@/i18n';
 import type { Accounts, Cipher, Session, SessionKeeper } from '@/services/accounts';
 
 interface Call<Data> {
@@ -57,7 +58,10 @@ export function createAccountsClient(options: {
     requestsUnderWay.add(request);
     // A timer of our own, since a platform's timeout can start again with every byte that arrives.
     const timer = setTimeout(() => request.abort(), deadlineMs);
-    const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
+    const headers = {
+      'Accept-Language': currentLanguage(),
+      ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+    };
     const response = await http
       .request({
         method: call.method,

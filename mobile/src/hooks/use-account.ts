@@ -7,7 +7,7 @@ import { useApp } from './use-app';
 /** Null when none is linked. The drive's password stays out of the screens. */
 export type LinkedDrive = Omit<DriveLink, 'password'> | 'unreadable' | null;
 
-const LINK_QUERY = ['online', 'drive link'];
+const LINK_QUERY = ['online', 'driveLink'];
 
 const withoutPassword = (link: DriveLink | null) =>
   link && { address: link.address, username: link.username };

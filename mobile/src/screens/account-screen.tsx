@@ -13,11 +13,12 @@ import { SectionTitle } from '@/components/ui/section-title';
 import { ACCOUNT_MESSAGES } from '@/domain/errors/account-messages';
 import { type LinkedDrive, useLinkedDrive, useSignIn } from '@/hooks/use-account';
 import { useFinishScreen } from '@/hooks/use-finish-screen';
+import { t } from '@/i18n';
 
 export function AccountScreen() {
   const { signedIn, email } = useSignIn();
   return (
-    <PushedScreen title="Account">
+    <PushedScreen title={t('Account')}>
       <ScrollBody>{signedIn && email ? <SignedIn email={email} /> : <SignInRow />}</ScrollBody>
     </PushedScreen>
   );
@@ -34,18 +35,20 @@ function SignedIn({ email }: { email: string }) {
         <Point
           icon="person-circle-outline"
           title={email}
-          detail="Your account holds no documents. It keeps the link to your drive, locked with your password."
+          detail={t(
+            'Your account holds no documents. It keeps the link to your drive, locked with your password.',
+          )}
         />
       </Card>
 
-      <SectionTitle>Your drive</SectionTitle>
+      <SectionTitle>{t('Your drive')}</SectionTitle>
       <Loaded query={drive}>{(linked) => <DriveRows drive={linked} />}</Loaded>
 
-      <SectionTitle>Leaving</SectionTitle>
+      <SectionTitle>{t('Leaving')}</SectionTitle>
       <SignOutRow onDone={finish} />
       <MenuRow
         icon="trash-outline"
-        label="Delete account"
+        label={t('Delete account')}
         dangerous
         trailing={null}
         onPress={() => show(<DeleteAccountDialog onDone={finish} />)}
@@ -64,15 +67,15 @@ function DriveRows({ drive }: { drive: LinkedDrive }) {
       <Banner
         kind="error"
         message={ACCOUNT_MESSAGES.link_unreadable()}
-        action={{ label: 'Link your drive', onPress: openLinkDrive }}
+        action={{ label: t('Link your drive'), onPress: openLinkDrive }}
       />
     );
   if (!drive)
     return (
       <MenuRow
         icon="link-outline"
-        label="Link your drive"
-        hint="Backups go to a drive that you own"
+        label={t('Link your drive')}
+        hint={t('Backups go to a drive that you own')}
         onPress={openLinkDrive}
       />
     );
@@ -82,12 +85,12 @@ function DriveRows({ drive }: { drive: LinkedDrive }) {
         icon="server-outline"
         label={drive.username}
         hint={drive.address}
-        value="Change"
+        value={t('Change')}
         onPress={openLinkDrive}
       />
       <MenuRow
         icon="unlink-outline"
-        label="Unlink drive"
+        label={t('Unlink drive')}
         trailing={null}
         onPress={() => show(<UnlinkDriveDialog />)}
       />

@@ -8,6 +8,7 @@ import { PushedScreen } from '@/components/ui/pushed-screen';
 import { useApp } from '@/hooks/use-app';
 import { useFinishScreen } from '@/hooks/use-finish-screen';
 import { useTextForm } from '@/hooks/use-text-form';
+import { t } from '@/i18n';
 
 export function CreateAccountScreen({ route }: StaticScreenProps<{ email: string }>) {
   const { accounts } = useApp();
@@ -17,18 +18,18 @@ export function CreateAccountScreen({ route }: StaticScreenProps<{ email: string
   );
 
   return (
-    <PushedScreen title="Create account">
+    <PushedScreen title={t('Create account')}>
       <BrandColumn
-        title="A new account"
-        message="You will sign in with it on a new phone to get your papers back."
+        title={t('A new account')}
+        message={t('You will sign in with it on a new phone to get your papers back.')}
       >
         <EmailField
-          hint="Check it well: a forgotten password is reset through it."
+          hint={t('Check it well: a forgotten password is reset through it.')}
           {...form.field('email')}
         />
         <NewPasswordField {...form.field('password')} onSubmitEditing={form.submit} />
         <ErrorText>{form.error}</ErrorText>
-        <Button label="Create account" busy={form.busy} onPress={form.submit} />
+        <Button label={t('Create account')} busy={form.busy} onPress={form.submit} />
       </BrandColumn>
     </PushedScreen>
   );

@@ -12,11 +12,12 @@ import { TextField } from '@/components/ui/text-field';
 import { useApp } from '@/hooks/use-app';
 import { useFinishScreen } from '@/hooks/use-finish-screen';
 import { useTextForm } from '@/hooks/use-text-form';
+import { t } from '@/i18n';
 
 export function ForgotPasswordScreen({ route }: StaticScreenProps<{ email: string }>) {
   const [{ email, codeSent }, setStep] = useState({ email: route.params.email, codeSent: false });
   return (
-    <PushedScreen title="Forgot password">
+    <PushedScreen title={t('Forgot password')}>
       {codeSent ? (
         <EnterCode email={email} onAskAgain={() => setStep({ email, codeSent: false })} />
       ) : (
@@ -40,18 +41,20 @@ function AskForCode({ email, onNext }: { email: string; onNext: (email: string) 
 
   return (
     <BrandColumn
-      title="Reset by email"
-      message="We will send you a code, with which you can set a new password."
+      title={t('Reset by email')}
+      message={t('We will send you a code, with which you can set a new password.')}
     >
       <Banner
         kind="tip"
-        message="For your safety, a reset unlinks your drive. Link it again afterwards, and your backup will be there."
+        message={t(
+          'For your safety, a reset unlinks your drive. Link it again afterwards, and your backup will be there.',
+        )}
       />
       <EmailField {...form.field('email')} onSubmitEditing={form.submit} />
       <ErrorText>{form.error}</ErrorText>
       <Column>
-        <Button label="Send code" busy={form.busy} onPress={form.submit} />
-        <Button kind="link" label="I have a code" onPress={skipSending} />
+        <Button label={t('Send code')} busy={form.busy} onPress={form.submit} />
+        <Button kind="link" label={t('I have a code')} onPress={skipSending} />
       </Column>
     </BrandColumn>
   );
@@ -65,31 +68,34 @@ function EnterCode({ email, onAskAgain }: { email: string; onAskAgain: () => voi
     { email, code: '', password: '' },
     async (typed) => {
       await accounts.resetPassword(typed);
-      toasts.show('Password changed. Link your drive again to reach your backup.');
+      toasts.show(t('Password changed. Link your drive again to reach your backup.'));
       finish();
     },
   );
 
   return (
     <BrandColumn
-      title="Check your email"
-      message={`If ${email} has an account, look there for our code. It works for ${RESET_CODE_MINUTES} minutes.`}
+      title={t('Check your email')}
+      message={t(
+        'If {email} has an account, look there for our code. It works for {minutes} minutes.',
+        { email, minutes: RESET_CODE_MINUTES },
+      )}
     >
       <TextField
-        label="Code"
+        label={t('Code')}
         keyboardType="number-pad"
         autoComplete="one-time-code"
         {...form.field('code')}
       />
       <NewPasswordField
-        label="New password"
+        label={t('New password')}
         {...form.field('password')}
         onSubmitEditing={form.submit}
       />
       <ErrorText>{form.error}</ErrorText>
       <Column>
-        <Button label="Set new password" busy={form.busy} onPress={form.submit} />
-        <Button kind="link" label="Ask for another code" onPress={onAskAgain} />
+        <Button label={t('Set new password')} busy={form.busy} onPress={form.submit} />
+        <Button kind="link" label={t('Ask for another code')} onPress={onAskAgain} />
       </Column>
     </BrandColumn>
   );

@@ -11,15 +11,15 @@ import { PushedScreen } from '@/components/ui/pushed-screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { Footnote } from '@/components/ui/section-title';
 import { TextField } from '@/components/ui/text-field';
-import { WHERE_DOCUMENTS_GO, WHICH_DRIVES, WHO_KEEPS_THE_LINK } from '@/constants/drives';
+import { whereDocumentsGo, whichDrives, whoKeepsTheLink } from '@/constants/drives';
 import { driveLinkSchema } from '@/domain/link-form';
 import { useLinkedDrive, useReportLinkChange, useSignIn } from '@/hooks/use-account';
 import { useApp } from '@/hooks/use-app';
 import { useFinishScreen } from '@/hooks/use-finish-screen';
 import { useTextForm } from '@/hooks/use-text-form';
+import { t } from '@/i18n';
 
-const TITLE = 'Link your drive';
-const SIGN_IN_AGAIN = 'Your sign-in has expired. Sign in again to link your drive.';
+const signInAgain = () => t('Your sign-in has expired. Sign in again to link your drive.');
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 // Whether plain HTTP will do is for the drive service to say, and in a release it refuses.
 const LINK_SHAPE = driveLinkSchema({ allowHttp: true });
@@ -29,11 +29,11 @@ export function LinkDriveScreen() {
   const { signedIn } = useSignIn();
   if (drive.data === 'unreadable') return <LinkForm />;
   if (drive.data !== undefined) return <LinkForm {...drive.data} />;
-  if (signedIn) return <PendingScreen title={TITLE} query={drive} />;
+  if (signedIn) return <PendingScreen title={t('Link your drive')} query={drive} />;
   return (
-    <PushedScreen title={TITLE}>
+    <PushedScreen title={t('Link your drive')}>
       <ScrollBody>
-        <EmptyState icon="person-circle-outline" message={SIGN_IN_AGAIN}>
+        <EmptyState icon="person-circle-outline" message={signInAgain()}>
           <SignInButton />
         </EmptyState>
       </ScrollBody>
@@ -43,7 +43,7 @@ export function LinkDriveScreen() {
 
 function SignInButton() {
   const navigation = useNavigation();
-  return <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />;
+  return <Button label={t('Sign in')} onPress={() => navigation.navigate('SignIn')} />;
 }
 
 function LinkForm({ address = '', username = '' }) {
@@ -56,7 +56,7 @@ function LinkForm({ address = '', username = '' }) {
     const link = await services.drives.check(typed);
     await accounts.setDriveLink(link);
     reportLinkChange(link);
-    toasts.show('Drive linked');
+    toasts.show(t('Drive linked'));
     finish();
   });
   const typed = form.values;
@@ -66,44 +66,48 @@ function LinkForm({ address = '', username = '' }) {
   const footer = signedIn ? (
     <>
       <ErrorText>{form.error}</ErrorText>
-      <Button label="Link drive" busy={form.busy} onPress={form.submit} />
+      <Button label={t('Link drive')} busy={form.busy} onPress={form.submit} />
     </>
   ) : (
     <>
-      <ErrorText>{SIGN_IN_AGAIN}</ErrorText>
+      <ErrorText>{signInAgain()}</ErrorText>
       <SignInButton />
     </>
   );
 
   return (
-    <PushedScreen title={TITLE} footer={footer}>
+    <PushedScreen title={t('Link your drive')} footer={footer}>
       <LeaveGuard
         when={changed}
         busy={form.busy}
-        title="Discard these details?"
-        message="This drive has not been linked yet."
+        title={t('Discard these details?')}
+        message={t('This drive has not been linked yet.')}
       />
       <ScrollBody>
-        <Banner kind="tip" message={WHICH_DRIVES} />
+        <Banner kind="tip" message={whichDrives()} />
         <Card>
           <TextField
-            label="Drive address"
+            label={t('Drive address')}
             placeholder="https://cloud.example.com"
-            hint="For Nextcloud or ownCloud, the address of your site. For others, look for WebDAV in the drive's settings."
+            hint={t(
+              "For Nextcloud or ownCloud, the address of your site. For others, look for WebDAV in the drive's settings.",
+            )}
             keyboardType="url"
             {...AS_TYPED}
             {...form.field('address')}
           />
-          <TextField label="User name" {...AS_TYPED} {...form.field('username')} />
+          <TextField label={t('User name')} {...AS_TYPED} {...form.field('username')} />
           <PasswordField
-            label="App password"
-            hint="In Nextcloud or ownCloud, make one under Settings, then Security. On a NAS, make a user for Paperpeti."
+            label={t('App password')}
+            hint={t(
+              'In Nextcloud or ownCloud, make one under Settings, then Security. On a NAS, make a user for Paperpeti.',
+            )}
             {...form.field('password')}
             onSubmitEditing={form.submit}
           />
         </Card>
-        <Footnote>{WHO_KEEPS_THE_LINK}</Footnote>
-        <Footnote>{WHERE_DOCUMENTS_GO}</Footnote>
+        <Footnote>{whoKeepsTheLink()}</Footnote>
+        <Footnote>{whereDocumentsGo()}</Footnote>
       </ScrollBody>
     </PushedScreen>
   );

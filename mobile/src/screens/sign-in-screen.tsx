@@ -11,6 +11,7 @@ import { useSignIn } from '@/hooks/use-account';
 import { useApp } from '@/hooks/use-app';
 import { useFinishScreen } from '@/hooks/use-finish-screen';
 import { useTextForm } from '@/hooks/use-text-form';
+import { t } from '@/i18n';
 
 export function SignInScreen() {
   const { accounts } = useApp();
@@ -23,29 +24,29 @@ export function SignInScreen() {
   const { email } = form.values;
 
   return (
-    <PushedScreen title="Sign in">
+    <PushedScreen title={t('Sign in')}>
       <BrandColumn
         title="Paperpeti"
-        message="An account is only for backup and restore. It never holds your documents."
+        message={t('An account is only for backup and restore. It never holds your documents.')}
       >
         <EmailField {...form.field('email')} />
         <PasswordField
-          label="Password"
+          label={t('Password')}
           autoComplete="current-password"
           {...form.field('password')}
           onSubmitEditing={form.submit}
         />
         <ErrorText>{form.error}</ErrorText>
         <Column>
-          <Button label="Sign in" busy={form.busy} onPress={form.submit} />
+          <Button label={t('Sign in')} busy={form.busy} onPress={form.submit} />
           <Button
             kind="secondary"
-            label="Create account"
+            label={t('Create account')}
             onPress={() => navigation.navigate('CreateAccount', { email })}
           />
           <Button
             kind="link"
-            label="Forgot password"
+            label={t('Forgot password')}
             onPress={() => navigation.navigate('ForgotPassword', { email })}
           />
         </Column>

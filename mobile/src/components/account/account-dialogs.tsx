@@ -1,9 +1,11 @@
 import { useReportLinkChange } from '@/hooks/use-account';
 import { useApp } from '@/hooks/use-app';
+import { t } from '@/i18n';
 import { Dialog } from '../ui/dialog';
 import { PromptDialog } from '../ui/prompt-dialog';
 
-const NOTHING_IS_DELETED = 'The documents on this phone and on your drive stay where they are.';
+const nothingIsDeleted = () =>
+  t('The documents on this phone and on your drive stay where they are.');
 
 /** Returns a function that ends all that needs the drive, and forgets what was read from it. */
 function useLetGoOfDrive(): () => Promise<void> {
@@ -27,9 +29,9 @@ export function UnlinkDriveDialog() {
 
   return (
     <Dialog
-      title="Unlink your drive?"
-      message={`Backup stops on all your phones. ${NOTHING_IS_DELETED}`}
-      confirmLabel="Unlink"
+      title={t('Unlink your drive?')}
+      message={`${t('Backup stops on all your phones.')} ${nothingIsDeleted()}`}
+      confirmLabel={t('Unlink')}
       dangerous
       onConfirm={unlink}
     />
@@ -48,9 +50,9 @@ export function SignOutDialog({ onDone }: { onDone?: () => void }) {
 
   return (
     <Dialog
-      title="Sign out?"
-      message={`Backup turns off on this phone. ${NOTHING_IS_DELETED}`}
-      confirmLabel="Sign out"
+      title={t('Sign out?')}
+      message={`${t('Backup turns off on this phone.')} ${nothingIsDeleted()}`}
+      confirmLabel={t('Sign out')}
       onConfirm={signOut}
     />
   );
@@ -63,21 +65,21 @@ export function DeleteAccountDialog({ onDone }: { onDone: () => void }) {
   async function deleteAccount(password: string) {
     await accounts.deleteAccount(password);
     await letGoOfDrive();
-    toasts.show('Your account has been deleted');
+    toasts.show(t('Your account has been deleted'));
     onDone();
   }
 
   return (
     <PromptDialog
-      title="Delete your account?"
-      message={`Your email and drive link are erased from our server. ${NOTHING_IS_DELETED}`}
+      title={t('Delete your account?')}
+      message={`${t('Your email and drive link are erased from our server.')} ${nothingIsDeleted()}`}
       field={{
-        label: 'Your password',
+        label: t('Your password'),
         secureTextEntry: true,
         autoCapitalize: 'none',
         autoComplete: 'current-password',
       }}
-      confirmLabel="Delete"
+      confirmLabel={t('Delete')}
       dangerous
       onConfirm={deleteAccount}
     />

@@ -1,4 +1,5 @@
 import { MIN_PASSWORD_LENGTH } from '@paperpeti/contract';
+import { t } from '@/i18n';
 import { PasswordField } from '../ui/password-field';
 import { TextField, type TextFieldProps } from '../ui/text-field';
 
@@ -7,7 +8,7 @@ type Props = Partial<TextFieldProps>;
 export function EmailField(props: Props) {
   return (
     <TextField
-      label="Email"
+      label={t('Email')}
       keyboardType="email-address"
       autoComplete="email"
       autoCapitalize="none"
@@ -20,8 +21,10 @@ export function EmailField(props: Props) {
 export function NewPasswordField(props: Props) {
   return (
     <PasswordField
-      label="Password"
-      hint={`Use at least ${MIN_PASSWORD_LENGTH} characters. A few unrelated words work best.`}
+      label={t('Password')}
+      hint={t('Use at least {length} characters. A few unrelated words work best.', {
+        length: MIN_PASSWORD_LENGTH,
+      })}
       autoComplete="new-password"
       {...props}
     />

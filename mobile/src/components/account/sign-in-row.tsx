@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSignIn } from '@/hooks/use-account';
+import { t } from '@/i18n';
 import { MenuRow } from '../ui/menu-row';
 import { useOverlays } from '../ui/overlay-host';
 import { SignOutDialog } from './account-dialogs';
@@ -7,12 +8,12 @@ import { SignOutDialog } from './account-dialogs';
 export function SignInRow() {
   const navigation = useNavigation();
   const { status, email, signedIn } = useSignIn();
-  if (signedIn)
+  if (signedIn && email)
     return (
       <MenuRow
         icon="person-circle-outline"
-        label="Account and drive"
-        hint={`Signed in as ${email}`}
+        label={t('Account and drive')}
+        hint={t('Signed in as {email}', { email })}
         onPress={() => navigation.navigate('Account')}
       />
     );
@@ -22,8 +23,8 @@ export function SignInRow() {
     <>
       <MenuRow
         icon="person-circle-outline"
-        label="Sign in"
-        hint={expired ? 'Your sign-in has expired' : 'Needed only for backup and restore'}
+        label={t('Sign in')}
+        hint={expired ? t('Your sign-in has expired') : t('Needed only for backup and restore')}
         onPress={() => navigation.navigate('SignIn')}
       />
       {expired && <SignOutRow />}
@@ -36,7 +37,7 @@ export function SignOutRow({ onDone }: { onDone?: () => void }) {
   return (
     <MenuRow
       icon="log-out-outline"
-      label="Sign out"
+      label={t('Sign out')}
       trailing={null}
       onPress={() => show(<SignOutDialog onDone={onDone} />)}
     />
