@@ -5,7 +5,7 @@ import type { ContactChoice, Contacts } from '@/services/contacts';
 const UNAVAILABLE: ContactChoice = { outcome: 'unavailable' };
 
 /** Android joins a missing first name to a missing last name. */
-const NAMELESS = 'null null';
+const NAMELESS = 'null null' as const;
 
 async function pickContact(): Promise<ContactChoice> {
   const { granted } = await requestPermissionsAsync();

@@ -41,7 +41,7 @@ const AMOUNT: TypeField = {
   label: () => t('Amount'),
 };
 
-export const TYPE_LABELS: Record<DocumentType, string> = {
+export const TYPE_LABELS: Record<DocumentType, () => string> = {
   receipt_bill: () => t('Receipt/bill'),
   warranty_invoice: () => t('Warranty/invoice'),
   ticket: () => t('Ticket'),
@@ -51,7 +51,7 @@ export const TYPE_LABELS: Record<DocumentType, string> = {
 };
 
 /** For where there is room for one word only. */
-export const SHORT_TYPE_LABELS: Record<DocumentType, string> = {
+export const SHORT_TYPE_LABELS: Record<DocumentType, () => string> = {
   receipt_bill: () => t('Receipt'),
   warranty_invoice: () => t('Warranty'),
   ticket: () => t('Ticket'),

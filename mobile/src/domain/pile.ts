@@ -35,5 +35,7 @@ export function withoutPage(pages: DraftPage[], key: string): DraftPage[] {
 /** "Scan, 8 Jan, 6:42 pm". The documents of a pile share their minute, so those are numbered. */
 export function scanName(time: number, number?: number): string {
   const when = formatTime(time, 'd MMM, h:mm aaa');
-  return number === undefined ? `Scan, ${when}` : t('Scan {number}, {when}', { number, when });
+  return number === undefined
+    ? t('Scan, {when}', { when })
+    : t('Scan {number}, {when}', { number, when });
 }

@@ -69,8 +69,8 @@ function AdjustPage({ draft, page }: { draft: Draft; page: DraftPage }) {
   const withThisFilter = (other: DraftPage) =>
     keyOf(other) === key ? adjustment : { ...other.adjustment, filter: adjustment.filter };
 
-  const apply = useAttempt(async (to: 'this page' | 'all pages') => {
-    if (to === 'all pages') await scanner.adjustAllPages(draft.id, withThisFilter);
+  const apply = useAttempt(async (to: 'one' | 'all') => {
+    if (to === 'all') await scanner.adjustAllPages(draft.id, withThisFilter);
     else if (changed) await scanner.adjustPage(draft.id, key, () => adjustment);
     finish();
   });
@@ -105,12 +105,12 @@ function AdjustPage({ draft, page }: { draft: Draft; page: DraftPage }) {
           kind="link"
           label={t('Use this filter on all pages')}
           disabled={apply.busy}
-          onPress={() => apply.run('all pages')}
+          onPress={() => apply.run('all')}
         />
       )}
       {apply.busy && <PageProgress draft={draft} />}
       <ErrorText>{apply.error}</ErrorText>
-      <Button label={t('Done')} busy={apply.busy} onPress={() => apply.run('this page')} />
+      <Button label={t('Done')} busy={apply.busy} onPress={() => apply.run('one')} />
     </>
   );
 

@@ -59,7 +59,7 @@ export function CornerEditor({ photo, room, corners, onMoveCorner }: Props) {
       </View>
       {corners.map(({ x, y }, index) => (
         <CornerHandle
-          key={CORNER_NAMES[index]}
+          key={index}
           label={cornerNames()[index] ?? ''}
           left={x * size.width}
           top={y * size.height}

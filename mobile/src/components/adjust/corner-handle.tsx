@@ -7,10 +7,10 @@ import { t } from '@/i18n';
 
 const NUDGE = 8;
 const NUDGES = [
-  { name: 'left', label: t('Move left'), right: -NUDGE, down: 0 },
-  { name: 'right', label: t('Move right'), right: NUDGE, down: 0 },
-  { name: 'up', label: t('Move up'), right: 0, down: -NUDGE },
-  { name: 'down', label: t('Move down'), right: 0, down: NUDGE },
+  { name: 'left', label: () => t('Move left'), right: -NUDGE, down: 0 },
+  { name: 'right', label: () => t('Move right'), right: NUDGE, down: 0 },
+  { name: 'up', label: () => t('Move up'), right: 0, down: -NUDGE },
+  { name: 'down', label: () => t('Move down'), right: 0, down: NUDGE },
 ];
 
 type OnMove = (right: number, down: number) => void;
@@ -20,7 +20,7 @@ export function nudgeActions(
   onMove: OnMove,
 ): Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   return {
-    accessibilityActions: NUDGES.map(({ name, label }) => ({ name, label })),
+    accessibilityActions: NUDGES.map(({ name, label }) => ({ name, label: label() })),
     onAccessibilityAction: ({ nativeEvent }) => {
       const nudge = NUDGES.find(({ name }) => name === nativeEvent.actionName);
       if (nudge) onMove(nudge.right, nudge.down);

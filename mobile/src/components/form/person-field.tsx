@@ -23,14 +23,14 @@ interface Props {
 /** A person from the phone's contacts, from an earlier document, or a typed name. */
 export function PersonField({ person: { contactId, contactName }, error, onChange }: Props) {
   const { contacts } = useApp().services;
-  const [typing, setTyping] = useState<'by choice' | 'without contacts' | null>(null);
+  const [typing, setTyping] = useState<'by_choice' | 'no_contacts' | null>(null);
   const earlier = [...(usePeople().data ?? [])]
     .sort((a, b) => b.count - a.count)
     .map(({ name }) => name);
 
   const pick = useAction(async () => {
     const choice = await contacts.pick();
-    if (choice.outcome === 'unavailable') setTyping('without contacts');
+    if (choice.outcome === 'unavailable') setTyping('no_contacts');
     if (choice.outcome !== 'picked') return;
     setTyping(null);
     onChange({ contactId: choice.id, contactName: choice.name });
@@ -54,7 +54,7 @@ export function PersonField({ person: { contactId, contactName }, error, onChang
         <TextField
           label={t("Person's name")}
           hint={
-            typing === 'without contacts'
+            typing === 'no_contacts'
               ? t('Paperpeti cannot read your contacts, so type the name.')
               : undefined
           }
@@ -63,7 +63,7 @@ export function PersonField({ person: { contactId, contactName }, error, onChang
           value={contactName}
           error={error}
           onChangeText={(name) => {
-            setTyping(typing ?? 'by choice');
+            setTyping(typing ?? 'by_choice');
             onChange({ contactId: null, contactName: name });
           }}
           accessory={
@@ -83,7 +83,7 @@ export function PersonField({ person: { contactId, contactName }, error, onChang
             <Button
               kind="secondary"
               label={t('Type a name')}
-              onPress={() => setTyping('by choice')}
+              onPress={() => setTyping('by_choice')}
             />
           </SideBySide>
         </Field>

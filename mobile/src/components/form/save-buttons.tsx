@@ -31,7 +31,7 @@ interface Props {
   onCheck: () => boolean;
 }
 
-type Then = 'open it' | 'go to the next';
+type Then = 'open' | 'next';
 
 export function SaveButtons({ draft, form, errors, hasTyping, hasNext, onCheck }: Props) {
   const { library, scanner } = useApp();
@@ -44,7 +44,7 @@ export function SaveButtons({ draft, form, errors, hasTyping, hasNext, onCheck }
     await scanner.finishPages(draft.id);
     await library.drafts.save(draft.id, form);
     const nextId =
-      then === 'go to the next' &&
+      then === 'next' &&
       (await library.drafts.startNextNeedingDetails(draft.id, readForm(form).details));
     navigation.dispatch(
       nextId
@@ -76,16 +76,12 @@ export function SaveButtons({ draft, form, errors, hasTyping, hasNext, onCheck }
             kind="secondary"
             label={t('Save')}
             disabled={save.busy}
-            onPress={() => submit('open it')}
+            onPress={() => submit('open')}
           />
-          <Button
-            label={t('Save and next')}
-            busy={save.busy}
-            onPress={() => submit('go to the next')}
-          />
+          <Button label={t('Save and next')} busy={save.busy} onPress={() => submit('next')} />
         </SideBySide>
       ) : (
-        <Button label={t('Save')} busy={save.busy} onPress={() => submit('open it')} />
+        <Button label={t('Save')} busy={save.busy} onPress={() => submit('open')} />
       )}
     </>
   );

@@ -5,11 +5,12 @@ import { useOverlays } from '../ui/overlay-host';
 
 /** Returns a function that offers reminders, unless they are on or have been offered before. */
 export function useOfferReminders(): () => Promise<void> {
-  const { reminders, settings, toasts } = useApp();
+  const { reminders, services, settings, toasts } = useApp();
   const overlays = useOverlays();
 
   async function turnOn() {
-    const allowed = await reminders.turnOn();
+    await reminders.turnOn();
+    const allowed = await services.notifications.hasPermission();
     toasts.show(
       allowed
         ? t('Reminders are on.')

@@ -35,7 +35,7 @@ export function Calendar({ onMonthChange, ...grid }: Props) {
   const { month } = grid;
   const [zoom, setZoom] = useState<Zoom>('days');
   const step = STEPS[zoom];
-  const title = formatDay(month, zoom === 'days' ? t('MMMM yyyy') : 'yyyy');
+  const title = formatDay(month, zoom === 'days' ? 'MMMM yyyy' : 'yyyy');
 
   const years = Array.from({ length: YEARS_SHOWN }, (_, index) =>
     shiftMonths(month, 12 * (index - YEARS_BEFORE)),
@@ -88,7 +88,7 @@ export function Calendar({ onMonthChange, ...grid }: Props) {
         />
       </Row>
       {zoom === 'days' && <MonthGrid {...grid} />}
-      {zoom === 'months' && choices(months, t('MMM'), 'days')}
+      {zoom === 'months' && choices(months, 'MMM', 'days')}
       {zoom === 'years' && choices(years, 'yyyy', 'months')}
     </View>
   );
