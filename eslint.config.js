@@ -26,6 +26,8 @@ const inSource = (folder) => `./mobile/src/${folder}`;
 const forbid = (folder, others) => ({
   target: inSource(folder),
   from: others.filter((other) => other !== folder).map(inSource),
+  // Backup's records and their merge are pure rules, which stand beside the domain's.
+  except: ['./format'],
 });
 
 const zones = [
@@ -38,6 +40,7 @@ const zones = [
       [...LAYERS.flat(), ...ADAPTERS].filter((name) => !OPEN_TO_ADAPTERS.includes(name)),
     ),
   ),
+  forbid('backup/format', [...LAYERS.slice(0, -2).flat(), ...ADAPTERS]),
   { target: ['./mobile', './backend'], from: './dev' },
   { target: ['./mobile/src', './mobile/index.ts'], from: './mobile/test' },
   { target: './backend/src', from: ['./backend/test', './mobile'] },

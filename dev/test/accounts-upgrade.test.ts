@@ -62,6 +62,7 @@ test('a user of version 1.0 restores on a new phone by signing in', async (t) =>
     connectAccounts: api.connect,
     connectDrives: () => createNodeDrives({ fetch: toLocalDrive }),
   });
+  await newPhone.db.open();
 
   await newPhone.accounts.signIn(FIRST);
   const { restored } = await newPhone.restoreAll();

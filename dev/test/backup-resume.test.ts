@@ -18,7 +18,7 @@ test('on a real WebDAV drive, a 5 MB page cut at 50% resumes within five points'
   await phone.turnOnBackup();
   proxy.cutAfter(PAGE.length / 2, () => phone.network.switchTo('none'));
   await phone.backup.backUpNow();
-  const left = (await phone.figures()).pendingBytes;
+  const left = (await phone.stats()).pendingBytes;
   const sentBeforeResume = proxy.measure().bytesUp;
 
   phone.network.switchTo('wifi');

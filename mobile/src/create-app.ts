@@ -1,5 +1,4 @@
-import { createBackupEngine } from './backup/backup-engine';
-import { createRestorer } from './backup/restorer';
+import { createBackup } from './backup';
 import { createDatabase } from './db/database';
 import { createLibrary } from './documents/library';
 import { createPageSharing } from './export/page-sharing';
@@ -37,10 +36,11 @@ export function createApp(given: Services) {
   const reminders = createReminders({ db, settings, language, notifications, lifecycle, clock });
   const scanner = createScanner({ db, library, imaging, compressor, files });
   const pageSharing = createPageSharing({ db, files, temporaryFiles, compressor, imaging });
-
-  const core = { ...services, db, settings, session };
-  const backup = createBackupEngine({ ...core, accounts, premium });
-  const restorer = createRestorer({ ...core, accounts, backup, pageStore: library.pageStore });
+  const { pageStore } = library;
+  const { backup, restorer } = createBackup(
+    { db, pageStore, settings, session, accounts, premium },
+    services,
+  );
 
   /** The drive is not touched. Settings go last, since clearing them is what shows Welcome. */
   async function deleteAllLocalData(): Promise<void> {

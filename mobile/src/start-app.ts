@@ -64,7 +64,6 @@ export function startApp(app: App): Unsubscribe {
     app.reminders.start((error) =>
       report(error, t('Your reminders could not be updated. Paperpeti will try again.')),
     ),
-    app.restorer.start(),
     app.backup.start(),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -18,6 +18,9 @@ export async function backup({ tap, type, see, picture, command }: Walker) {
   await tap(/^Back up to my drive/, 'switch');
   await tap(/^Buy/);
   await signIn();
+  await see('Back up to this drive?');
+  await picture('consent');
+  await tap('Back up');
   await see('Waiting for Wi-Fi');
   await picture('waiting-for-wifi');
 

@@ -11,8 +11,15 @@ export interface Database {
   /** Not needed before the other calls. It lets the app find out early that the file will not open. */
   open(): Promise<void>;
   read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
-  /** One transaction. `work` must use the `sql` that it is given: a nested call would wait for ever. */
-  write<Result>(topic: Topic, work: (sql: Sql) => Promise<Result>): Promise<Result>;
+  /**
+   * One transaction. `work` must use the `sql` that it is given: a nested call would wait for ever.
+   * A quiet write tells no listener, and leaves it to its caller to announce many as one.
+   */
+  write<Result>(
+    topic: Topic,
+    work: (sql: Sql) => Promise<Result>,
+    options?: { quiet: boolean },
+  ): Promise<Result>;
   /** Tells the listeners, as a write under this topic does. */
   announce(topic: Topic): void;
   onWrite(listener: (topic: Topic) => void): Unsubscribe;
@@ -64,9 +71,9 @@ export function createDatabase(
     announce,
     open: () => read(async () => undefined),
     read,
-    async write(topic, work) {
+    async write(topic, work, options) {
       const result = await read((sql) => inTransaction(sql, () => work(sql)));
-      announce(topic);
+      if (!options?.quiet) announce(topic);
       return result;
     },
     onWrite(listener) {

@@ -1,7 +1,9 @@
+import { DELETED } from '@/backup/format/fields';
 import type { DocumentSummary } from '@/domain/document';
 import type { Sql } from '@/services/sql';
+import { reconcile } from './backup/comparison';
+import { discardPagesOf } from './backup/uploads';
 import { editDocuments } from './document-edits';
-import { recordRemovedPages, renewPageIds } from './pages';
 import { ROWS_PER_FETCH, SUMMARY_COLUMNS } from './search';
 import { refreshSearchText } from './search-text';
 import { JSON_LIST, selectNumber, selectValues } from './select';
@@ -13,19 +15,12 @@ export interface DeletedSummary extends DocumentSummary {
 
 export async function markDeleted(sql: Sql, ids: string[], now: number): Promise<void> {
   await editDocuments(sql, ids, now, { deletedAt: now });
-  await recordRemovedPages(sql, ids);
+  await discardPagesOf(sql, ids);
   await refreshSearchText(sql, ids);
 }
 
-export async function markRecovered(
-  sql: Sql,
-  ids: string[],
-  now: number,
-  randomId: () => string,
-): Promise<void> {
+export async function markRecovered(sql: Sql, ids: string[], now: number): Promise<void> {
   await editDocuments(sql, ids, now, { deletedAt: null });
-  // A phone may be deleting the old pages from the drive at this moment.
-  await renewPageIds(sql, ids, randomId);
   await refreshSearchText(sql, ids);
 }
 
@@ -33,11 +28,13 @@ export async function markRecovered(
 export async function eraseDocuments(sql: Sql, ids: string[]): Promise<void> {
   const list = [JSON.stringify(ids)];
   await sql.run(
-    `INSERT OR REPLACE INTO erased_documents (id, updated_at) SELECT id, updated_at FROM documents WHERE id IN ${JSON_LIST}`,
+    `INSERT OR REPLACE INTO erased_documents (id, updated_at)
+     SELECT id, coalesce(field_times ->> '${DELETED}', updated_at) FROM documents WHERE id IN ${JSON_LIST}`,
     list,
   );
   await sql.run(`DELETE FROM documents WHERE id IN ${JSON_LIST}`, list);
   await deleteUnusedTags(sql);
+  await reconcile(sql, ids);
 }
 
 /** Those of `ids` that are in Recently deleted. */

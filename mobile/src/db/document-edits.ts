@@ -1,5 +1,8 @@
+import { DELETED, fieldKey, pageKey, SAVED, tagKey } from '@/backup/format/fields';
 import type { Area, DocumentRecord } from '@/domain/document';
+import type { DocumentType } from '@/domain/document-types';
 import type { Sql } from '@/services/sql';
+import { markChanged } from './backup/states';
 import { COLUMNS } from './documents';
 import { refreshSearchText } from './search-text';
 import { JSON_LIST, selectValues } from './select';
@@ -11,21 +14,34 @@ type Changes = Partial<
   >
 >;
 
-/** Changes many documents as a user's edit: each gets a later time, and needs backing up again. */
+function keyOf(type: DocumentType, [field, value]: [string, unknown]): string {
+  if (field === 'deletedAt') return value === null ? SAVED : DELETED;
+  return fieldKey(type, field);
+}
+
+/** Changes these fields of many documents as a user's edit, which another phone's edit of others leaves alone. */
 export async function editDocuments(
   sql: Sql,
   ids: string[],
   now: number,
-  changes: Changes = {},
+  changes: Changes,
 ): Promise<void> {
-  const assignments = Object.keys(changes).map(
-    (field) => `${COLUMNS[field as keyof Changes]} = ?, `,
+  const list = JSON.stringify(ids);
+  const assignments = Object.keys(changes).map((field) => `${COLUMNS[field as keyof Changes]} = ?`);
+  await sql.run(`UPDATE documents SET ${assignments.join(', ')} WHERE id IN ${JSON_LIST}`, [
+    ...Object.values(changes),
+    list,
+  ]);
+
+  const types = await selectValues<DocumentType>(
+    sql,
+    `SELECT DISTINCT type AS value FROM documents WHERE id IN ${JSON_LIST}`,
+    [list],
   );
-  await sql.run(
-    `UPDATE documents SET ${assignments.join('')} updated_at = max(?, updated_at + 1), backup_state = 'local'
-     WHERE id IN ${JSON_LIST}`,
-    [...Object.values(changes), now, JSON.stringify(ids)],
+  const keys = types.flatMap((type) =>
+    Object.entries(changes).map((change) => keyOf(type, change)),
   );
+  await markChanged(sql, ids, keys, now);
 }
 
 export async function moveDocuments(
@@ -38,15 +54,15 @@ export async function moveDocuments(
   await refreshSearchText(sql, ids);
 }
 
-/** Passes over documents in Recently deleted: the time of their deletion must stand. */
-export async function markRetagged(sql: Sql, ids: string[], now: number): Promise<void> {
-  const live = await selectValues(
-    sql,
-    `SELECT id AS value FROM documents WHERE id IN ${JSON_LIST} AND deleted_at IS NULL`,
-    [JSON.stringify(ids)],
-  );
-  await editDocuments(sql, live, now);
-  await refreshSearchText(sql, live);
+/** Call it with the names of the tags that were put on these documents or taken off them. */
+export async function markRetagged(
+  sql: Sql,
+  ids: string[],
+  tags: string[],
+  now: number,
+): Promise<void> {
+  await markChanged(sql, ids, tags.map(tagKey), now);
+  await refreshSearchText(sql, ids);
 }
 
 export function markSettled(sql: Sql, id: string, settled: boolean, now: number): Promise<void> {
@@ -60,5 +76,5 @@ export async function setCovers(
   now: number,
 ): Promise<void> {
   await sql.run('UPDATE pages SET covers = ? WHERE id = ?', [JSON.stringify(covers), pageId]);
-  await editDocuments(sql, [documentId], now);
+  await markChanged(sql, [documentId], [pageKey(pageId, 'covers')], now);
 }

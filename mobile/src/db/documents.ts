@@ -1,5 +1,9 @@
+import { changedKeys, pageKey, SAVED, toFields } from '@/backup/format/fields';
+import { entryOf } from '@/backup/format/records';
 import type { DocumentRecord } from '@/domain/document';
 import type { Sql } from '@/services/sql';
+import { markChanged } from './backup/states';
+import { unconfirmPagesOf } from './backup/uploads';
 import { PAGES_AS_JSON, writePages } from './pages';
 import { refreshSearchText } from './search-text';
 import { selectValues } from './select';
@@ -40,9 +44,10 @@ const SELECT_RECORDS = `
     'tags', json(${TAGS_AS_JSON}), 'pages', json(${PAGES_AS_JSON})) AS value
   FROM json_each(?) AS wanted CROSS JOIN documents ON documents.id = wanted.value`;
 
+const SET_ONCE = [COLUMNS.id, COLUMNS.backupState];
 const UPSERT = `
   INSERT INTO documents (${COLUMN_NAMES.join(', ')}) VALUES (${COLUMN_NAMES.map(() => '?').join(', ')})
-  ON CONFLICT (id) DO UPDATE SET ${COLUMN_NAMES.filter((column) => column !== 'id')
+  ON CONFLICT (id) DO UPDATE SET ${COLUMN_NAMES.filter((column) => !SET_ONCE.includes(column))
     .map((column) => `${column} = excluded.${column}`)
     .join(', ')}`;
 
@@ -57,8 +62,8 @@ export async function readDocument(sql: Sql, id: string): Promise<DocumentRecord
   return record ?? null;
 }
 
-/** Stores the record exactly as given, new or not. A page that stays keeps its upload progress. */
-export async function writeDocument(
+/** Stores the record as given, without counting that as an edit. A page that stays keeps its upload progress. */
+export async function storeDocument(
   sql: Sql,
   record: DocumentRecord,
   randomId: () => string,
@@ -70,4 +75,32 @@ export async function writeDocument(
   await writePages(sql, record.id, record.pages);
   await replaceTags(sql, record.id, record.tags, { now: record.updatedAt, randomId });
   await refreshSearchText(sql, [record.id]);
+}
+
+/** Positions that a merge left apart from the order on screen. A new order must replace them all. */
+function listCarriedPositions(sql: Sql, id: string): Promise<string[]> {
+  return selectValues(
+    sql,
+    'SELECT key AS value FROM documents, json_each(carried_fields) WHERE documents.id = ? AND key LIKE ?',
+    [id, pageKey('%', 'position')],
+  );
+}
+
+/** Stores what the user has saved. Only the fields that differ from the stored ones count as changed. */
+export async function writeDocument(
+  sql: Sql,
+  record: DocumentRecord,
+  randomId: () => string,
+): Promise<void> {
+  const { id } = record;
+  const previous = await readDocument(sql, id);
+  if (!previous) return storeDocument(sql, record, randomId);
+
+  const keys = changedKeys(toFields(entryOf(previous)), toFields(entryOf(record)));
+  const orderOf = ({ pages }: DocumentRecord) => pages.map((page) => page.id).join();
+  if (orderOf(previous) !== orderOf(record)) keys.push(...(await listCarriedPositions(sql, id)));
+
+  await storeDocument(sql, { ...record, updatedAt: previous.updatedAt }, randomId);
+  await markChanged(sql, [id], [SAVED, ...keys], record.updatedAt);
+  await unconfirmPagesOf(sql, id);
 }

@@ -30,7 +30,8 @@ export async function findFolderNamed(sql: Sql, name: string): Promise<Folder | 
 export async function liveFolderId(sql: Sql, id: string | null): Promise<string | null> {
   const [liveId] = await selectValues(
     sql,
-    'SELECT id AS value FROM folders WHERE id = ? AND deleted_at IS NULL',
+    `SELECT id AS value FROM folders
+     WHERE id = coalesce((SELECT into_id FROM joined_folders WHERE id = ?1), ?1) AND deleted_at IS NULL`,
     [id],
   );
   return liveId ?? null;
@@ -43,24 +44,44 @@ export async function insertFolder(sql: Sql, { id, name }: Folder, now: number):
   );
 }
 
+/** The user sees folders that a merge has joined as one, so renaming or deleting it does the same to each. */
+async function copyToJoinedFolders(sql: Sql, id: string): Promise<void> {
+  await sql.run(
+    `UPDATE joined_folders SET name = folders.name, updated_at = max(folders.updated_at, joined_folders.updated_at + 1)
+     FROM folders WHERE folders.id = ?1 AND into_id = ?1`,
+    [id],
+  );
+}
+
+/**
+ * Shows a folder's documents in another. Their records go on naming the first, so this is no edit,
+ * and cannot undo a move that another phone has made.
+ */
+export async function refile(sql: Sql, fromId: string, toId: string | null): Promise<void> {
+  await sql.run(
+    `UPDATE documents SET folder_id = ?,
+       carried_fields = json_insert(coalesce(carried_fields, '{}'), '$.folderId', folder_id)
+     WHERE folder_id = ?`,
+    [toId, fromId],
+  );
+}
+
 export async function updateFolderName(sql: Sql, { id, name }: Folder, now: number): Promise<void> {
   await sql.run(
     'UPDATE folders SET name = ?, caseless_name = ?, updated_at = max(?, updated_at + 1) WHERE id = ? AND deleted_at IS NULL',
     [name, caseless(name), now, id],
   );
+  await copyToJoinedFolders(sql, id);
 }
 
-/** Documents in Recently deleted leave the folder quietly: the time of their deletion must stand. */
 export async function markFolderDeleted(sql: Sql, id: string, now: number): Promise<void> {
-  await sql.run(
-    'UPDATE documents SET folder_id = NULL WHERE folder_id = ? AND deleted_at IS NOT NULL',
-    [id],
-  );
+  await refile(sql, id, null);
   await sql.run(
     `UPDATE folders SET name = NULL, caseless_name = NULL, deleted_at = ?, updated_at = max(?, updated_at + 1)
      WHERE id = ?`,
     [now, now, id],
   );
+  await copyToJoinedFolders(sql, id);
 }
 
 export function listDocumentsIn(sql: Sql, folderId: string): Promise<string[]> {

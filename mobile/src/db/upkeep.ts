@@ -10,9 +10,9 @@ interface LibraryStats {
 
 const COUNT_LIVE = 'SELECT count(*) AS value FROM documents WHERE deleted_at IS NULL';
 
-/** Documents whose latest version is on this phone and nowhere else. */
+/** Documents whose latest version this phone has never seen on a drive or in a saved file. */
 export function countOnlyOnPhone(sql: Sql): Promise<number> {
-  return selectNumber(sql, `${COUNT_LIVE} AND backup_state <> 'backed_up'`);
+  return selectNumber(sql, `${COUNT_LIVE} AND copied_version IS NOT updated_at`);
 }
 
 export async function readLibraryStats(sql: Sql): Promise<LibraryStats> {

@@ -19,6 +19,7 @@ import { createSharing } from './sharing';
 import { createImaging, loadSkia } from './skia';
 import { openSqlConnection } from './sql-connection';
 import { createTemporaryFiles } from './temporary-files';
+import { createWakeLock } from './wake-lock';
 
 export { defineBackgroundBackup } from './background-backup';
 
@@ -36,6 +37,7 @@ export function createDeviceServices() {
     localization: createLocalization(),
     network: createNetwork(),
     backgroundSchedule: createBackgroundSchedule(),
+    wakeLock: createWakeLock(),
     camera: createCamera(),
     gallery: createGallery(),
     compressor: createImageCompressor(loadSkia),

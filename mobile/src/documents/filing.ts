@@ -43,8 +43,9 @@ export function createFiling({ db, clock, crypto }: LibraryDependencies) {
 
     deleteFolder: (id: string) =>
       db.write('library', async (sql) => {
-        await moveDocuments(sql, await listDocumentsIn(sql, id), null, clock.now());
+        const documentIds = await listDocumentsIn(sql, id);
         await markFolderDeleted(sql, id, clock.now());
+        await refreshSearchText(sql, documentIds);
       }),
 
     /** Returns a function that puts each document back where it was. */

@@ -26,7 +26,8 @@ export function createTagging({ db, clock, crypto }: LibraryDependencies) {
   async function retag(sql: Sql, ids: string[], { add, remove }: TagChanges): Promise<void> {
     const now = clock.now();
     const lostTags = await detachTags(sql, ids, remove);
-    await attachTags(sql, ids, parseOrThrow(tagListSchema, add), {
+    const added = parseOrThrow(tagListSchema, add);
+    await attachTags(sql, ids, added, {
       now,
       randomId: () => crypto.randomId(),
     });
@@ -35,7 +36,7 @@ export function createTagging({ db, clock, crypto }: LibraryDependencies) {
     if (overfull > 0) {
       throw new UserError('too_many_tags', { documents: overfull });
     }
-    await markRetagged(sql, add.length > 0 ? ids : lostTags, now);
+    await markRetagged(sql, add.length > 0 ? ids : lostTags, [...added, ...remove], now);
   }
 
   /** The changes that would take these back, which differ from one document to the next. */

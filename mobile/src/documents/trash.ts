@@ -26,7 +26,7 @@ export function daysLeftToRecover(deletedAt: number, now: number): number {
 }
 
 /** Recently deleted: where a document waits before it is erased for good. */
-export function createTrash({ db, clock, crypto, pageStore }: LibraryDependencies) {
+export function createTrash({ db, clock, pageStore }: LibraryDependencies) {
   async function erase(ids: string[]): Promise<void> {
     if (ids.length === 0) return;
     const fileNames = await db.write('library', async (sql) => {
@@ -44,7 +44,7 @@ export function createTrash({ db, clock, crypto, pageStore }: LibraryDependencie
 
   const recover = (ids: string[]) =>
     db.write('library', async (sql) =>
-      markRecovered(sql, await findDeleted(sql, ids), clock.now(), () => crypto.randomId()),
+      markRecovered(sql, await findDeleted(sql, ids), clock.now()),
     );
 
   return {
@@ -57,8 +57,10 @@ export function createTrash({ db, clock, crypto, pageStore }: LibraryDependencie
     async eraseExpired(): Promise<void> {
       const now = clock.now();
       // A clock set to the wrong year must not erase anything, so such a wait starts again.
-      await db.write('backup', (sql) =>
-        correctDeletionTimes(sql, { from: now - LONGEST_BELIEVABLE_WAIT, to: now }, now),
+      await db.write(
+        'library',
+        (sql) => correctDeletionTimes(sql, { from: now - LONGEST_BELIEVABLE_WAIT, to: now }, now),
+        { quiet: true },
       );
       await erase(await deletedBy(now - KEPT_FOR));
     },

@@ -1,32 +1,115 @@
-/** What only the user can put right: free space, link the drive (again), or sign in. */
-export type PauseReason = 'full' | 'revoked' | 'not_linked' | 'expired';
+import { millisecondsInDay } from 'date-fns/constants';
+import { type ErrorCode, toUserError } from './errors/user-error';
 
-/** Why a backup or a restore stopped short. All but `paused` are tried again without being asked. */
-export type Setback =
-  | { phase: 'offline'; message: string }
-  | { phase: 'paused'; reason: PauseReason; message: string }
-  | { phase: 'error'; message: string };
+/** What only the user can do for the drive: free space, link it (again), or sign in. */
+export type Fix = 'free_space' | 'link_again' | 'link' | 'sign_in';
+
+export const FIXES: Partial<Record<ErrorCode, Fix>> = {
+  full: 'free_space',
+  refused: 'free_space',
+  revoked: 'link_again',
+  read_only: 'link_again',
+  forbidden: 'link_again',
+  invalid_link: 'link_again',
+  link_unreadable: 'link_again',
+  not_linked: 'link',
+  expired: 'sign_in',
+};
+
+/** Why a backup or a restore stopped short. One that is `paused` has a fix. */
+export interface Failure {
+  phase: 'offline' | 'paused' | 'error';
+  code: ErrorCode;
+  values?: unknown;
+}
+
+export function failureOf(error: unknown): Failure {
+  const { code, values } = toUserError(error);
+  if (code === 'offline') return { phase: 'offline', code };
+  return { phase: FIXES[code] ? 'paused' : 'error', code, values };
+}
 
 export type BackupStatus =
   | { phase: 'off' }
-  /** No run is needed. Documents that failed still wait for Retry. */
+  /** No sync is needed. Documents that failed still wait for Retry. */
   | { phase: 'idle' }
-  /** The total is 0 until it is known, and when there is no page to send. */
-  | { phase: 'running'; bytesDone: number; bytesTotal: number }
+  /** The total is 0 until it is known, and when there is no page to send or receive. */
+  | { phase: 'running' | 'receiving'; bytesDone: number; bytesTotal: number }
   | { phase: 'checking'; pagesDone: number; pagesTotal: number }
   | { phase: 'waiting_for_wifi' }
   | { phase: 'lapsed' }
-  | Setback;
+  | Failure;
+
+export interface BackupStats {
+  /** Documents that are queued or uploading. */
+  pending: number;
+  /** What is left to send of their pages. */
+  pendingBytes: number;
+  failed: number;
+  /** Documents of which the drive has something that this phone lacks. */
+  incoming: number;
+  /** Whether those arrive by themselves, or wait for Merge. */
+  isAccepted: boolean;
+  /** Pages that neither this phone nor the drive holds. */
+  lostPages: number;
+  /** When the pending document that has waited longest was queued. */
+  waitingSince: number | null;
+}
+
+export interface FailedDocument {
+  id: string;
+  name: string;
+  code: ErrorCode;
+}
+
+/** Something about backup that the user should act on. */
+export type BackupAlert =
+  | { cause: 'paused'; failure: Failure }
+  | { cause: 'lapsed' }
+  | { cause: 'failed' | 'unmerged' | 'lost_pages'; count: number }
+  | { cause: 'waiting'; days: number };
+
+const DAYS_BEFORE_WARNING = 3;
+
+/** The most pressing first. */
+export function findBackupAlerts(status: BackupStatus, stats: BackupStats, now: number) {
+  const alerts: BackupAlert[] = [];
+  if (status.phase === 'off') return alerts;
+  const days = Math.floor((now - (stats.waitingSince ?? now)) / millisecondsInDay);
+
+  if (status.phase === 'paused') alerts.push({ cause: 'paused', failure: status });
+  if (status.phase === 'lapsed') alerts.push({ cause: 'lapsed' });
+  if (stats.failed > 0) alerts.push({ cause: 'failed', count: stats.failed });
+  if (days >= DAYS_BEFORE_WARNING && status.phase !== 'running')
+    alerts.push({ cause: 'waiting', days });
+  if (stats.incoming > 0 && !stats.isAccepted)
+    alerts.push({ cause: 'unmerged', count: stats.incoming });
+  if (stats.lostPages > 0) alerts.push({ cause: 'lost_pages', count: stats.lostPages });
+  return alerts;
+}
+
+/** What the user is told before agreeing to back up to a drive. */
+export interface DrivePreview {
+  /** Stands for this account and this drive together. */
+  targetId: string;
+  email: string;
+  host: string;
+  username: string;
+  documents: number;
+}
 
 export interface CheckResult {
   pagesChecked: number;
   /** Were gone from the drive or damaged there, and are back on it. */
   pagesResent: number;
-  /** Their upload failed, or this phone has no image to send. */
+  /** Gone or damaged, and this phone could not send them. */
   pagesMissing: number;
   /** The drive would not serve them, which says nothing about the pages. */
   pagesUnchecked: number;
 }
+
+export type CheckOutcome =
+  { phase: 'none' | 'checking' } | { phase: 'done'; result: CheckResult } | Failure;
 
 export interface RestorePreview {
   documents: number;
@@ -45,7 +128,19 @@ export interface RestoreProgress {
   documentsTotal: number;
   bytesDone: number;
   bytesTotal: number;
+  /** Documents that were added or brought up to date. */
+  restored: number;
+  movedToRecentlyDeleted: number;
 }
+
+export const NO_PROGRESS: RestoreProgress = {
+  documentsDone: 0,
+  documentsTotal: 0,
+  bytesDone: 0,
+  bytesTotal: 0,
+  restored: 0,
+  movedToRecentlyDeleted: 0,
+};
 
 export interface IncompleteDocument {
   id: string;
@@ -54,23 +149,27 @@ export interface IncompleteDocument {
   missingPages: number[];
 }
 
-export interface RestoreResult {
-  /** Documents that were added or brought up to date. */
-  restored: number;
-  movedToRecentlyDeleted: number;
+export interface RestoreResult extends Pick<
+  RestoreProgress,
+  'restored' | 'movedToRecentlyDeleted'
+> {
   incomplete: IncompleteDocument[];
+  /** In the backup, but deleted on this phone since. */
+  leftOut: { id: string; name: string }[];
   /** Manifests that could not be read. Documents that only they list have not come back. */
   unreadableFiles: number;
 }
 
+export const isWhole = (result: RestoreResult) =>
+  result.incomplete.length + result.unreadableFiles === 0;
+
 export type RestoreState =
   | { phase: 'idle' }
-  | { phase: 'looking' }
-  | { phase: 'look_failed'; setback: Setback }
+  | { phase: 'previewing' }
+  | { phase: 'preview_failed'; failure: Failure }
   | { phase: 'no_backup' }
   | { phase: 'found'; preview: RestorePreview }
-  | { phase: 'restoring'; progress: RestoreProgress }
-  /** By the user. */
-  | { phase: 'paused'; progress: RestoreProgress }
-  | { phase: 'interrupted'; progress: RestoreProgress; setback: Setback }
+  /** Only the user pauses a restore. */
+  | { phase: 'restoring' | 'paused'; progress: RestoreProgress }
+  | { phase: 'interrupted'; progress: RestoreProgress; failure: Failure }
   | { phase: 'done'; result: RestoreResult };

@@ -3,19 +3,25 @@ export const PAGES_FOLDER = 'pages/';
 export const MANIFESTS_FOLDER = 'manifests/';
 
 const UUID = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
-const PAGE_FILE_ID = new RegExp(`^${PAGES_FOLDER}(${UUID})-(${UUID})$`);
+const PAGE_FILE_ID = new RegExp(`^(${PAGES_FOLDER}(${UUID})-${UUID})(/[0-9a-f-]+\\.jpg)?$`);
 const MANIFEST_FILE_ID = new RegExp(`^${MANIFESTS_FOLDER}\\d{8}T\\d{9}Z-([0-9a-f]{64})\\.json$`);
-const SESSION_URL = /^(.+)\/\?size=(\d+)$/;
 
-/** Has no random part, so sending a page again changes no record. */
-export function pageFileId(documentId: string, pageId: string): string {
-  return `${PAGES_FOLDER}${documentId}-${pageId}`;
+/** Each upload has a folder of its own, so deleting an old copy can never hit a new one. */
+export function pageFileId(documentId: string, uploadId: string): string {
+  return `${PAGES_FOLDER}${documentId}-${uploadId}`;
 }
 
-/** Null for anything that is not a page's file id. */
+/** A page's file id is its folder, or the one file in it if it went up whole. Null for any other path. */
 export function parsePageFileId(fileId: string) {
-  const [, documentId, pageId] = PAGE_FILE_ID.exec(fileId) ?? [];
-  return documentId && pageId ? { documentId, pageId } : null;
+  const [, folder, documentId, file] = PAGE_FILE_ID.exec(fileId) ?? [];
+  return folder && documentId ? { folder: `${folder}/`, documentId, isWhole: Boolean(file) } : null;
+}
+
+/** Refuses any other path, so that no id can reach outside a page's own folder. */
+export function pageFolder(fileId: string): string {
+  const parsed = parsePageFileId(fileId);
+  if (!parsed) throw new Error(`Not the file id of a page: ${fileId}`);
+  return parsed.folder;
 }
 
 export function manifestFileId(time: number, sha256: string): string {
@@ -27,21 +33,4 @@ export function manifestFileId(time: number, sha256: string): string {
 export function parseManifestFileId(fileId: string) {
   const [, sha256] = MANIFEST_FILE_ID.exec(fileId) ?? [];
   return sha256 ? { sha256 } : null;
-}
-
-/** Refuses any other path, so that no id can reach outside a page's own folder. */
-export function pageFolder(fileId: string): string {
-  if (!parsePageFileId(fileId)) throw new Error(`Not the file id of a page: ${fileId}`);
-  return `${fileId}/`;
-}
-
-/** What `startUpload` resolves to. It is relative, so a stored one never names an earlier drive. */
-export function sessionUrlOf(fileId: string, size: number): string {
-  return `${pageFolder(fileId)}?size=${size}`;
-}
-
-export function parseSessionUrl(sessionUrl: string) {
-  const [, fileId, size] = SESSION_URL.exec(sessionUrl) ?? [];
-  if (!fileId || !size) throw new Error(`Not a session URL: ${sessionUrl}`);
-  return { folder: pageFolder(fileId), size: Number(size) };
 }

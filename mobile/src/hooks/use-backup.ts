@@ -1,37 +1,42 @@
 import { useStore } from 'zustand';
-import { type BackupFigures, hasLostToAnotherPhone, readBackupFigures } from '@/db/backup/figures';
-import {
-  describeBackup,
-  describeDocumentBackup,
-  findBackupTrouble,
-} from '@/domain/describe-backup';
+import { listFailedDocuments, readBackupStats, readFailureCode } from '@/db/backup/queue';
+import { findBackupAlerts } from '@/domain/backup-status';
+import { describeBackup, describeDocumentBackup } from '@/domain/backup-text';
 import type { DocumentRecord } from '@/domain/document';
 import { useAction } from './use-action';
 import { useApp } from './use-app';
 import { useRead } from './use-database';
 import { useNow } from './use-today';
 
-const NO_FIGURES: BackupFigures = {
-  pending: 0,
-  pendingBytes: 0,
-  failed: 0,
-  changedElsewhere: 0,
-  waitingSince: null,
-};
+const FAILED_DOCUMENTS_SHOWN = 20;
 
+/** Null until it has been read, so that nothing is claimed before then. */
 export function useBackupOverview() {
   const status = useStore(useApp().backup.status);
-  const figures = useRead(['backup', 'figures'], readBackupFigures).data ?? NO_FIGURES;
-  const trouble = findBackupTrouble(status, figures, useNow());
-  return { status, figures, trouble, ...describeBackup(status, figures) };
+  const stats = useRead(['backup', 'stats'], readBackupStats).data;
+  const now = useNow();
+  if (!stats) return null;
+  return {
+    status,
+    stats,
+    alerts: findBackupAlerts(status, stats, now),
+    ...describeBackup(status, stats),
+  };
+}
+
+export function useFailedDocuments() {
+  return (
+    useRead(['backup', 'failed'], (sql) => listFailedDocuments(sql, FAILED_DOCUMENTS_SHOWN)).data ??
+    []
+  );
+}
+
+export function useBackupFailureCode(id: string) {
+  return useRead(['backup', 'failure', id], (sql) => readFailureCode(sql, id)).data;
 }
 
 export function useDocumentBackupStatus(record: DocumentRecord): string {
   return useStore(useApp().backup.status, (status) => describeDocumentBackup(record, status));
-}
-
-export function useHasLostToAnotherPhone(id: string): boolean {
-  return useRead(['backup', 'lost', id], (sql) => hasLostToAnotherPhone(sql, id)).data ?? false;
 }
 
 /** What pulling Home down does. A backup can take an hour, so toasts report on it, not a spinner. */
@@ -42,6 +47,6 @@ export function useBackUpOnPull(): () => void {
       return toasts.show('Backup is off. You can turn it on in Settings.');
     toasts.show('Backing up');
     await backup.backUpNow();
-    toasts.show(describeBackup(backup.status.getState(), await db.read(readBackupFigures)).title);
+    toasts.show(describeBackup(backup.status.getState(), await db.read(readBackupStats)).title);
   }).run;
 }

@@ -1,28 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
 import { SignInRow } from '@/components/account/sign-in-row';
 import { BackupStatusCard } from '@/components/backup/backup-status-card';
 import { CheckBackupRow } from '@/components/backup/check-backup-row';
-import { TroubleBanner } from '@/components/backup/trouble-banner';
+import { AlertBanner, StoppedByChangeBanner } from '@/components/backup/banners';
+import { ConsentDialog } from '@/components/backup/consent-dialog';
 import { ErrorBanner } from '@/components/ui/banner';
-import { SwitchRow } from '@/components/ui/menu-row';
+import { MenuRow, SwitchRow } from '@/components/ui/menu-row';
+import { useOverlays } from '@/components/ui/overlay-host';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
+import { messageFor } from '@/domain/errors/user-error';
 import { useSetting } from '@/hooks/use-app';
-import { useBackupOverview } from '@/hooks/use-backup';
+import { useBackupOverview, useFailedDocuments } from '@/hooks/use-backup';
 import { useBackupSwitch } from '@/hooks/use-backup-switch';
 import { useChangeSettings } from '@/hooks/use-change-settings';
 
 export function BackupScreen() {
-  const { trouble } = useBackupOverview();
+  const navigation = useNavigation();
+  const overlays = useOverlays();
+  const alerts = useBackupOverview()?.alerts ?? [];
+  const failed = useFailedDocuments();
   const enabled = useSetting('backupEnabled');
   const wifiOnly = useSetting('wifiOnly');
-  const backupSwitch = useBackupSwitch();
+  const backupSwitch = useBackupSwitch((drive) => overlays.show(<ConsentDialog drive={drive} />));
   const changeSettings = useChangeSettings();
 
   return (
     <PushedScreen title="Backup">
       <ScrollBody>
-        {trouble && trouble.cause !== 'waiting' && <TroubleBanner trouble={trouble} />}
+        <StoppedByChangeBanner />
+        {alerts.map((alert) => (
+          <AlertBanner key={alert.cause} alert={alert} />
+        ))}
         <BackupStatusCard />
+        {failed.map(({ id, name, code }) => (
+          <MenuRow
+            key={id}
+            icon="alert-circle-outline"
+            label={name}
+            hint={messageFor(code)}
+            onPress={() => navigation.navigate('DocumentDetail', { id })}
+          />
+        ))}
         <SwitchRow
           icon="cloud-upload-outline"
           label="Back up to my drive"

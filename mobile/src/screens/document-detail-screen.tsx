@@ -1,6 +1,6 @@
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { DocumentBackupBanner } from '@/components/backup/document-backup-banner';
+import { DocumentBackupBanner } from '@/components/backup/banners';
 import { AddAnotherButton } from '@/components/capture/add-another-button';
 import { DeadlineRow, OverdueBanner } from '@/components/detail/deadline-row';
 import { DetailActions } from '@/components/detail/detail-actions';

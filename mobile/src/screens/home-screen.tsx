@@ -1,6 +1,6 @@
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { RefreshControl } from 'react-native';
-import { HomeBackupBanner } from '@/components/backup/home-backup-banner';
+import { HomeBackupBanner } from '@/components/backup/banners';
 import { DocumentList } from '@/components/document/document-list';
 import { CapturePrompt } from '@/components/folders/capture-prompt';
 import { FolderChips } from '@/components/folders/folder-chips';

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { SignInRow } from '@/components/account/sign-in-row';
 import { RestoreOffer } from '@/components/restore/restore-offer';
 import { RestoreOutcome } from '@/components/restore/restore-outcome';
 import { RestoreProgressCard } from '@/components/restore/restore-progress-card';
-import { SetbackBanner } from '@/components/restore/setback-banner';
+import { FailureBanner } from '@/components/backup/banners';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Spinner } from '@/components/ui/loaded';
@@ -22,8 +23,10 @@ export function RestoreScreen() {
 
   useOnFocus(() => {
     const hasResultToShow = restorer.state.getState().phase === 'done';
-    if (session.getState().status === 'signed_in' && !hasResultToShow) void restorer.look();
+    if (session.getState().status === 'signed_in' && !hasResultToShow) void restorer.preview();
   });
+
+  useEffect(() => restorer.clearResult, [restorer]);
 
   return (
     <PushedScreen title="Restore">
@@ -50,7 +53,7 @@ function RestoreStep() {
   const { restorer, settings } = useApp();
   const navigation = useNavigation();
   const state = useStore(restorer.state);
-  const lookAgain = () => void restorer.look();
+  const lookAgain = () => void restorer.preview();
   const leave = () => navigation.goBack();
 
   const begin = useAction(async () => {
@@ -62,14 +65,14 @@ function RestoreStep() {
   switch (state.phase) {
     case 'idle':
       return <Button label="Look for a backup" onPress={lookAgain} />;
-    case 'looking':
+    case 'previewing':
       return (
         <EmptyState icon="cloud-outline" message="Looking for your backup">
           <Spinner />
         </EmptyState>
       );
-    case 'look_failed':
-      return <SetbackBanner setback={state.setback} onRetry={lookAgain} />;
+    case 'preview_failed':
+      return <FailureBanner failure={state.failure} onRetry={lookAgain} />;
     case 'no_backup':
       return (
         <EmptyState icon="cloud-outline" message="No backup found for this account">
@@ -91,7 +94,7 @@ function RestoreStep() {
       return (
         <>
           {state.phase === 'interrupted' && (
-            <SetbackBanner setback={state.setback} onRetry={begin.run} />
+            <FailureBanner failure={state.failure} onRetry={begin.run} />
           )}
           <RestoreProgressCard phase={state.phase} progress={state.progress} onStopped={leave} />
         </>
@@ -99,7 +102,10 @@ function RestoreStep() {
     case 'done':
       return (
         <>
-          <RestoreOutcome result={state.result} />
+          <RestoreOutcome
+            result={state.result}
+            onBringBack={() => void restorer.bringBack(state.result.leftOut.map(({ id }) => id))}
+          />
           <Button label="Done" onPress={finish.run} />
         </>
       );

@@ -3,6 +3,8 @@ import type { DriveLink } from './accounts';
 export interface DriveIdentity {
   /** Changes with the address or the user name, but not with the password. */
   id: string;
+  host: string;
+  username: string;
 }
 
 export interface ManifestFile {
@@ -39,14 +41,17 @@ export interface CloudDrive {
   startUpload(name: string, size: number): Promise<string>;
   /** How many bytes the drive holds with no gap. Null when the upload must be started again. */
   queryOffset(sessionUrl: string): Promise<number | null>;
-  /** Rejects with `missing` when the upload must be started again. */
-  putChunk(sessionUrl: string, offset: number, bytes: Uint8Array): Promise<void>;
+  /**
+   * Resolves to the file id that the page is best read by once it is whole. Rejects with `missing`
+   * when the upload must be started again.
+   */
+  putChunk(sessionUrl: string, offset: number, bytes: Uint8Array): Promise<string>;
+  /** Whether the drive lists every byte of a page. */
+  hasPage(fileId: string, size: number): Promise<boolean>;
   /** Resolves once every byte was handed over. Checking their hash is the caller's job. */
   download(fileId: string, download: Download): Promise<void>;
   /** Does nothing when there is no such page or manifest. */
   delete(fileId: string): Promise<void>;
-  /** The file id of every page that was started, whole or not. */
-  listPages(): Promise<string[]>;
 }
 
 export interface Drives {

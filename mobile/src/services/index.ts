@@ -10,7 +10,7 @@ import type { Biometrics, ScreenPrivacy } from './security';
 import type { Sharing } from './sharing';
 import type { SqlConnection } from './sql';
 import type { KeyValueStorage, PageFiles, TemporaryFiles } from './storage';
-import type { BackgroundSchedule, Clock, Crypto, Lifecycle, Network } from './system';
+import type { BackgroundSchedule, Clock, Crypto, Lifecycle, Network, WakeLock } from './system';
 
 /** Everything outside the app that it relies on. An entry point hands these to `createApp`. */
 export interface Services {
@@ -26,6 +26,7 @@ export interface Services {
   localization: Localization;
   network: Network;
   backgroundSchedule: BackgroundSchedule;
+  wakeLock: WakeLock;
   openSystemSettings: () => Promise<void>;
 
   camera: Camera;

@@ -34,3 +34,9 @@ export interface Network {
 export interface BackgroundSchedule {
   setEnabled(enabled: boolean): Promise<void>;
 }
+
+/** Keeps the screen on, since the system stops an app's work soon after it goes dark. */
+export interface WakeLock {
+  /** The screen stays on while any holder has it. Repeating a call changes nothing. */
+  setHeld(holder: string, isHeld: boolean): void;
+}

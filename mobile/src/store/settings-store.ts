@@ -19,6 +19,8 @@ export interface Settings {
   remindersOffered: boolean;
   entitlement: Entitlement | null;
   backupEnabled: boolean;
+  /** Backup turned itself off for another account or drive, and the user has yet to see that. */
+  backupStoppedByChange: boolean;
   wifiOnly: boolean;
   lastBackupAt: number | null;
 }
@@ -34,6 +36,7 @@ const DEFAULTS: Settings = {
   remindersOffered: false,
   entitlement: null,
   backupEnabled: false,
+  backupStoppedByChange: false,
   wifiOnly: true,
   lastBackupAt: null,
 };

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { worldForEachTest } from '../support/backup-each-test';
-import { beforeNext, OWNER, recordCalls } from '../support/backup-world';
+import { listFailedDocuments } from '@/db/backup/queue';
+import { beforeNext, OWNER, recordCalls, worldForEachTest } from '../support/backup-world';
 import { present } from '../support/test-library';
 
 const world = worldForEachTest();
@@ -9,7 +9,9 @@ describe('turning backup on', () => {
   test('needs premium', async () => {
     const phone = await world.newPhone();
 
-    await expect(phone.backup.turnOn()).rejects.toThrow('Backup needs Premium');
+    await expect(phone.backup.turnOn(await phone.backup.previewDrive())).rejects.toThrow(
+      'Backup needs Premium',
+    );
   });
 
   test('is refused by a drive that cannot be written, and backup stays off', async () => {
@@ -36,11 +38,10 @@ describe('turning backup on', () => {
 
     await phone.turnOnBackup();
 
-    expect(await phone.figures()).toEqual({
+    expect(await phone.stats()).toMatchObject({
       pending: 1,
       pendingBytes: 5000,
       failed: 0,
-      changedElsewhere: 0,
       waitingSince: phone.clock.now(),
     });
   });
@@ -160,6 +161,20 @@ describe('a sync', () => {
 
     expect(await phone.stateOf(damaged)).toBe('failed');
     expect(await phone.stateOf(sound)).toBe('backed_up');
+  });
+
+  test('names a document that failed, with the reason, and still counts as a backup of the rest', async () => {
+    const phone = await world.phoneWithBackup();
+    const id = await phone.save({ name: 'Torn' });
+    await phone.save();
+    await phone.disk.files.delete(present((await phone.read(id)).pages[0]?.fileName));
+
+    await phone.backup.backUpNow();
+
+    expect(await phone.db.read((sql) => listFailedDocuments(sql, 5))).toEqual([
+      { id, name: 'Torn', code: 'image_damaged' },
+    ]);
+    expect(phone.settings.getState().lastBackupAt).toBe(phone.clock.now());
   });
 
   test('asked for twice at once sends each page once', async () => {

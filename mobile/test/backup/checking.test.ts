@@ -1,6 +1,5 @@
 import { DriveError } from '@/domain/errors/drive-error';
-import { worldForEachTest } from '../support/backup-each-test';
-import { beforeNext, pagePath, type Phone } from '../support/backup-world';
+import { beforeNext, pagePath, type Phone, worldForEachTest } from '../support/backup-world';
 import { present } from '../support/test-library';
 
 const world = worldForEachTest();
@@ -49,7 +48,7 @@ describe('ordinary syncs', () => {
 
 describe('Check backup', () => {
   test('confirms every page', async () => {
-    expect(await phone.backup.checkBackup()).toEqual({
+    expect(await phone.check()).toEqual({
       pagesChecked: 10,
       pagesResent: 0,
       pagesMissing: 0,
@@ -61,14 +60,14 @@ describe('Check backup', () => {
     world.drive.remove(await pagePath(phone, id, 4));
     world.drive.remove(await pagePath(phone, id, 8));
 
-    expect(await phone.backup.checkBackup()).toMatchObject({ pagesResent: 2, pagesMissing: 0 });
+    expect(await phone.check()).toMatchObject({ pagesResent: 2, pagesMissing: 0 });
     expect(await restoredContents()).toEqual(await phone.contents());
   });
 
   test('replaces a page that is damaged but has kept its size', async () => {
     world.drive.damage(await pagePath(phone, id, 4));
 
-    expect(await phone.backup.checkBackup()).toMatchObject({ pagesResent: 1, pagesMissing: 0 });
+    expect(await phone.check()).toMatchObject({ pagesResent: 1, pagesMissing: 0 });
     expect(await restoredContents()).toEqual(await phone.contents());
   });
 
@@ -76,7 +75,7 @@ describe('Check backup', () => {
     world.drive.damage(await pagePath(phone, id));
     await phone.disk.files.delete(present((await phone.read(id)).pages[0]?.fileName));
 
-    await phone.backup.checkBackup();
+    await phone.check();
 
     expect(world.drive.files('pages/').size).toBe(10);
     expect(await phone.stateOf(id)).toBe('failed');
@@ -87,25 +86,34 @@ describe('Check backup', () => {
     await phone.backup.backUpNow();
     await phone.edit(id, { note: '' });
 
-    await phone.backup.checkBackup();
+    await phone.check();
 
     expect(world.manifestTexts().join()).not.toContain('PIN 4321');
     expect(await phone.everyStoredRow()).not.toContain('PIN 4321');
   });
 
-  test('changes no record when it resends a page', async () => {
-    const before = world.manifestIds();
-    world.drive.remove(await pagePath(phone, id));
+  test('keeps a damaged copy until its replacement has been read back', async () => {
+    const damaged = await pagePath(phone, id);
+    world.drive.damage(damaged);
+    beforeNext(phone, 'putChunk', () =>
+      beforeNext(phone, 'download', async () => world.drive.damage(await pagePath(phone, id))),
+    );
 
-    await phone.backup.checkBackup();
+    expect(await phone.check()).toMatchObject({ pagesMissing: 1 });
+    expect(world.drive.files(damaged).size).toBe(1);
+  });
 
-    expect(world.manifestIds()).toEqual(before);
+  test('covers the pages of documents that this phone does not have', async () => {
+    const other = await world.phoneWithBackup();
+    world.drive.remove('pages/');
+
+    expect(await other.check()).toMatchObject({ pagesMissing: 10 });
   });
 
   test('writes the records again when their manifest has been damaged', async () => {
     world.drive.damage(present(world.manifestIds()[0]));
 
-    await phone.backup.checkBackup();
+    await phone.check();
 
     expect(await restoredContents()).toEqual(await phone.contents());
   });
@@ -115,7 +123,7 @@ describe('Check backup', () => {
     const other = await world.restoredPhone();
     await other.turnOnBackup();
 
-    expect(await other.backup.checkBackup()).toMatchObject({ pagesChecked: 10, pagesMissing: 1 });
+    expect(await other.check()).toMatchObject({ pagesChecked: 10, pagesMissing: 1 });
   });
 
   test("resends a page that another phone's newer version names, and that phone lacks", async () => {
@@ -125,7 +133,7 @@ describe('Check backup', () => {
     await other.edit(id, { note: 'First page missing' });
     await other.backup.backUpNow();
 
-    await phone.backup.checkBackup();
+    await phone.check();
 
     expect(await (await world.restoredPhone()).pagesShown(id)).toEqual(TEN_PAGES);
   });
@@ -138,7 +146,7 @@ describe('Check backup', () => {
         if (method === 'download' && target?.startsWith('pages/')) throw new DriveError(reason);
       });
 
-      expect(await phone.backup.checkBackup()).toMatchObject({ pagesUnchecked: 10 });
+      expect(await phone.check()).toMatchObject({ pagesUnchecked: 10 });
       expect(world.drive.files('pages/')).toEqual(before);
     },
   );
@@ -146,7 +154,7 @@ describe('Check backup', () => {
   test('keeps to Wi-Fi only', async () => {
     phone.network.switchTo('mobile');
 
-    await expect(phone.backup.checkBackup()).rejects.toThrow('Wi-Fi only');
+    await expect(phone.check()).rejects.toThrow('needs_wifi');
   });
 });
 
@@ -160,17 +168,17 @@ describe('pages left by a phone that was lost just after it recorded their delet
     await phone.backup.backUpNow();
   });
 
-  test('are deleted by Check backup on another phone', async () => {
-    await other.backup.checkBackup();
+  test('are deleted by another phone', async () => {
+    await other.backup.backUpNow();
 
     expect(world.drive.files('pages/').size).toBe(0);
   });
 
-  test('are kept if that phone holds a newer version of the document', async () => {
+  test('are sent again if that phone holds a newer version of the document', async () => {
     other.clock.advance(60_000);
-    beforeNext(other, 'listPages', () => other.edit(id, { note: 'Still needed' }));
+    await other.edit(id, { note: 'Still needed' });
 
-    await other.backup.checkBackup();
+    await other.check();
 
     expect(world.drive.files('pages/').size).toBe(10);
   });

@@ -1,8 +1,7 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { MANIFEST_BYTES } from '@/domain/manifest-packing';
+import { MANIFEST_BYTES } from '@/backup/format/packing';
 import { readRecordsByHand } from '../support/backup-by-hand';
-import { worldForEachTest } from '../support/backup-each-test';
-import { beforeNext, type Phone, recordCalls } from '../support/backup-world';
+import { beforeNext, type Phone, recordCalls, worldForEachTest } from '../support/backup-world';
 import { present } from '../support/test-library';
 
 const world = worldForEachTest();
@@ -36,12 +35,13 @@ test('many records are shared among files of at most 64 KB, each with its folder
 
 test('a phone downloads each manifest once', async () => {
   await backUpOneByOne(2);
-  const other = await world.phoneWithBackup();
+  const other = await world.newPhone();
   const calls = recordCalls(other);
 
+  await other.turnOnBackup();
   await other.backup.backUpNow();
   await other.relaunch();
-  await other.restorer.look();
+  await other.restorer.preview();
 
   expect(calls.filter((method) => method === 'download')).toHaveLength(2);
 });
@@ -62,14 +62,14 @@ test('a manifest that vanishes while it is being read means listing again', asyn
 test('a backup from a newer app is refused, and nothing is written or deleted', async () => {
   const id = await phone.save();
   await phone.backup.backUpNow();
-  await world.putManifest({ version: 2 });
+  await world.putManifest({ version: 3 });
   await phone.library.trash.delete([id]);
   await phone.save();
   const before = world.drive.files();
 
   await phone.backup.backUpNow();
 
-  expect(phone.status()).toHaveProperty('message', expect.stringContaining('Update the app'));
+  expect(phone.status()).toMatchObject({ code: 'newer_backup' });
   expect(world.drive.files()).toEqual(before);
 });
 
@@ -135,7 +135,7 @@ describe('a file that fails its hash', () => {
   });
 });
 
-describe('tidying', () => {
+describe('compaction', () => {
   test('makes one file of a pile of small ones', async () => {
     await backUpOneByOne(20);
 

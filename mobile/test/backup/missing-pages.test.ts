@@ -1,6 +1,11 @@
 import { DriveError, type DriveErrorCode } from '@/domain/errors/drive-error';
-import { worldForEachTest } from '../support/backup-each-test';
-import { beforeNext, pagePath, type Phone, recordCalls } from '../support/backup-world';
+import {
+  beforeNext,
+  pagePath,
+  type Phone,
+  recordCalls,
+  worldForEachTest,
+} from '../support/backup-world';
 import { present } from '../support/test-library';
 
 const world = worldForEachTest();
@@ -24,13 +29,12 @@ beforeEach(async () => {
 
 const refuseLostPage = (reason: DriveErrorCode) =>
   phone.drives.beforeCall(({ target }) => {
-    if (target === lostPath) throw new DriveError(reason);
+    if (target?.startsWith(lostPath)) throw new DriveError(reason);
   });
 
 test.each<[string, () => unknown]>([
   ['missing', () => world.drive.remove(lostPath)],
   ['damaged', () => world.drive.damage(lostPath)],
-  ['answered with an error', () => refuseLostPage('unexpected')],
 ])('when 1 of 30 pages is %s, 29 come back and the loss is named', async (_, lose) => {
   lose();
 
@@ -41,20 +45,48 @@ test.each<[string, () => unknown]>([
   expect(result.incomplete).toEqual([{ id, name: 'Lease', missingPages: [1] }]);
 });
 
-test('a page that is locked is waited for, and named as missing only if it stays locked', async () => {
-  refuseLostPage('busy');
-  const phases = [];
+describe.each(['busy', 'unexpected'] as const)('a page that the drive answers as %s', (code) => {
+  let stopRefusing: () => void;
+  beforeEach(async () => {
+    stopRefusing = refuseLostPage(code);
+    await phone.restorer.preview();
+    for (let run = 0; run < 5; run += 1) await phone.restorer.restore();
+  });
 
-  for (let run = 0; run < 4; run += 1) {
-    await phone.restorer.restore();
-    phases.push(phone.restorer.state.getState().phase);
-  }
+  test('interrupts the restore, and never counts as missing', async () => {
+    expect(phone.restorer.state.getState()).toMatchObject({
+      phase: 'interrupted',
+      failure: { code },
+    });
+    expect(await phone.stats()).toMatchObject({ lostPages: 0 });
+  });
 
-  expect(phases).toEqual(['interrupted', 'interrupted', 'interrupted', 'done']);
+  test('holds up no other page', async () => {
+    const pages = (await phone.contents()).flatMap((each) => each.pages);
+    expect(pages.filter((page) => page.image)).toHaveLength(29);
+  });
+
+  test('comes once the drive serves it', async () => {
+    stopRefusing();
+
+    expect(await phone.restoreAll()).toMatchObject({ restored: 3, incomplete: [] });
+  });
+});
+
+test('a page that is really missing is counted until another phone has sent it again', async () => {
+  world.drive.remove(lostPath);
+  await phone.restoreAll();
+  await phone.turnOnBackup();
+  const before = await phone.stats();
+
+  await oldPhone.check();
+  await phone.backup.backUpNow();
+
+  expect([before.lostPages, (await phone.stats()).lostPages]).toEqual([1, 0]);
 });
 
 test('a Wi-Fi login page that appears part-way does not pass for missing pages', async () => {
-  await phone.restorer.look();
+  await phone.restorer.preview();
   beforeNext(phone, 'download', () => world.drive.refuse('unexpected'));
 
   await phone.restorer.restore();
@@ -64,7 +96,7 @@ test('a Wi-Fi login page that appears part-way does not pass for missing pages',
 });
 
 test('a page that another phone removes during the restore leads to the newer record', async () => {
-  await phone.restorer.look();
+  await phone.restorer.preview();
   beforeNext(phone, 'download', async () => {
     await oldPhone.removeFirstPage(id);
     await oldPhone.backup.backUpNow();
@@ -78,7 +110,7 @@ test('a page that another phone removes during the restore leads to the newer re
 test('a missing page keeps its place through an edit, and a later restore fills it', async () => {
   world.drive.remove(lostPath);
   await phone.restoreAll();
-  await oldPhone.backup.checkBackup();
+  await oldPhone.check();
   await phone.turnOnBackup();
   await phone.edit(id, { note: 'First page missing' });
   await phone.backup.backUpNow();
@@ -113,9 +145,10 @@ test('a restore brings back an image whose file has gone from the phone', async 
 
 test('many documents with missing pages cost one more listing, not one each', async () => {
   world.drive.remove('pages/');
+  await phone.restorer.preview();
   const calls = recordCalls(phone);
 
-  await phone.restoreAll();
+  await phone.restorer.restore();
 
   expect(calls.filter((method) => method === 'findManifest')).toHaveLength(2);
 });

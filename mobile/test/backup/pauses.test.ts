@@ -1,7 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { DriveError } from '@/domain/errors/drive-error';
-import { worldForEachTest } from '../support/backup-each-test';
-import { type Phone, recordCalls } from '../support/backup-world';
+import { DriveError, RateLimitError } from '@/domain/errors/drive-error';
+import { beforeNext, type Phone, recordCalls, worldForEachTest } from '../support/backup-world';
 
 const world = worldForEachTest();
 let phone: Phone;
@@ -32,7 +31,7 @@ describe('a full drive', () => {
     await phone.backup.runInBackground();
 
     expect(calls.length > 0).toBe(isTried);
-    expect(phone.status()).toMatchObject({ phase: 'paused', reason: 'full' });
+    expect(phone.status()).toMatchObject({ phase: 'paused', code: 'full' });
   });
 
   test('is tried at once when the user asks', async () => {
@@ -62,12 +61,79 @@ describe('a revoked password, with nothing queued and away from Wi-Fi,', () => {
   test('keeps backup paused', async () => {
     await phone.backup.runInBackground();
 
-    expect(phone.status()).toMatchObject({ phase: 'paused', reason: 'revoked' });
+    expect(phone.status()).toMatchObject({ phase: 'paused', code: 'revoked' });
   });
 
   test('no longer pauses it once the drive is linked again', async () => {
     await phone.backup.linkChanged();
     await phone.backup.runInBackground();
+
+    expect(phone.status()).toEqual({ phase: 'idle' });
+  });
+});
+
+test('a drive that was full is tried on Wi-Fi, after Try again on mobile data', async () => {
+  const waiting = await phone.save();
+  world.drive.refuse('full');
+  await phone.backup.backUpNow();
+  world.drive.refuse(null);
+  phone.network.switchTo('mobile');
+  await phone.backup.retryFailed();
+
+  phone.network.switchTo('wifi');
+  await phone.backup.runInBackground();
+
+  expect(await phone.stateOf(waiting)).toBe('backed_up');
+});
+
+test('one passing refusal of a manifest costs seconds, not hours', async () => {
+  const waiting = await phone.save();
+  beforeNext(phone, 'putManifest', () => Promise.reject(new DriveError('refused')));
+  await phone.backup.backUpNow();
+
+  phone.clock.advance(5000);
+  await phone.backup.runInBackground();
+
+  expect(await phone.stateOf(waiting)).toBe('backed_up');
+});
+
+async function saveAndReopen(times: number) {
+  for (let count = 0; count < times; count += 1) {
+    await phone.save();
+    await phone.relaunch();
+    await phone.backup.runInBackground();
+  }
+}
+
+test('a revoked password is not tried again until the user acts', async () => {
+  world.drive.refuse('revoked');
+  await phone.backup.backUpNow();
+  const calls = recordCalls(phone);
+
+  await saveAndReopen(11);
+
+  expect(calls).toEqual([]);
+});
+
+describe('a drive that asks for an hour’s wait', () => {
+  beforeEach(async () => {
+    beforeNext(phone, 'findManifest', () => Promise.reject(new RateLimitError(millisecondsInHour)));
+    await phone.backup.backUpNow();
+  });
+
+  test('gets it, through saves, launches and Back up now', async () => {
+    const calls = recordCalls(phone);
+
+    await saveAndReopen(3);
+    await phone.backup.backUpNow();
+
+    expect(calls).toEqual([]);
+  });
+
+  test('is asked again afterwards', async () => {
+    phone.clock.advance(millisecondsInHour);
+
+    await saveAndReopen(1);
 
     expect(phone.status()).toEqual({ phase: 'idle' });
   });

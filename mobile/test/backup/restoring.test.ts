@@ -1,8 +1,13 @@
 import { DriveError } from '@/domain/errors/drive-error';
-import { worldForEachTest } from '../support/backup-each-test';
-import { backUpScans, SCAN_BYTES } from '../support/backup-scans';
+import {
+  backUpScans,
+  beforeNext,
+  type Phone,
+  recordCalls,
+  SCAN_BYTES,
+  worldForEachTest,
+} from '../support/backup-world';
 import { nextPhase } from '../support/backup-shortcuts';
-import { beforeNext, type Phone, recordCalls } from '../support/backup-world';
 import { present } from '../support/test-library';
 
 const world = worldForEachTest();
@@ -15,11 +20,11 @@ beforeEach(async () => {
 
 const state = () => phone.restorer.state.getState();
 
-describe('looking for a backup', () => {
+describe('previewing a backup', () => {
   test('shows its count, size and date', async () => {
     await backUpScans(oldPhone, 2);
 
-    await phone.restorer.look();
+    await phone.restorer.preview();
 
     expect(state()).toEqual({
       phase: 'found',
@@ -38,13 +43,13 @@ describe('looking for a backup', () => {
     await backUpScans(oldPhone, 1);
     await phone.save();
 
-    await phone.restorer.look();
+    await phone.restorer.preview();
 
     expect(state()).toMatchObject({ preview: { hasLocalData: true } });
   });
 
   test('finds none on a drive that holds no manifest', async () => {
-    await phone.restorer.look();
+    await phone.restorer.preview();
 
     expect(state()).toEqual({ phase: 'no_backup' });
   });
@@ -56,26 +61,26 @@ describe('looking for a backup', () => {
     await backUpScans(oldPhone, 1);
     beforeNext(phone, method, () => Promise.reject(new DriveError(reason)));
 
-    await phone.restorer.look();
+    await phone.restorer.preview();
 
-    expect(state()).toMatchObject({ phase: 'look_failed', setback: { phase: 'error' } });
+    expect(state()).toMatchObject({ phase: 'preview_failed', failure: { phase: 'error' } });
   });
 
   test('takes manifests that are all damaged for an error, not for an empty drive', async () => {
     await backUpScans(oldPhone, 1);
     world.drive.damage(present(world.manifestIds()[0]));
 
-    await phone.restorer.look();
+    await phone.restorer.preview();
 
-    expect(state()).toMatchObject({ phase: 'look_failed', setback: { phase: 'error' } });
+    expect(state()).toMatchObject({ phase: 'preview_failed', failure: { phase: 'error' } });
   });
 
   test('asks for a drive when none is linked', async () => {
     await phone.accounts.removeDriveLink();
 
-    await phone.restorer.look();
+    await phone.restorer.preview();
 
-    expect(state()).toMatchObject({ setback: { phase: 'paused', reason: 'not_linked' } });
+    expect(state()).toMatchObject({ failure: { phase: 'paused', code: 'not_linked' } });
   });
 });
 
@@ -160,17 +165,17 @@ describe('a restore', () => {
     await backUpScans(oldPhone, 2);
     phone.disk.setFreeBytes(SCAN_BYTES);
 
-    await expect(phone.restoreAll()).rejects.toThrow(/Free 20.1 MB on this phone/);
+    await expect(phone.restoreAll()).rejects.toThrow('no_room');
     expect(await phone.find()).toEqual([]);
   });
 
   test('leaves no half document when the phone fills up part-way', async () => {
     await oldPhone.save({}, ['front', 'back']);
     await oldPhone.backup.backUpNow();
-    await phone.restorer.look();
+    await phone.restorer.preview();
     beforeNext(phone, 'download', () => phone.disk.setFreeBytes(60));
 
-    await expect(phone.restoreAll()).rejects.toThrow('storage is full');
+    await expect(phone.restoreAll()).rejects.toThrow('storage_full');
     expect(await phone.find()).toEqual([]);
     expect(await phone.disk.files.list()).toEqual([]);
   });
@@ -179,6 +184,7 @@ describe('a restore', () => {
     await backUpScans(oldPhone, 1);
     const id = await phone.save();
     await phone.turnOnBackup();
+    await phone.restorer.preview();
     beforeNext(phone, 'startUpload', () => {
       void phone.restorer.restore();
       return nextPhase(phone.restorer.state, 'restoring');

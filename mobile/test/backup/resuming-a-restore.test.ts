@@ -1,7 +1,11 @@
-import { worldForEachTest } from '../support/backup-each-test';
-import { backUpScans, SCAN_BYTES } from '../support/backup-scans';
+import {
+  backUpScans,
+  beforeNext,
+  type Phone,
+  SCAN_BYTES,
+  worldForEachTest,
+} from '../support/backup-world';
 import { nextPhase } from '../support/backup-shortcuts';
-import { beforeNext, type Phone } from '../support/backup-world';
 
 const world = worldForEachTest();
 let oldPhone: Phone;
@@ -16,14 +20,14 @@ const state = () => phone.restorer.state.getState();
 describe('a restore that loses its connection', () => {
   beforeEach(async () => {
     await backUpScans(oldPhone, 10);
-    await phone.restorer.look();
+    await phone.restorer.preview();
     world.drive.dropAfter(5.5 * SCAN_BYTES, () => phone.network.switchTo('none'));
   });
 
   test('has brought the newest documents first, ready to use', async () => {
     await phone.restorer.restore();
 
-    expect(state()).toMatchObject({ phase: 'interrupted', setback: { phase: 'offline' } });
+    expect(state()).toMatchObject({ phase: 'interrupted', failure: { phase: 'offline' } });
     expect(await phone.find()).toEqual(['Scan 10', 'Scan 9', 'Scan 8', 'Scan 7', 'Scan 6']);
   });
 
@@ -62,6 +66,29 @@ describe('a restore that loses its connection', () => {
     expect(await phone.contents()).toEqual(await oldPhone.contents());
   });
 
+  test('is carried on by the background task, with backup off', async () => {
+    phone.start();
+    await phone.restorer.restore();
+    const isScheduled = phone.backgroundSchedule.isEnabled();
+    await phone.relaunch();
+    phone.network.switchTo('wifi');
+
+    await phone.backup.runInBackground();
+
+    expect([isScheduled, (await phone.find()).length]).toEqual([true, 10]);
+  });
+
+  test('keeps the screen awake only while it runs', async () => {
+    let wasAwake = false;
+    beforeNext(phone, 'download', () => (wasAwake = phone.wakeLock.isHeld()));
+    phone.start();
+
+    void phone.restorer.restore();
+    await nextPhase(phone.restorer.state, 'interrupted');
+
+    expect([wasAwake, phone.wakeLock.isHeld()]).toEqual([true, false]);
+  });
+
   test('ends if another drive is linked meanwhile', async () => {
     await phone.restorer.restore();
     await phone.accounts.setDriveLink(world.otherDrive.link);
@@ -69,14 +96,14 @@ describe('a restore that loses its connection', () => {
 
     await phone.restorer.restore();
 
-    expect(state()).toEqual({ phase: 'idle' });
+    expect(state()).toMatchObject({ failure: { code: 'target_changed' } });
   });
 });
 
 describe('a paused restore', () => {
   beforeEach(async () => {
     await backUpScans(oldPhone, 5);
-    await phone.restorer.look();
+    await phone.restorer.preview();
     beforeNext(phone, 'download', () => void phone.restorer.pause());
     void phone.restorer.restore();
     await nextPhase(phone.restorer.state, 'paused');
@@ -98,9 +125,9 @@ describe('a paused restore', () => {
     expect(await phone.find()).toHaveLength(5);
   });
 
-  test('that is dismissed makes way for a new look', async () => {
+  test('that is dismissed makes way for a new preview', async () => {
     await phone.restorer.dismiss();
-    await phone.restorer.look();
+    await phone.restorer.preview();
 
     expect(state().phase).toBe('found');
   });

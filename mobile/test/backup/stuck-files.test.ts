@@ -1,8 +1,8 @@
+import { writeDocument } from '@/db/documents';
 import { DriveError, type DriveErrorCode } from '@/domain/errors/drive-error';
 import type { DriveCall } from '../fakes/fake-drives';
 import { readRecordsByHand } from '../support/backup-by-hand';
-import { worldForEachTest } from '../support/backup-each-test';
-import { pagePath, type Phone, recordCalls } from '../support/backup-world';
+import { pagePath, type Phone, recordCalls, worldForEachTest } from '../support/backup-world';
 import { present } from '../support/test-library';
 
 const world = worldForEachTest();
@@ -34,7 +34,7 @@ describe('a page that the drive will not delete', () => {
       await phone.library.trash.delete([id]);
 
       expect(await backUpAnother()).toBe('backed_up');
-      expect(phone.status()).toHaveProperty('message', expect.stringContaining('would not delete'));
+      expect(phone.status()).toMatchObject({ code: 'not_all_deleted' });
     },
   );
 
@@ -53,7 +53,7 @@ describe('a page that the drive will not delete', () => {
 describe('a page whose folder the drive will not list', () => {
   beforeEach(async () => {
     const path = await pagePath(phone, id);
-    jam('queryOffset', path, 'unexpected');
+    jam('hasPage', path, 'unexpected');
     jam('download', path, 'unexpected');
   });
 
@@ -69,7 +69,7 @@ describe('a page whose folder the drive will not list', () => {
   });
 
   test('does not pass Check backup', async () => {
-    expect(await phone.backup.checkBackup()).toMatchObject({ pagesUnchecked: 1 });
+    expect(await phone.check()).toMatchObject({ pagesUnchecked: 1 });
   });
 });
 
@@ -106,7 +106,10 @@ describe('a manifest that the drive will not delete', () => {
 });
 
 test('a document that no manifest can hold fails alone', async () => {
-  await phone.edit(id, { primaryDate: '10000-01-01' });
+  const unfit = { ...(await phone.read(id)), primaryDate: '10000-01-01' };
+  await phone.db.write('library', (sql) =>
+    writeDocument(sql, unfit, () => phone.crypto.randomId()),
+  );
 
   expect([await backUpAnother(), await phone.stateOf(id)]).toEqual(['backed_up', 'failed']);
 });

@@ -1,7 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { worldForEachTest } from '../support/backup-each-test';
+import { beforeNext, recordCalls, worldForEachTest } from '../support/backup-world';
 import { nextPhase } from '../support/backup-shortcuts';
-import { recordCalls } from '../support/backup-world';
 
 const world = worldForEachTest();
 
@@ -20,9 +19,9 @@ describe('backup runs by itself', () => {
   test('on return to the app', async () => {
     const phone = await world.phoneWithBackup();
     const id = await phone.save();
-    world.drive.refuse('revoked');
+    world.drive.refuse('busy');
     phone.start();
-    await nextPhase(phone.backup.status, 'paused');
+    await nextPhase(phone.backup.status, 'error');
     world.drive.refuse(null);
 
     phone.lifecycle.enter('active');
@@ -80,4 +79,16 @@ describe('backup runs by itself', () => {
 
     expect([whileOn, phone.backgroundSchedule.isEnabled()]).toEqual([true, false]);
   });
+});
+
+test('the screen stays awake for a first backup, and no longer', async () => {
+  const phone = await world.phoneWithBackup();
+  await phone.saveImage(new Uint8Array(2_000_000));
+  let wasAwake = false;
+  beforeNext(phone, 'putChunk', () => (wasAwake = phone.wakeLock.isHeld()));
+
+  phone.start();
+  await nextPhase(phone.backup.status, 'idle');
+
+  expect([wasAwake, phone.wakeLock.isHeld()]).toEqual([true, false]);
 });

@@ -1,6 +1,5 @@
-import { worldForEachTest } from '../support/backup-each-test';
+import { type Phone, recordCalls, worldForEachTest } from '../support/backup-world';
 import { nextPhase } from '../support/backup-shortcuts';
-import { type Phone, recordCalls } from '../support/backup-world';
 
 const world = worldForEachTest();
 let phone: Phone;
@@ -66,6 +65,18 @@ describe('a document saved on mobile data, or under a VPN', () => {
     expect(await phone.stateOf(next)).toBe('queued');
   });
 
+  test('and allowed this once, then cut off, does not let a later one through', async () => {
+    world.drive.dropAfter(10, () => phone.network.switchTo('none'));
+    await phone.backup.sendOnMobileDataOnce();
+    const later = await phone.save();
+
+    phone.network.switchTo('mobile');
+    await phone.backup.backUpNow();
+
+    expect([await phone.stateOf(id), await phone.stateOf(later)]).toEqual(['backed_up', 'queued']);
+    expect(phone.status()).toEqual({ phase: 'waiting_for_wifi' });
+  });
+
   test('and allowed this once waits for Wi-Fi again after backup was paused', async () => {
     world.drive.refuse('full');
     await phone.backup.sendOnMobileDataOnce();
@@ -75,4 +86,15 @@ describe('a document saved on mobile data, or under a VPN', () => {
 
     expect(phone.status()).toEqual({ phase: 'waiting_for_wifi' });
   });
+});
+
+test("another phone's documents wait for Wi-Fi too", async () => {
+  const other = await world.phoneWithBackup();
+  await other.save();
+  await other.backup.backUpNow();
+  phone.network.switchTo('mobile');
+
+  await phone.backup.backUpNow();
+
+  expect(await phone.find()).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { parentOf, type RemoteFolder } from '@/api/webdav/remote-folder';
 import { DriveError, type DriveErrorCode } from '@/domain/errors/drive-error';
 import type { DriveLink } from '@/services/accounts';
+import { makeUpPassword } from '../support/logins';
 
 export type FakeDrive = ReturnType<typeof createFakeDrive>;
 
@@ -9,7 +10,7 @@ const REFUSES_ONLY_WRITES: DriveErrorCode[] = ['full', 'refused', 'read_only'];
 
 /** One drive, in memory. Any number of phones reach it, each through its own `createFakeDrives`. */
 export function createFakeDrive(address = 'https://drive.example.com/dav/') {
-  const link: DriveLink = { address, username: 'asha', password: 'app-password' };
+  const link: DriveLink = { address, username: 'asha', password: makeUpPassword() };
   /** What each folder holds, by name. Null stands for a folder inside it. */
   const folders = new Map<string, Map<string, Uint8Array | null>>();
   const traffic = { received: 0, sent: 0 };

@@ -70,7 +70,8 @@ export function createFakeDrives(drives: FakeDrive[], network?: Pick<Network, 'c
       signIn: () => attempt({ method: 'signIn' }, () => direct.signIn()),
       prepare: () => attempt({ method: 'prepare' }, () => direct.prepare()),
       findManifest: () => attempt({ method: 'findManifest' }, () => direct.findManifest()),
-      listPages: () => attempt({ method: 'listPages' }, () => direct.listPages()),
+      hasPage: (target, size) =>
+        attempt({ method: 'hasPage', target }, () => direct.hasPage(target, size)),
       putManifest: (target) =>
         attempt({ method: 'putManifest', target }, () => direct.putManifest(target)),
       startUpload: (target, size) =>

@@ -8,6 +8,7 @@ import type {
   Crypto,
   Lifecycle,
   Network,
+  WakeLock,
 } from '@/services/system';
 import { seededRandom } from '../support/seeded-random';
 import { createListeners } from './listeners';
@@ -74,4 +75,12 @@ export function createFakeBackgroundSchedule() {
     },
   };
   return { ...schedule, isEnabled: () => enabled };
+}
+
+export function createFakeWakeLock() {
+  const holders = new Set<string>();
+  const wakeLock: WakeLock = {
+    setHeld: (holder, isHeld) => void (isHeld ? holders.add(holder) : holders.delete(holder)),
+  };
+  return { ...wakeLock, isHeld: () => holders.size > 0 };
 }

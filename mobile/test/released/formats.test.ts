@@ -63,6 +63,7 @@ test('a backup made by version 1.0 restores whole', async () => {
   await phone.app.accounts.register(LOGIN);
   await phone.app.accounts.setDriveLink(link);
 
+  await phone.app.restorer.preview();
   await phone.app.restorer.restore();
 
   expect(await findByFolderName(phone)).toMatchObject(BILL);

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { pageFileId } from '@/domain/drive-layout';
+import { searchIds } from '@/db/search';
+import { EVERYTHING } from '@/domain/search';
+import { readFakeImage } from '../fakes/fake-compressor';
 import { present } from '../support/test-library';
 import { createPhone, createPhoneWithBackup, LOGIN, type TestPhone } from '../support/test-phone';
 import { happen, killAndReopen, listedDocuments, open, tap, type } from '../support/user';
@@ -9,9 +11,10 @@ let secondPageOnDrive: string;
 
 beforeEach(async () => {
   const oldPhone = await createPhoneWithBackup();
-  const id = await oldPhone.papers.save({ name: 'Lease' }, ['one', 'two']);
-  secondPageOnDrive = pageFileId(id, present((await oldPhone.papers.read(id)).pages[1]).id);
+  await oldPhone.papers.save({ name: 'Lease' }, ['one', 'two']);
   await oldPhone.app.backup.backUpNow();
+  const pages = [...oldPhone.cloud.drive.files('pages/')];
+  [secondPageOnDrive] = present(pages.find(([, bytes]) => readFakeImage(bytes).shows === 'two'));
   phone = await createPhone({ seed: 2, cloud: oldPhone.cloud });
   await phone.app.accounts.signIn(LOGIN);
 });
@@ -136,4 +139,33 @@ test('looking at a backup and then signing out leaves none of its details on the
   for (const step of [/Account and drive/, 'Sign out', 'Sign out']) await tap(step);
 
   expect(await phone.app.db.read((sql) => sql.all('SELECT * FROM manifest_records'))).toEqual([]);
+});
+
+test('a finished restore that was left by Back is not shown again', async () => {
+  await openRestore();
+
+  for (const step of ['Restore', 'Back', 'Restore from backup']) await tap(step);
+
+  expect(screen.getByText('Backup found')).toBeOnTheScreen();
+});
+
+test('Home says when a restore has ended with pages missing', async () => {
+  phone.cloud.drive.remove(secondPageOnDrive);
+  await restoreUntilTheConnectionDrops();
+
+  await killAndReopen(phone);
+  await happen(() => phone.network.switchTo('wifi'));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/could not be brought back/);
+});
+
+test('a merge offers the documents that were deleted on this phone', async () => {
+  await openRestore();
+  for (const step of ['Restore', 'Done']) await tap(step);
+  const ids = await phone.app.db.read((sql) => searchIds(sql, EVERYTHING));
+  await happen(() => phone.app.library.trash.delete(ids));
+
+  for (const step of ['Restore from backup', 'Merge', 'Bring them back']) await tap(step);
+
+  expect(await phone.papers.find()).toEqual(['Lease']);
 });

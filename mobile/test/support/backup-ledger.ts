@@ -1,33 +1,83 @@
+import type { DocumentRecord } from '@/domain/document';
 import type { Phone } from './backup-world';
 
 export type Ledger = ReturnType<typeof createLedger>;
-type Content = Awaited<ReturnType<Phone['contentOf']>>;
 
-/** What makes a version the one it is: not its folder's name, nor which of its images are at hand. */
-export function essenceOf({ folder, pages, ...fields }: Content) {
-  return { ...fields, pages: pages.map(({ image, ...page }) => page) };
+/** What an action set on purpose, even where that left the value as it was. */
+export interface Intent {
+  ids: string[];
+  fields: string[];
 }
 
-/** Every version that a user made on any phone. Its content is null if it is a deletion. */
+export interface Edit {
+  phone: Phone;
+  id: string;
+  field: string;
+  value: unknown;
+  at: number;
+  /** Its phone has erased the document, perhaps before any other heard of the edit. */
+  mayBeGone: boolean;
+}
+
+/** A document as the separate things that a user can change. A blank one is left out. */
+export function fieldsOf(record: DocumentRecord | undefined): Map<string, unknown> {
+  if (!record) return new Map();
+  const { name, type, amount, party, note, folderId, pinnedAt } = record;
+  const fields: [string, unknown][] = [
+    ...Object.entries({ name, type, amount, party, note, folderId, pinnedAt }),
+    ['exists', record.deletedAt === null],
+    [`${type} deadline`, record.secondaryDate],
+    [`${type} paid`, record.settledAt],
+    ...record.tags.map((tag): [string, unknown] => [`tag ${tag}`, true]),
+    ...record.pages.map((page): [string, unknown] => [`page ${page.sha256}`, true]),
+  ];
+  return new Map(fields.filter(([, value]) => value !== null));
+}
+
+/** Every edit that a user made on any phone, worked out from what the library showed before and after. */
 export function createLedger() {
-  const versions: { id: string; updatedAt: number; content: unknown }[] = [];
+  const edits: Edit[] = [];
   return {
-    async note(phone: Phone, action: () => Promise<unknown>) {
-      const before = new Map((await phone.records()).map(({ id, updatedAt }) => [id, updatedAt]));
-      await action();
-      for (const record of await phone.records()) {
-        const { id, updatedAt, deletedAt } = record;
-        if (updatedAt === before.get(id)) continue;
-        const content = essenceOf(await phone.contentOf(record));
-        versions.push({ id, updatedAt, content: deletedAt === null ? content : null });
+    edits,
+
+    async record(phone: Phone, action: (before: DocumentRecord[]) => Promise<Intent | null>) {
+      const before = await phone.records();
+      const intent = await action(before);
+      const after = await phone.records();
+
+      for (const record of after) {
+        const { id, updatedAt: at } = record;
+        const previous = before.find((each) => each.id === id);
+        if (previous?.updatedAt === at) continue;
+        const [old, now] = [fieldsOf(previous), fieldsOf(record)];
+        const changed = [...old.keys(), ...now.keys()].filter(
+          (field) => old.get(field) !== now.get(field),
+        );
+        for (const field of new Set([
+          ...changed,
+          ...(intent?.ids.includes(id) ? intent.fields : []),
+        ])) {
+          edits.push({ phone, id, field, value: now.get(field), at, mayBeGone: false });
+        }
+      }
+      for (const edit of edits) {
+        edit.mayBeGone ||= edit.phone === phone && !after.some(({ id }) => id === edit.id);
       }
     },
-    ids: () => new Set(versions.map(({ id }) => id)),
-    /** More than one when two phones made a version in the same millisecond. */
-    newestOf(id: string) {
-      const own = versions.filter((version) => version.id === id);
-      const latest = Math.max(...own.map(({ updatedAt }) => updatedAt));
-      return own.filter(({ updatedAt }) => updatedAt === latest).map(({ content }) => content);
+
+    /** The values of the edits that no later edit of the same field has overruled. */
+    allowedValues(id: string, field: string): unknown[] {
+      const own = edits.filter((edit) => edit.id === id && edit.field === field);
+      const latest = Math.max(...own.filter((edit) => !edit.mayBeGone).map(({ at }) => at));
+      const values = own.filter(({ at }) => at >= latest).map(({ value }) => value);
+      return latest === -Infinity ? [...values, undefined] : values;
     },
+
+    /** Whether a user has ever removed the page, or deleted its document. */
+    wasGivenUp: (id: string, sha256: string) =>
+      edits.some(
+        (edit) =>
+          edit.id === id && !edit.value && ['exists', `page ${sha256}`].includes(edit.field),
+      ),
   };
 }

@@ -1,32 +1,18 @@
 import { createHash } from 'node:crypto';
-import { createBackupEngine } from '@/backup/backup-engine';
-import { createRestorer } from '@/backup/restorer';
-import { createDatabase } from '@/db/database';
-import { createLibrary } from '@/documents/library';
+import { createApp } from '@/create-app';
 import { THUMBNAIL_FORMAT } from '@/domain/image';
+import type { Services } from '@/services';
 import type { ConnectAccounts } from '@/services/accounts';
 import type { Drives } from '@/services/cloud-drive';
 import type { ImageCompressor } from '@/services/photos';
-import type { Crypto, Network } from '@/services/system';
-import { createPremium } from '@/store/premium';
-import { createSessionStore } from '@/store/session-store';
-import { createSettingsStore } from '@/store/settings-store';
-import { createFakeBilling } from '../fakes/fake-billing';
-import { createFakeDisk, type FakeDisk } from '../fakes/fake-disk';
-import { createFakeKeyValueStorage } from '../fakes/fake-key-value-storage';
-import {
-  createFakeBackgroundSchedule,
-  createFakeClock,
-  createFakeCrypto,
-  createFakeLifecycle,
-  createFakeNetwork,
-} from '../fakes/fake-system';
+import type { Network } from '@/services/system';
+import type { FakeDisk } from '../fakes/fake-disk';
 import { createKillSwitch } from './backup-kill-switch';
 import { backupShortcuts } from './backup-shortcuts';
-import { createNodeSql } from './node-sql';
+import { createFakeServices } from './test-phone';
 
 /** Takes any bytes for an image and leaves them as they are, so that a test can choose a page's bytes. */
-const keepingBytes = (disk: FakeDisk): ImageCompressor => ({
+const keepingBytes = (disk: FakeDisk): Pick<ImageCompressor, 'toJpeg'> => ({
   toJpeg: async (uri, format) => ({
     width: 1500,
     height: 2000,
@@ -40,54 +26,34 @@ interface Outside<PhoneDrives> {
   connectDrives: (network: Network) => PhoneDrives;
 }
 
-/** A phone with the library, backup and restore on real SQLite, and no screens. */
+/** The whole app on real SQLite, with no screens. It can be killed at any point. */
 export function createBackupPhone<PhoneDrives extends Drives>(outside: Outside<PhoneDrives>) {
-  const clock = createFakeClock();
-  const network = createFakeNetwork();
-  const disk = createFakeDisk(clock);
-  const drives = outside.connectDrives(network);
-  const billing = createFakeBilling(clock);
-  const crypto: Crypto = {
-    ...createFakeCrypto(outside.seed),
-    sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
+  const fakes = createFakeServices(outside.seed);
+  const { disk, sql } = fakes;
+  const services = {
+    ...fakes,
+    crypto: {
+      ...fakes.crypto,
+      sha256: async (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex'),
+    },
+    compressor: { ...fakes.compressor, ...keepingBytes(disk) },
+    connectAccounts: outside.connectAccounts,
+    drives: outside.connectDrives(fakes.network),
   };
-  const system = {
-    clock,
-    crypto,
-    network,
-    lifecycle: createFakeLifecycle(),
-    backgroundSchedule: createFakeBackgroundSchedule(),
-  };
-  const sql = createNodeSql();
-  const preferences = createFakeKeyValueStorage();
-  const secrets = createFakeKeyValueStorage();
 
   function launch() {
     const life = createKillSwitch();
-    const db = createDatabase(async () => life.guard(await sql.openSql()));
-    const files = { ...life.guard(disk.files), uri: (name: string) => disk.files.uri(name) };
-    const settings = createSettingsStore(life.guard(preferences));
-    const session = createSessionStore(secrets);
-    const library = createLibrary(db, {
-      ...system,
-      ...disk,
-      files,
-      compressor: keepingBytes(disk),
-    });
-    const parts = {
-      ...system,
-      db,
-      files,
-      settings,
-      session,
-      library,
-      accounts: outside.connectAccounts(session.getState()),
-      premium: createPremium({ billing, settings, clock }),
+    const mortal: Services = {
+      ...services,
+      openSql: async () => life.guard(await sql.openSql()),
+      files: { ...life.guard(disk.files), uri: (name) => disk.files.uri(name) },
+      preferences: life.guard(services.preferences),
+      drives: {
+        ...services.drives,
+        open: (getLink, signal) => life.guard(services.drives.open(getLink, signal)),
+      },
     };
-    const open: Drives['open'] = (getLink, signal) => life.guard(drives.open(getLink, signal));
-    const backup = createBackupEngine({ ...parts, drives: { open } });
-    const restorer = createRestorer({ ...parts, ...library, drives: { open }, backup });
-    const app = { ...parts, disk, life, backup, restorer };
+    const app = { ...services, ...createApp(mortal), life };
     return { ...app, ...backupShortcuts(app) };
   }
 
@@ -100,12 +66,10 @@ export function createBackupPhone<PhoneDrives extends Drives>(outside: Outside<P
 
   const phone = {
     ...launch(),
-    drives,
-    billing,
 
     /** From here on, backup and restore run by themselves, as they do in the open app. */
     start() {
-      stops.push(phone.backup.start(), phone.restorer.start());
+      stops.push(phone.backup.start());
     },
 
     /** Kills the app wherever it is, and launches it again on what it had stored. */

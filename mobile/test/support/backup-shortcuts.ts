@@ -1,22 +1,15 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { BackupEngine } from '@/backup/backup-engine';
-import type { Restorer } from '@/backup/restorer';
-import { readBackupFigures } from '@/db/backup/figures';
+import type { App } from '@/create-app';
+import { readBackupStats } from '@/db/backup/queue';
 import { readDocuments } from '@/db/documents';
 import { listFolders } from '@/db/folders';
 import { selectValues } from '@/db/select';
 import type { DocumentRecord, Page } from '@/domain/document';
 import type { Crypto } from '@/services/system';
-import type { Premium } from '@/store/premium';
 import { fakeImage } from '../fakes/fake-compressor';
 import { libraryShortcuts, present } from './test-library';
 
-type App = Parameters<typeof libraryShortcuts>[0] & {
-  crypto: Crypto;
-  premium: Premium;
-  backup: BackupEngine;
-  restorer: Restorer;
-};
+type Parts = App & Parameters<typeof libraryShortcuts>[0] & { crypto: Crypto };
 
 /** Resolves the next time that backup or restore enters the phase. */
 export function nextPhase<State extends { phase: string }>(
@@ -33,7 +26,7 @@ export function nextPhase<State extends { phase: string }>(
 }
 
 /** What a user does with backup and sees of it, in one call each. */
-export function backupShortcuts(app: App) {
+export function backupShortcuts(app: Parts) {
   const { db, library, disk, crypto, premium, backup, restorer } = app;
   const shortcuts = libraryShortcuts(app);
 
@@ -78,7 +71,7 @@ export function backupShortcuts(app: App) {
     editPages,
     stateOf: async (id: string) => (await shortcuts.read(id)).backupState,
     status: () => backup.status.getState(),
-    figures: () => db.read(readBackupFigures),
+    stats: () => db.read(readBackupStats),
     folderNames: async () => (await db.read(listFolders)).map(({ name }) => name),
     recentlyDeleted: async () => (await records()).filter(({ deletedAt }) => deletedAt !== null),
     contents: async () =>
@@ -97,11 +90,21 @@ export function backupShortcuts(app: App) {
 
     async turnOnBackup(): Promise<void> {
       await premium.buy('premium.yearly');
-      await backup.turnOn();
+      await backup.turnOn(await backup.previewDrive());
+    },
+
+    /** Rejects unless the check runs to its end. */
+    async check() {
+      await backup.checkBackup();
+      const outcome = backup.lastCheck.getState();
+      if (outcome.phase !== 'done')
+        throw new Error(`The check stopped: ${JSON.stringify(outcome)}`);
+      return outcome.result;
     },
 
     /** Restores or merges, and rejects unless that runs to its end. */
     async restoreAll() {
+      await restorer.preview();
       await restorer.restore();
       const state = restorer.state.getState();
       if (state.phase !== 'done') throw new Error(`The restore stopped: ${JSON.stringify(state)}`);

@@ -1,17 +1,21 @@
-import { MANIFESTS_FOLDER, pageFileId } from '@/domain/drive-layout';
-import type { Manifest } from '@/domain/manifest';
+import type { Manifest } from '@/backup/format/records';
+import { selectValues } from '@/db/select';
+import { MANIFESTS_FOLDER, pageFolder } from '@/domain/drive-layout';
 import { createFakeAccounts } from '../fakes/fake-accounts';
 import { createFakeDrive } from '../fakes/fake-drive';
 import { createFakeDrives, type DriveCall } from '../fakes/fake-drives';
 import { createBackupPhone } from './backup-phone';
+import { makeUpLogin } from './logins';
+import { seededRandom } from './seeded-random';
 import { present } from './test-library';
 
-export const OWNER = { email: 'asha@example.com', password: 'a long walk by the river' };
+export const OWNER = makeUpLogin('owner');
+export const STRANGER = makeUpLogin('stranger');
 
 export type World = ReturnType<typeof createWorld>;
 export type Phone = Awaited<ReturnType<World['newPhone']>>;
 
-/** One user, with an account, a linked drive and any number of phones. */
+/** One user, with an account, a linked drive and any number of phones, and a stranger who has the other drive. */
 export function createWorld() {
   const server = createFakeAccounts();
   const drive = createFakeDrive();
@@ -25,7 +29,10 @@ export function createWorld() {
       connectAccounts: server.connect,
       connectDrives: (network) => createFakeDrives([drive, otherDrive], network),
     });
+    await phone.db.open();
     if (phones.length === 0) {
+      await phone.accounts.register(STRANGER);
+      await phone.accounts.setDriveLink(otherDrive.link);
       await phone.accounts.register(OWNER);
       await phone.accounts.setDriveLink(drive.link);
     } else {
@@ -65,6 +72,14 @@ export function createWorld() {
       return phone;
     },
 
+    /** One more phone in the household: it has restored, and backs up too. */
+    async syncedPhone() {
+      const phone = await newPhone();
+      await phone.restoreAll();
+      await phone.turnOnBackup();
+      return phone;
+    },
+
     /** A new phone that has restored whatever the drive holds. */
     async restoredPhone() {
       const phone = await newPhone();
@@ -92,5 +107,29 @@ export function beforeNext(phone: Phone, method: DriveCall['method'], action: ()
 
 /** Where a document's page is on the drive. */
 export async function pagePath(phone: Phone, id: string, index = 0): Promise<string> {
-  return pageFileId(id, present((await phone.read(id)).pages[index]).id);
+  const query = `SELECT coalesce(remote_file_id, upload_file_id) AS value FROM pages
+    WHERE document_id = ? AND position = ?`;
+  const [fileId] = await phone.db.read((sql) => selectValues(sql, query, [id, index]));
+  return pageFolder(present(fileId)).slice(0, -1);
+}
+
+/** A world that starts empty in each test of the file. */
+export function worldForEachTest(): World {
+  const world = createWorld();
+  afterEach(() => {
+    world.dispose();
+    Object.assign(world, createWorld());
+  });
+  return world;
+}
+
+export const SCAN_BYTES = 50_000;
+
+/** Documents of one page each, named "Scan 1", "Scan 2" and so on, oldest first. */
+export async function backUpScans(phone: Phone, count: number): Promise<void> {
+  const random = seededRandom(1);
+  for (let number = 1; number <= count; number += 1) {
+    await phone.saveImage(random.bytes(SCAN_BYTES), `Scan ${number}`);
+  }
+  await phone.backup.backUpNow();
 }

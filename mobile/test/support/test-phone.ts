@@ -20,6 +20,7 @@ import {
   createFakeCrypto,
   createFakeLifecycle,
   createFakeNetwork,
+  createFakeWakeLock,
 } from '../fakes/fake-system';
 import { makeUpLogin } from './logins';
 import { createNodeSql } from './node-sql';
@@ -32,13 +33,14 @@ function createCloud() {
   return { accounts: createFakeAccounts(), drive: createFakeDrive() };
 }
 
-function createFakeServices(seed: number, cloud: ReturnType<typeof createCloud>) {
+export function createFakeServices(seed: number, cloud = createCloud()) {
   const clock = createFakeClock();
   const disk = createFakeDisk(clock);
   const network = createFakeNetwork();
   const systemSettings = { opened: false };
+  const sql = createNodeSql();
   const services = {
-    openSql: createNodeSql().openSql,
+    openSql: sql.openSql,
     files: disk.files,
     temporaryFiles: disk.temporaryFiles,
     preferences: createFakeKeyValueStorage(),
@@ -49,6 +51,7 @@ function createFakeServices(seed: number, cloud: ReturnType<typeof createCloud>)
     localization: createFakeLocalization(),
     network,
     backgroundSchedule: createFakeBackgroundSchedule(),
+    wakeLock: createFakeWakeLock(),
     openSystemSettings: async () => void (systemSettings.opened = true),
     camera: createFakeCamera(disk),
     gallery: createFakeGallery(disk),
@@ -63,7 +66,7 @@ function createFakeServices(seed: number, cloud: ReturnType<typeof createCloud>)
     connectAccounts: cloud.accounts.connect,
     drives: createFakeDrives([cloud.drive], network),
   } satisfies Services;
-  return { ...services, disk, systemSettings };
+  return { ...services, disk, sql, systemSettings };
 }
 
 interface Options {
@@ -109,6 +112,6 @@ export async function createPhoneWithBackup(options?: Options): Promise<TestPhon
   const phone = await createPremiumPhone(options);
   await phone.app.accounts.register(LOGIN);
   await phone.app.accounts.setDriveLink(phone.cloud.drive.link);
-  await phone.app.backup.turnOn();
+  await phone.app.backup.turnOn(await phone.app.backup.previewDrive());
   return phone;
 }

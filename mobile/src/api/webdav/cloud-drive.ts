@@ -7,13 +7,11 @@ import {
   pageFolder,
   parseManifestFileId,
   parsePageFileId,
-  parseSessionUrl,
-  sessionUrlOf,
 } from '@/domain/drive-layout';
-import { chainParts, partName } from '@/domain/drive-parts';
 import type { DriveLink } from '@/services/accounts';
-import type { CloudDrive } from '@/services/cloud-drive';
+import type { CloudDrive, Download } from '@/services/cloud-drive';
 import type { Clock, Crypto } from '@/services/system';
+import { chainParts, parseSessionUrl, partName, sessionUrlOf } from './names';
 import { README_NAME, README_TEXT } from './readme';
 import type { RemoteFolder } from './remote-folder';
 
@@ -53,13 +51,42 @@ export function createCloudDrive({ getLink, openFolder, clock, crypto }: Depende
     await remote().remove(name);
   }
 
+  const listParts = async (fileId: string) =>
+    chainParts((await remote().list(pageFolder(fileId))) ?? []);
+  const hasPage = async (fileId: string, size: number) => (await listParts(fileId)).end === size;
+
+  // A download that is cut carries on without listing its page again.
+  const partsOfCutPages = new Map<string, ReturnType<typeof chainParts>>();
+
+  async function downloadParts(fileId: string, { size, from, onBytes }: Download): Promise<void> {
+    const chain = partsOfCutPages.get(fileId) ?? (await listParts(fileId));
+    partsOfCutPages.delete(fileId);
+    if (chain.end !== size) throw new DriveError('missing');
+
+    let position = from;
+    try {
+      for (const { name, offset, end } of chain.parts.filter((part) => part.end > from)) {
+        await remote().read(pageFolder(fileId) + name, {
+          size: end - offset,
+          from: position - offset,
+          onBytes,
+        });
+        position = end;
+      }
+    } catch (error) {
+      if (isDriveError(error, 'offline')) partsOfCutPages.set(fileId, chain);
+      throw error;
+    }
+  }
+
   return {
     async signIn() {
       const link = await getLink().catch(rethrowAsDriveError);
       if (!link) throw new DriveError('not_linked');
       opened = openFolder(link);
       const { address, username } = link;
-      return { id: await crypto.sha256(utf8(`${address}\n${username}`)) };
+      const id = await crypto.sha256(utf8(`${address}\n${username}`));
+      return { id, host: new URL(address).host, username };
     },
 
     async prepare() {
@@ -114,36 +141,29 @@ export function createCloudDrive({ getLink, openFolder, clock, crypto }: Depende
     },
 
     async putChunk(sessionUrl, offset, bytes) {
-      const { folder, size } = parseSessionUrl(sessionUrl);
+      const { fileId, folder, size } = parseSessionUrl(sessionUrl);
       const name = partName({ offset, length: bytes.length, pageSize: size }, randomName());
       await remote().write(folder + name, bytes);
+      return bytes.length === size ? folder + name : fileId;
     },
+
+    hasPage,
 
     async download(fileId, download) {
       if (parseManifestFileId(fileId)) return remote().read(fileId, download);
-
-      const folder = pageFolder(fileId);
-      const { parts, end } = chainParts((await remote().list(folder)) ?? []);
-      if (end !== download.size) throw new DriveError('missing');
-
-      let position = download.from;
-      for (const part of parts.filter((each) => each.end > download.from)) {
-        await remote().read(folder + part.name, {
-          size: part.end - part.offset,
-          from: position - part.offset,
-          onBytes: download.onBytes,
-        });
-        position = part.end;
+      if (!parsePageFileId(fileId)?.isWhole) return downloadParts(fileId, download);
+      try {
+        await remote().read(fileId, download);
+      } catch (error) {
+        // A file of another length gets this error, and so does a login page. A listing tells which.
+        const isDamaged =
+          isDriveError(error, 'unexpected') && !(await hasPage(fileId, download.size));
+        throw isDamaged ? new DriveError('missing') : error;
       }
     },
 
     async delete(fileId) {
       await remote().remove(parseManifestFileId(fileId) ? fileId : pageFolder(fileId));
-    },
-
-    async listPages() {
-      const entries = (await remote().list(PAGES_FOLDER)) ?? [];
-      return entries.map(({ name }) => PAGES_FOLDER + name).filter(parsePageFileId);
     },
   };
 }

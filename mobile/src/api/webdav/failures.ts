@@ -9,7 +9,6 @@ const READ_FAILURES: Reasons = {
   403: 'forbidden',
   408: 'offline',
   423: 'busy',
-  429: 'busy',
   502: 'busy',
   503: 'busy',
   504: 'busy',

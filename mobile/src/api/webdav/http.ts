@@ -1,4 +1,5 @@
-import { DriveError } from '@/domain/errors/drive-error';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { DriveError, RateLimitError } from '@/domain/errors/drive-error';
 import type { DriveLink } from '@/services/accounts';
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
@@ -24,6 +25,15 @@ export type Send = (request: DriveRequest) => Promise<Reply>;
 const LONGEST_SILENCE_MS = 30_000;
 // An upload reports no progress. This is half of what each of three gets on a 400 kbit/s link.
 const SLOWEST_UPLOAD_BYTES_PER_MS = 8;
+
+/** `Retry-After` is in seconds, or a time by the drive's own clock. */
+function throwIfRateLimited({ status, headers }: ReplyHead): void {
+  const retryAfter = headers.get('Retry-After');
+  if (status !== 429 && !(status === 503 && retryAfter)) return;
+  const untilDate = Date.parse(retryAfter ?? '') - Date.parse(headers.get('Date') ?? '');
+  const waitMs = Number(retryAfter) * 1000 || untilDate || millisecondsInMinute;
+  throw new RateLimitError(Math.min(waitMs, millisecondsInDay));
+}
 
 export function createSender(fetch: Fetch, link: DriveLink, signal?: AbortSignal): Send {
   const login = new TextEncoder().encode(`${link.username}:${link.password}`);
@@ -72,6 +82,7 @@ export function createSender(fetch: Fetch, link: DriveLink, signal?: AbortSignal
           signal: connection.signal,
         }),
       );
+      throwIfRateLimited(response);
       const reply: Reply = { status: response.status, headers: response.headers, pieces: [] };
       await readBody(response, streamTo?.(reply) ?? ((piece) => reply.pieces.push(piece)));
       return reply;

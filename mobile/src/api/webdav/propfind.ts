@@ -1,11 +1,12 @@
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 import { DriveError } from '@/domain/errors/drive-error';
-import type { ListedEntry } from '@/domain/drive-parts';
 import type { DriveRequest, Reply } from './http';
+import type { ListedEntry } from './names';
 
 const QUERY =
   '<?xml version="1.0"?><propfind xmlns="DAV:"><prop><resourcetype/><getcontentlength/></prop></propfind>';
+const RESPONSE = /<(?:[\w.-]+:)?response[\s>][^]*?<\/(?:[\w.-]+:)?response\s*>/g;
 const CLOSING_TAG = /<\/(?:[\w.-]+:)?multistatus\s*>\s*$/;
 
 // An empty element is parsed as empty text.
@@ -20,7 +21,6 @@ const response = z.object({
   href: z.string(),
   propstat: z.array(z.object({ prop: properties })).default([]),
 });
-const listing = z.object({ multistatus: z.object({ response: z.array(response) }) });
 
 /** Depth 0 asks about the file or folder itself, and depth 1 also about what a folder holds. */
 export function propfind(url: string, depth: 0 | 1): DriveRequest {
@@ -28,22 +28,49 @@ export function propfind(url: string, depth: 0 | 1): DriveRequest {
   return { method: 'PROPFIND', url, headers, body: QUERY };
 }
 
-export function readEntries({ pieces }: Reply): ListedEntry[] {
+/** Parses a listing as its pieces arrive, since a long one parsed at once would freeze the screen. */
+export function createListingReader() {
   const decoder = new TextDecoder();
-  const xml = pieces.map((piece) => decoder.decode(piece, { stream: true })).join('');
-  // The parser forgives a cut listing, which would then look like fewer files.
-  if (!CLOSING_TAG.test(xml)) throw new DriveError('offline');
+  const parser = new XMLParser({
+    removeNSPrefix: true,
+    parseTagValue: false,
+    isArray: (name) => name === 'propstat',
+  });
+  const entries: ListedEntry[] = [];
+  let unparsed = '';
 
-  try {
-    const parser = new XMLParser({
-      removeNSPrefix: true,
-      parseTagValue: false,
-      isArray: (name) => name === 'response' || name === 'propstat',
-    });
-    return listing.parse(parser.parse(xml)).multistatus.response.map(toEntry);
-  } catch {
-    throw new DriveError('unexpected');
+  function parseEntry(xml: string): ListedEntry {
+    try {
+      return toEntry(response.parse((parser.parse(xml) as { response: unknown }).response));
+    } catch {
+      throw new DriveError('unexpected');
+    }
   }
+
+  return {
+    write: (piece: Uint8Array) => {
+      const text = unparsed + decoder.decode(piece, { stream: true });
+      let parsedTo = 0;
+      for (const match of text.matchAll(RESPONSE)) {
+        entries.push(parseEntry(match[0]));
+        parsedTo = match.index + match[0].length;
+      }
+      unparsed = text.slice(parsedTo);
+    },
+    end(): ListedEntry[] {
+      // A cut listing would look like fewer files.
+      if (!CLOSING_TAG.test(unparsed)) throw new DriveError('offline');
+      // A listing names at least its own folder.
+      if (entries.length === 0) throw new DriveError('unexpected');
+      return entries;
+    },
+  };
+}
+
+export function readEntries({ pieces }: Reply): ListedEntry[] {
+  const reader = createListingReader();
+  pieces.forEach(reader.write);
+  return reader.end();
 }
 
 function toEntry({ href, propstat }: z.output<typeof response>): ListedEntry {

@@ -7,7 +7,7 @@ Please do not rename, edit or delete anything here: a restore needs these files 
 
 Reading it without the app
 
-pages/ has a folder for each page, named <document id>-<page id>.
+pages/ has a folder for each page, named <document id>-<upload id>.
 A file in it is named <offset>-<length>-<random>.
 - Skip any file whose size is not the <length> in its name. Its upload was cut short.
 - A .jpg file is the whole page.
@@ -17,8 +17,9 @@ A file in it is named <offset>-<length>-<random>.
 manifests/ has the names, dates, amounts, folders and tags of your documents, as JSON.
 A file in it is named <time>-<SHA-256 of its bytes>.
 - Skip any file that does not match the hash in its name.
-- Read all the others. Where an id appears twice, the record with the later updatedAt is right.
+- Read all the others. Where an id appears twice, take the record with the later updatedAt.
+  If two phones edited it at once, fieldTimes says which has the newer value of each field.
 - A record with "deleted":true means that the document or folder was deleted.
 - Times count milliseconds since 1970. Amounts are in hundredths, such as paise.
-- A page's remoteFileId is its folder under pages/.
+- A page's remoteFileId is its .jpg file, or its folder, under pages/.
 `;

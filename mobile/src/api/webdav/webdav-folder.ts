@@ -1,7 +1,7 @@
 import { DriveError } from '@/domain/errors/drive-error';
 import { readFailure, writeFailure } from './failures';
 import type { Send } from './http';
-import { propfind, readEntries } from './propfind';
+import { createListingReader, propfind } from './propfind';
 import { parentOf, type RemoteFolder } from './remote-folder';
 
 const ROOT_FOLDER = 'Paperpeti/';
@@ -14,10 +14,14 @@ export function createWebDavFolder(send: Send, address: string): RemoteFolder {
   const urlOf = (path: string) => address + ROOT_FOLDER + path;
 
   async function find(url: string, depth: 0 | 1) {
-    const reply = await send(propfind(url, depth));
-    if (reply.status === 404) return null;
-    if (reply.status !== 207) throw readFailure(reply.status);
-    return readEntries(reply);
+    const listing = createListingReader();
+    const { status } = await send({
+      ...propfind(url, depth),
+      streamTo: (head) => (head.status === 207 ? listing.write : null),
+    });
+    if (status === 404) return null;
+    if (status !== 207) throw readFailure(status);
+    return listing.end();
   }
 
   async function confirmDriveAnswers() {
@@ -95,7 +99,9 @@ export function createWebDavFolder(send: Send, address: string): RemoteFolder {
 
     async remove(path) {
       const url = urlOf(path);
-      const { status } = await send({ method: 'DELETE', url });
+      // Nextcloud would otherwise keep an erased document in its bin.
+      const headers = { 'X-NC-Skip-Trashbin': 'true' };
+      const { status } = await send({ method: 'DELETE', url, headers });
       if (status === 204) return;
       if (status !== 200 && status !== 404) throw writeFailure(status);
       await confirmDriveAnswers();

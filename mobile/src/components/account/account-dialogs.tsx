@@ -12,7 +12,7 @@ function useLetGoOfDrive(): () => Promise<void> {
   const { backup, restorer } = useApp();
   return async () => {
     await restorer.dismiss();
-    await backup.forgetDrive();
+    await backup.disconnect();
   };
 }
 

@@ -5,8 +5,10 @@ import { Point } from '../ui/point';
 
 /** How backup stands, and when it last ran. */
 export function BackupHeadline() {
-  const { status, title, safe, trouble } = useBackupOverview();
+  const overview = useBackupOverview();
   const lastBackupAt = useSetting('lastBackupAt');
+  if (!overview) return null;
+  const { status, title, safe, alerts } = overview;
 
   if (status.phase === 'off')
     return (
@@ -23,7 +25,7 @@ export function BackupHeadline() {
   return (
     <Point
       icon="cloud-upload-outline"
-      tone={trouble ? 'danger' : 'accentText'}
+      tone={alerts.some(({ cause }) => cause !== 'unmerged') ? 'danger' : 'accentText'}
       title={title}
       detail={detail}
     />

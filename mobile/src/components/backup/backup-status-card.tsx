@@ -1,4 +1,6 @@
+import { messageFor } from '@/domain/errors/user-error';
 import { countOf, formatBytes, groupInLakhs } from '@/domain/numbers';
+import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useBackupOverview } from '@/hooks/use-backup';
 import { Button } from '../ui/button';
@@ -10,16 +12,17 @@ import { BackupHeadline } from './backup-headline';
 
 export function BackupStatusCard() {
   const { backup } = useApp();
-  const { status, figures } = useBackupOverview();
-  const { pending, pendingBytes } = figures;
-  const size = pendingBytes > 0 ? ` (${formatBytes(pendingBytes)})` : '';
-  const working = status.phase === 'running' || status.phase === 'checking';
-  const count = pending > 0 ? ` (${groupInLakhs(pending)})` : '';
+  const overview = useBackupOverview();
+  const sendOnMobileData = useAction(() => backup.sendOnMobileDataOnce());
+  if (!overview) return null;
 
+  const { status, stats } = overview;
+  const { pending, pendingBytes } = stats;
+  const size = formatBytes(pendingBytes);
   return (
     <Card>
       <BackupHeadline />
-      {status.phase === 'running' && (
+      {'bytesDone' in status && (
         <ProgressBar label="Backup progress" done={status.bytesDone} total={status.bytesTotal} />
       )}
       {status.phase === 'checking' && (
@@ -27,20 +30,24 @@ export function BackupStatusCard() {
       )}
       {pending > 0 && (
         <Text kind="small" tone="muted">
-          {countOf(pending, 'document')} pending{size}
+          {pendingBytes > 0
+            ? `${countOf(pending, 'document')} pending (${size})`
+            : `${countOf(pending, 'document')} pending`}
         </Text>
       )}
-      {status.phase === 'error' && <ErrorText>{status.message}</ErrorText>}
+      {status.phase === 'error' && <ErrorText>{messageFor(status.code, status.values)}</ErrorText>}
       {status.phase === 'waiting_for_wifi' && (
         <Button
-          label={`Use mobile data this once${size}`}
-          onPress={() => void backup.sendOnMobileDataOnce()}
+          label={
+            pendingBytes > 0 ? `Use mobile data this once (${size})` : 'Use mobile data this once'
+          }
+          onPress={sendOnMobileData.run}
         />
       )}
       {!['off', 'lapsed', 'waiting_for_wifi'].includes(status.phase) && (
         <Button
-          label={`Back up now${count}`}
-          busy={working}
+          label={pending > 0 ? `Back up now (${groupInLakhs(pending)})` : 'Back up now'}
+          busy={'bytesDone' in status || status.phase === 'checking'}
           onPress={() => void backup.backUpNow()}
         />
       )}

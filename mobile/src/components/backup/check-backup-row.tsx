@@ -1,70 +1,89 @@
-import { useMutation } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 import type { CheckResult } from '@/domain/backup-status';
+import { messageFor } from '@/domain/errors/user-error';
 import { countOf, formatBytes } from '@/domain/numbers';
-import { errorMessage } from '@/domain/errors/user-error';
 import { useApp } from '@/hooks/use-app';
 import { useLibraryStats } from '@/hooks/use-documents';
-import { Banner, ErrorBanner } from '../ui/banner';
+import { Banner } from '../ui/banner';
+import { Card } from '../ui/card';
 import { Dialog } from '../ui/dialog';
 import { MenuRow } from '../ui/menu-row';
 import { useOverlays } from '../ui/overlay-host';
+import { Point } from '../ui/point';
 
-function describeCheck(result: CheckResult): string {
-  const { pagesChecked, pagesResent, pagesMissing, pagesUnchecked } = result;
-  if (pagesUnchecked > 0)
-    return `Could not check ${countOf(pagesUnchecked, 'page')}. Try again later.`;
-  const sentences = [
-    `Checked ${countOf(pagesChecked, 'page')}.`,
-    pagesResent > 0 && `Sent ${pagesResent} again.`,
-    pagesMissing > 0
-      ? `Your drive still lacks ${countOf(pagesMissing, 'page')}.`
-      : 'Your drive has them all.',
-  ];
-  return sentences.filter(Boolean).join(' ');
-}
-
-function CheckDialog({ onStart }: { onStart: () => void }) {
-  const bytes = useLibraryStats().data?.bytes ?? 0;
+function CheckDialog() {
+  const { backup } = useApp();
+  const size = formatBytes(useLibraryStats().data?.bytes ?? 0);
   return (
     <Dialog
       title="Check every page?"
-      message={`This downloads your backup once, about ${formatBytes(bytes)}, to be sure that it can be restored.`}
+      message={`This downloads your backup once, about ${size}, to be sure that it can be restored.`}
       confirmLabel="Check"
-      onConfirm={async () => onStart()}
+      onConfirm={async () => void backup.checkBackup()}
     />
+  );
+}
+
+function CheckFindings({ result }: { result: CheckResult }) {
+  const { pagesChecked, pagesResent, pagesMissing, pagesUnchecked } = result;
+  const isWhole = pagesMissing + pagesUnchecked === 0;
+  return (
+    <Card>
+      <Point
+        icon="shield-checkmark-outline"
+        tone={isWhole ? 'success' : 'muted'}
+        title={`Checked ${countOf(pagesChecked, 'page')}`}
+        detail={isWhole ? 'Your drive has them all.' : undefined}
+      />
+      {pagesResent > 0 && (
+        <Point icon="cloud-upload-outline" title={`Sent ${countOf(pagesResent, 'page')} again`} />
+      )}
+      {pagesMissing > 0 && (
+        <Point
+          icon="cloud-offline-outline"
+          tone="danger"
+          title={`Your drive lacks ${countOf(pagesMissing, 'page')}`}
+          detail="If another phone has them, use Check backup there."
+        />
+      )}
+      {pagesUnchecked > 0 && (
+        <Point
+          icon="alert-circle-outline"
+          tone="danger"
+          title={`Could not check ${countOf(pagesUnchecked, 'page')}`}
+          detail="Your drive would not send them just now. They were left as they are. Check again later."
+        />
+      )}
+    </Card>
   );
 }
 
 export function CheckBackupRow() {
   const overlays = useOverlays();
-  const { backup } = useApp();
-  const {
-    mutate,
-    isPending,
-    data: result,
-    error,
-  } = useMutation({ mutationFn: () => backup.checkBackup() });
+  const check = useStore(useApp().backup.lastCheck);
+  const isChecking = check.phase === 'checking';
   return (
     <>
       <MenuRow
         icon="shield-checkmark-outline"
         label="Check backup"
         hint={
-          isPending
+          isChecking
             ? 'Checking every page'
             : 'Confirms every page on your drive, and sends again any that is gone or damaged'
         }
         trailing={null}
-        disabled={isPending}
-        onPress={() => overlays.show(<CheckDialog onStart={mutate} />)}
+        disabled={isChecking}
+        onPress={() => overlays.show(<CheckDialog />)}
       />
-      {error && <ErrorBanner message={errorMessage(error)} />}
-      {result && (
+      {'code' in check && (
         <Banner
-          kind={result.pagesMissing + result.pagesUnchecked > 0 ? 'error' : 'tip'}
-          message={describeCheck(result)}
+          kind="error"
+          title="Could not check your backup"
+          message={messageFor(check.code, check.values)}
         />
       )}
+      {check.phase === 'done' && <CheckFindings result={check.result} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
-import type { RestoreState } from '@/domain/backup-status';
+import { isWhole, type RestoreState } from '@/domain/backup-status';
 import { useApp } from '@/hooks/use-app';
 import { Banner } from '../ui/banner';
 
@@ -13,13 +13,15 @@ const NEWS: Partial<Record<RestoreState['phase'], string>> = {
 
 export function HomeRestoreBanner() {
   const navigation = useNavigation();
-  const news = useStore(useApp().restorer.state, ({ phase }) => NEWS[phase]);
+  const { state } = useApp().restorer;
+  const news = useStore(state, ({ phase }) => NEWS[phase]);
+  const hasGaps = useStore(state, (now) => now.phase === 'done' && !isWhole(now.result));
   if (!news) return null;
   return (
     <Banner
-      kind="tip"
+      kind={hasGaps ? 'error' : 'tip'}
       icon="cloud-download-outline"
-      message={news}
+      message={hasGaps ? 'Your restore has ended, but some pages could not be brought back.' : news}
       action={{ label: 'Open Restore', onPress: () => navigation.navigate('Restore') }}
     />
   );

@@ -39,7 +39,7 @@ export function RestoreOffer({ preview, onRestore, onLookAgain, onCancel }: Prop
       {hasLocalData && (
         <Banner
           kind="tip"
-          message="This phone already has documents. Merge keeps them and adds those in the backup. Where both have a document, the newer version is kept."
+          message="This phone already has documents. Merge keeps them and adds those in the backup. Where both have changed the same detail, the newer change is kept."
         />
       )}
       {bytesShort > 0 && (

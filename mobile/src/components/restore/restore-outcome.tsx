@@ -1,35 +1,60 @@
 import { useNavigation } from '@react-navigation/native';
-import type { RestoreResult } from '@/domain/backup-status';
+import { isWhole, type RestoreResult } from '@/domain/backup-status';
 import { countOf } from '@/domain/numbers';
 import { useSetting } from '@/hooks/use-app';
 import { Banner, ErrorBanner } from '../ui/banner';
+import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { Point } from '../ui/point';
 import { Text } from '../ui/text';
 
-export function RestoreOutcome({ result }: { result: RestoreResult }) {
+const NAMES_SHOWN = 50;
+
+function NameList({ names }: { names: string[] }) {
+  const others = names.length - NAMES_SHOWN;
+  return (
+    <Text kind="small" selectable>
+      {[...names.slice(0, NAMES_SHOWN), ...(others > 0 ? [`And ${others} more`] : [])].join('\n')}
+    </Text>
+  );
+}
+
+interface Props {
+  result: RestoreResult;
+  onBringBack: () => void;
+}
+
+export function RestoreOutcome({ result, onBringBack }: Props) {
   const navigation = useNavigation();
   const backupEnabled = useSetting('backupEnabled');
-  const { restored, movedToRecentlyDeleted, incomplete, unreadableFiles } = result;
-  const whole = incomplete.length === 0 && unreadableFiles === 0;
-  const gaps = incomplete.map(
-    ({ name, missingPages }) =>
-      `${name}: ${missingPages.length > 1 ? 'pages' : 'page'} ${missingPages.join(', ')}`,
+  const { restored, movedToRecentlyDeleted, incomplete, leftOut, unreadableFiles } = result;
+  const title = `${countOf(restored, 'document')} restored`;
+  const gaps = incomplete.map(({ name, missingPages }) =>
+    missingPages.length > 1
+      ? `${name}: pages ${missingPages.join(', ')}`
+      : `${name}: page ${missingPages.join()}`,
   );
 
   return (
     <>
       <Card>
-        <Point
-          icon={whole ? 'checkmark-circle-outline' : 'alert-circle-outline'}
-          tone={whole ? 'success' : 'danger'}
-          title={`${countOf(restored, 'document')} restored`}
-          detail={
-            whole
-              ? 'This phone now has everything in the backup.'
-              : 'Not everything could be brought back.'
-          }
-        />
+        {isWhole(result) ? (
+          <Point
+            icon="checkmark-circle-outline"
+            tone="success"
+            title={title}
+            detail={
+              leftOut.length === 0 ? 'This phone now has everything in the backup.' : undefined
+            }
+          />
+        ) : (
+          <Point
+            icon="alert-circle-outline"
+            tone="danger"
+            title={title}
+            detail="Not everything could be brought back."
+          />
+        )}
         {movedToRecentlyDeleted > 0 && (
           <Point
             icon="trash-outline"
@@ -39,21 +64,28 @@ export function RestoreOutcome({ result }: { result: RestoreResult }) {
         )}
       </Card>
       {unreadableFiles > 0 && (
-        <ErrorBanner
-          message={`${countOf(unreadableFiles, 'file')} in the backup's index could not be read, so some documents may be missing.`}
-        />
+        <ErrorBanner message="Part of the backup's list of documents could not be read, so some may be missing." />
       )}
       {incomplete.length > 0 && (
         <Card>
           <Point
             icon="cloud-offline-outline"
             tone="danger"
-            title="Missing or damaged on your drive"
-            detail="If another phone has these pages, use Check backup there and restore again."
+            title="Missing or damaged in the backup"
+            detail="If another phone has these pages, use Check backup or save a new file there, and restore again."
           />
-          <Text kind="small" selectable>
-            {gaps.join('\n')}
-          </Text>
+          <NameList names={gaps} />
+        </Card>
+      )}
+      {leftOut.length > 0 && (
+        <Card>
+          <Point
+            icon="remove-circle-outline"
+            title={`${countOf(leftOut.length, 'document')} left out`}
+            detail="These are in the backup, but were deleted on this phone since."
+          />
+          <NameList names={leftOut.map(({ name }) => name)} />
+          <Button kind="secondary" label="Bring them back" onPress={onBringBack} />
         </Card>
       )}
       {!backupEnabled && (

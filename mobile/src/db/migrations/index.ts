@@ -4,6 +4,7 @@ import { draftFilters } from './003-draft-filters';
 import { pinsAndCovers } from './004-pins-and-covers';
 import { finding } from './005-finding';
 import { capture } from './006-capture';
+import { sync } from './009-sync';
 
 /** Append only: phones have already run the released ones. */
 export const MIGRATIONS: readonly string[] = [
@@ -13,4 +14,5 @@ export const MIGRATIONS: readonly string[] = [
   pinsAndCovers,
   finding,
   capture,
+  sync,
 ];

@@ -9,3 +9,13 @@ export class DriveError extends UserError<DriveErrorCode> {}
 export function isDriveError(error: unknown, ...codes: DriveErrorCode[]): boolean {
   return error instanceof DriveError && codes.includes(error.code);
 }
+
+/** The drive has asked for no more requests for a while. */
+export class RateLimitError extends DriveError {
+  readonly waitMs: number;
+
+  constructor(waitMs: number) {
+    super('rate_limited');
+    this.waitMs = waitMs;
+  }
+}

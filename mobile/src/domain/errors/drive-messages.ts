@@ -1,6 +1,6 @@
 export const DRIVE_MESSAGES = {
   aborted: () => 'The transfer was stopped.',
-  full: () => 'Your drive is full. Free some space on it and try again.',
+  full: () => 'Your drive is full. Delete other files from it or empty its bin, and try again.',
   refused: () =>
     'Your drive refused to store a file. It may be full: free some space and try again.',
   read_only: () =>
@@ -16,6 +16,12 @@ export const DRIVE_MESSAGES = {
   missing: () => 'A file is missing from your drive.',
   file_too_large: () =>
     'Your drive refused a file as too large. Raise its upload limit and try again.',
+  rate_limited: () =>
+    'Your drive has asked Paperpeti to wait a while. It will be asked again after that.',
+  drive_silent: () =>
+    'Your drive is not answering, though this phone is online. Check that it is switched on, and that its certificate has not expired.',
+  server_silent: () =>
+    "Paperpeti's server is not answering. Check that this connection reaches the internet.",
   busy: () => 'Your drive is busy. Try again in a little while.',
   unexpected: () =>
     'Your drive did not answer as expected. If this Wi-Fi has a login page, log in and try again.',

@@ -23,7 +23,7 @@ const MESSAGES = {
 export type ErrorCode = keyof typeof MESSAGES;
 type Values<Code extends ErrorCode> = Parameters<(typeof MESSAGES)[Code]>;
 
-function messageFor(code: ErrorCode, values: unknown): string {
+export function messageFor(code: ErrorCode, values?: unknown): string {
   return (MESSAGES[code] as (values: unknown) => string)(values);
 }
 

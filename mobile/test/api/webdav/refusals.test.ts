@@ -60,3 +60,17 @@ test('a drive too full to make a folder says that it is full', async () => {
   const drive = await driveAnswering(({ method }) => status(method === 'MKCOL' ? 507 : 404));
   await expect(drive.startUpload(PAGE_ID, 10)).rejects.toMatchObject({ code: 'full' });
 });
+
+test.each([
+  [429, { 'Retry-After': '120' }, 120_000],
+  [
+    429,
+    { 'Retry-After': 'Mon, 15 Jun 2026 12:10:00 GMT', Date: 'Mon, 15 Jun 2026 12:00:00 GMT' },
+    600_000,
+  ],
+  [429, {}, 60_000],
+  [503, { 'Retry-After': '30' }, 30_000],
+])('an answer of %i with %j means waiting %i ms', async (httpStatus, headers, waitMs) => {
+  const drive = await driveAnswering(() => status(httpStatus, headers));
+  await expect(drive.findManifest()).rejects.toMatchObject({ code: 'rate_limited', waitMs });
+});

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { createWebDavDrives } from '@/api/webdav/drives';
-import { manifestFileId, pageFileId, sessionUrlOf } from '@/domain/drive-layout';
+import { sessionUrlOf } from '@/api/webdav/names';
+import { manifestFileId, pageFileId } from '@/domain/drive-layout';
 import type { CloudDrive } from '@/services/cloud-drive';
 import { createFakeClock, createFakeCrypto } from '../../fakes/fake-system';
+import { makeUpPassword } from '../../support/logins';
 
 export const LINK = {
   address: 'https://drive.example.com/dav/',
   username: 'asha',
-  password: 'secret',
+  password: makeUpPassword(),
 };
 export const PAGE_ID = pageFileId(randomUUID(), randomUUID());
 export const SESSION = sessionUrlOf(PAGE_ID, 10);

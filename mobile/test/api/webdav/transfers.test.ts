@@ -1,4 +1,11 @@
-import { driveAnswering, PAGE_ID, readManifest, SESSION, status } from './scripted-server';
+import {
+  driveAnswering,
+  MANIFEST_ID,
+  PAGE_ID,
+  readManifest,
+  SESSION,
+  status,
+} from './scripted-server';
 
 const MIB = 2 ** 20;
 
@@ -74,4 +81,16 @@ test('stopping a backup closes the connection of the part that is being sent', a
 
   await expect(sending).rejects.toMatchObject({ code: 'aborted' });
   expect(connections).toMatchObject([{ aborted: true }]);
+});
+
+test("a deleted file skips Nextcloud's bin", async () => {
+  let sent: HeadersInit | undefined;
+  const drive = await driveAnswering(({ headers }) => {
+    sent = headers;
+    return new Response(null, { status: 204 });
+  });
+
+  await drive.delete(MANIFEST_ID);
+
+  expect(sent).toMatchObject({ 'X-NC-Skip-Trashbin': 'true' });
 });

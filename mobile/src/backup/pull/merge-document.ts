@@ -1,0 +1,97 @@
+import { reconcile } from '@/db/backup/comparison';
+import { markChanged } from '@/db/backup/states';
+import { confirmPage, discardPagesOf, markLost, relocatePage } from '@/db/backup/uploads';
+import {
+  claimsPageOfAnother,
+  readLocalVersions,
+  writeDeletion,
+  writeMergedVersion,
+} from '@/db/backup/versions';
+import { readDocument, storeDocument } from '@/db/documents';
+import type { DocumentRecord } from '@/domain/document';
+import type { Sql } from '@/services/sql';
+import type { PhoneServices } from '../drive/connect';
+import { DELETED, pageKey, SAVED, timeOf } from '../format/fields';
+import { deletionTime, includes, isLive, mergeDocuments } from '../format/merge';
+import {
+  type DocumentEntry,
+  type DocumentVersion,
+  isDeletion,
+  type PageEntry,
+} from '../format/records';
+
+/** A page that was read from the source. It has no file if it proved to be gone or damaged. */
+export interface FetchedPage {
+  page: PageEntry;
+  fileName: string | null;
+}
+
+export interface Incoming {
+  version: DocumentVersion;
+  fetched: FetchedPage[];
+  isFromDrive: boolean;
+}
+
+type Services = Pick<PhoneServices, 'clock' | 'crypto'>;
+
+const NO_CHANGE = { restored: false, movedToRecentlyDeleted: false };
+
+/** Keeps a document as it is now in Recently deleted, as a document of its own. */
+async function setAside(sql: Sql, record: DocumentRecord, { clock, crypto }: Services) {
+  const pages = record.pages.map((page) => ({ ...page, id: crypto.randomId() }));
+  const copy = { ...record, id: crypto.randomId(), deletedAt: clock.now(), pages };
+  await storeDocument(sql, { ...copy, backupState: 'local' }, () => crypto.randomId());
+  await markChanged(sql, [copy.id], [DELETED], clock.now());
+}
+
+/** Whether this phone saved the document without knowing that another had deleted it, pages and all. */
+function overrulesDeletion(local: DocumentVersion | null, merged: DocumentEntry): boolean {
+  const deletedAt = merged.fieldTimes?.[DELETED];
+  if (!local || isDeletion(local) || deletedAt === undefined) return false;
+  return deletionTime(local) < deletedAt && deletedAt <= timeOf(local, SAVED);
+}
+
+/** Merges what a source has of one document into the library. */
+export async function mergeDocument(sql: Sql, incoming: Incoming, services: Services) {
+  const { version, fetched, isFromDrive } = incoming;
+  const { id } = version;
+  const previous = await readDocument(sql, id);
+  const local = (await readLocalVersions(sql, [id])).get(id) ?? null;
+  const merged = mergeDocuments(version, local);
+
+  if (isDeletion(merged) || !isLive(merged)) {
+    if (!local || isDeletion(local)) return NO_CHANGE;
+    await writeDeletion(sql, local, deletionTime(merged), services.clock.now());
+    await reconcile(sql, [id]);
+    return { ...NO_CHANGE, movedToRecentlyDeleted: isLive(local) };
+  }
+  // No phone writes such a record, and storing it would replace the other document's image.
+  if (await claimsPageOfAnother(sql, merged)) return NO_CHANGE;
+
+  const images = [
+    ...(previous?.pages ?? []),
+    ...fetched.map(({ page, fileName }) => ({ ...page, fileName })),
+  ];
+  const fileNameOf = ({ sha256 }: PageEntry) =>
+    images.find((image) => image.fileName && image.sha256 === sha256)?.fileName ?? null;
+
+  // A version 1 record lacks a page whether its phone removed that page or never saw it.
+  const losesPage = previous?.pages.some(
+    (page) =>
+      page.fileName &&
+      !merged.pages.some(({ sha256 }) => sha256 === page.sha256) &&
+      !merged.fieldTimes?.[pageKey(page.id)],
+  );
+  if (previous && losesPage) await setAside(sql, previous, services);
+
+  await writeMergedVersion(sql, merged, fileNameOf, () => services.crypto.randomId());
+  for (const { page, fileName } of isFromDrive ? fetched : []) {
+    await relocatePage(sql, page);
+    await (fileName ? confirmPage : markLost)(sql, page.id, page.remoteFileId);
+  }
+  if (overrulesDeletion(local, merged)) await discardPagesOf(sql, [id]);
+  await reconcile(sql, [id]);
+
+  const restored = !includes(local, merged) || fetched.some(({ fileName }) => fileName);
+  return { restored, movedToRecentlyDeleted: Boolean(losesPage) };
+}
