@@ -1,5 +1,7 @@
+import { t } from '@/i18n';
+
 export interface Theme {
-  label: string;
+  label: () => string;
   dark: boolean;
   page: string;
   /** Cards and bars. */
@@ -29,7 +31,7 @@ const DARK = {
 
 export const THEMES = {
   marigold: {
-    label: 'Marigold',
+    label: () => t('Marigold'),
     dark: false,
     page: '#F0F0F3',
     card: '#FFFFFF',
@@ -42,8 +44,8 @@ export const THEMES = {
     success: '#0B7343',
     danger: '#C51C21',
   },
-  brass: { ...DARK, label: 'Brass', accent: '#D4AF37', accentText: '#D4AF37' },
-  jamun: { ...DARK, label: 'Jamun', accent: '#A855F7', accentText: '#B56FF8' },
+  brass: { ...DARK, label: () => t('Brass'), accent: '#D4AF37', accentText: '#D4AF37' },
+  jamun: { ...DARK, label: () => t('Jamun'), accent: '#A855F7', accentText: '#B56FF8' },
 } satisfies Record<string, Theme>;
 
 export type ThemeChoice = keyof typeof THEMES | 'system';

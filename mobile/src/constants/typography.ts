@@ -1,10 +1,10 @@
 // Each weight is its own family, with no fontWeight: given both, Android makes the text bolder still.
 export const FONTS = {
-  regular: 'Inter-Regular',
-  medium: 'Inter-Medium',
-  semibold: 'Inter-SemiBold',
-  bold: 'Inter-Bold',
-} as const;
+  regular: 'Inter-Regular' as const,
+  medium: 'Inter-Medium' as const,
+  semibold: 'Inter-SemiBold' as const,
+  bold: 'Inter-Bold' as const,
+};
 
 export const TYPE_SCALE = {
   figure: { fontSize: 36, lineHeight: 42, fontFamily: FONTS.bold },

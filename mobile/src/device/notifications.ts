@@ -1,5 +1,6 @@
 import * as Expo from 'expo-notifications';
 import { Platform } from 'react-native';
+import { t } from '@/i18n';
 import type { LocalNotification, Notifications } from '@/services/notifications';
 
 const CHANNEL_ID = 'reminders';
@@ -72,8 +73,8 @@ function fromRequest({ identifier, content }: Expo.NotificationRequest): LocalNo
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Expo.setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Reminders',
-    description: 'Bills that fall due, tickets, and warranties and IDs that run out',
+    name: t('Reminders'),
+    description: t('Bills that fall due, tickets, and warranties and IDs that run out'),
     importance: Expo.AndroidImportance.HIGH,
   });
 }

@@ -1,3 +1,4 @@
+import { t } from '@/i18n';
 import { dayOf, formatDay } from './day';
 
 export interface Entitlement {
@@ -17,8 +18,10 @@ export function premiumStatus(entitlement: Entitlement | null, now: number): Pre
 
 export function describeEntitlement(entitlement: Entitlement | null, now: number): string {
   const status = premiumStatus(entitlement, now);
-  if (status !== 'active') return status === 'free' ? 'Free plan' : 'Ended';
-  return entitlement?.expiresAt ? `Until ${formatDay(dayOf(entitlement.expiresAt))}` : 'On';
+  if (status !== 'active') return status === 'free' ? t('Free plan') : t('Ended');
+  return entitlement?.expiresAt
+    ? t('Until {date}', { date: formatDay(dayOf(entitlement.expiresAt)) })
+    : t('On');
 }
 
 /** How much less a year costs than twelve months, in percent. Rounded down, so it never overstates. */

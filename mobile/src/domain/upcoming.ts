@@ -1,7 +1,7 @@
+import { t } from '@/i18n';
 import { type Day, daysBetween, formatDay } from './day';
 import type { DocumentSummary } from './document';
 import type { DocumentType } from './document-types';
-import { countOf } from './numbers';
 
 /** The words for a deadline that needs doing, and so is overdue until it is marked as done. */
 export interface DoneWords {
@@ -32,50 +32,55 @@ export const DATE_RULES: Record<DatedType, DateRule> & Partial<Record<DocumentTy
   receipt_bill: {
     daysOnHome: 30,
     remindDaysBefore: [3, 0],
-    today: () => 'Due today',
-    tomorrow: () => 'Due tomorrow',
-    inDays: (days) => `Due in ${days} days`,
-    on: (date) => `Due ${date}`,
+    today: () => t('Due today'),
+    tomorrow: () => t('Due tomorrow'),
+    inDays: (count) => t('{count, plural, one {Due in # day} other {Due in # days}}', { count }),
+    on: (date) => t('Due {date}', { date }),
     done: {
-      state: () => 'Paid',
-      already: () => 'Already paid',
-      mark: () => 'Mark paid',
-      markNamed: (name) => `Mark ${name} as paid`,
-      marked: (name) => `Marked ${name} as paid`,
-      overdue: (days) => `Overdue by ${countOf(days, 'day')}`,
+      state: () => t('Paid'),
+      already: () => t('Already paid'),
+      mark: () => t('Mark paid'),
+      markNamed: (name) => t('Mark {name} as paid', { name }),
+      marked: (name) => t('Marked {name} as paid', { name }),
+      overdue: (count) =>
+        t('{count, plural, one {Overdue by # day} other {Overdue by # days}}', { count }),
     },
   },
   warranty_invoice: {
     daysOnHome: 30,
     remindDaysBefore: [30, 7, 0],
-    today: () => 'Warranty ends today',
-    tomorrow: () => 'Warranty ends tomorrow',
-    inDays: (days) => `Warranty ends in ${days} days`,
-    on: (date) => `Warranty ends ${date}`,
+    today: () => t('Warranty ends today'),
+    tomorrow: () => t('Warranty ends tomorrow'),
+    inDays: (count) =>
+      t('{count, plural, one {Warranty ends in # day} other {Warranty ends in # days}}', { count }),
+    on: (date) => t('Warranty ends {date}', { date }),
   },
   personal: {
     daysOnHome: 90,
     remindDaysBefore: [90, 30, 7, 0],
-    today: () => 'Expires today',
-    tomorrow: () => 'Expires tomorrow',
-    inDays: (days) => `Expires in ${days} days`,
-    on: (date) => `Expires ${date}`,
+    today: () => t('Expires today'),
+    tomorrow: () => t('Expires tomorrow'),
+    inDays: (count) =>
+      t('{count, plural, one {Expires in # day} other {Expires in # days}}', { count }),
+    on: (date) => t('Expires {date}', { date }),
     done: {
-      state: () => 'Renewed',
-      already: () => 'Already renewed',
-      mark: () => 'Mark renewed',
-      markNamed: (name) => `Mark ${name} as renewed`,
-      marked: (name) => `Marked ${name} as renewed`,
-      overdue: (days) => `Expired for ${countOf(days, 'day')}`,
+      state: () => t('Renewed'),
+      already: () => t('Already renewed'),
+      mark: () => t('Mark renewed'),
+      markNamed: (name) => t('Mark {name} as renewed', { name }),
+      marked: (name) => t('Marked {name} as renewed', { name }),
+      overdue: (count) =>
+        t('{count, plural, one {Expired for # day} other {Expired for # days}}', { count }),
     },
   },
   ticket: {
     daysOnHome: 30,
     remindDaysBefore: [1, 0],
-    today: () => 'Coming up today',
-    tomorrow: () => 'Coming up tomorrow',
-    inDays: (days) => `Coming up in ${days} days`,
-    on: (date) => `Coming up ${date}`,
+    today: () => t('Coming up today'),
+    tomorrow: () => t('Coming up tomorrow'),
+    inDays: (count) =>
+      t('{count, plural, one {Coming up in # day} other {Coming up in # days}}', { count }),
+    on: (date) => t('Coming up {date}', { date }),
   },
 };
 

@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useStartCapture } from '@/hooks/use-drafts';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import type { HomeParams } from '@/screens/home-screen';
 
 const BAR_HEIGHT = 64;
@@ -21,20 +22,20 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { folderId } = (route?.params ?? {}) as HomeParams;
   const startCapture = useStartCapture(folderId);
 
-  function tab(name: string, icon: 'home' | 'folder' | 'search' | 'settings') {
+  function tab(name: string, label: string, icon: 'home' | 'folder' | 'search' | 'settings') {
     const active = route?.name === name;
     const tone = active ? 'text' : 'muted';
     return (
       <Touchable
         role="tab"
-        aria-label={name}
+        aria-label={label}
         aria-selected={active}
         onPress={() => navigation.navigate(name)}
         style={styles.tab}
       >
         <Icon name={active ? icon : `${icon}-outline`} size={24} tone={tone} />
-        <Text kind="tab" tone={tone} tight>
-          {name}
+        <Text kind="tab" tone={tone} tight whole>
+          {label}
         </Text>
       </Touchable>
     );
@@ -44,17 +45,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View style={[styles.bounds, { paddingBottom: insets.bottom }]}>
       <View style={[styles.bar, { backgroundColor: colours.card, borderColor: colours.raised }]} />
       <BottomBar style={styles.tabs}>
-        {tab('Home', 'home')}
-        {tab('Folders', 'folder')}
+        {tab('Home' as const, t('Home'), 'home')}
+        {tab('Folders' as const, t('Folders'), 'folder')}
         <Touchable
-          aria-label="Capture"
+          aria-label={t('Capture')}
           onPress={startCapture}
           style={[styles.capture, { backgroundColor: colours.accent }]}
         >
           <Icon name="camera" size={26} tone="onAccent" />
         </Touchable>
-        {tab('Search', 'search')}
-        {tab('Settings', 'settings')}
+        {tab('Search' as const, t('Search'), 'search')}
+        {tab('Settings' as const, t('Settings'), 'settings')}
       </BottomBar>
     </View>
   );

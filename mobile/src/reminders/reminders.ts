@@ -59,10 +59,11 @@ export function createReminders({
   return {
     align,
 
-    /** The choice is kept when the permission is refused, and takes effect once that is given. */
-    async turnOn(): Promise<void> {
-      await notifications.requestPermission();
+    /** False when the permission is refused. The choice is kept, and takes effect once it is given. */
+    async turnOn(): Promise<boolean> {
+      const allowed = await notifications.requestPermission();
       await settings.update({ remindersEnabled: true });
+      return allowed;
     },
 
     turnOff: () => settings.update({ remindersEnabled: false }),

@@ -3,6 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import { formatAmount } from '@/domain/amount';
 import { type Day, dayOf, shiftDays, startOf } from '@/domain/day';
 import { DATE_RULES, describeUpcoming, type UpcomingItem } from '@/domain/upcoming';
+import { t } from '@/i18n';
 import type { LocalNotification } from '@/services/notifications';
 
 /** iOS drops any beyond this. */
@@ -21,7 +22,7 @@ export function firstReminderDay(now: number): Day {
 
 function wordReminder(item: Item, day: Day, discreet: boolean) {
   const when = describeUpcoming(item, day);
-  if (discreet) return { title: 'A document needs a look', body: when };
+  if (discreet) return { title: t('A document needs a look'), body: when };
   const owed =
     item.type === 'receipt_bill' && item.amount !== null
       ? ` · ${formatAmount(item.amount, item.currency)}`

@@ -10,6 +10,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACE } from '@/constants/layout';
+import { t } from '@/i18n';
 import config from '../../app.json';
 import notices from '../../assets/notices.json';
 
@@ -28,11 +29,11 @@ export function AboutScreen() {
             {name}
           </Text>
           <Text kind="small" tone="muted" centred selectable>
-            {`Version ${version}`}
+            {t('Version {version}', { version })}
           </Text>
         </Column>
       </Card>
-      <SectionTitle>Fonts, icons and libraries</SectionTitle>
+      <SectionTitle>{t('Fonts, icons and libraries')}</SectionTitle>
     </Column>
   );
 
@@ -46,7 +47,7 @@ export function AboutScreen() {
   );
 
   return (
-    <PushedScreen title="About">
+    <PushedScreen title={t('About')}>
       <CardList
         items={notices}
         keyOf={(notice) => notice.name}

@@ -16,6 +16,7 @@ import { type Day, formatDay } from '@/domain/day';
 import type { UpcomingItem } from '@/domain/upcoming';
 import { useToday } from '@/hooks/use-today';
 import { useUpcomingFrom } from '@/hooks/use-upcoming';
+import { t } from '@/i18n';
 
 export function ComingUpScreen() {
   const today = useToday();
@@ -30,13 +31,13 @@ export function ComingUpScreen() {
 
   function groupOf({ day }: UpcomingItem): string {
     if (chosenDay) return formatDay(day, 'EEEE, d MMMM yyyy');
-    return day < today ? 'Overdue' : formatDay(day, 'MMMM yyyy');
+    return day < today ? t('Overdue') : formatDay(day, 'MMMM yyyy');
   }
 
   const marks = new Map(
     upcoming.data?.map(({ day }) => [
       day,
-      day < today ? 'something is overdue' : 'something is coming up',
+      day < today ? t('something is overdue') : t('something is coming up'),
     ]),
   );
   const header = (
@@ -55,18 +56,21 @@ export function ComingUpScreen() {
   );
 
   const empty = chosenDay ? (
-    <EmptyState icon="calendar-clear-outline" message={`Nothing on ${formatDay(chosenDay)}.`}>
-      <Button kind="secondary" label="Show all dates" onPress={() => setChosenDay(null)} />
+    <EmptyState
+      icon="calendar-clear-outline"
+      message={t('Nothing on {date}.', { date: formatDay(chosenDay) })}
+    >
+      <Button kind="secondary" label={t('Show all dates')} onPress={() => setChosenDay(null)} />
     </EmptyState>
   ) : (
     <EmptyState
       icon="calendar-clear-outline"
-      message="No due date, warranty end, expiry or ticket in the 12 months from here."
+      message={t('No due date, warranty end, expiry or ticket in the 12 months from here.')}
     />
   );
 
   return (
-    <PushedScreen title="Coming up">
+    <PushedScreen title={t('Coming up')}>
       <Loaded query={upcoming}>
         {(items) => (
           <CardList

@@ -6,6 +6,7 @@ import { ErrorText } from '@/components/ui/field';
 import { useAttempt } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useBackButton } from '@/hooks/use-back-button';
+import { t } from '@/i18n';
 
 export function LockScreen() {
   const { lock, services } = useApp();
@@ -19,11 +20,11 @@ export function LockScreen() {
 
   return (
     <BrandScreen
-      title="Paperpeti is locked"
-      message="Use your fingerprint or face. If that fails, your phone asks for its passcode."
+      title={t('Paperpeti is locked')}
+      message={t('Use your fingerprint or face. If that fails, your phone asks for its passcode.')}
     >
       <ErrorText>{unlock.error}</ErrorText>
-      <Button icon="finger-print" label="Unlock" onPress={unlock.run} />
+      <Button icon="finger-print" label={t('Unlock')} onPress={unlock.run} />
     </BrandScreen>
   );
 }

@@ -13,6 +13,7 @@ import { useApp } from '@/hooks/use-app';
 import { useFinishScreen } from '@/hooks/use-finish-screen';
 import { useLargeText } from '@/hooks/use-large-text';
 import { usePlans, usePremiumStatus } from '@/hooks/use-premium';
+import { t } from '@/i18n';
 import type { Plan } from '@/services/billing';
 
 export function PaywallScreen() {
@@ -25,7 +26,7 @@ export function PaywallScreen() {
   const chosen = plans.data?.find((plan) => plan.period === period) ?? plans.data?.[0];
 
   function welcome() {
-    toasts.show('Premium is on');
+    toasts.show(t('Premium is on'));
     finish();
   }
 
@@ -57,13 +58,15 @@ export function PaywallScreen() {
 
   // With large text, a pinned button would come into sight before the words about drives do.
   return (
-    <PushedScreen title="Paperpeti Premium" footer={!largeText && buyButton}>
+    <PushedScreen title={t('Paperpeti Premium')} footer={!largeText && buyButton}>
       <ScrollBody>
         {active && (
           <Banner
             kind="tip"
             icon="star"
-            message="You have Premium. To change or cancel it, open Subscriptions in your app store."
+            message={t(
+              'You have Premium. To change or cancel it, open Subscriptions in your app store.',
+            )}
           />
         )}
         <PremiumBenefits />
@@ -74,15 +77,16 @@ export function PaywallScreen() {
             <ErrorBanner message={buy.error ?? restore.error} />
             <Button
               kind="link"
-              label="Restore purchases"
+              label={t('Restore purchases')}
               busy={restore.busy}
               onPress={restore.run}
             />
           </>
         )}
         <Footnote>
-          Renews until you cancel it in your app store. Your documents stay yours either way, and
-          restoring a backup is always free.
+          {t(
+            'Renews until you cancel it in your app store. Your documents stay yours either way, and restoring a backup is always free.',
+          )}
         </Footnote>
       </ScrollBody>
     </PushedScreen>

@@ -7,6 +7,7 @@ import { type Theme, type ThemeChoice, THEMES } from '@/constants/themes';
 import { useSetting } from '@/hooks/use-app';
 import { useChangeSettings } from '@/hooks/use-change-settings';
 import { useSystemTheme } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 
 export function ThemeScreen() {
   const chosen = useSetting('theme');
@@ -16,22 +17,22 @@ export function ThemeScreen() {
   const choices: { choice: ThemeChoice; theme: Theme; hint: string }[] = [
     {
       choice: 'system',
-      theme: { ...systemTheme, label: 'Automatic' },
-      hint: 'Marigold or Brass, following your phone',
+      theme: { ...systemTheme, label: () => t('Automatic') },
+      hint: t('Marigold or Brass, following your phone'),
     },
-    { choice: 'marigold', theme: THEMES.marigold, hint: 'Light, with warm orange' },
-    { choice: 'brass', theme: THEMES.brass, hint: 'Dark, with gold' },
-    { choice: 'jamun', theme: THEMES.jamun, hint: 'Dark, with purple' },
+    { choice: 'marigold', theme: THEMES.marigold, hint: t('Light, with warm orange') },
+    { choice: 'brass', theme: THEMES.brass, hint: t('Dark, with gold') },
+    { choice: 'jamun', theme: THEMES.jamun, hint: t('Dark, with purple') },
   ];
 
   return (
-    <PushedScreen title="Theme">
+    <PushedScreen title={t('Theme')}>
       <ScrollBody>
         {choices.map(({ choice, theme, hint }) => (
           <ChoiceRow
             key={choice}
             leading={<Swatch theme={theme} />}
-            label={theme.label}
+            label={theme.label()}
             hint={hint}
             chosen={choice === chosen}
             onPress={() => changeSettings({ theme: choice })}

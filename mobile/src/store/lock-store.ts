@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { UserError } from '@/domain/errors/user-error';
+import { t } from '@/i18n';
 import type { Biometrics } from '@/services/security';
 import type { AppPhase, Clock, Lifecycle, Unsubscribe } from '@/services/system';
 import type { SettingsStore } from './settings-store';
@@ -42,7 +43,7 @@ export function createLockStore({ biometrics, lifecycle, clock, settings, warn }
   async function askSystem(reason: string): Promise<boolean> {
     if (await biometrics.hasScreenLock()) return biometrics.authenticate(reason);
     // No prompt can succeed now, and only someone who knew the passcode could have removed it.
-    warn('This phone has no screen lock. Set one to protect your papers again.');
+    warn(t('This phone has no screen lock. Set one to protect your papers again.'));
     return true;
   }
 
@@ -55,7 +56,7 @@ export function createLockStore({ biometrics, lifecycle, clock, settings, warn }
     return true;
   }
 
-  const unlock = () => confirmOwner('Unlock Paperpeti');
+  const unlock = () => confirmOwner(t('Unlock Paperpeti'));
 
   function enter(phase: AppPhase) {
     if (phase === 'background') left ??= thisMoment();
@@ -108,7 +109,7 @@ export function createLockStore({ biometrics, lifecycle, clock, settings, warn }
       if (lockEnabled && !(await biometrics.isEnrolled())) {
         throw new UserError('no_biometrics');
       }
-      if (await confirmOwner(lockEnabled ? 'Turn on app lock' : 'Turn off app lock')) {
+      if (await confirmOwner(lockEnabled ? t('Turn on app lock') : t('Turn off app lock'))) {
         await settings.update({ lockEnabled });
       }
     },

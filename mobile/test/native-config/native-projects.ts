@@ -51,7 +51,7 @@ export function generateNativeProjects() {
     // Expo may rewrite these two, so they are copies.
     for (const name of ['app.json', 'package.json'])
       copyFileSync(join(MOBILE, name), join(root, name));
-    for (const name of ['assets', 'plugins'])
+    for (const name of ['assets', 'locales', 'plugins'])
       symlinkSync(join(MOBILE, name), join(root, name), 'junction');
     symlinkSync(dirname(EXPO), join(root, 'node_modules'), 'junction');
     runExpo('cli', ['prebuild', '--no-install'], root);

@@ -73,7 +73,8 @@ export async function signIn({
 
 /** The names of the document rows in view. Sorted, since a list that reuses its rows holds them in any order. */
 export function listedDocuments(): string[] {
-  const afterName = new RegExp(`, (${Object.values(TYPE_LABELS).join('|')}), .*`);
+  const types = Object.values(TYPE_LABELS).map((label) => label());
+  const afterName = new RegExp(`, (${types.join('|')}), .*`);
   return screen
     .queryAllByLabelText(afterName)
     .map((row) => String(row.props.accessibilityLabel).replace(afterName, ''))

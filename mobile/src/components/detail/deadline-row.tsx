@@ -6,6 +6,7 @@ import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useToday } from '@/hooks/use-today';
 import { useMarkDone } from '@/hooks/use-upcoming';
+import { t } from '@/i18n';
 import { Banner } from '../ui/banner';
 import { SwitchRow } from '../ui/menu-row';
 
@@ -24,7 +25,11 @@ export function DeadlineRow({
     <SwitchRow
       icon="checkmark-done-outline"
       label={done.state()}
-      hint={settledAt === null ? 'Stops its reminders' : `Marked on ${formatDay(dayOf(settledAt))}`}
+      hint={
+        settledAt === null
+          ? t('Stops its reminders')
+          : t('Marked on {date}', { date: formatDay(dayOf(settledAt)) })
+      }
       on={settledAt !== null}
       onChange={setSettled.run}
     />

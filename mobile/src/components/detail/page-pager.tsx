@@ -4,6 +4,7 @@ import { RADIUS, ROW_GAP, SPACE } from '@/constants/layout';
 import type { Page } from '@/domain/document';
 import type { Size } from '@/domain/image';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import { PageImage } from '../document/page-image';
 import { Text } from '../ui/text';
 import { Zoomable } from '../ui/zoomable';
@@ -38,7 +39,7 @@ export function PagePager({ pages, size, index, onIndexChange }: Props) {
     <>
       <FlatList
         ref={list}
-        aria-label="Pages"
+        aria-label={t('Pages')}
         data={pages}
         horizontal
         pagingEnabled
@@ -57,7 +58,7 @@ export function PagePager({ pages, size, index, onIndexChange }: Props) {
           >
             <PageImage
               fileName={item.fileName}
-              accessibilityLabel={`Page ${at + 1}`}
+              accessibilityLabel={t('Page {number}', { number: at + 1 })}
               allowDownscaling={false}
               style={size}
             />
@@ -66,7 +67,7 @@ export function PagePager({ pages, size, index, onIndexChange }: Props) {
       />
       {pages.length > 1 && (
         <Text kind="meta" tight style={[styles.counter, { backgroundColor: colours.card }]}>
-          {index + 1} of {pages.length}
+          {t('{number} of {total}', { number: index + 1, total: pages.length })}
         </Text>
       )}
     </>

@@ -5,6 +5,7 @@ import { MOST_OVERDUE_COUNTED } from '@/db/upcoming';
 import { describeUpcoming } from '@/domain/upcoming';
 import { useToday } from '@/hooks/use-today';
 import { useUpcomingForHome } from '@/hooks/use-upcoming';
+import { t } from '@/i18n';
 import { TYPE_ICONS } from '../document/type-icons';
 import { Card, Divider } from '../ui/card';
 import { Icon } from '../ui/icon';
@@ -21,10 +22,12 @@ export function ComingUpCard() {
     <Card flush>
       <Touchable onPress={() => navigation.navigate('ComingUp')} style={styles.row}>
         <View style={styles.words}>
-          <Text kind="section">Coming up</Text>
+          <Text kind="section">{t('Coming up')}</Text>
           {overdue > 0 && (
             <Text kind="small" tone="danger">
-              {overdue < MOST_OVERDUE_COUNTED ? overdue : `${overdue - 1}+`} overdue
+              {t('{number} overdue', {
+                number: overdue < MOST_OVERDUE_COUNTED ? overdue : `${overdue - 1}+`,
+              })}
             </Text>
           )}
         </View>

@@ -1,17 +1,18 @@
 import { yearlySaving } from '@/domain/entitlement';
+import { t } from '@/i18n';
 import type { Plan } from '@/services/billing';
 import { ChoiceRow } from '../ui/menu-row';
 
 export const PLAN_WORDS = {
   month: {
-    name: () => 'Monthly plan',
-    cost: (price: string) => `${price} a month`,
-    buy: (price: string) => `Buy for ${price} a month`,
+    name: () => t('Monthly plan'),
+    cost: (price: string) => t('{price} a month', { price }),
+    buy: (price: string) => t('Buy for {price} a month', { price }),
   },
   year: {
-    name: () => 'Yearly plan',
-    cost: (price: string) => `${price} a year`,
-    buy: (price: string) => `Buy for ${price} a year`,
+    name: () => t('Yearly plan'),
+    cost: (price: string) => t('{price} a year', { price }),
+    buy: (price: string) => t('Buy for {price} a year', { price }),
   },
 };
 
@@ -33,7 +34,7 @@ export function PlanChoices({ plans, chosen, onChoose }: Props) {
           key={plan.productId}
           label={PLAN_WORDS[plan.period].cost(plan.price)}
           hint={PLAN_WORDS[plan.period].name()}
-          badge={plan === yearly && percent > 0 ? `Save ${percent}%` : undefined}
+          badge={plan === yearly && percent > 0 ? t('Save {percent}%', { percent }) : undefined}
           chosen={plan === chosen}
           onPress={() => onChoose(plan.period)}
         />

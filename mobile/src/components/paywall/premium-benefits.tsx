@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { WHICH_DRIVES } from '@/constants/drives';
+import { whichDrives } from '@/constants/drives';
 import { SPACE } from '@/constants/layout';
+import { t } from '@/i18n';
 import { Banner } from '../ui/banner';
 import { Card } from '../ui/card';
 import { Point } from '../ui/point';
@@ -11,24 +12,26 @@ export function PremiumBenefits() {
   return (
     <>
       <Text kind="title" role="heading" centred tight style={styles.headline}>
-        Lose your phone, keep your papers
+        {t('Lose your phone, keep your papers')}
       </Text>
       <Card>
         <Point
           icon="cloud-done-outline"
-          title="Automatic backup"
-          detail="Each new paper goes to your own drive, even on a network that keeps dropping."
+          title={t('Automatic backup')}
+          detail={t(
+            'Each new paper goes to your own drive, even on a network that keeps dropping.',
+          )}
         />
-        <Banner kind="tip" message={WHICH_DRIVES} />
+        <Banner kind="tip" message={whichDrives()} />
         <Point
           icon="options-outline"
-          title="The right paper in seconds"
-          detail="Filter by amount, dates, folder and tags."
+          title={t('The right paper in seconds')}
+          detail={t('Filter by amount, dates, folder and tags.')}
         />
         <Point
           icon="download-outline"
-          title="Ready for tax time"
-          detail="Export any search as CSV or JSON."
+          title={t('Ready for tax time')}
+          detail={t('Export any search as CSV or JSON.')}
         />
       </Card>
     </>

@@ -22,7 +22,7 @@ export function CurrencySheet({ title, chosen, onChoose }: Props) {
       {CURRENCIES.map(({ code, name }) => (
         <ChoiceRow
           key={code}
-          label={name}
+          label={name()}
           value={code}
           chosen={code === chosen}
           onPress={() => choose(code)}

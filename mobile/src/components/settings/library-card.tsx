@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
-import { countOf, formatBytes, groupInLakhs } from '@/domain/numbers';
+import { formatBytes, groupInLakhs } from '@/domain/numbers';
 import { useLibraryStats } from '@/hooks/use-documents';
+import { t } from '@/i18n';
 import { BackupHeadline } from '../backup/backup-headline';
 import { Card, Divider } from '../ui/card';
 import { Column } from '../ui/layout';
@@ -19,10 +20,16 @@ export function LibraryCard() {
               <Text kind="figure" tight>
                 {groupInLakhs(documents)}
               </Text>
-              <Text tone="muted">{documents === 1 ? 'document' : 'documents'}</Text>
+              <Text tone="muted">
+                {t(
+                  '{count, plural, one {document on this phone} other {documents on this phone}}',
+                  { count: documents },
+                )}
+              </Text>
             </View>
             <Text kind="small" tone="muted">
-              {countOf(pages, 'page')} · about {formatBytes(bytes)} of storage used
+              {t('{count, plural, one {# page} other {# pages}}', { count: pages })} ·{' '}
+              {t('about {size} of storage used', { size: formatBytes(bytes) })}
             </Text>
           </Column>
         )}

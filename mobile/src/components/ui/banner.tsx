@@ -4,6 +4,7 @@ import { tint } from '@/constants/themes';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLargeText } from '@/hooks/use-large-text';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { IconButton } from './icon-button';
@@ -46,7 +47,13 @@ export function Banner({ kind, title, message, icon, action, onDismiss }: Banner
         </Column>
         {onDismiss && (
           <View style={styles.dismiss}>
-            <IconButton icon="close" label="Dismiss" size={20} tone="muted" onPress={onDismiss} />
+            <IconButton
+              icon="close"
+              label={t('Dismiss')}
+              size={20}
+              tone="muted"
+              onPress={onDismiss}
+            />
           </View>
         )}
       </Row>

@@ -6,6 +6,7 @@ import { useAttempt } from '@/hooks/use-action';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLargeText } from '@/hooks/use-large-text';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import { Button } from './button';
 import { Card } from './card';
 import { ErrorText } from './field';
@@ -45,7 +46,7 @@ export function DialogFrame({
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel = t('Cancel'),
   dangerous,
   busy,
   onConfirm,

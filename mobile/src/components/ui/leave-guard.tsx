@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { t } from '@/i18n';
 import { Dialog } from './dialog';
 import { useOverlays } from './overlay-host';
 
@@ -30,8 +31,8 @@ export function LeaveGuard({ when, busy = false, title, message, onDiscard }: Pr
       <Dialog
         title={title}
         message={message}
-        cancelLabel="Keep editing"
-        confirmLabel="Discard"
+        cancelLabel={t('Keep editing')}
+        confirmLabel={t('Discard')}
         dangerous
         onConfirm={discardAndLeave}
       />,

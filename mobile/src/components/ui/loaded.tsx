@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { errorMessage } from '@/domain/errors/user-error';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import { Banner } from './banner';
 
 interface Props<Data> {
@@ -19,7 +20,7 @@ export function Loaded<Data>({ query: { data, error, refetch }, children }: Prop
     <Banner
       kind="error"
       message={errorMessage(error)}
-      action={{ label: 'Retry', onPress: () => void refetch() }}
+      action={{ label: t('Retry'), onPress: () => void refetch() }}
     />
   );
 }
@@ -27,7 +28,11 @@ export function Loaded<Data>({ query: { data, error, refetch }, children }: Prop
 export function Spinner() {
   const colours = useColours();
   return (
-    <ActivityIndicator aria-label="Loading" color={colours.accentText} style={styles.spinner} />
+    <ActivityIndicator
+      aria-label={t('Loading')}
+      color={colours.accentText}
+      style={styles.spinner}
+    />
   );
 }
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { t } from '@/i18n';
 import { IconButton } from './icon-button';
 import { TextField, type TextFieldProps } from './text-field';
 
@@ -12,7 +13,7 @@ export function PasswordField(props: TextFieldProps) {
       accessory={
         <IconButton
           icon={shown ? 'eye-off-outline' : 'eye-outline'}
-          label={shown ? 'Hide password' : 'Show password'}
+          label={shown ? t('Hide password') : t('Show password')}
           size={20}
           tone="muted"
           onPress={() => setShown(!shown)}

@@ -1,4 +1,5 @@
 import type { ComponentProps } from 'react';
+import { t } from '@/i18n';
 import { EmptyState } from './empty-state';
 import { Loaded } from './loaded';
 import { PushedScreen } from './pushed-screen';
@@ -15,7 +16,7 @@ export function PendingScreen({ title, query }: Props) {
     <PushedScreen title={title}>
       <ScrollBody>
         <Loaded query={query}>
-          {() => <EmptyState icon="trash-outline" message="This is no longer here." />}
+          {() => <EmptyState icon="trash-outline" message={t('This is no longer here.')} />}
         </Loaded>
       </ScrollBody>
     </PushedScreen>

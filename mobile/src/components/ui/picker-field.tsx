@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { ROW_GAP, SPACE } from '@/constants/layout';
+import { t } from '@/i18n';
 import { Field, InputBox } from './field';
 import { Icon, type IconName } from './icon';
 import { IconButton } from './icon-button';
@@ -22,19 +23,19 @@ export function PickerField({ label, icon, value, error, onPress, onClear }: Pro
     <Field label={label} error={error}>
       <InputBox invalid={error !== undefined}>
         <Touchable
-          aria-label={`${label}: ${value ?? 'not set'}`}
+          aria-label={value === null ? t('{label}: not set', { label }) : `${label}: ${value}`}
           onPress={onPress}
           style={[styles.value, !clearable && styles.alone]}
         >
           <Text tone={value === null ? 'muted' : 'text'} grow>
-            {value ?? 'Choose'}
+            {value ?? t('Choose')}
           </Text>
           {!clearable && <Icon name={icon} tone="muted" />}
         </Touchable>
         {clearable && (
           <IconButton
             icon="close-circle"
-            label={`Clear ${label}`}
+            label={t('Clear {label}', { label })}
             size={18}
             tone="muted"
             onPress={onClear}

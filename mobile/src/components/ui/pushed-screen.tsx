@@ -5,6 +5,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTROL_HEIGHT, SPACE } from '@/constants/layout';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import { BottomBar } from './bottom-bar';
 import { Divider } from './card';
 import { IconButton } from './icon-button';
@@ -28,7 +29,7 @@ export function PushedScreen({ title, actions, footer, children }: Props) {
     <Column grow gap={0} style={{ backgroundColor: colours.page }}>
       <View style={{ paddingTop: top, backgroundColor: colours.card }}>
         <Row gap={SPACE.xs} style={styles.bar}>
-          <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
+          <IconButton icon="arrow-back" label={t('Back')} onPress={() => navigation.goBack()} />
           <Text kind="section" role="heading" grow tight numberOfLines={1}>
             {title}
           </Text>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, ROW_GAP, SPACE } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import { Card } from './card';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
@@ -56,7 +57,7 @@ export function Sheet({ title, footer, children }: Props) {
                 <Text kind="section" role="heading" grow tight numberOfLines={2}>
                   {title}
                 </Text>
-                <IconButton icon="close" label="Close" tone="muted" onPress={close} />
+                <IconButton icon="close" label={t('Close')} tone="muted" onPress={close} />
               </Row>
             </View>
           </GestureDetector>

@@ -13,7 +13,7 @@ interface Props extends TextProps {
   grow?: boolean;
   /** Its place cannot grow, so it follows the phone's text size only part of the way. */
   tight?: boolean;
-  /** For an amount: it stays on one line, and shrinks rather than break or lose a digit. */
+  /** For an amount or a single word: it stays on one line, and shrinks rather than break. */
   whole?: boolean;
 }
 

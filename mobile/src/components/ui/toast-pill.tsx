@@ -8,6 +8,7 @@ import { useAction } from '@/hooks/use-action';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useApp } from '@/hooks/use-app';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import { Button } from './button';
 import { Row } from './layout';
 import { Text } from './text';
@@ -49,7 +50,7 @@ export function ToastPill() {
           <Text kind="small" tight style={styles.message}>
             {toast.message}
           </Text>
-          {toast.undo && <Button kind="link" label="Undo" onPress={undo.run} />}
+          {toast.undo && <Button kind="link" label={t('Undo')} onPress={undo.run} />}
         </Row>
       )}
     </KeyboardStickyView>
@@ -63,7 +64,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: SPACE.m,
     borderRadius: CONTROL_HEIGHT / 2,
-    boxShadow: '0 2px 12px rgba(0, 0, 0, 0.2)',
+    boxShadow: '0 2px 12px rgba(0, 0, 0, 0.2)' as const,
   },
   untouchable: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: SPACE.s },

@@ -3,6 +3,7 @@ import type { DocumentDetails } from '@/domain/document';
 import { DATE_RULES } from '@/domain/upcoming';
 import { useDocument } from '@/hooks/use-documents';
 import { useToday } from '@/hooks/use-today';
+import { t } from '@/i18n';
 import { SwitchRow } from '../ui/menu-row';
 import { ScrollIntoView } from '../ui/scroll-into-view';
 
@@ -27,7 +28,7 @@ export function AlreadySettledSwitch({ documentId, deadline, value, onChange }: 
     <ScrollIntoView>
       <SwitchRow
         label={done.already()}
-        hint={settled ? 'It will not show as overdue.' : 'It will show as overdue.'}
+        hint={settled ? t('It will not show as overdue.') : t('It will show as overdue.')}
         on={settled}
         onChange={onChange}
       />

@@ -3,6 +3,7 @@ import { Fragment, useState } from 'react';
 import { useAction } from '@/hooks/use-action';
 import { useApp, useSetting } from '@/hooks/use-app';
 import { useOnReturn } from '@/hooks/use-on-return';
+import { t } from '@/i18n';
 import { Banner } from '../ui/banner';
 import { SwitchRow } from '../ui/menu-row';
 import { ScrollIntoView } from '../ui/scroll-into-view';
@@ -30,8 +31,8 @@ export function RemindersSwitch() {
     <>
       <SwitchRow
         icon="notifications-outline"
-        label="Reminders"
-        hint="At 9 in the morning, ahead of due dates, expiries and tickets"
+        label={t('Reminders')}
+        hint={t('At 9 in the morning, ahead of due dates, expiries and tickets')}
         on={wanted && !blocked}
         onChange={change.run}
       />
@@ -39,8 +40,10 @@ export function RemindersSwitch() {
         <Place>
           <Banner
             kind="error"
-            message="Paperpeti is not allowed to show notifications. Allow them in your phone's settings to get reminders."
-            action={{ label: 'Open settings', onPress: openSettings.run }}
+            message={t(
+              "Paperpeti is not allowed to show notifications. Allow them in your phone's settings to get reminders.",
+            )}
+            action={{ label: t('Open settings'), onPress: openSettings.run }}
             onDismiss={() => change.run(false)}
           />
         </Place>
