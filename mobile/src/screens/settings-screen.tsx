@@ -78,7 +78,7 @@ export function SettingsScreen() {
         <MenuRow
           icon="color-palette-outline"
           label={t('Theme')}
-          value={theme === 'system' ? t('Automatic') : THEMES[theme].label}
+          value={theme === 'system' ? t('Automatic') : THEMES[theme].label()}
           onPress={() => navigation.navigate('Theme')}
         />
 
