@@ -5,7 +5,13 @@ import type { TemporaryFiles } from '@/services/storage';
 import { deleteIfPresent, fileIn, SHARED_FOLDER, writeWhole } from './file-access';
 
 /** Folders of the system's cache. Expo's modules choose all of these names but the last. */
-const COPY_FOLDERS = ['Camera', 'ImagePicker', 'ImageManipulator', 'Contacts', SHARED_FOLDER];
+const COPY_FOLDERS: readonly string[] = [
+  'Camera',
+  'ImagePicker',
+  'ImageManipulator',
+  'Contacts',
+  SHARED_FOLDER,
+] as const;
 
 function listCopies(): (File | Directory)[] {
   return COPY_FOLDERS.map((name) => new Directory(Paths.cache, name))

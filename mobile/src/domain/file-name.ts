@@ -1,3 +1,5 @@
+import { t } from '@/i18n';
+import { cutBetweenLetters } from '@/i18n/letters';
 import { normaliseLine } from './text';
 
 // What Android, iOS or Windows forbid in a name, what a file address would misread, and the
@@ -8,8 +10,8 @@ const MAX_CHARACTERS = 60;
 
 /** A long title is cut short before the page number is added, so the number is always there. */
 export function safeFileName(title: string, extension: string, pageNumber?: number): string {
-  const characters = [...normaliseLine(title).replace(UNSAFE, '-')].slice(0, MAX_CHARACTERS);
-  const stem = characters.join('').replace(/^[.\s-]+|[.\s]+$/g, '');
+  const short = cutBetweenLetters(normaliseLine(title).replace(UNSAFE, '-'), MAX_CHARACTERS);
+  const stem = short.replace(/^[.\s-]+|[.\s]+$/g, '');
   const suffix = pageNumber === undefined ? '' : ` (${pageNumber})`;
-  return `${stem || 'Document'}${suffix}.${extension}`;
+  return `${stem || t('Document')}${suffix}.${extension}`;
 }

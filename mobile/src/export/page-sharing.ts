@@ -13,7 +13,7 @@ import {
   storedPage,
 } from './page-sources';
 import { checkContents } from './pdf/contents';
-import { listPictures } from './pdf/list-pictures';
+import { type ListEntry, listPictures } from './pdf/list-pictures';
 import { groupIntoSheets, layOutSheet, type Sheet } from './pdf/sheets';
 import { pdfOverhead, writePdf } from './pdf/write-pdf';
 
@@ -28,6 +28,7 @@ export type PdfRequest = {
   /** The first document's name, unless given. A PDF with a title of its own has numbered pages. */
   title?: string;
   withList?: boolean;
+  listInEnglish?: boolean;
 };
 
 export interface ShareOptions extends FitOptions, Marks {
@@ -47,6 +48,14 @@ export function pagesOfImage({ pages }: DocumentRecord, index: number, bothSides
   return groups.find((group) => group.includes(index)) ?? [index];
 }
 
+function listEntries(records: DocumentRecord[], groups: StoredPage[][]): ListEntry[] {
+  return records.map((record) => {
+    const showsIt = (pages: StoredPage[]) => pages.some((page) => page.documentId === record.id);
+    const [first, last] = [groups.findIndex(showsIt), groups.findLastIndex(showsIt)];
+    return { record, firstSheet: first + 1, lastSheet: last + 1 };
+  });
+}
+
 /** Makes the images and PDFs that are shared. It reads covers afresh, so none can be missed. */
 export function createPageSharing({ db, ...services }: SourceServices & { db: Database }) {
   const sources = createPageSources(services);
@@ -55,16 +64,6 @@ export function createPageSharing({ db, ...services }: SourceServices & { db: Da
     const [first, ...others] = await db.read((sql) => readDocuments(sql, ids));
     if (!first) throw new UserError('nothing_to_share');
     return [first, ...others];
-  }
-
-  async function drawList(title: string, records: DocumentRecord[], groups: StoredPage[][]) {
-    const entries = records.map((record) => {
-      const showsIt = (pages: StoredPage[]) => pages.some((page) => page.documentId === record.id);
-      const [first, last] = [groups.findIndex(showsIt), groups.findLastIndex(showsIt)];
-      return { record, firstSheet: first + 1, lastSheet: last + 1 };
-    });
-    const pictures = await listPictures(services.imaging, title, entries);
-    return Promise.all(pictures.map((picture) => sources.ofPicture(picture)));
   }
 
   return {
@@ -79,7 +78,10 @@ export function createPageSharing({ db, ...services }: SourceServices & { db: Da
       const pages = documents.flat();
       const title = request.title ?? records[0].name;
       const groups = groupIntoSheets(documents, options.bothSides ?? false);
-      const list = request.withList ? await drawList(title, records, groups) : [];
+      const pictures = request.withList
+        ? await listPictures(services.imaging, title, listEntries(records, groups), request)
+        : [];
+      const list = await Promise.all(pictures.map((picture) => sources.ofPicture(picture)));
       const images = [...list, ...pages.map((page) => sources.ofPages([page], options))];
       const { jpegs, readableBytes } = await fitPages(images, options, pdfOverhead(images.length));
 

@@ -19,6 +19,7 @@ import { useAttempt } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useDocument } from '@/hooks/use-documents';
 import { useFinishScreen } from '@/hooks/use-finish-screen';
+import { t } from '@/i18n';
 
 export function CoverPageScreen({ route }: StaticScreenProps<{ id: string; pageId: string }>) {
   const query = useDocument(route.params.id);
@@ -27,7 +28,7 @@ export function CoverPageScreen({ route }: StaticScreenProps<{ id: string; pageI
       {query.data ? (
         <CoverPages record={query.data} pageId={route.params.pageId} />
       ) : (
-        <PendingScreen title="Cover" query={query} />
+        <PendingScreen title={t('Cover a page')} query={query} />
       )}
     </AlwaysDark>
   );
@@ -65,35 +66,35 @@ function CoverPages({ record, pageId }: { record: DocumentRecord; pageId: string
   const footer = (
     <>
       <Row style={styles.actions}>
-        <Button kind="link" icon="add" label="Add a box" onPress={() => change(addBox)} />
+        <Button kind="link" icon="add" label={t('Add a box')} onPress={() => change(addBox)} />
         {edit?.selected !== null && (
           <Button
             kind="link"
             icon="trash-outline"
-            label="Remove"
-            spokenLabel="Remove the box"
+            label={t('Remove')}
+            spokenLabel={t('Remove the box')}
             onPress={() => change(removeSelected)}
           />
         )}
       </Row>
       <ErrorText>{save.error}</ErrorText>
-      <Button label="Done" busy={save.busy} onPress={save.run} />
+      <Button label={t('Done')} busy={save.busy} onPress={save.run} />
     </>
   );
 
   return (
     <PushedScreen
-      title="Cover"
+      title={t('Cover a page')}
       actions={<PageStepper index={index} count={pages.length} onChange={setIndex} />}
       footer={footer}
     >
       <LeaveGuard
         when={changes.length > 0}
-        title="Discard these changes?"
-        message="The page will be covered as it was before."
+        title={t('Discard these changes?')}
+        message={t('The page will be covered as it was before.')}
       />
       <Text kind="small" centred tight style={styles.hint}>
-        Drag over what shared copies should hide. Your own page stays whole.
+        {t('Drag over what shared copies should hide. Your own page stays whole.')}
       </Text>
       <Measured>
         {(room) =>
@@ -101,7 +102,7 @@ function CoverPages({ record, pageId }: { record: DocumentRecord; pageId: string
         }
       </Measured>
       <Text kind="meta" tone="muted" centred tight style={styles.hint}>
-        On an Aadhaar, cover the first eight digits and the QR code, on both sides.
+        {t('On an Aadhaar, cover the first eight digits and the QR code, on both sides.')}
       </Text>
     </PushedScreen>
   );

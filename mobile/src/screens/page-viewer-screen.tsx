@@ -8,6 +8,7 @@ import { PendingScreen } from '@/components/ui/pending-screen';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { useDocument } from '@/hooks/use-documents';
 import { useTellOpener } from '@/hooks/use-tell-opener';
+import { t } from '@/i18n';
 
 export function PageViewerScreen({ route }: StaticScreenProps<{ id: string; pageIndex: number }>) {
   const { id } = route.params;
@@ -28,12 +29,12 @@ export function PageViewerScreen({ route }: StaticScreenProps<{ id: string; page
     <>
       <IconButton
         icon="eye-off-outline"
-        label="Cover part of this page"
+        label={t('Cover part of this page')}
         onPress={() => navigation.navigate('CoverPage', { id, pageId: page.id })}
       />
       <IconButton
         icon="share-outline"
-        label="Share this page"
+        label={t('Share this page')}
         onPress={() => navigation.navigate('ShareImage', { id, pageIndex })}
       />
     </>
@@ -55,7 +56,7 @@ export function PageViewerScreen({ route }: StaticScreenProps<{ id: string; page
           </Measured>
         </PushedScreen>
       ) : (
-        <PendingScreen title="Document" query={query} />
+        <PendingScreen title={t('Document')} query={query} />
       )}
     </AlwaysDark>
   );

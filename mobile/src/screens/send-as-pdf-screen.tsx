@@ -20,6 +20,7 @@ import { normaliseLine } from '@/domain/text';
 import { checkContents, MAX_PDF_PAGES, oldestFirst } from '@/export/pdf/contents';
 import { useLiveDocuments } from '@/hooks/use-sharing';
 import { useToday } from '@/hooks/use-today';
+import { currentLanguage, inEnglish, t } from '@/i18n';
 
 type Params = {
   ids: string[];
@@ -31,14 +32,17 @@ type Params = {
 export function SendAsPdfScreen({ route: { params } }: StaticScreenProps<Params>) {
   const tooMany = params.ids.length > MAX_PDF_PAGES;
   const query = useLiveDocuments(tooMany ? [] : params.ids);
-  const title = 'Send as one PDF';
+  const title = t('Send as one PDF');
 
   if (tooMany) {
     return (
       <PushedScreen title={title}>
         <EmptyState
           icon="documents-outline"
-          message={`One PDF holds up to ${MAX_PDF_PAGES} pages. Go back, and search for or select fewer documents.`}
+          message={t(
+            'One PDF holds up to {limit} pages. Go back, and search for or select fewer documents.',
+            { limit: MAX_PDF_PAGES },
+          )}
         />
       </PushedScreen>
     );
@@ -51,9 +55,10 @@ type Props = Omit<Params, 'ids'> & { title: string; records: DocumentRecord[] };
 
 function Contents({ title, records, name: offeredName = '', shared = false }: Props) {
   const navigation = useNavigation();
-  const date = formatDay(useToday());
+  const today = useToday();
   const [name, setName] = useState(offeredName);
   const [withList, setWithList] = useState(true);
+  const [listInEnglish, setListInEnglish] = useState(true);
   const [leftOut, setLeftOut] = useState<string[]>([]);
   const [order, setOrder] = useState<string[] | null>(null);
 
@@ -61,7 +66,8 @@ function Contents({ title, records, name: offeredName = '', shared = false }: Pr
     order?.flatMap((id) => records.find((each) => each.id === id) ?? []) ?? oldestFirst(records);
   const included = rows.filter(({ id }) => !leftOut.includes(id));
   const error = checkContents(included);
-  const defaultName = `Documents, ${date}`;
+  const wordName = () => t('Documents, {date}', { date: formatDay(today) });
+  const defaultName = listInEnglish ? inEnglish(wordName) : wordName();
 
   const toggle = (id: string) =>
     setLeftOut((ids) => (ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id]));
@@ -76,12 +82,13 @@ function Contents({ title, records, name: offeredName = '', shared = false }: Pr
       ids: included.map(({ id }) => id),
       title: normaliseLine(name) || defaultName,
       withList,
+      listInEnglish,
     });
 
   const header = (
     <Column>
       <TextField
-        label="Name of the PDF"
+        label={t('Name of the PDF')}
         placeholder={defaultName}
         value={name}
         maxLength={LIMITS.name}
@@ -89,18 +96,26 @@ function Contents({ title, records, name: offeredName = '', shared = false }: Pr
         onChangeText={setName}
       />
       <SwitchRow
-        label="Start with a list"
-        hint="Dates, amounts, page numbers and the total"
+        label={t('Start with a list')}
+        hint={t('Dates, amounts, page numbers and the total')}
         on={withList}
         onChange={setWithList}
       />
+      {withList && currentLanguage() !== 'en' && (
+        <SwitchRow
+          label={t('Write the list in English')}
+          hint={t('For an office that may not read your language')}
+          on={listInEnglish}
+          onChange={setListInEnglish}
+        />
+      )}
       <ContentsTotal records={included} />
     </Column>
   );
   const footer = (
     <>
       {error && <ErrorText>{errorMessage(error)}</ErrorText>}
-      <Button label="Next" disabled={error !== null} onPress={next} />
+      <Button label={t('Next')} disabled={error !== null} onPress={next} />
     </>
   );
 
@@ -108,8 +123,8 @@ function Contents({ title, records, name: offeredName = '', shared = false }: Pr
     <PushedScreen title={title} footer={footer}>
       <LeaveGuard
         when={!shared && (name !== offeredName || leftOut.length > 0 || order !== null)}
-        title="Discard this PDF?"
-        message="It has not been shared. Your documents stay as they are."
+        title={t('Discard this PDF?')}
+        message={t('It has not been shared. Your documents stay as they are.')}
       />
       <CardList
         items={rows}

@@ -4,12 +4,13 @@ import { PendingScreen } from '@/components/ui/pending-screen';
 import { type ImageRequest, pagesOfImage } from '@/export/page-sharing';
 import { useApp } from '@/hooks/use-app';
 import { useLiveDocuments } from '@/hooks/use-sharing';
+import { t } from '@/i18n';
 
 export function ShareImageScreen({ route: { params } }: StaticScreenProps<ImageRequest>) {
   const { pageSharing } = useApp();
   const query = useLiveDocuments([params.id]);
   const record = query.data?.[0];
-  const title = 'Share as an image';
+  const title = t('Share as an image');
   if (!record) return <PendingScreen title={title} query={query} />;
 
   const pagesIn = (bothSides: boolean) =>
@@ -20,7 +21,7 @@ export function ShareImageScreen({ route: { params } }: StaticScreenProps<ImageR
       title={title}
       records={[record]}
       pagesIn={pagesIn}
-      bothSidesLabel={pagesIn(true).length > 1 ? 'Both sides as one image' : undefined}
+      bothSidesLabel={pagesIn(true).length > 1 ? t('Both sides as one image') : undefined}
       prepare={(options) => pageSharing.prepareImage(params, options)}
     />
   );

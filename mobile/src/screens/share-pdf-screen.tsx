@@ -5,13 +5,14 @@ import type { PdfRequest } from '@/export/page-sharing';
 import { useApp } from '@/hooks/use-app';
 import { useLiveDocuments } from '@/hooks/use-sharing';
 import { useTellOpener } from '@/hooks/use-tell-opener';
+import { t } from '@/i18n';
 
 export function SharePdfScreen({ route: { params } }: StaticScreenProps<PdfRequest>) {
   const { pageSharing } = useApp();
   const tellOpener = useTellOpener();
   const query = useLiveDocuments(params.ids);
   const records = query.data ?? [];
-  const title = 'Share as PDF';
+  const title = t('Share as PDF');
   if (records.length === 0) return <PendingScreen title={title} query={query} />;
 
   const ids = records.map(({ id }) => id);
@@ -21,7 +22,7 @@ export function SharePdfScreen({ route: { params } }: StaticScreenProps<PdfReque
       title={title}
       records={records}
       pagesIn={() => pages}
-      bothSidesLabel={pages.length > 1 ? 'Both sides on one sheet' : undefined}
+      bothSidesLabel={pages.length > 1 ? t('Both sides on one sheet') : undefined}
       prepare={(options) => pageSharing.preparePdf({ ...params, ids }, options)}
       onShared={() => tellOpener({ shared: true })}
     />

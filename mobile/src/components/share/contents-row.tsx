@@ -3,6 +3,7 @@ import { ROW_GAP, SPACE } from '@/constants/layout';
 import { formatAmount } from '@/domain/amount';
 import { formatDay } from '@/domain/day';
 import type { DocumentRecord } from '@/domain/document';
+import { t } from '@/i18n';
 import { type Action, ActionSheet } from '../ui/actions';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
@@ -28,17 +29,17 @@ export function ContentsRow({ record, included, index, lastIndex, onToggle, onMo
   const { show } = useOverlays();
   const { name, primaryDate, party, amount, currency } = record;
   const tone = included ? 'text' : 'muted';
-  const date = primaryDate ? formatDay(primaryDate) : 'No date';
+  const date = primaryDate ? formatDay(primaryDate) : t('No date');
 
   const upwards: Action[] = [
-    { icon: 'arrow-up-circle-outline', label: 'Move to the top', onPress: () => onMove(0) },
-    { icon: 'arrow-up', label: 'Move up', onPress: () => onMove(index - 1) },
+    { icon: 'arrow-up-circle-outline', label: t('Move to the top'), onPress: () => onMove(0) },
+    { icon: 'arrow-up', label: t('Move up'), onPress: () => onMove(index - 1) },
   ];
   const downwards: Action[] = [
-    { icon: 'arrow-down', label: 'Move down', onPress: () => onMove(index + 1) },
+    { icon: 'arrow-down', label: t('Move down'), onPress: () => onMove(index + 1) },
     {
       icon: 'arrow-down-circle-outline',
-      label: 'Move to the end',
+      label: t('Move to the end'),
       onPress: () => onMove(lastIndex),
     },
   ];
@@ -70,7 +71,7 @@ export function ContentsRow({ record, included, index, lastIndex, onToggle, onMo
       </Touchable>
       <IconButton
         icon="swap-vertical"
-        label={`Move ${name}`}
+        label={t('Move {name}', { name })}
         size={20}
         tone="muted"
         disabled={moves.length === 0}

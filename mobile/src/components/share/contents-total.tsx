@@ -1,8 +1,8 @@
 import { SPACE } from '@/constants/layout';
 import { formatAmount } from '@/domain/amount';
 import type { DocumentRecord } from '@/domain/document';
-import { countOf } from '@/domain/numbers';
 import { countPages, totalsOf } from '@/export/pdf/contents';
+import { t } from '@/i18n';
 import { Card } from '../ui/card';
 import { Column } from '../ui/layout';
 import { Text } from '../ui/text';
@@ -12,7 +12,8 @@ export function ContentsTotal({ records }: { records: DocumentRecord[] }) {
     <Card>
       <Column gap={SPACE.xs}>
         <Text kind="small" tone="muted">
-          {countOf(records.length, 'document')} · {countOf(countPages(records), 'page')}
+          {t('{count, plural, one {# document} other {# documents}}', { count: records.length })} ·{' '}
+          {t('{count, plural, one {# page} other {# pages}}', { count: countPages(records) })}
         </Text>
         {totalsOf(records).map(({ amount, currency }) => (
           <Text key={currency} kind="title" tone="accentText" whole>

@@ -14,6 +14,7 @@ import { farCorner, visiblePart } from '@/domain/covers';
 import type { Area, Page } from '@/domain/document';
 import { centreIn, type Size } from '@/domain/image';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import { CornerHandle } from '../adjust/corner-handle';
 import { Magnifier } from '../adjust/magnifier';
 import { PageImage } from '../document/page-image';
@@ -67,7 +68,7 @@ export function CoverEditor({ page, room, edit, onChange }: Props) {
         key={index}
         accessible
         role="button"
-        aria-label="Black box"
+        aria-label={t('Black box')}
         aria-selected={index === selected}
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={() => onChange((before) => ({ ...before, selected: index }))}
@@ -86,7 +87,7 @@ export function CoverEditor({ page, room, edit, onChange }: Props) {
           <View collapsable={false} style={{ width, height }}>
             <PageImage
               fileName={page.fileName}
-              accessibilityLabel="The page to cover"
+              accessibilityLabel={t('The page to cover')}
               style={styles.page}
             />
             {boxes.map(renderBox)}
@@ -114,8 +115,8 @@ export function CoverEditor({ page, room, edit, onChange }: Props) {
 
 function handlesOf(box: Area): { corner: BoxCorner; label: string; at: Point }[] {
   return [
-    { corner: 'topLeft', label: 'Top left corner', at: box },
-    { corner: 'bottomRight', label: 'Bottom right corner', at: farCorner(box) },
+    { corner: 'topLeft', label: t('Top left corner'), at: box },
+    { corner: 'bottomRight', label: t('Bottom right corner'), at: farCorner(box) },
   ];
 }
 

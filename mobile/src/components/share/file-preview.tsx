@@ -4,6 +4,7 @@ import { SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { hasCode } from '@/domain/errors/user-error';
 import type { Preparation } from '@/hooks/use-sharing';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import { Card } from '../ui/card';
 import { IconButton } from '../ui/icon-button';
 import { Column, Row } from '../ui/layout';
@@ -47,7 +48,7 @@ export function FilePreview({ preparation, index, onIndexChange }: Props) {
       <Card style={[styles.waiting, { minHeight: height + TOUCH_TARGET }]}>
         <Column gap={0}>
           <Loaded query={query}>{() => null}</Loaded>
-          {!query.error && <ProgressBar label="Making the file" done={fraction} total={1} />}
+          {!query.error && <ProgressBar label={t('Making the file')} done={fraction} total={1} />}
         </Column>
       </Card>
     );
@@ -67,7 +68,7 @@ export function FilePreview({ preparation, index, onIndexChange }: Props) {
         <PageStepper index={index} count={prepared.sheets.length} onChange={onIndexChange} />
         <IconButton
           icon={enlarged ? 'contract-outline' : 'expand-outline'}
-          label={enlarged ? 'Make the preview smaller' : 'Make the preview larger'}
+          label={enlarged ? t('Make the preview smaller') : t('Make the preview larger')}
           size={20}
           onPress={() => setEnlarged(!enlarged)}
         />

@@ -1,3 +1,4 @@
+import { t } from '@/i18n';
 import { IconButton } from '../ui/icon-button';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
@@ -15,15 +16,17 @@ export function PageStepper({ index, count, onChange }: Props) {
     <Row gap={0}>
       <IconButton
         icon="chevron-back"
-        label="Previous page"
+        label={t('Previous page')}
         size={20}
         disabled={number === 1}
         onPress={() => onChange(index - 1)}
       />
-      <Text kind="meta" tight aria-live="polite">{`${number} of ${count}`}</Text>
+      <Text kind="meta" tight aria-live="polite">
+        {t('{number} of {total}', { number, total: count })}
+      </Text>
       <IconButton
         icon="chevron-forward"
-        label="Next page"
+        label={t('Next page')}
         size={20}
         disabled={number === count}
         onPress={() => onChange(index + 1)}

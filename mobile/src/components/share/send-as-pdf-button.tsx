@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { DocumentQuery } from '@/domain/search';
 import { useAction } from '@/hooks/use-action';
 import { useFindAll } from '@/hooks/use-documents';
+import { t } from '@/i18n';
 import { Button } from '../ui/button';
 
 interface Props {
@@ -17,6 +18,11 @@ export function SendAsPdfButton({ query, name }: Props) {
     navigation.navigate('SendAsPdf', { ids: await findAll(), name }),
   );
   return (
-    <Button kind="link" icon="document-text-outline" label="Send as one PDF" onPress={open.run} />
+    <Button
+      kind="link"
+      icon="document-text-outline"
+      label={t('Send as one PDF')}
+      onPress={open.run}
+    />
   );
 }

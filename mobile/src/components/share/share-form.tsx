@@ -9,6 +9,7 @@ import type { PreparedFile, ShareOptions } from '@/export/page-sharing';
 import { useAttempt } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { usePreparedFile } from '@/hooks/use-sharing';
+import { t } from '@/i18n';
 import { Button } from '../ui/button';
 import { ErrorText } from '../ui/field';
 import { MenuRow, SwitchRow } from '../ui/menu-row';
@@ -76,7 +77,7 @@ export function ShareForm({ title, records, pagesIn, bothSidesLabel, prepare, on
       <ErrorText>{share.error}</ErrorText>
       <Button
         icon="share-outline"
-        label={prepared ? `Share ${size}` : 'Share'}
+        label={prepared ? t('Share {size}', { size }) : t('Share')}
         busy={share.busy || !(prepared ?? query.error)}
         disabled={!prepared}
         onPress={share.run}
@@ -97,20 +98,20 @@ export function ShareForm({ title, records, pagesIn, bothSidesLabel, prepare, on
         {hasCovers && (
           <SwitchRow
             icon="shield-checkmark-outline"
-            label="Send it covered"
-            hint={choices.uncovered ? 'This copy will show everything' : undefined}
+            label={t('Send it covered')}
+            hint={choices.uncovered ? t('This copy will show everything') : undefined}
             on={!choices.uncovered}
             onChange={(covered) => choose({ uncovered: !covered })}
           />
         )}
         <MenuRow
           icon="eye-off-outline"
-          label={hasCovers ? 'Change what is covered' : 'Cover part of a page'}
+          label={hasCovers ? t('Change what is covered') : t('Cover part of a page')}
           onPress={coverPageInView}
         />
         <MenuRow
           icon="text-outline"
-          label="Purpose stamp"
+          label={t('Purpose stamp')}
           hint={choices.stamp}
           onPress={() =>
             show(<StampSheet stamp={choices.stamp} onChange={(stamp) => choose({ stamp })} />)
@@ -120,7 +121,7 @@ export function ShareForm({ title, records, pagesIn, bothSidesLabel, prepare, on
           <SwitchRow
             icon="card-outline"
             label={bothSidesLabel}
-            hint="For the front and back of an ID"
+            hint={t('For the front and back of an ID')}
             on={choices.bothSides}
             onChange={(bothSides) => choose({ bothSides })}
           />

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { type Box, centreIn, type Jpeg, type Size } from '@/domain/image';
 import type { Sheet } from '@/export/pdf/sheets';
 import { usePreviewFile } from '@/hooks/use-preview-file';
+import { t } from '@/i18n';
 import { PrivateImage } from '../document/page-image';
 
 interface Props {
@@ -16,7 +17,7 @@ export function SheetPreview({ id, getSheet, room }: Props) {
   const sheet = getSheet();
   const paper = centreIn({ x: 0, y: 0, ...room }, sheet);
   return (
-    <View accessible role="img" aria-label="Preview" style={[styles.paper, placeOf(paper, 1)]}>
+    <View accessible role="img" aria-label={t('Preview')} style={[styles.paper, placeOf(paper, 1)]}>
       {sheet.images.map(({ jpeg, ...box }, index) => (
         <View key={`${id} ${index}`} style={placeOf(box, paper.width / sheet.width)}>
           <SheetImage id={`${id} ${index}`} getJpeg={() => jpeg} />

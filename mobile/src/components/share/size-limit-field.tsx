@@ -1,5 +1,6 @@
 import { errorMessage } from '@/domain/errors/user-error';
 import { formatSizeLimit, limitAbove, parseSizeLimit, SIZE_LIMITS } from '@/export/fit/size-limit';
+import { t } from '@/i18n';
 import { Banner } from '../ui/banner';
 import { Chip, ChipWrap } from '../ui/chip';
 import { Field } from '../ui/field';
@@ -20,18 +21,27 @@ export function SizeLimitField({ limit, onChange }: Props) {
   const ask = () =>
     show(
       <PromptDialog
-        title="Another size limit"
-        confirmLabel="Set limit"
-        field={{ label: 'Largest size', placeholder: '300 KB', autoCorrect: false, maxLength: 12 }}
+        title={t('Another size limit')}
+        confirmLabel={t('Set limit')}
+        field={{
+          label: t('Largest size'),
+          placeholder: formatSizeLimit(300_000),
+          autoCorrect: false,
+          maxLength: 12,
+        }}
         initialText={isTyped ? formatSizeLimit(limit) : ''}
         onConfirm={async (text) => onChange(parseSizeLimit(text))}
       />,
     );
 
   return (
-    <Field label="Size limit">
+    <Field label={t('Size limit')}>
       <ChipWrap>
-        <Chip label="No limit" active={limit === Infinity} onPress={() => onChange(Infinity)} />
+        <Chip
+          label={t('No limit')}
+          active={limit === Infinity}
+          onPress={() => onChange(Infinity)}
+        />
         {SIZE_LIMITS.map((bytes) => (
           <Chip
             key={bytes}
@@ -41,7 +51,7 @@ export function SizeLimitField({ limit, onChange }: Props) {
           />
         ))}
         <Chip
-          label={isTyped ? formatSizeLimit(limit) : 'Other'}
+          label={isTyped ? formatSizeLimit(limit) : t('Other')}
           icon="pencil"
           active={isTyped}
           onPress={ask}
@@ -60,15 +70,17 @@ interface BannerProps extends Props {
 /** Offers a larger limit, at which the pages can be read. */
 export function TooSmallBanner({ limit, readableBytes, error, onChange }: BannerProps) {
   const readableLimit = limitAbove(readableBytes);
-  const size = formatSizeLimit(limit);
-  const largerSize = formatSizeLimit(readableLimit);
-  const warning = `At ${size}, small print may be unreadable. Zoom in on the preview before you share it.`;
+  const offer = t('Allow {size} instead', { size: formatSizeLimit(readableLimit) });
+  const warning = t(
+    'At {size}, small print may be unreadable. Zoom in on the preview before you share it.',
+    { size: formatSizeLimit(limit) },
+  );
   return (
     <ScrollIntoView>
       <Banner
         kind="error"
         message={error ? errorMessage(error) : warning}
-        action={{ label: `Allow ${largerSize} instead`, onPress: () => onChange(readableLimit) }}
+        action={{ label: offer, onPress: () => onChange(readableLimit) }}
       />
     </ScrollIntoView>
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { formatDay } from '@/domain/day';
 import { normaliseLine } from '@/domain/text';
 import { useToday } from '@/hooks/use-today';
+import { inEnglish, t } from '@/i18n';
 import { Button } from '../ui/button';
 import { Chip, ChipWrap } from '../ui/chip';
 import { useOwnLayer } from '../ui/overlay-layer';
@@ -20,14 +21,16 @@ interface Props {
 export function StampSheet({ stamp, onChange }: Props) {
   const { close } = useOwnLayer();
   const [text, setText] = useState(stamp);
-  const date = formatDay(useToday());
+  const today = useToday();
+  const date = inEnglish(() => formatDay(today));
 
+  // The stamps themselves are in English, which a clerk anywhere can read.
   const suggestions = [
-    { label: 'Hotel', words: `For hotel check-in only, ${date}` },
-    { label: 'Bank', words: `For bank KYC only, ${date}` },
-    { label: 'SIM card', words: `For a SIM card only, ${date}` },
-    { label: 'Renting', words: `For a rent agreement only, ${date}` },
-    { label: 'Insurance', words: `For an insurance claim only, ${date}` },
+    { label: t('Hotel'), words: `For hotel check-in only, ${date}` as const },
+    { label: t('Bank'), words: `For bank KYC only, ${date}` as const },
+    { label: t('SIM card'), words: `For a SIM card only, ${date}` as const },
+    { label: t('Renting'), words: `For a rent agreement only, ${date}` as const },
+    { label: t('Insurance'), words: `For an insurance claim only, ${date}` as const },
   ];
 
   function finish(words: string) {
@@ -37,21 +40,21 @@ export function StampSheet({ stamp, onChange }: Props) {
 
   const footer = (
     <SideBySide>
-      <Button kind="secondary" label="No stamp" onPress={() => finish('')} />
-      <Button label="Stamp it" onPress={() => finish(text)} />
+      <Button kind="secondary" label={t('No stamp')} onPress={() => finish('')} />
+      <Button label={t('Stamp it')} onPress={() => finish(text)} />
     </SideBySide>
   );
 
   return (
-    <Sheet title="Purpose stamp" footer={footer}>
+    <Sheet title={t('Purpose stamp')} footer={footer}>
       <ChipWrap>
         {suggestions.map(({ label, words }) => (
           <Chip key={label} label={label} active={text === words} onPress={() => setText(words)} />
         ))}
       </ChipWrap>
       <TextField
-        label="What this copy is for"
-        hint="It is written across each page, so the copy is of little use for anything else."
+        label={t('What this copy is for')}
+        hint={t('It is written across each page, so the copy is of little use for anything else.')}
         value={text}
         maxLength={LONGEST_STAMP}
         returnKeyType="done"

@@ -1,6 +1,7 @@
 import { formatAmount } from '@/domain/amount';
 import { formatDay } from '@/domain/day';
 import type { DocumentRecord } from '@/domain/document';
+import { inEnglish, t } from '@/i18n';
 import type { Imaging, Paragraph, Picture, Shape } from '@/services/imaging';
 import { totalsOf } from './contents';
 
@@ -40,6 +41,7 @@ export async function listPictures(
   imaging: Imaging,
   title: string,
   entries: ListEntry[],
+  { listInEnglish = false } = {},
 ): Promise<Picture[]> {
   async function measureRow(cells: Cell[], entry?: ListEntry): Promise<Row> {
     const tallest = Math.max(...(await imaging.measure(cells)));
@@ -47,12 +49,14 @@ export async function listPictures(
   }
 
   const totals = totalsOf(entries.map(({ record }) => record));
-  const [titleRow, headings, ...rows] = await Promise.all([
-    measureRow([{ ...HEADING, ...TITLE, text: title }]),
-    measureRow(headingCells()),
-    ...entries.map((entry) => measureRow(documentCells(entry.record), entry)),
-    ...totals.map((total) => measureRow(totalCells(total))),
-  ]);
+  const wordRows = () =>
+    Promise.all([
+      measureRow([{ ...HEADING, ...TITLE, text: title }]),
+      measureRow(headingCells()),
+      ...entries.map((entry) => measureRow(documentCells(entry.record), entry)),
+      ...totals.map((total) => measureRow(totalCells(total))),
+    ]);
+  const [titleRow, headings, ...rows] = await (listInEnglish ? inEnglish(wordRows) : wordRows());
 
   let sheet = [titleRow, headings];
   const sheets = [sheet];
@@ -70,11 +74,11 @@ const heightOf = (rows: Row[]) => rows.reduce((sum, { height }) => sum + height,
 
 function headingCells(): Cell[] {
   return [
-    { ...HEADING, ...DATE, text: 'Date' },
-    { ...HEADING, ...NAME, text: 'Name' },
-    { ...HEADING, ...MERCHANT, text: 'Merchant' },
-    { ...HEADING, ...AMOUNT, text: 'Amount' },
-    { ...HEADING, ...PAGES, text: 'Page' },
+    { ...HEADING, ...DATE, text: t('Date') },
+    { ...HEADING, ...NAME, text: t('Name') },
+    { ...HEADING, ...MERCHANT, text: t('Merchant') },
+    { ...HEADING, ...AMOUNT, text: t('Amount') },
+    { ...HEADING, ...PAGES, text: t('Page') },
   ];
 }
 
@@ -89,7 +93,7 @@ function documentCells({ primaryDate, name, party, amount, currency }: DocumentR
 
 function totalCells({ amount, currency }: { amount: number; currency: string }): Cell[] {
   return [
-    { ...HEADING, ...NAME, text: `Total in ${currency}` },
+    { ...HEADING, ...NAME, text: t('Total in {currency}', { currency }) },
     { ...HEADING, ...TOTAL, text: formatAmount(amount, currency) },
   ];
 }
