@@ -4,7 +4,7 @@ import { draftFilters } from './003-draft-filters';
 import { pinsAndCovers } from './004-pins-and-covers';
 import { finding } from './005-finding';
 import { capture } from './006-capture';
-import { sync } from './009-sync';
+import { sync } from './007-sync';
 
 /** Append only: phones have already run the released ones. */
 export const MIGRATIONS: readonly string[] = [
