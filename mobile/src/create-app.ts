@@ -27,8 +27,15 @@ export function createApp(given: Services) {
   const services = coverSystemWindows(given, lock);
   const { billing, compressor, files, imaging, notifications, temporaryFiles } = services;
   const session = createSessionStore(services.secrets);
-  // The iOS keychain outlives an uninstall, and a fresh install must not inherit its sign-in.
-  const db = createDatabase(services.openSql, { beforeCreating: session.getState().clear });
+  const db = createDatabase(services.openSql, {
+    async beforeCreating() {
+      // Any pages here belong to a damaged database, and a new one would sweep them as strays.
+      await services.quarantine.addPages();
+      // The iOS keychain outlives an uninstall, and a fresh install must not inherit its sign-in.
+      const isFreshInstall = (await services.quarantine.size()) === 0;
+      if (isFreshInstall) await session.getState().clear();
+    },
+  });
 
   const library = createLibrary(db, services);
   const accounts = services.connectAccounts(session.getState());
@@ -46,6 +53,7 @@ export function createApp(given: Services) {
   async function deleteAllLocalData(): Promise<void> {
     await restorer.dismiss();
     await backup.holdDuring(async () => {
+      await services.quarantine.clear();
       await library.wipe();
       await reminders.align();
       await notifications.dismissShown();

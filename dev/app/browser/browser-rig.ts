@@ -4,6 +4,7 @@ import { createFakeDrive } from '@paperpeti/mobile/test/fakes/fake-drive';
 import { createFakeDrives } from '@paperpeti/mobile/test/fakes/fake-drives';
 import { createFakeKeyValueStorage } from '@paperpeti/mobile/test/fakes/fake-key-value-storage';
 import { createFakeNotifications } from '@paperpeti/mobile/test/fakes/fake-notifications';
+import { createFakeQuarantine } from '@paperpeti/mobile/test/fakes/fake-quarantine';
 import {
   createFakeBiometrics,
   createFakeScreenPrivacy,
@@ -47,15 +48,16 @@ export async function createBrowserRig(): Promise<Rig> {
   await testAccount.register(TEST_LOGIN);
   await testAccount.setDriveLink(drive.link);
 
+  const files = await openBrowserFiles();
+  const quarantine = createFakeQuarantine(files);
   // Opening the page with ?damaged-database shows what a database that will not open looks like.
   const isDamaged = location.search.includes('damaged-database');
   const { app, commands: shared } = createRig(
     {
       ...device,
-      openSql: isDamaged
-        ? () => Promise.reject(new Error('file is not a database'))
-        : device.openSql,
-      files: await openBrowserFiles(),
+      openSql: isDamaged ? quarantine.damagedUntilTaken(device.openSql) : device.openSql,
+      quarantine,
+      files,
       temporaryFiles: browserTemporaryFiles,
       secrets: createFakeKeyValueStorage(),
       camera: withShortAddresses(device.camera),

@@ -14,6 +14,7 @@ import { createLocalization } from './localization';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { createPageFiles } from './page-files';
+import { createQuarantine } from './quarantine';
 import { createScreenPrivacy } from './screen-privacy';
 import { createSharing } from './sharing';
 import { createImaging, loadSkia } from './skia';
@@ -29,6 +30,7 @@ export function createDeviceServices() {
     openSql: openSqlConnection,
     files: createPageFiles(),
     temporaryFiles: createTemporaryFiles(),
+    quarantine: createQuarantine(),
     preferences: createPreferences(),
     secrets: createSecrets(),
     clock: createClock(),

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { UncroppedPhotosRow } from '@/components/adjust/uncropped-photos-row';
 import { LanguageRow } from '@/components/language/language-choices';
+import { QuarantineRow } from '@/components/quarantine/quarantine-row';
 import { CurrencySheet } from '@/components/settings/currency-sheet';
 import { LibraryCard } from '@/components/settings/library-card';
 import { WipeDialog } from '@/components/settings/wipe-dialog';
@@ -102,6 +103,7 @@ export function SettingsScreen() {
 
         <SectionTitle>{t('Storage')}</SectionTitle>
         <UncroppedPhotosRow />
+        <QuarantineRow />
         <MenuRow
           icon="trash-outline"
           label={t('Delete all local data')}

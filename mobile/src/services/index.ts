@@ -6,6 +6,7 @@ import type { Imaging } from './imaging';
 import type { Localization } from './localization';
 import type { Notifications } from './notifications';
 import type { Camera, Gallery, ImageCompressor } from './photos';
+import type { Quarantine } from './quarantine';
 import type { Biometrics, ScreenPrivacy } from './security';
 import type { Sharing } from './sharing';
 import type { SqlConnection } from './sql';
@@ -17,6 +18,7 @@ export interface Services {
   openSql: () => Promise<SqlConnection>;
   files: PageFiles;
   temporaryFiles: TemporaryFiles;
+  quarantine: Quarantine;
   preferences: KeyValueStorage;
   secrets: KeyValueStorage;
 

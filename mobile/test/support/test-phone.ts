@@ -12,6 +12,7 @@ import { createFakeKeyValueStorage } from '../fakes/fake-key-value-storage';
 import { createFakeLocalization } from '../fakes/fake-localization';
 import { createFakeNotifications } from '../fakes/fake-notifications';
 import { createFakeCamera, createFakeGallery } from '../fakes/fake-photos';
+import { createFakeQuarantine } from '../fakes/fake-quarantine';
 import { createFakeBiometrics, createFakeScreenPrivacy } from '../fakes/fake-security';
 import { createFakeSharing } from '../fakes/fake-sharing';
 import {
@@ -43,6 +44,7 @@ export function createFakeServices(seed: number, cloud = createCloud()) {
     openSql: sql.openSql,
     files: disk.files,
     temporaryFiles: disk.temporaryFiles,
+    quarantine: createFakeQuarantine(disk.files),
     preferences: createFakeKeyValueStorage(),
     secrets: createFakeKeyValueStorage(),
     clock,
