@@ -21,7 +21,7 @@ const PAIRS = [
   ['onAccent', 'accent'] as const,
 ];
 
-describe.each(Object.values(THEMES))('$label', (theme) => {
+describe.each(Object.entries(THEMES))('%s', (_name, theme) => {
   test.each(PAIRS)('%s on %s has a contrast of at least 4.5', (text, ground) => {
     expect(contrast(theme[text], theme[ground])).toBeGreaterThanOrEqual(4.5);
   });
