@@ -8,7 +8,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -16,6 +16,7 @@ import { OverlayHost } from './components/ui/overlay-host';
 import { ToastPill } from './components/ui/toast-pill';
 import { FONTS } from './constants/typography';
 import type { App } from './create-app';
+import { toUserError } from './domain/errors/user-error';
 import { AppContext, useApp } from './hooks/use-app';
 import { ThemeContext, useChosenTheme } from './hooks/use-theme';
 import { AppNavigation } from './navigation/app-navigation';
@@ -52,8 +53,26 @@ function Launch() {
   const app = useApp();
   const theme = useChosenTheme();
   const [fontsLoaded, fontsError] = useFonts(FONT_FILES);
-  const opening = useQuery({ queryKey: ['opening'], queryFn: () => openApp(app).then(() => true) });
-  const settled = !opening.isPending && (fontsLoaded || fontsError !== null);
+  // The failure is kept as data, so that its screen stays up while a retry runs.
+  const {
+    data: failure,
+    isPending,
+    refetch: openAgain,
+  } = useQuery({
+    queryKey: ['opening'],
+    queryFn: () => openApp(app).then(() => null, toUserError),
+  });
+  const [startAtRestore, setStartAtRestore] = useState(false);
+  const settled = !isPending && (fontsLoaded || fontsError !== null);
+
+  async function replaceDatabase() {
+    await app.db.whileClosed(() => app.services.quarantine.addDatabase());
+    await app.settings.update({ backupEnabled: false, lastBackupAt: null });
+    // Restore looks at the drive as it opens, if it knows by then who is signed in.
+    await app.session.getState().load();
+    setStartAtRestore(true);
+    await openAgain();
+  }
 
   useEffect(() => {
     if (settled) SplashScreen.hide();
@@ -66,16 +85,16 @@ function Launch() {
   return (
     <ThemeContext value={theme}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
-      {opening.isError ? (
-        <StartupErrorScreen error={opening.error} onRetry={() => void opening.refetch()} />
-      ) : (
-        <LockGate>
-          <OverlayHost>
-            <AppNavigation />
-            <ToastPill />
-          </OverlayHost>
-        </LockGate>
-      )}
+      <LockGate>
+        <OverlayHost>
+          {failure ? (
+            <StartupErrorScreen error={failure} onRetry={openAgain} onRestore={replaceDatabase} />
+          ) : (
+            <AppNavigation startAtRestore={startAtRestore} />
+          )}
+          <ToastPill />
+        </OverlayHost>
+      </LockGate>
     </ThemeContext>
   );
 }

@@ -20,6 +20,8 @@ export interface Database {
     work: (sql: Sql) => Promise<Result>,
     options?: { quiet: boolean },
   ): Promise<Result>;
+  /** Closes the file, and keeps it closed until `work` is done. */
+  whileClosed(work: () => Promise<void>): Promise<void>;
   /** Tells the listeners, as a write under this topic does. */
   announce(topic: Topic): void;
   onWrite(listener: (topic: Topic) => void): Unsubscribe;
@@ -76,6 +78,12 @@ export function createDatabase(
       if (!options?.quiet) announce(topic);
       return result;
     },
+    whileClosed: (work) =>
+      enqueue(async () => {
+        await connection?.close();
+        connection = undefined;
+        await work();
+      }),
     onWrite(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

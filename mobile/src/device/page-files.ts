@@ -6,7 +6,7 @@ import { deleteIfPresent, fileIn, uriIn, writeWhole } from './file-access';
 /** app.json keeps this folder out of iCloud. The mark is on the folder, so it is never deleted. */
 const FOLDER_NAME = 'pages';
 
-function openFolder(): Directory {
+export function openPagesFolder(): Directory {
   const folder = new Directory(Paths.document, FOLDER_NAME);
   folder.create({ idempotent: true });
   return folder;
@@ -14,7 +14,7 @@ function openFolder(): Directory {
 
 export function createPageFiles(): PageFiles {
   let opened: Directory | undefined;
-  const folder = () => (opened ??= openFolder());
+  const folder = () => (opened ??= openPagesFolder());
 
   return {
     uri: (name) => uriIn(folder(), name),
