@@ -1,14 +1,9 @@
-// The files beside this one are what a released version stored. Add to them, and never edit them.
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { parentOf } from '@/api/webdav/remote-folder';
 import { listDrafts } from '@/db/drafts';
 import { searchIds } from '@/db/search';
 import { EVERYTHING } from '@/domain/search';
 import { present } from '../support/test-library';
 import { createPhone, installApp, LOGIN, type TestPhone } from '../support/test-phone';
-import driveFiles from './1.0/drive.json';
-import pageFiles from './1.0/pages.json';
+import { loadDrive, loadLibrary } from './fixtures';
 
 const BILL = {
   name: 'बिजली बिल',
@@ -32,11 +27,7 @@ async function findByFolderName({ app, papers }: TestPhone) {
 
 async function updatedPhone() {
   const phone = installApp();
-  await (
-    await phone.openSql()
-  ).exec(readFileSync(path.join(__dirname, '1.0/database.sql'), 'utf8'));
-  for (const [name, text] of Object.entries(pageFiles))
-    await phone.files.write(name, Buffer.from(text));
+  await loadLibrary('1.0', phone);
   return phone;
 }
 
@@ -55,13 +46,9 @@ test('a draft left by version 1.0 can be saved', async () => {
 
 test('a backup made by version 1.0 restores whole', async () => {
   const phone = await createPhone();
-  const { link, server } = phone.cloud.drive;
-  for (const [file, text] of Object.entries(driveFiles)) {
-    await server.folder.makeFolder(parentOf(file));
-    await server.folder.write(file, Buffer.from(text));
-  }
+  await loadDrive('1.0', phone.cloud.drive);
   await phone.app.accounts.register(LOGIN);
-  await phone.app.accounts.setDriveLink(link);
+  await phone.app.accounts.setDriveLink(phone.cloud.drive.link);
 
   await phone.app.restorer.preview();
   await phone.app.restorer.restore();
