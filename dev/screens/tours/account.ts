@@ -1,7 +1,7 @@
 import { createFakeDrive } from '@paperpeti/mobile/test/fakes/fake-drive';
 import type { Walker } from '../walker';
 
-export async function account({ tap, type, picture, command }: Walker) {
+export async function account({ page, tap, type, picture, command }: Walker) {
   await tap('Restore from backup');
   await picture('restore-signed-out');
   await tap('Sign in');
@@ -52,4 +52,14 @@ export async function account({ tap, type, picture, command }: Walker) {
   await picture('link-drive-expired');
   await tap('Back');
   await picture('expired');
+
+  await page.goto(`${page.url()}?damaged-database`);
+  await tap('Restore from backup');
+  await picture('start-again');
+  await tap('Start again');
+  await tap('Back');
+  await tap('Start');
+  await tap('Settings', 'tab');
+  await tap(/^Damaged data/);
+  await picture('damaged-data');
 }
