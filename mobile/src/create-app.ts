@@ -44,7 +44,7 @@ export function createApp(given: Services) {
   const scanner = createScanner({ db, library, imaging, compressor, files });
   const pageSharing = createPageSharing({ db, files, temporaryFiles, compressor, imaging });
   const { pageStore } = library;
-  const { backup, restorer } = createBackup(
+  const { backup, restorer, fileSaver, fileRestorer } = createBackup(
     { db, pageStore, settings, session, accounts, premium },
     services,
   );
@@ -52,6 +52,7 @@ export function createApp(given: Services) {
   /** The drive is not touched. Settings go last, since clearing them is what shows Welcome. */
   async function deleteAllLocalData(): Promise<void> {
     await restorer.dismiss();
+    await fileRestorer.dismiss();
     await backup.holdDuring(async () => {
       await services.quarantine.clear();
       await library.wipe();
@@ -80,6 +81,8 @@ export function createApp(given: Services) {
     reminders,
     backup,
     restorer,
+    fileSaver,
+    fileRestorer,
     deleteAllLocalData,
   };
 }

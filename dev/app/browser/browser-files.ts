@@ -72,5 +72,6 @@ export const downloadInsteadOfSharing: Sharing = {
       href: URL.createObjectURL(toBlob(bytes, mimeType)),
     }).click();
   },
+  shareArchive: async () => undefined,
   withdraw: () => undefined,
 };

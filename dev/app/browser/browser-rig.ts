@@ -1,4 +1,5 @@
 import { createFakeAccounts } from '@paperpeti/mobile/test/fakes/fake-accounts';
+import { createFakeArchives } from '@paperpeti/mobile/test/fakes/fake-archives';
 import { createFakeContacts } from '@paperpeti/mobile/test/fakes/fake-contacts';
 import { createFakeDrive } from '@paperpeti/mobile/test/fakes/fake-drive';
 import { createFakeDrives } from '@paperpeti/mobile/test/fakes/fake-drives';
@@ -12,6 +13,7 @@ import {
 import {
   createFakeBackgroundSchedule,
   createFakeNetwork,
+  createFakeWakeLock,
 } from '@paperpeti/mobile/test/fakes/fake-system';
 import { LogBox } from 'react-native';
 import { createDeviceServices } from '@/device';
@@ -37,6 +39,7 @@ export async function createBrowserRig(): Promise<Rig> {
   const device = createDeviceServices();
   const skia = await loadBrowserSkia();
   const network = createFakeNetwork();
+  const archives = createFakeArchives();
   const contacts = createFakeContacts();
   const biometrics = createFakeBiometrics();
   const notifications = createFakeNotifications();
@@ -69,6 +72,8 @@ export async function createBrowserRig(): Promise<Rig> {
       backgroundSchedule: createFakeBackgroundSchedule(),
       connectAccounts: backend.connect,
       network,
+      archives,
+      wakeLock: createFakeWakeLock(),
       contacts,
       notifications,
       drives,
@@ -76,6 +81,11 @@ export async function createBrowserRig(): Promise<Rig> {
     skia,
   );
   network.onChange((connection) => backend.setOnline(connection !== 'none'));
+
+  function pickSavedFile(share: number) {
+    const file = [...archives.folder.values()].at(-1);
+    if (file) archives.willPick(file.slice(0, file.length * share));
+  }
 
   const commands = {
     ...shared,
@@ -85,6 +95,8 @@ export async function createBrowserRig(): Promise<Rig> {
     'Network: none': () => network.switchTo('none'),
     'Account: sign-in expired': () => backend.expireSignIns(),
     'Account: damage the link': () => backend.damageLink(app.session.getState().email ?? ''),
+    'Files: pick the saved file next': () => pickSavedFile(1),
+    'Files: pick a cut copy next': () => pickSavedFile(0.8),
     'Deny contacts': () => contacts.deny(),
     'Deny notifications': () => notifications.deny(),
     'Fingerprints: none': () => biometrics.setScreenLock('passcode_only'),

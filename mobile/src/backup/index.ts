@@ -1,7 +1,3 @@
-import { createDriveConnector } from './drive/connect';
-import { createBackupEngine } from './engine';
-import { createRestorer } from './pull/restorer';
-import { createBackupTriggers } from './triggers';
 import type { Database } from '@/db/database';
 import type { PageStore } from '@/documents/page-store';
 import type { Services } from '@/services';
@@ -9,6 +5,12 @@ import type { Accounts } from '@/services/accounts';
 import type { Premium } from '@/store/premium';
 import type { SessionStore } from '@/store/session-store';
 import type { SettingsStore } from '@/store/settings-store';
+import { createDriveConnector } from './drive/connect';
+import { createBackupEngine } from './engine';
+import { createFileRestorer } from './file/restorer';
+import { createFileSaver } from './file/saver';
+import { createRestorer } from './pull/restorer';
+import { createBackupTriggers } from './triggers';
 
 interface Dependencies {
   db: Database;
@@ -26,6 +28,7 @@ export function createBackup(
 ) {
   const { files, clock, crypto, drives, network, lifecycle, backgroundSchedule, wakeLock } =
     services;
+  const { archives, sharing } = services;
   const phone = { db, pageStore, files, clock, crypto };
 
   const connector = createDriveConnector({ phone, settings, session, accounts, drives, network });
@@ -43,5 +46,10 @@ export function createBackup(
     backgroundSchedule,
     wakeLock,
   });
-  return { backup: { ...backup, ...triggers }, restorer };
+  return {
+    backup: { ...backup, ...triggers },
+    restorer,
+    fileSaver: createFileSaver({ phone, archives, sharing, wakeLock }),
+    fileRestorer: createFileRestorer({ phone, archives, wakeLock }),
+  };
 }

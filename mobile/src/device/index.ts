@@ -1,4 +1,5 @@
 import { Linking } from 'react-native';
+import { createArchives } from './archives';
 import { createBackgroundSchedule } from './background-backup';
 import { createBilling } from './billing';
 import { createBiometrics } from './biometrics';
@@ -31,6 +32,7 @@ export function createDeviceServices() {
     files: createPageFiles(),
     temporaryFiles: createTemporaryFiles(),
     quarantine: createQuarantine(),
+    archives: createArchives(),
     preferences: createPreferences(),
     secrets: createSecrets(),
     clock: createClock(),

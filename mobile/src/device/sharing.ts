@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, type File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { Sharing } from '@/services/sharing';
@@ -8,6 +8,12 @@ import { deleteIfPresent, fileIn, SHARED_FOLDER, writeWhole } from './file-acces
 export function createSharing(): Sharing {
   let onOffer: File | null = null;
 
+  async function offer(file: File, mimeType: string): Promise<void> {
+    onOffer = file;
+    // The receiver may go on reading after the sheet closes, so the file waits for a sweep.
+    await shareAsync(file.uri, { mimeType }).finally(() => (onOffer = null));
+  }
+
   return {
     async share({ name, mimeType, bytes }) {
       // The receiver sees the file's own name, so each share gets a folder to itself.
@@ -15,10 +21,10 @@ export function createSharing(): Sharing {
       folder.create({ intermediates: true });
       const file = fileIn(folder, name);
       writeWhole(file, bytes);
-      onOffer = file;
-      // The receiver may go on reading after the sheet closes, so the file waits for a sweep.
-      await shareAsync(file.uri, { mimeType }).finally(() => (onOffer = null));
+      await offer(file, mimeType);
     },
+
+    shareArchive: (uri) => offer(new File(uri), 'application/zip'),
 
     withdraw() {
       // iOS keeps its sheet above the lock, and has no call to close it. On Android an unfinished

@@ -158,10 +158,12 @@ export interface RestoreResult extends Pick<
   leftOut: { id: string; name: string }[];
   /** Manifests that could not be read. Documents that only they list have not come back. */
   unreadableFiles: number;
+  /** Why parts of a file were passed over. */
+  faults?: ErrorCode[];
 }
 
 export const isWhole = (result: RestoreResult) =>
-  result.incomplete.length + result.unreadableFiles === 0;
+  result.incomplete.length + result.unreadableFiles === 0 && !result.faults?.length;
 
 export type RestoreState =
   | { phase: 'idle' }
@@ -173,3 +175,20 @@ export type RestoreState =
   | { phase: 'restoring' | 'paused'; progress: RestoreProgress }
   | { phase: 'interrupted'; progress: RestoreProgress; failure: Failure }
   | { phase: 'done'; result: RestoreResult };
+
+/** One of the files that a library was saved to in one go. */
+export interface FileOfSet {
+  setId: string;
+  /** Counted from 1. */
+  number: number;
+  total: number;
+  savedAt: number;
+}
+
+export type FileSaveState =
+  | { phase: 'idle' }
+  | { phase: 'saving'; file: FileOfSet; bytesDone: number; bytesTotal: number }
+  /** The share sheet has closed, and only the user knows whether the file went anywhere. */
+  | { phase: 'shared'; file: FileOfSet }
+  | { phase: 'done'; documents: number; files: number; pagesLeftOut: number }
+  | { phase: 'failed'; failure: Failure };

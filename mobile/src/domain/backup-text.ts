@@ -1,3 +1,4 @@
+import { t } from '@/i18n';
 import type { BackupStats, BackupStatus } from './backup-status';
 import type { BackupState, DocumentRecord } from './document';
 
@@ -6,21 +7,21 @@ export function describeBackup(
   stats: BackupStats,
 ): { title: string; safe: boolean } {
   const titles: Record<BackupStatus['phase'], string> = {
-    off: 'Backup is off',
-    idle: 'Waiting to back up',
-    running: 'Backing up',
-    receiving: 'Getting changes from another phone',
-    checking: 'Checking your backup',
-    waiting_for_wifi: 'Waiting for Wi-Fi',
-    lapsed: 'Backup has stopped',
-    offline: 'No connection',
-    paused: 'Backup is paused',
-    error: 'Backup will try again',
+    off: t('Backup is off'),
+    idle: t('Waiting to back up'),
+    running: t('Backing up'),
+    receiving: t('Getting changes from another phone'),
+    checking: t('Checking your backup'),
+    waiting_for_wifi: t('Waiting for Wi-Fi'),
+    lapsed: t('Backup has stopped'),
+    offline: t('No connection'),
+    paused: t('Backup is paused'),
+    error: t('Backup will try again'),
   };
   if (phase !== 'idle' || stats.pending > 0) return { title: titles[phase], safe: false };
-  if (stats.failed + stats.lostPages > 0) return { title: 'Backup is incomplete', safe: false };
-  if (stats.incoming > 0) return { title: 'Your drive has changes for this phone', safe: false };
-  return { title: 'Everything is backed up', safe: true };
+  if (stats.failed + stats.lostPages > 0) return { title: t('Backup is incomplete'), safe: false };
+  if (stats.incoming > 0) return { title: t('Your drive has changes for this phone'), safe: false };
+  return { title: t('Everything is backed up'), safe: true };
 }
 
 export function describeDocumentBackup(
@@ -29,11 +30,11 @@ export function describeDocumentBackup(
 ): string {
   const isWhole = pages.every((page) => page.fileName !== null);
   const descriptions: Record<BackupState, string> = {
-    local: 'Not backed up',
-    queued: phase === 'waiting_for_wifi' ? 'Queued, waiting for Wi-Fi' : 'Queued',
-    uploading: 'Backing up',
-    backed_up: isWhole ? 'Backed up' : 'Backed up, but for what is missing',
-    failed: 'Failed',
+    local: t('Not backed up'),
+    queued: phase === 'waiting_for_wifi' ? t('Queued, waiting for Wi-Fi') : t('Queued'),
+    uploading: t('Backing up'),
+    backed_up: isWhole ? t('Backed up') : t('Backed up, but for what is missing'),
+    failed: t('Failed'),
   };
   return descriptions[backupState];
 }

@@ -34,3 +34,41 @@ export function parseManifestFileId(fileId: string) {
   const [, sha256] = MANIFEST_FILE_ID.exec(fileId) ?? [];
   return sha256 ? { sha256 } : null;
 }
+
+export interface ListedEntry {
+  name: string;
+  /** Null for a folder. */
+  size: number | null;
+}
+
+/** The bytes of a page from `offset` up to, but not including, `end`. */
+interface Part {
+  name: string;
+  offset: number;
+  end: number;
+}
+
+// Not .part, which Nextcloud and ownCloud keep for their own uploads and refuse.
+const PART_NAME = /^(\d+)-(\d+)-[0-9a-f]+\.(?:bin|jpg)$/;
+
+/** The parts that hold a page from its first byte with no gap. A late part can overlap others. */
+export function chainParts(entries: ListedEntry[]): { parts: Part[]; end: number } {
+  const furthestFirst = entries.flatMap(wholePart).sort((a, b) => b.end - a.end);
+  const covering = (byte: number) =>
+    furthestFirst.find((part) => part.offset <= byte && byte < part.end);
+
+  const parts: Part[] = [];
+  let end = 0;
+  for (let part = covering(end); part; part = covering(end)) {
+    parts.push(part);
+    end = part.end;
+  }
+  return { parts, end };
+}
+
+// Some drives keep a cut upload, so a part counts only when it is as long as its name says.
+function wholePart({ name, size }: ListedEntry): Part[] {
+  const [, offset, length] = PART_NAME.exec(name) ?? [];
+  if (size !== Number(length)) return [];
+  return [{ name, offset: Number(offset), end: Number(offset) + size }];
+}

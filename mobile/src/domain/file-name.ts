@@ -8,10 +8,17 @@ const UNSAFE = /[/\\:*?"<>|#%\u202a-\u202e\u2066-\u2069]/g;
 // File systems allow 255 bytes, and one character can take four.
 const MAX_CHARACTERS = 60;
 
+// Windows keeps these for its devices, whatever extension follows.
+const DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(?=\s*(\.|$))/i;
+
+/** A name for a file or a folder that every system accepts. */
+export function safeName(title: string): string {
+  const short = cutBetweenLetters(normaliseLine(title).replace(UNSAFE, '-'), MAX_CHARACTERS);
+  return short.replace(/^[.\s-]+|[.\s]+$/g, '').replace(DEVICE_NAME, '$1_') || t('Document');
+}
+
 /** A long title is cut short before the page number is added, so the number is always there. */
 export function safeFileName(title: string, extension: string, pageNumber?: number): string {
-  const short = cutBetweenLetters(normaliseLine(title).replace(UNSAFE, '-'), MAX_CHARACTERS);
-  const stem = short.replace(/^[.\s-]+|[.\s]+$/g, '');
   const suffix = pageNumber === undefined ? '' : ` (${pageNumber})`;
-  return `${stem || t('Document')}${suffix}.${extension}`;
+  return `${safeName(title)}${suffix}.${extension}`;
 }

@@ -3,6 +3,7 @@ import { listFailedDocuments, readBackupStats, readFailureCode } from '@/db/back
 import { findBackupAlerts } from '@/domain/backup-status';
 import { describeBackup, describeDocumentBackup } from '@/domain/backup-text';
 import type { DocumentRecord } from '@/domain/document';
+import { t } from '@/i18n';
 import { useAction } from './use-action';
 import { useApp } from './use-app';
 import { useRead } from './use-database';
@@ -44,8 +45,8 @@ export function useBackUpOnPull(): () => void {
   const { backup, db, settings, toasts } = useApp();
   return useAction(async () => {
     if (!settings.getState().backupEnabled)
-      return toasts.show('Backup is off. You can turn it on in Settings.');
-    toasts.show('Backing up');
+      return toasts.show(t('Backup is off. You can turn it on in Settings.'));
+    toasts.show(t('Backing up'));
     await backup.backUpNow();
     toasts.show(describeBackup(backup.status.getState(), await db.read(readBackupStats)).title);
   }).run;

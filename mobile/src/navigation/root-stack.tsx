@@ -22,7 +22,9 @@ import { PeopleScreen } from '@/screens/people-screen';
 import { PileScreen } from '@/screens/pile-screen';
 import { PrivacyScreen } from '@/screens/privacy-screen';
 import { RecentlyDeletedScreen } from '@/screens/recently-deleted-screen';
+import { RestoreFileScreen } from '@/screens/restore-file-screen';
 import { RestoreScreen } from '@/screens/restore-screen';
+import { SaveToFileScreen } from '@/screens/save-to-file-screen';
 import { SendAsPdfScreen } from '@/screens/send-as-pdf-screen';
 import { ShareImageScreen } from '@/screens/share-image-screen';
 import { SharePdfScreen } from '@/screens/share-pdf-screen';
@@ -74,6 +76,8 @@ export const RootStack = createNativeStackNavigator({
     Paywall: PaywallScreen,
     Backup: BackupScreen,
     Restore: RestoreScreen,
+    SaveToFile: SaveToFileScreen,
+    RestoreFile: RestoreFileScreen,
     Account: AccountScreen,
     SignIn: SignInScreen,
     CreateAccount: CreateAccountScreen,

@@ -14,6 +14,7 @@ import { useSetting } from '@/hooks/use-app';
 import { useBackupOverview, useFailedDocuments } from '@/hooks/use-backup';
 import { useBackupSwitch } from '@/hooks/use-backup-switch';
 import { useChangeSettings } from '@/hooks/use-change-settings';
+import { t } from '@/i18n';
 
 export function BackupScreen() {
   const navigation = useNavigation();
@@ -26,7 +27,7 @@ export function BackupScreen() {
   const changeSettings = useChangeSettings();
 
   return (
-    <PushedScreen title="Backup">
+    <PushedScreen title={t('Backup')}>
       <ScrollBody>
         <StoppedByChangeBanner />
         {alerts.map((alert) => (
@@ -44,11 +45,11 @@ export function BackupScreen() {
         ))}
         <SwitchRow
           icon="cloud-upload-outline"
-          label="Back up to my drive"
+          label={t('Back up to my drive')}
           hint={
             backupSwitch.busy && !enabled
-              ? 'Reaching your drive'
-              : 'Part of Premium. Copies go straight to a drive that you own.'
+              ? t('Reaching your drive')
+              : t('Part of Premium. Copies go straight to a drive that you own.')
           }
           on={enabled}
           onChange={backupSwitch.run}
@@ -56,8 +57,8 @@ export function BackupScreen() {
         <ErrorBanner message={backupSwitch.error} />
         <SwitchRow
           icon="wifi-outline"
-          label="Wi-Fi only"
-          hint="Another phone's hotspot counts as Wi-Fi. Wi-Fi under a VPN may not."
+          label={t('Wi-Fi only')}
+          hint={t("Another phone's hotspot counts as Wi-Fi. Wi-Fi under a VPN may not.")}
           on={wifiOnly}
           onChange={(on) => changeSettings({ wifiOnly: on })}
         />

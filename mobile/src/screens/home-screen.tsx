@@ -7,7 +7,7 @@ import { FolderChips } from '@/components/folders/folder-chips';
 import { ComingUpCard } from '@/components/home/coming-up-card';
 import { DraftBanners } from '@/components/home/draft-banners';
 import { PinnedDocuments } from '@/components/pins/pinned-documents';
-import { HomeRestoreBanner } from '@/components/restore/home-restore-banner';
+import { HomeRestoreBanner } from '@/components/restore/restore-banners';
 import { ChipLine } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/layout';

@@ -2,112 +2,65 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { SignInRow } from '@/components/account/sign-in-row';
-import { RestoreOffer } from '@/components/restore/restore-offer';
-import { RestoreOutcome } from '@/components/restore/restore-outcome';
-import { RestoreProgressCard } from '@/components/restore/restore-progress-card';
-import { FailureBanner } from '@/components/backup/banners';
+import { RestoreStep } from '@/components/restore/restore-step';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Spinner } from '@/components/ui/loaded';
+import { MenuRow } from '@/components/ui/menu-row';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
+import { Text } from '@/components/ui/text';
 import { useSignIn } from '@/hooks/use-account';
-import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
+import { useRestoreFromFile } from '@/hooks/use-files';
 import { useOnFocus } from '@/hooks/use-on-focus';
+import { t } from '@/i18n';
 
 export function RestoreScreen() {
   const { restorer, session } = useApp();
   const navigation = useNavigation();
   const { signedIn } = useSignIn();
+  const phase = useStore(restorer.state, (state) => state.phase);
+  const hasBegun = useStore(restorer.state, (state) => 'progress' in state || 'result' in state);
+  const restoreFromFile = useRestoreFromFile();
+  const preview = () => void restorer.preview();
 
   useOnFocus(() => {
     const hasResultToShow = restorer.state.getState().phase === 'done';
-    if (session.getState().status === 'signed_in' && !hasResultToShow) void restorer.preview();
+    if (session.getState().status === 'signed_in' && !hasResultToShow) preview();
   });
-
   useEffect(() => restorer.clearResult, [restorer]);
 
   return (
-    <PushedScreen title="Restore">
+    <PushedScreen title={t('Restore')}>
       <ScrollBody>
         {signedIn ? (
           <>
             <SignInRow />
-            <RestoreStep />
+            <RestoreStep restorer={restorer} onStartOver={preview} />
+            {phase === 'idle' && <Button label={t('Look for a backup')} onPress={preview} />}
+            {phase === 'found' && (
+              <Text kind="small" tone="muted" centred>
+                {t('Downloads on Wi-Fi or mobile data. You can pause it.')}
+              </Text>
+            )}
           </>
         ) : (
           <EmptyState
             icon="cloud-download-outline"
-            message="Sign in to find the backup on your drive. Restoring is always free."
+            message={t('Sign in to find the backup on your drive. Restoring is always free.')}
           >
-            <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+            <Button label={t('Sign in')} onPress={() => navigation.navigate('SignIn')} />
           </EmptyState>
+        )}
+        {!hasBegun && (
+          <MenuRow
+            icon="archive-outline"
+            label={t('Restore from a file')}
+            hint={t('Needs no account or network')}
+            onPress={restoreFromFile}
+          />
         )}
       </ScrollBody>
     </PushedScreen>
   );
-}
-
-function RestoreStep() {
-  const { restorer, settings } = useApp();
-  const navigation = useNavigation();
-  const state = useStore(restorer.state);
-  const lookAgain = () => void restorer.preview();
-  const leave = () => navigation.goBack();
-
-  const begin = useAction(async () => {
-    await settings.update({ welcomed: true });
-    void restorer.restore();
-  });
-  const finish = useAction(() => restorer.dismiss().then(leave));
-
-  switch (state.phase) {
-    case 'idle':
-      return <Button label="Look for a backup" onPress={lookAgain} />;
-    case 'previewing':
-      return (
-        <EmptyState icon="cloud-outline" message="Looking for your backup">
-          <Spinner />
-        </EmptyState>
-      );
-    case 'preview_failed':
-      return <FailureBanner failure={state.failure} onRetry={lookAgain} />;
-    case 'no_backup':
-      return (
-        <EmptyState icon="cloud-outline" message="No backup found for this account">
-          <Button kind="secondary" label="Look again" onPress={lookAgain} />
-        </EmptyState>
-      );
-    case 'found':
-      return (
-        <RestoreOffer
-          preview={state.preview}
-          onRestore={begin.run}
-          onLookAgain={lookAgain}
-          onCancel={finish.run}
-        />
-      );
-    case 'restoring':
-    case 'paused':
-    case 'interrupted':
-      return (
-        <>
-          {state.phase === 'interrupted' && (
-            <FailureBanner failure={state.failure} onRetry={begin.run} />
-          )}
-          <RestoreProgressCard phase={state.phase} progress={state.progress} onStopped={leave} />
-        </>
-      );
-    case 'done':
-      return (
-        <>
-          <RestoreOutcome
-            result={state.result}
-            onBringBack={() => void restorer.bringBack(state.result.leftOut.map(({ id }) => id))}
-          />
-          <Button label="Done" onPress={finish.run} />
-        </>
-      );
-  }
 }

@@ -56,6 +56,11 @@ export function SettingsScreen() {
         />
         <ErrorBanner message={setLock.error} />
         <MenuRow
+          icon="archive-outline"
+          label={t('Save everything to a file')}
+          onPress={() => navigation.navigate('SaveToFile')}
+        />
+        <MenuRow
           icon="cloud-upload-outline"
           label={t('Backup')}
           onPress={() => navigation.navigate('Backup')}

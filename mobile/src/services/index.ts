@@ -1,4 +1,5 @@
 import type { ConnectAccounts } from './accounts';
+import type { Archives } from './archives';
 import type { Billing } from './billing';
 import type { Drives } from './cloud-drive';
 import type { Contacts } from './contacts';
@@ -19,6 +20,7 @@ export interface Services {
   files: PageFiles;
   temporaryFiles: TemporaryFiles;
   quarantine: Quarantine;
+  archives: Archives;
   preferences: KeyValueStorage;
   secrets: KeyValueStorage;
 

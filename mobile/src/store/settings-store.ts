@@ -23,6 +23,8 @@ export interface Settings {
   backupStoppedByChange: boolean;
   wifiOnly: boolean;
   lastBackupAt: number | null;
+  /** When the user last answered Home's line about documents that are in no backup or file. */
+  unprotectedNoticeAt: number | null;
 }
 
 const DEFAULTS: Settings = {
@@ -39,6 +41,7 @@ const DEFAULTS: Settings = {
   backupStoppedByChange: false,
   wifiOnly: true,
   lastBackupAt: null,
+  unprotectedNoticeAt: null,
 };
 
 // The lock may have been on, and opening without it would show the papers to anyone.

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { listFailedDocuments } from '@/db/backup/queue';
-import { beforeNext, OWNER, recordCalls, worldForEachTest } from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { beforeNext, OWNER, recordCalls } from '../support/backup-world';
 import { present } from '../support/test-library';
 
 const world = worldForEachTest();

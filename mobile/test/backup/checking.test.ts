@@ -1,5 +1,6 @@
 import { DriveError } from '@/domain/errors/drive-error';
-import { beforeNext, pagePath, type Phone, worldForEachTest } from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { beforeNext, pagePath, type Phone } from '../support/backup-world';
 import { present } from '../support/test-library';
 
 const world = worldForEachTest();

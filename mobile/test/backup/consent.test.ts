@@ -1,12 +1,7 @@
 import { setImmediate as settle } from 'node:timers/promises';
 import { countOnlyOnPhone } from '@/db/upkeep';
-import {
-  OWNER,
-  type Phone,
-  recordCalls,
-  STRANGER,
-  worldForEachTest,
-} from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { OWNER, type Phone, recordCalls, STRANGER } from '../support/backup-world';
 import { makeUpLogin } from '../support/logins';
 
 const world = worldForEachTest();

@@ -1,7 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { DriveError } from '@/domain/errors/drive-error';
 import { readRecordsByHand } from '../support/backup-by-hand';
-import { beforeNext, pagePath, type Phone, worldForEachTest } from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { beforeNext, pagePath, type Phone } from '../support/backup-world';
 
 const world = worldForEachTest();
 let phone: Phone;

@@ -1,12 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { DriveError } from '@/domain/errors/drive-error';
-import {
-  beforeNext,
-  OWNER,
-  type Phone,
-  recordCalls,
-  worldForEachTest,
-} from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { beforeNext, OWNER, type Phone, recordCalls } from '../support/backup-world';
 import { nextPhase } from '../support/backup-shortcuts';
 
 const world = worldForEachTest();

@@ -1,7 +1,8 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { MANIFEST_BYTES } from '@/backup/format/packing';
 import { readRecordsByHand } from '../support/backup-by-hand';
-import { beforeNext, type Phone, recordCalls, worldForEachTest } from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { beforeNext, type Phone, recordCalls } from '../support/backup-world';
 import { present } from '../support/test-library';
 
 const world = worldForEachTest();

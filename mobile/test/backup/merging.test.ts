@@ -1,5 +1,6 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { beforeNext, type Phone, worldForEachTest } from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { beforeNext, type Phone } from '../support/backup-world';
 import { present } from '../support/test-library';
 
 const world = worldForEachTest();

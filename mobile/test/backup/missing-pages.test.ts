@@ -1,11 +1,6 @@
 import { DriveError, type DriveErrorCode } from '@/domain/errors/drive-error';
-import {
-  beforeNext,
-  pagePath,
-  type Phone,
-  recordCalls,
-  worldForEachTest,
-} from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { beforeNext, pagePath, type Phone, recordCalls } from '../support/backup-world';
 import { present } from '../support/test-library';
 
 const world = worldForEachTest();

@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { DriveError, RateLimitError } from '@/domain/errors/drive-error';
-import { beforeNext, type Phone, recordCalls, worldForEachTest } from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { beforeNext, type Phone, recordCalls } from '../support/backup-world';
 
 const world = worldForEachTest();
 let phone: Phone;

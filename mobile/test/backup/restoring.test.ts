@@ -1,11 +1,11 @@
 import { DriveError } from '@/domain/errors/drive-error';
+import { worldForEachTest } from '../support/backup-each-test';
 import {
   backUpScans,
   beforeNext,
   type Phone,
   recordCalls,
   SCAN_BYTES,
-  worldForEachTest,
 } from '../support/backup-world';
 import { nextPhase } from '../support/backup-shortcuts';
 import { present } from '../support/test-library';

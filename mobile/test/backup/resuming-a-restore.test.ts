@@ -1,10 +1,5 @@
-import {
-  backUpScans,
-  beforeNext,
-  type Phone,
-  SCAN_BYTES,
-  worldForEachTest,
-} from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { backUpScans, beforeNext, type Phone, SCAN_BYTES } from '../support/backup-world';
 import { nextPhase } from '../support/backup-shortcuts';
 
 const world = worldForEachTest();

@@ -1,12 +1,7 @@
 import { DriveError } from '@/domain/errors/drive-error';
 import { sessionUrlOf } from '@/api/webdav/names';
-import {
-  beforeNext,
-  pagePath,
-  type Phone,
-  recordCalls,
-  worldForEachTest,
-} from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { beforeNext, pagePath, type Phone, recordCalls } from '../support/backup-world';
 import { seededRandom } from '../support/seeded-random';
 
 const world = worldForEachTest();

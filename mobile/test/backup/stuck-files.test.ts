@@ -2,7 +2,8 @@ import { writeDocument } from '@/db/documents';
 import { DriveError, type DriveErrorCode } from '@/domain/errors/drive-error';
 import type { DriveCall } from '../fakes/fake-drives';
 import { readRecordsByHand } from '../support/backup-by-hand';
-import { pagePath, type Phone, recordCalls, worldForEachTest } from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { pagePath, type Phone, recordCalls } from '../support/backup-world';
 import { present } from '../support/test-library';
 
 const world = worldForEachTest();

@@ -1,5 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { beforeNext, recordCalls, worldForEachTest } from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { beforeNext, recordCalls } from '../support/backup-world';
 import { nextPhase } from '../support/backup-shortcuts';
 
 const world = worldForEachTest();

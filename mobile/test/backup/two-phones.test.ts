@@ -2,7 +2,8 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { setCovers } from '@/db/document-edits';
 import { changeType, formOf } from '@/domain/document-form';
 import type { DocumentType } from '@/domain/document-types';
-import { type Phone, worldForEachTest } from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { type Phone } from '../support/backup-world';
 import { present } from '../support/test-library';
 
 const world = worldForEachTest();

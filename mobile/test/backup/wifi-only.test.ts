@@ -1,4 +1,5 @@
-import { type Phone, recordCalls, worldForEachTest } from '../support/backup-world';
+import { worldForEachTest } from '../support/backup-each-test';
+import { type Phone, recordCalls } from '../support/backup-world';
 import { nextPhase } from '../support/backup-shortcuts';
 
 const world = worldForEachTest();

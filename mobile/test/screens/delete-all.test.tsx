@@ -26,7 +26,7 @@ async function confirmWith(typed: string) {
 }
 
 test('the question says how many documents exist nowhere else', () => {
-  expect(screen.getByText(/1 document exists nowhere else/)).toBeOnTheScreen();
+  expect(screen.getByText(/1 document is in no backup or file/)).toBeOnTheScreen();
 });
 
 test('nothing is deleted without the typed confirmation', async () => {

@@ -113,16 +113,6 @@ export async function pagePath(phone: Phone, id: string, index = 0): Promise<str
   return pageFolder(present(fileId)).slice(0, -1);
 }
 
-/** A world that starts empty in each test of the file. */
-export function worldForEachTest(): World {
-  const world = createWorld();
-  afterEach(() => {
-    world.dispose();
-    Object.assign(world, createWorld());
-  });
-  return world;
-}
-
 export const SCAN_BYTES = 50_000;
 
 /** Documents of one page each, named "Scan 1", "Scan 2" and so on, oldest first. */

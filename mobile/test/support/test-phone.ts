@@ -1,6 +1,7 @@
 import { createApp } from '@/create-app';
 import type { Services } from '@/services';
 import { createFakeAccounts } from '../fakes/fake-accounts';
+import { createFakeArchives } from '../fakes/fake-archives';
 import { createFakeBilling } from '../fakes/fake-billing';
 import { createFakeCompressor } from '../fakes/fake-compressor';
 import { createFakeContacts } from '../fakes/fake-contacts';
@@ -45,6 +46,7 @@ export function createFakeServices(seed: number, cloud = createCloud()) {
     files: disk.files,
     temporaryFiles: disk.temporaryFiles,
     quarantine: createFakeQuarantine(disk.files),
+    archives: createFakeArchives(),
     preferences: createFakeKeyValueStorage(),
     secrets: createFakeKeyValueStorage(),
     clock,

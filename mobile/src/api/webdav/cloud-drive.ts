@@ -1,6 +1,7 @@
 import { AccountError } from '@/domain/errors/account-error';
 import { DriveError, isDriveError } from '@/domain/errors/drive-error';
 import {
+  chainParts,
   MANIFESTS_FOLDER,
   PAGES_FOLDER,
   manifestFileId,
@@ -11,7 +12,7 @@ import {
 import type { DriveLink } from '@/services/accounts';
 import type { CloudDrive, Download } from '@/services/cloud-drive';
 import type { Clock, Crypto } from '@/services/system';
-import { chainParts, parseSessionUrl, partName, sessionUrlOf } from './names';
+import { parseSessionUrl, partName, sessionUrlOf } from './names';
 import { README_NAME, README_TEXT } from './readme';
 import type { RemoteFolder } from './remote-folder';
 

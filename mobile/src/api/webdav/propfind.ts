@@ -1,8 +1,8 @@
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
+import type { ListedEntry } from '@/domain/drive-layout';
 import { DriveError } from '@/domain/errors/drive-error';
 import type { DriveRequest, Reply } from './http';
-import type { ListedEntry } from './names';
 
 const QUERY =
   '<?xml version="1.0"?><propfind xmlns="DAV:"><prop><resourcetype/><getcontentlength/></prop></propfind>';

@@ -1,5 +1,5 @@
+import type { ListedEntry } from '@/domain/drive-layout';
 import type { Download } from '@/services/cloud-drive';
-import type { ListedEntry } from './names';
 
 /** The Paperpeti folder on a drive, as plain files. The path of a folder in it ends in a slash. */
 export interface RemoteFolder {

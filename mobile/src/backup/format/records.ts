@@ -118,6 +118,12 @@ export function entryOf({ deletedAt, backupState, ...record }: DocumentRecord): 
   return { ...record, pages };
 }
 
+/** A file says nothing of where its pages are on any drive. */
+export function withoutLocations(version: DocumentVersion): DocumentVersion {
+  if (isDeletion(version)) return version;
+  return { ...version, pages: version.pages.map((page) => ({ ...page, ...NOT_UPLOADED })) };
+}
+
 /** False for a document that a restore would refuse. */
 export function isRecordable(version: DocumentVersion): boolean {
   return isDeletion(version) || documentEntry.safeParse(version).success;

@@ -1,4 +1,5 @@
 import { reconcile } from '@/db/backup/comparison';
+import { markCopied } from '@/db/backup/files';
 import { markChanged } from '@/db/backup/states';
 import { confirmPage, discardPagesOf, markLost, relocatePage } from '@/db/backup/uploads';
 import {
@@ -89,6 +90,7 @@ export async function mergeDocument(sql: Sql, incoming: Incoming, services: Serv
     await relocatePage(sql, page);
     await (fileName ? confirmPage : markLost)(sql, page.id, page.remoteFileId);
   }
+  if (!isFromDrive) await markCopied(sql, [version]);
   if (overrulesDeletion(local, merged)) await discardPagesOf(sql, [id]);
   await reconcile(sql, [id]);
 

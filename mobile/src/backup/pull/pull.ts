@@ -23,6 +23,8 @@ export interface PullRun extends PhoneServices {
   source: Source;
   /** Gains the pages that the drive would not serve. Their documents are pulled again next time. */
   skipped: SkipList;
+  /** For a source that has no requests to stop. */
+  signal?: AbortSignal;
   onProgress: (progress: RestoreProgress) => void;
   /** Runs in the transaction that stores a document. */
   keepProgress?: (sql: Sql, progress: RestoreProgress) => Promise<void>;
@@ -124,6 +126,7 @@ export async function pull(
   }
 
   async function pullDocument({ id, bytes }: { id: string; bytes: number }): Promise<void> {
+    if (run.signal?.aborted) throw new UserError('aborted');
     const versions = await source.readDocuments([id]);
     const [weighed] = await db.read((sql) => weigh(sql, versions));
     if (!weighed) return;

@@ -1,6 +1,7 @@
 import { formatTime } from '@/domain/day';
 import { useSetting } from '@/hooks/use-app';
 import { useBackupOverview } from '@/hooks/use-backup';
+import { t } from '@/i18n';
 import { Point } from '../ui/point';
 
 /** How backup stands, and when it last ran. */
@@ -15,12 +16,14 @@ export function BackupHeadline() {
       <Point
         icon="cloud-offline-outline"
         title={title}
-        detail="A lost phone means lost papers, unless backup is on."
+        detail={t('A lost phone means lost papers, unless you save a file or turn on backup.')}
       />
     );
 
   const detail =
-    lastBackupAt === null ? 'No backup yet' : `Last backup ${formatTime(lastBackupAt)}`;
+    lastBackupAt === null
+      ? t('No backup yet')
+      : t('Last backup {time}', { time: formatTime(lastBackupAt) });
   if (safe) return <Point icon="cloud-done-outline" tone="success" title={title} detail={detail} />;
   return (
     <Point

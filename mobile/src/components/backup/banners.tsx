@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { type BackupAlert, type Failure, type Fix, FIXES } from '@/domain/backup-status';
 import type { DocumentRecord } from '@/domain/document';
 import { messageFor } from '@/domain/errors/user-error';
-import { countOf } from '@/domain/numbers';
 import { useAction } from '@/hooks/use-action';
 import { useApp, useSetting } from '@/hooks/use-app';
 import { useBackupFailureCode, useBackupOverview } from '@/hooks/use-backup';
 import { useChangeSettings } from '@/hooks/use-change-settings';
+import { useUnprotectedCount } from '@/hooks/use-files';
+import { t } from '@/i18n';
 import { Banner, type BannerProps } from '../ui/banner';
 
 interface FailureProps {
@@ -18,12 +19,15 @@ interface FailureProps {
 /** What has stopped a backup or a restore, with the one action that fixes it. */
 export function FailureBanner({ failure: { code, values }, title, onRetry }: FailureProps) {
   const navigation = useNavigation();
-  const retry = { label: 'Try again', onPress: onRetry };
+  const retry = { label: t('Try again'), onPress: onRetry };
   const fixes: Record<Fix, BannerProps['action']> = {
     free_space: retry,
-    link_again: { label: 'Link your drive again', onPress: () => navigation.navigate('LinkDrive') },
-    link: { label: 'Link your drive', onPress: () => navigation.navigate('LinkDrive') },
-    sign_in: { label: 'Sign in again', onPress: () => navigation.navigate('SignIn') },
+    link_again: {
+      label: t('Link your drive again'),
+      onPress: () => navigation.navigate('LinkDrive'),
+    },
+    link: { label: t('Link your drive'), onPress: () => navigation.navigate('LinkDrive') },
+    sign_in: { label: t('Sign in again'), onPress: () => navigation.navigate('SignIn') },
   };
   const fix = FIXES[code];
   return (
@@ -47,7 +51,7 @@ export function AlertBanner({
   const navigation = useNavigation();
   const retry = useAction(() => backup.retryFailed()).run;
   const openBackup = isOnHome
-    ? { label: 'Open Backup', onPress: () => navigation.navigate('Backup') }
+    ? { label: t('Open Backup'), onPress: () => navigation.navigate('Backup') }
     : undefined;
   const openRestore = () => navigation.navigate('Restore');
   const error = (message: string, action: BannerProps['action']) => (
@@ -59,27 +63,42 @@ export function AlertBanner({
       return (
         <FailureBanner
           failure={alert.failure}
-          title={isOnHome ? 'Backup is paused' : undefined}
+          title={isOnHome ? t('Backup is paused') : undefined}
           onRetry={retry}
         />
       );
     case 'lapsed':
-      return error('Premium has ended, so backup has stopped. What is on your drive stays there.', {
-        label: 'Renew Premium',
-        onPress: () => navigation.navigate('Paywall'),
-      });
+      return error(
+        t('Premium has ended, so backup has stopped. What is on your drive stays there.'),
+        {
+          label: t('Renew Premium'),
+          onPress: () => navigation.navigate('Paywall'),
+        },
+      );
     case 'failed':
       return error(
-        `${countOf(alert.count, 'document')} could not be backed up.`,
-        openBackup ?? { label: 'Retry', onPress: retry },
+        t(
+          '{count, plural, one {# document could not be backed up.} other {# documents could not be backed up.}}',
+          { count: alert.count },
+        ),
+        openBackup ?? { label: t('Retry'), onPress: retry },
       );
     case 'waiting':
-      return error(`Backup has been waiting for ${alert.days} days.`, openBackup);
+      return error(
+        t(
+          '{count, plural, one {Backup has been waiting for # day.} other {Backup has been waiting for # days.}}',
+          { count: alert.days },
+        ),
+        openBackup,
+      );
     case 'lost_pages':
       return error(
-        `Neither this phone nor your drive has ${countOf(alert.count, 'page')} of your documents.`,
+        t(
+          '{count, plural, one {Neither this phone nor your drive has # page of your documents.} other {Neither this phone nor your drive has # pages of your documents.}}',
+          { count: alert.count },
+        ),
         {
-          label: 'Open Restore',
+          label: t('Open Restore'),
           onPress: openRestore,
         },
       );
@@ -88,8 +107,11 @@ export function AlertBanner({
         <Banner
           kind="tip"
           icon="cloud-download-outline"
-          message={`Another phone has added or changed ${countOf(alert.count, 'document')} on your drive. Merge once, and its changes will arrive by themselves.`}
-          action={{ label: 'Merge', onPress: openRestore }}
+          message={t(
+            '{count, plural, one {Another phone has added or changed # document on your drive. Merge once, and its changes will arrive by themselves.} other {Another phone has added or changed # documents on your drive. Merge once, and its changes will arrive by themselves.}}',
+            { count: alert.count },
+          )}
+          action={{ label: t('Merge'), onPress: openRestore }}
         />
       );
   }
@@ -102,9 +124,34 @@ export function StoppedByChangeBanner({ action }: Pick<BannerProps, 'action'>) {
     <Banner
       kind="error"
       icon="cloud-offline-outline"
-      message="Backup has turned off, because the account or its drive changed. Nothing has been sent there."
+      message={t(
+        'Backup has turned off, because the account or its drive changed. Nothing has been sent there.',
+      )}
       action={action}
       onDismiss={() => changeSettings({ backupStoppedByChange: false })}
+    />
+  );
+}
+
+function UnprotectedBanner() {
+  const { services } = useApp();
+  const navigation = useNavigation();
+  const changeSettings = useChangeSettings();
+  const count = useUnprotectedCount();
+  if (count === null) return null;
+  return (
+    <Banner
+      kind="tip"
+      icon="archive-outline"
+      message={t(
+        '{count, plural, one {# document is only on this phone.} other {# documents are only on this phone.}}',
+        { count },
+      )}
+      action={{
+        label: t('Save everything to a file'),
+        onPress: () => navigation.navigate('SaveToFile'),
+      }}
+      onDismiss={() => changeSettings({ unprotectedNoticeAt: services.clock.now() })}
     />
   );
 }
@@ -113,10 +160,12 @@ export function HomeBackupBanner() {
   const navigation = useNavigation();
   // Not merging can be a choice, so only the Backup screen goes on offering it.
   const alert = useBackupOverview()?.alerts.find(({ cause }) => cause !== 'unmerged');
+  const hasStopped = useSetting('backupStoppedByChange');
   if (alert) return <AlertBanner alert={alert} isOnHome />;
+  if (!hasStopped) return <UnprotectedBanner />;
   return (
     <StoppedByChangeBanner
-      action={{ label: 'Open Backup', onPress: () => navigation.navigate('Backup') }}
+      action={{ label: t('Open Backup'), onPress: () => navigation.navigate('Backup') }}
     />
   );
 }
@@ -130,9 +179,9 @@ export function DocumentBackupBanner({ record }: { record: DocumentRecord }) {
     <Banner
       kind="error"
       icon="cloud-offline-outline"
-      title="This document could not be backed up"
+      title={t('This document could not be backed up')}
       message={messageFor(code)}
-      action={{ label: 'Retry', onPress: retry.run }}
+      action={{ label: t('Retry'), onPress: retry.run }}
     />
   );
 }

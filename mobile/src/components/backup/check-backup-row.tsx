@@ -1,9 +1,10 @@
 import { useStore } from 'zustand';
 import type { CheckResult } from '@/domain/backup-status';
 import { messageFor } from '@/domain/errors/user-error';
-import { countOf, formatBytes } from '@/domain/numbers';
+import { formatBytes } from '@/domain/numbers';
 import { useApp } from '@/hooks/use-app';
 import { useLibraryStats } from '@/hooks/use-documents';
+import { t } from '@/i18n';
 import { Banner } from '../ui/banner';
 import { Card } from '../ui/card';
 import { Dialog } from '../ui/dialog';
@@ -16,9 +17,12 @@ function CheckDialog() {
   const size = formatBytes(useLibraryStats().data?.bytes ?? 0);
   return (
     <Dialog
-      title="Check every page?"
-      message={`This downloads your backup once, about ${size}, to be sure that it can be restored.`}
-      confirmLabel="Check"
+      title={t('Check every page?')}
+      message={t(
+        'This downloads your backup once, about {size}, to be sure that it can be restored.',
+        { size },
+      )}
+      confirmLabel={t('Check')}
       onConfirm={async () => void backup.checkBackup()}
     />
   );
@@ -32,26 +36,41 @@ function CheckFindings({ result }: { result: CheckResult }) {
       <Point
         icon="shield-checkmark-outline"
         tone={isWhole ? 'success' : 'muted'}
-        title={`Checked ${countOf(pagesChecked, 'page')}`}
-        detail={isWhole ? 'Your drive has them all.' : undefined}
+        title={t('{count, plural, one {Checked # page} other {Checked # pages}}', {
+          count: pagesChecked,
+        })}
+        detail={isWhole ? t('Your drive has them all.') : undefined}
       />
       {pagesResent > 0 && (
-        <Point icon="cloud-upload-outline" title={`Sent ${countOf(pagesResent, 'page')} again`} />
+        <Point
+          icon="cloud-upload-outline"
+          title={t('{count, plural, one {Sent # page again} other {Sent # pages again}}', {
+            count: pagesResent,
+          })}
+        />
       )}
       {pagesMissing > 0 && (
         <Point
           icon="cloud-offline-outline"
           tone="danger"
-          title={`Your drive lacks ${countOf(pagesMissing, 'page')}`}
-          detail="If another phone has them, use Check backup there."
+          title={t(
+            '{count, plural, one {Your drive lacks # page} other {Your drive lacks # pages}}',
+            { count: pagesMissing },
+          )}
+          detail={t('If another phone has them, use Check backup there.')}
         />
       )}
       {pagesUnchecked > 0 && (
         <Point
           icon="alert-circle-outline"
           tone="danger"
-          title={`Could not check ${countOf(pagesUnchecked, 'page')}`}
-          detail="Your drive would not send them just now. They were left as they are. Check again later."
+          title={t(
+            '{count, plural, one {Could not check # page} other {Could not check # pages}}',
+            { count: pagesUnchecked },
+          )}
+          detail={t(
+            'Your drive would not send them just now. They were left as they are. Check again later.',
+          )}
         />
       )}
     </Card>
@@ -66,11 +85,11 @@ export function CheckBackupRow() {
     <>
       <MenuRow
         icon="shield-checkmark-outline"
-        label="Check backup"
+        label={t('Check backup')}
         hint={
           isChecking
-            ? 'Checking every page'
-            : 'Confirms every page on your drive, and sends again any that is gone or damaged'
+            ? t('Checking every page')
+            : t('Confirms every page on your drive, and sends again any that is gone or damaged')
         }
         trailing={null}
         disabled={isChecking}
@@ -79,7 +98,7 @@ export function CheckBackupRow() {
       {'code' in check && (
         <Banner
           kind="error"
-          title="Could not check your backup"
+          title={t('Could not check your backup')}
           message={messageFor(check.code, check.values)}
         />
       )}

@@ -1,6 +1,6 @@
 import type { DrivePreview } from '@/domain/backup-status';
-import { countOf } from '@/domain/numbers';
 import { useApp } from '@/hooks/use-app';
+import { t } from '@/i18n';
 import { Dialog } from '../ui/dialog';
 import { Point } from '../ui/point';
 
@@ -10,18 +10,28 @@ export function ConsentDialog({ drive }: { drive: DrivePreview }) {
   const { email, host, username, documents } = drive;
   return (
     <Dialog
-      title="Back up to this drive?"
-      message={`Anyone who can open it, or sign in as ${email}, will be able to read every document on this phone.`}
-      confirmLabel="Back up"
+      title={t('Back up to this drive?')}
+      message={t(
+        'Anyone who can open it, or sign in as {email}, will be able to read every document on this phone.',
+        { email },
+      )}
+      confirmLabel={t('Back up')}
       onConfirm={() => backup.turnOn(drive)}
     >
-      <Point icon="server-outline" title={host} detail={`Its user name is ${username}.`} />
+      <Point
+        icon="server-outline"
+        title={host}
+        detail={t('Its user name is {username}.', { username })}
+      />
       <Point
         icon="documents-outline"
         title={
           documents === 0
-            ? 'It holds no documents yet'
-            : `It already holds ${countOf(documents, 'document')}`
+            ? t('It holds no documents yet')
+            : t(
+                '{count, plural, one {It already holds # document} other {It already holds # documents}}',
+                { count: documents },
+              )
         }
       />
     </Dialog>

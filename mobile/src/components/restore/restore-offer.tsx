@@ -1,6 +1,7 @@
 import type { RestorePreview } from '@/domain/backup-status';
 import { formatTime } from '@/domain/day';
-import { countOf, formatBytes } from '@/domain/numbers';
+import { formatBytes } from '@/domain/numbers';
+import { t } from '@/i18n';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
@@ -11,11 +12,11 @@ import { Text } from '../ui/text';
 interface Props {
   preview: RestorePreview;
   onRestore: () => void;
-  onLookAgain: () => void;
+  onCheckAgain: () => void;
   onCancel: () => void;
 }
 
-export function RestoreOffer({ preview, onRestore, onLookAgain, onCancel }: Props) {
+export function RestoreOffer({ preview, onRestore, onCheckAgain, onCancel }: Props) {
   const { documents, bytes, bytesToDownload, bytesShort, backedUpAt, hasLocalData } = preview;
   return (
     <>
@@ -24,35 +25,39 @@ export function RestoreOffer({ preview, onRestore, onLookAgain, onCancel }: Prop
         <Point
           icon="documents-outline"
           title={countOf(documents, 'document')}
-          detail={`Last backup ${formatTime(backedUpAt)}`}
+          detail={t('Last backup {time}', { time: formatTime(backedUpAt) })}
         />
         <Point
-          icon="cloud-download-outline"
+          icon="download-outline"
           title={formatBytes(bytes)}
           detail={
             bytesToDownload < bytes
-              ? `${formatBytes(bytesToDownload)} of it is not on this phone yet.`
-              : 'Downloads on Wi-Fi or mobile data. You can pause it.'
+              ? t('{size} of it is not on this phone yet.', { size: formatBytes(bytesToDownload) })
+              : undefined
           }
         />
       </Card>
       {hasLocalData && (
         <Banner
           kind="tip"
-          message="This phone already has documents. Merge keeps them and adds those in the backup. Where both have changed the same detail, the newer change is kept."
+          message={t(
+            'This phone already has documents. Merge keeps them and adds those in the backup. Where both have changed the same detail, the newer change is kept.',
+          )}
         />
       )}
       {bytesShort > 0 && (
         <Banner
           kind="error"
-          message={`There is not enough room on this phone. Free ${formatBytes(bytesShort)} first.`}
-          action={{ label: 'Check again', onPress: onLookAgain }}
+          message={t('There is not enough room on this phone. Free {size} first.', {
+            size: formatBytes(bytesShort),
+          })}
+          action={{ label: t('Check again'), onPress: onCheckAgain }}
         />
       )}
       <SideBySide>
-        <Button kind="secondary" label="Cancel" onPress={onCancel} />
+        <Button kind="secondary" label={t('Cancel')} onPress={onCancel} />
         <Button
-          label={hasLocalData ? 'Merge' : 'Restore'}
+          label={hasLocalData ? t('Merge') : 'Restore'}
           disabled={bytesShort > 0}
           onPress={onRestore}
         />

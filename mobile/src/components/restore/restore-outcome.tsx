@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { isWhole, type RestoreResult } from '@/domain/backup-status';
-import { countOf } from '@/domain/numbers';
+import { messageFor } from '@/domain/errors/user-error';
 import { useSetting } from '@/hooks/use-app';
+import { t } from '@/i18n';
 import { Banner, ErrorBanner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
@@ -14,7 +15,10 @@ function NameList({ names }: { names: string[] }) {
   const others = names.length - NAMES_SHOWN;
   return (
     <Text kind="small" selectable>
-      {[...names.slice(0, NAMES_SHOWN), ...(others > 0 ? [`And ${others} more`] : [])].join('\n')}
+      {[
+        ...names.slice(0, NAMES_SHOWN),
+        ...(others > 0 ? [t('And {others} more', { others })] : []),
+      ].join('\n')}
     </Text>
   );
 }
@@ -28,11 +32,13 @@ export function RestoreOutcome({ result, onBringBack }: Props) {
   const navigation = useNavigation();
   const backupEnabled = useSetting('backupEnabled');
   const { restored, movedToRecentlyDeleted, incomplete, leftOut, unreadableFiles } = result;
-  const title = `${countOf(restored, 'document')} restored`;
+  const title = t('{count, plural, one {# document restored} other {# documents restored}}', {
+    count: restored,
+  });
   const gaps = incomplete.map(({ name, missingPages }) =>
     missingPages.length > 1
-      ? `${name}: pages ${missingPages.join(', ')}`
-      : `${name}: page ${missingPages.join()}`,
+      ? t('{name}: pages {numbers}', { name, numbers: missingPages.join(', ') })
+      : t('{name}: page {numbers}', { name, numbers: missingPages.join() }),
   );
 
   return (
@@ -44,7 +50,7 @@ export function RestoreOutcome({ result, onBringBack }: Props) {
             tone="success"
             title={title}
             detail={
-              leftOut.length === 0 ? 'This phone now has everything in the backup.' : undefined
+              leftOut.length === 0 ? t('This phone now has everything in the backup.') : undefined
             }
           />
         ) : (
@@ -52,27 +58,39 @@ export function RestoreOutcome({ result, onBringBack }: Props) {
             icon="alert-circle-outline"
             tone="danger"
             title={title}
-            detail="Not everything could be brought back."
+            detail={t('Not everything could be brought back.')}
           />
         )}
         {movedToRecentlyDeleted > 0 && (
           <Point
             icon="trash-outline"
-            title={`${countOf(movedToRecentlyDeleted, 'document')} moved to Recently deleted`}
-            detail="These were deleted or replaced on another phone."
+            title={t(
+              '{count, plural, one {# document moved to Recently deleted} other {# documents moved to Recently deleted}}',
+              { count: movedToRecentlyDeleted },
+            )}
+            detail={t('These were deleted or replaced on another phone.')}
           />
         )}
       </Card>
+      {result.faults?.map((code) => (
+        <ErrorBanner key={code} message={messageFor(code)} />
+      ))}
       {unreadableFiles > 0 && (
-        <ErrorBanner message="Part of the backup's list of documents could not be read, so some may be missing." />
+        <ErrorBanner
+          message={t(
+            "Part of the backup's list of documents could not be read, so some may be missing.",
+          )}
+        />
       )}
       {incomplete.length > 0 && (
         <Card>
           <Point
             icon="cloud-offline-outline"
             tone="danger"
-            title="Missing or damaged in the backup"
-            detail="If another phone has these pages, use Check backup or save a new file there, and restore again."
+            title={t('Missing or damaged in the backup')}
+            detail={t(
+              'If another phone has these pages, use Check backup or save a new file there, and restore again.',
+            )}
           />
           <NameList names={gaps} />
         </Card>
@@ -81,18 +99,20 @@ export function RestoreOutcome({ result, onBringBack }: Props) {
         <Card>
           <Point
             icon="remove-circle-outline"
-            title={`${countOf(leftOut.length, 'document')} left out`}
-            detail="These are in the backup, but were deleted on this phone since."
+            title={t('{count, plural, one {# document left out} other {# documents left out}}', {
+              count: leftOut.length,
+            })}
+            detail={t('These are in the backup, but were deleted on this phone since.')}
           />
           <NameList names={leftOut.map(({ name }) => name)} />
-          <Button kind="secondary" label="Bring them back" onPress={onBringBack} />
+          <Button kind="secondary" label={t('Bring them back')} onPress={onBringBack} />
         </Card>
       )}
       {!backupEnabled && (
         <Banner
           kind="tip"
-          message="Backup is off on this phone, so what you add from now on will be only here."
-          action={{ label: 'Open Backup', onPress: () => navigation.navigate('Backup') }}
+          message={t('Backup is off on this phone, so what you add from now on will be only here.')}
+          action={{ label: t('Open Backup'), onPress: () => navigation.navigate('Backup') }}
         />
       )}
     </>

@@ -1,37 +1,52 @@
-import { countOf } from '@/domain/numbers';
 import { UserError } from '@/domain/errors/user-error';
+import { describeWipeWord, isWipeWord } from '@/domain/wipe-word';
 import { useApp } from '@/hooks/use-app';
 import { useOnlyOnPhoneCount } from '@/hooks/use-documents';
+import { t } from '@/i18n';
 import { PromptDialog } from '../ui/prompt-dialog';
 
-const CONFIRMATION = 'DELETE';
-
-function describeLoss(onlyOnPhone: number | undefined): string {
-  if (onlyOnPhone === undefined) return '';
-  if (onlyOnPhone === 0) return 'No other document is on this phone alone.';
-  return `${countOf(onlyOnPhone, 'document')} ${onlyOnPhone === 1 ? 'exists' : 'exist'} nowhere else and will be lost for good.`;
+function describeLoss(count: number | undefined): string[] {
+  if (count === undefined) return [];
+  if (count === 0)
+    return [
+      t(
+        'Every other document has been in a backup or a saved file. Make sure that you still have that.',
+      ),
+    ];
+  return [
+    t(
+      '{count, plural, one {# document is in no backup or file as it is now, and will be lost for good.} other {# documents are in no backup or file as they are now, and will be lost for good.}}',
+      { count },
+    ),
+  ];
 }
 
 export function WipeDialog() {
   const app = useApp();
   const onlyOnPhone = useOnlyOnPhoneCount().data;
+  const word = describeWipeWord();
 
   async function wipe(typed: string) {
-    if (typed.trim().toUpperCase() !== CONFIRMATION)
-      throw new UserError('wipe_unconfirmed', { word: CONFIRMATION });
+    if (!isWipeWord(typed)) throw new UserError('wipe_unconfirmed', { word });
     await app.deleteAllLocalData();
   }
 
   return (
     <PromptDialog
-      title="Delete all local data?"
-      message={`Every document and setting leaves this phone, and drafts and Recently deleted cannot be restored. ${describeLoss(onlyOnPhone)} Your drive is not touched.`}
+      title={t('Delete all local data?')}
+      message={[
+        t(
+          'Every document and setting leaves this phone, and drafts and Recently deleted cannot be restored.',
+        ),
+        ...describeLoss(onlyOnPhone),
+        t('Your drive is not touched.'),
+      ].join(' ')}
       field={{
-        label: `Type ${CONFIRMATION} to confirm`,
+        label: t('Type {word} to confirm', { word }),
         autoCapitalize: 'characters',
         autoCorrect: false,
       }}
-      confirmLabel="Delete all"
+      confirmLabel={t('Delete all')}
       dangerous
       onConfirm={wipe}
     />

@@ -11,11 +11,21 @@ interface Props {
   busy?: boolean;
   title: string;
   message: string;
+  cancelLabel?: string;
+  confirmLabel?: string;
   onDiscard?: () => Promise<void>;
 }
 
 /** Asks before Back loses something. Moving on to another screen is not leaving, and passes. */
-export function LeaveGuard({ when, busy = false, title, message, onDiscard }: Props) {
+export function LeaveGuard({
+  when,
+  busy = false,
+  title,
+  message,
+  cancelLabel,
+  confirmLabel,
+  onDiscard,
+}: Props) {
   const navigation = useNavigation();
   const overlays = useOverlays();
 
@@ -31,8 +41,8 @@ export function LeaveGuard({ when, busy = false, title, message, onDiscard }: Pr
       <Dialog
         title={title}
         message={message}
-        cancelLabel={t('Keep editing')}
-        confirmLabel={t('Discard')}
+        cancelLabel={cancelLabel ?? t('Keep editing')}
+        confirmLabel={confirmLabel ?? t('Discard')}
         dangerous
         onConfirm={discardAndLeave}
       />,

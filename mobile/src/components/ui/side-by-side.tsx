@@ -7,9 +7,7 @@ import { Roomy } from './roomy';
 export function SideBySide({ children }: { children: ReactNode }) {
   return (
     <View style={styles.columns}>
-      {Children.map(children, (child) => (
-        <Roomy>{child}</Roomy>
-      ))}
+      {Children.map(children, (child) => child && <Roomy>{child}</Roomy>)}
     </View>
   );
 }

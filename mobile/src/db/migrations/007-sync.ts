@@ -95,7 +95,8 @@ export const sync = `
   CREATE TABLE awaited_files (
     set_id TEXT NOT NULL,
     number INTEGER NOT NULL,
-    name TEXT NOT NULL,
+    total INTEGER NOT NULL,
+    saved_at INTEGER NOT NULL,
     is_restored INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (set_id, number)
   ) STRICT, WITHOUT ROWID

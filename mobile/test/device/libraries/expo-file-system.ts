@@ -29,6 +29,9 @@ export const disk = {
     [...disk.entries].filter(([, entry]) => entry.bytes).map(([path]) => path),
 };
 
+/** The address that the user will pick. Null when they cancel. */
+export const picker = { choice: null as string | null };
+
 type Part = string | { uri: string };
 
 function join(parts: Part[]): string {
@@ -100,8 +103,33 @@ export class File extends Location {
     return this.bytesSync();
   }
 
+  static pickFileAsync = async () => ({
+    result: picker.choice && new File(picker.choice),
+    canceled: !picker.choice,
+  });
+
+  create() {
+    this.store(new Uint8Array());
+  }
+
   open() {
-    return { readBytes: (count: number) => this.bytesSync().slice(0, count), close() {} };
+    const handle = {
+      offset: 0,
+      readBytes: (count: number) => this.bytesSync().slice(handle.offset, handle.offset + count),
+      writeBytes: (bytes: Uint8Array) => this.store(Uint8Array.of(...this.bytesSync(), ...bytes)),
+      close() {},
+    };
+    return handle;
+  }
+
+  async copy(target: File | Directory) {
+    const copy = target instanceof File ? target : new File(target, this.name);
+    if (copy.exists) throw new Error('Destination already exists');
+    copy.write(this.bytesSync());
+  }
+
+  async move(target: File) {
+    this.moveSync(target);
   }
 
   /** Like the system call beneath it, this fails only when not one byte fits. */
@@ -126,6 +154,11 @@ export class Directory extends Location {
     this.uri = `${join(parts)}/`;
   }
 
+  static async pickDirectoryAsync() {
+    if (!picker.choice) throw new Error('The file picker was cancelled by the user');
+    return new Directory(picker.choice);
+  }
+
   create({ intermediates = false, idempotent = false } = {}) {
     if (this.exists && idempotent) return;
     if (this.exists) throw new Error('It already exists');
@@ -147,7 +180,7 @@ export class Directory extends Location {
 export const readDirectoryAsync = async (uri: string) =>
   new Directory(uri).list().map((entry) => entry.name);
 
-export const FileMode = { ReadOnly: 'r' };
+export const FileMode = { ReadOnly: 'r', Append: 'wa' };
 
 export const Paths = {
   document: new Directory('file:///files'),

@@ -1,0 +1,189 @@
+import pLimit from 'p-limit';
+import type { FileOfSet } from '@/domain/backup-status';
+import {
+  chainParts,
+  MANIFESTS_FOLDER,
+  pageFolder,
+  PAGES_FOLDER,
+  parseManifestFileId,
+} from '@/domain/drive-layout';
+import { type ErrorCode, UserError } from '@/domain/errors/user-error';
+import { inSlices } from '@/domain/slices';
+import type { CachedFile } from '@/services/archives';
+import type { Crypto } from '@/services/system';
+import { mergeById, mergeFolders } from '../format/merge';
+import {
+  type DocumentVersion,
+  type FolderVersion,
+  LARGEST_MANIFEST_BYTES,
+  LARGEST_PAGE_BYTES,
+  type PageEntry,
+  pagesOf,
+  parseJson,
+  parseManifest,
+  withoutLocations,
+} from '../format/records';
+import type { Backup } from '../pull/source';
+import { fileOfSetSchema, isSetEntry } from './layout';
+import { readZip, type ZipEntry } from './zip';
+
+export interface FileBackup extends Backup {
+  /** More than one if a set was zipped as one file, and none for a drive's folder. */
+  files: FileOfSet[];
+  /** Why parts of it were passed over. It grows as pages are read. */
+  faults: Set<ErrorCode>;
+}
+
+/** Null for an entry that cannot be unpacked. */
+type ReadEntry = (entry: ZipEntry) => Promise<Uint8Array | null>;
+
+const CLIMBS_OUT = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
+
+/** A computer may have put any folders around ours. */
+const pathFrom = (folder: string, { path }: ZipEntry) =>
+  path.slice(Math.max(0, path.lastIndexOf(folder)));
+
+function groupBy<Key>(entries: ZipEntry[], keyOf: (entry: ZipEntry) => Key): Map<Key, ZipEntry[]> {
+  const groups = new Map<Key, ZipEntry[]>();
+  for (const entry of entries) {
+    const group = groups.get(keyOf(entry)) ?? [];
+    groups.set(keyOf(entry), group);
+    group.push(entry);
+  }
+  return groups;
+}
+
+/** Finds a page by its size and hash, since a computer or its user may have changed any name. */
+function createPageFinder(entries: ZipEntry[], read: ReadEntry, crypto: Crypto) {
+  const unreadBySize = groupBy(entries, ({ size }) => size);
+  const byHash = new Map<string, ZipEntry>();
+  const byDriveFolder = groupBy(entries, (entry) =>
+    pathFrom(PAGES_FOLDER, entry).replace(/[^/]*$/, ''),
+  );
+
+  async function findWhole({ bytes: size, sha256 }: PageEntry): Promise<Uint8Array | null> {
+    const known = byHash.get(sha256);
+    if (known) return read(known);
+    const unread = unreadBySize.get(size) ?? [];
+    for (let entry = unread.shift(); entry; entry = unread.shift()) {
+      const bytes = await read(entry);
+      if (bytes) byHash.set(await crypto.sha256(bytes), entry);
+      if (byHash.has(sha256)) return bytes;
+    }
+    return null;
+  }
+
+  /** A drive's folder holds some pages in parts. */
+  async function joinParts({
+    remoteFileId,
+    bytes: size,
+    sha256,
+  }: PageEntry): Promise<Uint8Array | null> {
+    const listed = (remoteFileId && byDriveFolder.get(pageFolder(remoteFileId))) || [];
+    const named = listed.map((entry) => ({ ...entry, name: entry.path.replace(/.*\//, '') }));
+    const { parts, end } = chainParts(named);
+    if (end !== size) return null;
+
+    const image = new Uint8Array(size);
+    for (const { name, offset } of parts) {
+      const entry = named.find((each) => each.name === name);
+      image.set((entry && (await read(entry))) ?? [], offset);
+    }
+    return (await crypto.sha256(image)) === sha256 ? image : null;
+  }
+
+  const enqueue = pLimit(1);
+  return (page: PageEntry) => enqueue(async () => (await joinParts(page)) ?? findWhole(page));
+}
+
+async function readManifests(entries: ZipEntry[], read: ReadEntry, crypto: Crypto) {
+  const documents = new Map<string, DocumentVersion>();
+  const folders: FolderVersion[] = [];
+  const isReadable = new Map<string, boolean>();
+  let savedAt = -Infinity;
+
+  const listed = entries.flatMap((entry) => {
+    const named = parseManifestFileId(pathFrom(MANIFESTS_FOLDER, entry));
+    return named ? [{ ...entry, ...named }] : [];
+  });
+  await inSlices(listed, 1, async ([entry]) => {
+    if (!entry || isReadable.get(entry.sha256)) return;
+    const bytes = entry.size <= LARGEST_MANIFEST_BYTES ? await read(entry) : null;
+    const manifest =
+      bytes && (await crypto.sha256(bytes)) === entry.sha256
+        ? parseManifest(parseJson(bytes))
+        : null;
+    isReadable.set(entry.sha256, manifest !== null);
+    if (!manifest) return;
+    mergeById(manifest.documents, documents);
+    folders.push(...manifest.folders);
+    savedAt = Math.max(savedAt, manifest.exportedAt);
+  });
+
+  const unreadableFiles = [...isReadable.values()].filter((each) => !each).length;
+  return {
+    documents,
+    folders,
+    savedAt,
+    unreadableFiles,
+    readableFiles: isReadable.size - unreadableFiles,
+  };
+}
+
+/** Reads a saved file, one that a computer has zipped again, or a ZIP of a drive's folder. */
+export async function openFileBackup(file: CachedFile, crypto: Crypto): Promise<FileBackup> {
+  const zip = await readZip(file);
+  if (!zip) throw new UserError('file_foreign');
+  if (zip.entries.some((entry) => entry.isEncrypted)) throw new UserError('file_encrypted');
+
+  const faults = new Set<ErrorCode>(zip.isCut ? ['file_cut'] : []);
+  // No entry is ever written under its own path. One that tries for that shows tampering all the same.
+  const entries = zip.entries.filter(({ path, size }) => {
+    const fault = CLIMBS_OUT.test(path)
+      ? 'file_unsafe_path'
+      : size > LARGEST_PAGE_BYTES
+        ? 'file_entry_too_large'
+        : null;
+    if (fault) faults.add(fault);
+    return !fault;
+  });
+  const read: ReadEntry = (entry) =>
+    entry.read().catch(() => {
+      // The system can clear its cache at any time, which says nothing about the file.
+      if (file.size() === 0) throw new UserError('file_unreadable');
+      faults.add('file_entry_damaged');
+      return null;
+    });
+
+  const { documents, folders, readableFiles, ...found } = await readManifests(
+    entries,
+    read,
+    crypto,
+  );
+  if (readableFiles === 0) {
+    throw new UserError(
+      [...faults][0] ?? (found.unreadableFiles > 0 ? 'file_damaged' : 'file_foreign'),
+    );
+  }
+
+  const files: FileOfSet[] = [];
+  for (const entry of entries.filter(({ path }) => isSetEntry(path))) {
+    const bytes = await read(entry);
+    const { data } = fileOfSetSchema.safeParse(bytes && parseJson(bytes));
+    if (data) files.push(data);
+  }
+
+  const findPage = createPageFinder(entries, read, crypto);
+  const located = new Map([...documents.values()].flatMap(pagesOf).map((page) => [page.id, page]));
+  return {
+    ...found,
+    files,
+    faults,
+    isDrive: false,
+    documentIds: [...documents.keys()],
+    readFolders: async () => [...mergeFolders(folders).values()],
+    readDocuments: async (ids) =>
+      ids.flatMap((id) => documents.get(id) ?? []).map(withoutLocations),
+    readPage: (page) => findPage(located.get(page.id) ?? page),
+  };
+}
