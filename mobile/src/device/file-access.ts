@@ -2,7 +2,7 @@ import { File, type Directory } from 'expo-file-system';
 import { UserError } from '@/domain/errors/user-error';
 
 /** In the system's cache: where files wait while another app reads them. */
-export const SHARED_FOLDER = 'Shared';
+export const SHARED_FOLDER = 'Shared' as const;
 
 /** Expo's own joining leaves `[`, `]` and `|` as they are, and Android rejects such an address. */
 export function uriIn(folder: Directory, name: string): string {

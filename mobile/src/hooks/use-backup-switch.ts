@@ -18,7 +18,7 @@ export function useBackupSwitch(askConsent: (drive: DrivePreview) => void) {
   const sentTo = useRef<SetupScreen>(null);
 
   async function findMissingStep(): Promise<SetupScreen | null> {
-    if (!(await premium.isActive())) return 'Paywall';
+    if (!(await premium.isActive())) return 'Paywall' as const;
     if (session.getState().status !== 'signed_in') return 'SignIn';
     try {
       return (await accounts.getDriveLink()) ? null : 'LinkDrive';

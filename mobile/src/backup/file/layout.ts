@@ -6,7 +6,7 @@ import { MANIFESTS_FOLDER } from '@/domain/drive-layout';
 import { safeName } from '@/domain/file-name';
 
 export const README = {
-  path: 'README.txt',
+  path: 'README.txt' as const,
   text: `This file was saved by the Paperpeti app. Whoever has it can read every document in it.
 
 To get your documents back, install Paperpeti and choose "Restore from a file". It is free.
@@ -18,8 +18,8 @@ Documents/ has each page as a JPEG, under the names of its folder and its docume
 manifests/ has the dates, amounts, notes and tags, as JSON. A restore needs these files unchanged.
 - Times count milliseconds since 1970. Amounts are in hundredths, such as paise.
 - A page's sha256 is the hash of its JPEG, by which a restore finds it under any name.
-`,
-} as const;
+` as const,
+};
 
 export const fileOfSetSchema = z.object({
   setId: z.guid(),

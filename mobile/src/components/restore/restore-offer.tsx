@@ -21,10 +21,10 @@ export function RestoreOffer({ preview, onRestore, onCheckAgain, onCancel }: Pro
   return (
     <>
       <Card>
-        <Text kind="section">Backup found</Text>
+        <Text kind="section">{t('Backup found')}</Text>
         <Point
           icon="documents-outline"
-          title={countOf(documents, 'document')}
+          title={t('{count, plural, one {# document} other {# documents}}', { count: documents })}
           detail={t('Last backup {time}', { time: formatTime(backedUpAt) })}
         />
         <Point
@@ -57,7 +57,7 @@ export function RestoreOffer({ preview, onRestore, onCheckAgain, onCancel }: Pro
       <SideBySide>
         <Button kind="secondary" label={t('Cancel')} onPress={onCancel} />
         <Button
-          label={hasLocalData ? t('Merge') : 'Restore'}
+          label={hasLocalData ? t('Merge') : t('Restore')}
           disabled={bytesShort > 0}
           onPress={onRestore}
         />
