@@ -20,8 +20,9 @@ const LAYERS = [
   ['i18n'],
 ];
 const ADAPTERS = ['device', 'api'];
-const OPEN_TO_ADAPTERS = ['services', 'domain', 'constants', 'i18n'];
+const PURE = ['domain', 'constants', 'i18n'];
 
+const allBut = (open) => [...LAYERS.flat(), ...ADAPTERS].filter((name) => !open.includes(name));
 const inSource = (folder) => `./mobile/src/${folder}`;
 const forbid = (folder, others) => ({
   target: inSource(folder),
@@ -34,13 +35,8 @@ const zones = [
   ...LAYERS.flatMap((row, depth) =>
     row.map((folder) => forbid(folder, [...LAYERS.slice(0, depth + 1).flat(), ...ADAPTERS])),
   ),
-  ...ADAPTERS.map((folder) =>
-    forbid(
-      folder,
-      [...LAYERS.flat(), ...ADAPTERS].filter((name) => !OPEN_TO_ADAPTERS.includes(name)),
-    ),
-  ),
-  forbid('backup/format', [...LAYERS.slice(0, -2).flat(), ...ADAPTERS]),
+  ...ADAPTERS.map((folder) => forbid(folder, allBut(['services', ...PURE]))),
+  forbid('backup/format', allBut(PURE)),
   { target: ['./mobile', './backend'], from: './dev' },
   { target: ['./mobile/src', './mobile/index.ts'], from: './mobile/test' },
   { target: './backend/src', from: ['./backend/test', './mobile'] },
