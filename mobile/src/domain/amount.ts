@@ -1,5 +1,6 @@
 import { CURRENCIES, RUPEE } from '@/constants/currencies';
 import { LIMITS } from '@/constants/limits';
+import { t } from '@/i18n';
 import { groupInLakhs, groupInThousands } from './numbers';
 import { toAsciiDigits } from './text';
 
@@ -60,20 +61,24 @@ export function parseAmount(text: string, currency: string): ParsedAmount {
   if (text.trim() === '') return { amount: null };
 
   const number = withoutCurrencyMarks(text, currency);
-  if (/^[-−–]/.test(number)) return { error: 'An amount cannot be less than 0.' };
+  if (/^[-−–]/.test(number)) return { error: t('An amount cannot be less than 0.') };
 
   const parts = PLAIN_NUMBER.exec(number);
   if (!parts || !/\d/.test(number))
-    return { error: 'Type the amount in digits only, such as 1250.50.' };
+    return { error: t('Type the amount in digits only, such as 1250.50.') };
 
   const [, whole = '', decimals = ''] = parts;
   if (!WELL_GROUPED.test(whole))
-    return { error: 'A comma is out of place. Use a dot before decimals, such as 444.50.' };
-  if (decimals.length > 2) return { error: 'Use at most 2 decimals.' };
+    return { error: t('A comma is out of place. Use a dot before decimals, such as 444.50.') };
+  if (decimals.length > 2) return { error: t('Use at most 2 decimals.') };
 
   const amount = Number(whole.replaceAll(',', '') + decimals.padEnd(2, '0'));
   if (amount > LIMITS.amount)
-    return { error: `An amount can be at most ${formatAmount(LIMITS.amount, currency)}.` };
+    return {
+      error: t('An amount can be at most {amount}.', {
+        amount: formatAmount(LIMITS.amount, currency),
+      }),
+    };
   return { amount };
 }
 

@@ -1,6 +1,6 @@
+import { t } from '@/i18n';
 import { amountToText, parseAmount } from './amount';
 import { type Day, type DayRange, financialYearOf, formatDay, monthOf, shiftMonths } from './day';
-import { countOf } from './numbers';
 import { type Filters, suggest } from './search';
 import { addTypedTags } from './tags';
 import type { FieldErrors } from './validation';
@@ -42,11 +42,11 @@ export function readFilterForm(
   const tags = [...new Set([...form.tags, ...typedTags.filter((tag) => tag !== null)])];
 
   const errors = {
-    minAmount: amountsReversed ? 'The minimum is more than the maximum.' : minError,
+    minAmount: amountsReversed ? t('The minimum is more than the maximum.') : minError,
     maxAmount: maxError,
-    from: datesReversed ? 'The start date is after the end date.' : undefined,
+    from: datesReversed ? t('The start date is after the end date.') : undefined,
     typedTag: typedTags.includes(null)
-      ? 'There is no such tag. Choose one, or clear the box.'
+      ? t('There is no such tag. Choose one, or clear the box.')
       : undefined,
   };
   const valid = Object.values(errors).every((error) => error === undefined);
@@ -55,37 +55,45 @@ export function readFilterForm(
 
 export function dateRangeShortcuts(today: Day): { label: string; range: DayRange }[] {
   return [
-    { label: 'This month', range: monthOf(today) },
-    { label: 'Last month', range: monthOf(shiftMonths(today, -1)) },
-    { label: 'This financial year', range: financialYearOf(today) },
-    { label: 'Last financial year', range: financialYearOf(shiftMonths(today, -12)) },
+    { label: t('This month'), range: monthOf(today) },
+    { label: t('Last month'), range: monthOf(shiftMonths(today, -1)) },
+    { label: t('This financial year'), range: financialYearOf(today) },
+    { label: t('Last financial year'), range: financialYearOf(shiftMonths(today, -12)) },
   ];
-}
-
-function describeRange<End>(
-  low: End | null,
-  high: End | null,
-  word: (end: End) => string,
-): string | null {
-  if (low !== null && high !== null) return `${word(low)} to ${word(high)}`;
-  if (low !== null) return `From ${word(low)}`;
-  return high !== null ? `Up to ${word(high)}` : null;
 }
 
 /** With no currency sign, since a range compares the numbers of every currency alike. */
 export function describeAmountRange({ minAmount, maxAmount }: Filters): string | null {
-  const range = describeRange(minAmount, maxAmount, amountToText);
-  return range && `Amount: ${range.toLowerCase()}`;
+  const [min, max] = [amountToText(minAmount), amountToText(maxAmount)];
+  if (min && max) return t('Amount: {min} to {max}', { min, max });
+  if (min) return t('Amount: from {min}', { min });
+  return max ? t('Amount: up to {max}', { max }) : null;
 }
 
 export function describeDateRange({ from, to }: Filters): string | null {
-  return describeRange(from, to, formatDay);
+  if (from && to) return t('{start} to {end}', { start: formatDay(from), end: formatDay(to) });
+  if (from) return t('From {date}', { date: formatDay(from) });
+  return to ? t('Up to {date}', { date: formatDay(to) }) : null;
 }
 
 export function describeLeftOut(
   { from, to, minAmount, maxAmount }: Filters,
   count: number,
 ): string {
-  const lacking = [(from ?? to) !== null && 'date', (minAmount ?? maxAmount) !== null && 'amount'];
-  return `${countOf(count, 'document')} left out for having no ${lacking.filter(Boolean).join(' or no ')}.`;
+  if ((minAmount ?? maxAmount) === null) {
+    return t(
+      '{count, plural, one {# document left out for having no date.} other {# documents left out for having no date.}}',
+      { count },
+    );
+  }
+  if ((from ?? to) === null) {
+    return t(
+      '{count, plural, one {# document left out for having no amount.} other {# documents left out for having no amount.}}',
+      { count },
+    );
+  }
+  return t(
+    '{count, plural, one {# document left out for having no date or no amount.} other {# documents left out for having no date or no amount.}}',
+    { count },
+  );
 }

@@ -1,3 +1,4 @@
+import { t } from '@/i18n';
 import { type Day, formatDay } from './day';
 import type { DocumentDetails, DocumentSummary } from './document';
 import { TYPE_FIELDS, TYPE_LABELS } from './document-types';
@@ -70,18 +71,20 @@ function excerptAround({ unspaced }: SearchTerm, note: string): string {
 
 function findReason(term: SearchTerm, row: DocumentSummary & HiddenFields): MatchReason | null {
   const tag = row.tags.find((name) => hasText(term, name));
-  if (tag) return { label: 'Tag', value: tag };
-  if (hasText(term, row.folderName)) return { label: 'Folder', value: row.folderName };
-  if (term.isUnfiled && row.folderName === null) return { label: 'Folder', value: UNFILED.name };
-  if (term.types.includes(row.type)) return { label: 'Type', value: TYPE_LABELS[row.type] };
+  if (tag) return { label: t('Tag'), value: tag };
+  if (hasText(term, row.folderName)) return { label: t('Folder'), value: row.folderName };
+  if (term.isUnfiled && row.folderName === null) return { label: t('Folder'), value: UNFILED.name };
+  if (term.types.includes(row.type)) return { label: t('Type'), value: TYPE_LABELS[row.type]() };
 
   for (const { key, label } of TYPE_FIELDS[row.type]) {
     if (key === 'secondaryDate' && hasDay(term, row[key]))
-      return { label, value: formatDay(row[key]) };
+      return { label: label(), value: formatDay(row[key]) };
     if ((key === 'orderId' || key === 'referenceNo') && hasText(term, row[key]))
-      return { label, value: row[key] };
+      return { label: label(), value: row[key] };
   }
-  return hasText(term, row.note) ? { label: 'Note', value: excerptAround(term, row.note) } : null;
+  return hasText(term, row.note)
+    ? { label: t('Note'), value: excerptAround(term, row.note) }
+    : null;
 }
 
 /**

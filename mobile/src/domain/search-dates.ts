@@ -1,4 +1,5 @@
-import { enUS } from 'date-fns/locale/en-US';
+import { inBothLanguages } from '@/i18n';
+import { monthNames } from '@/i18n/dates';
 import type { Day } from './day';
 import { foldForSearch } from './search-text';
 
@@ -10,14 +11,13 @@ const DAY_OF_MONTH = /^(\d\d?)(st|nd|rd|th)?$/;
 
 const twoDigits = (number: string | number) => String(number).padStart(2, '0');
 
-const MONTHS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11] as const;
-
-/** Each month's number, by its long and short names. */
+/** Each month's number, by its long and short names in English and in the app's language. */
 export function listMonthNames(): Map<string, string> {
   const numbers = new Map([['sept', '09']]);
-  for (const width of ['wide', 'abbreviated'] as const) {
-    for (const month of MONTHS)
-      numbers.set(foldForSearch(enUS.localize.month(month, { width })), twoDigits(month + 1));
+  for (const months of inBothLanguages(monthNames)) {
+    months.forEach((names, index) => {
+      for (const name of names) numbers.set(foldForSearch(name), twoDigits(index + 1));
+    });
   }
   return numbers;
 }

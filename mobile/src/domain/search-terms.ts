@@ -1,4 +1,5 @@
 import { CURRENCIES } from '@/constants/currencies';
+import { inBothLanguages } from '@/i18n';
 import { type Amount, parseAmount } from './amount';
 import { DOCUMENT_TYPES, type DocumentType, TYPE_LABELS } from './document-types';
 import { UNFILED } from './folder';
@@ -26,7 +27,7 @@ interface AmountRange {
 
 const FEWEST_DIGITS_IN_AN_ID = 6;
 
-const wordsOf = (label: string) => foldForSearch(label).split(' ');
+const wordsOf = (label: () => string) => foldForSearch(inBothLanguages(label).join(' ')).split(' ');
 
 /** 2340 is also 2,340.50, and $20 is never twenty rupees. */
 function readAmounts(typed: string): AmountRange | null {
@@ -67,7 +68,7 @@ export function readSearchTerms(text: string): SearchTerm[] {
       unspaced: withoutSpaces(folded),
       isId: folded.replace(/\D/g, '').length >= FEWEST_DIGITS_IN_AN_ID,
       types: DOCUMENT_TYPES.filter((type) => wordsOf(TYPE_LABELS[type]).includes(folded)),
-      isUnfiled: wordsOf(UNFILED.name).includes(folded),
+      isUnfiled: wordsOf(() => UNFILED.name).includes(folded),
       // The "Rs" of "Rs 500" stands for that amount too.
       amounts:
         readAmounts(typed) ?? readAmounts(`${typed} ${after}`) ?? readAmounts(`${before} ${typed}`),
@@ -86,6 +87,6 @@ export function toWholeWordTerms(words: string[]): SearchTerm[] {
 
 /** The words that find documents without being in their text. */
 export function listKeywords(): string[] {
-  const labels = [...DOCUMENT_TYPES.map((type) => TYPE_LABELS[type]), UNFILED.name];
-  return [...labels.flatMap(wordsOf), ...listMonthNames().keys()];
+  const labels = [...DOCUMENT_TYPES.map((type) => TYPE_LABELS[type]), () => UNFILED.name];
+  return [...new Set([...labels.flatMap(wordsOf), ...listMonthNames().keys()])];
 }

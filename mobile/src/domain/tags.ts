@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '@/constants/limits';
+import { t } from '@/i18n';
 import { caseless, countCharacters, normaliseLine } from './text';
 
 /** A tag never holds one of these, which keeps the list of tags in an export unambiguous. */
@@ -20,19 +21,20 @@ export function toggleTag(tags: string[], tag: string): string[] {
 
 export const tagListSchema = z
   .array(
-    z
-      .string()
-      .refine(
-        (tag) => countCharacters(tag) <= LIMITS.tag,
-        `A tag can have at most ${LIMITS.tag} characters.`,
-      ),
+    z.string().refine((tag) => countCharacters(tag) <= LIMITS.tag, {
+      error: () => t('A tag can have at most {limit} characters.', { limit: LIMITS.tag }),
+    }),
   )
-  .max(LIMITS.tagsPerDocument, `A document can have at most ${LIMITS.tagsPerDocument} tags.`);
+  .max(LIMITS.tagsPerDocument, {
+    error: () => t('A document can have at most {limit} tags.', { limit: LIMITS.tagsPerDocument }),
+  });
 
 export const singleTagSchema = z
   .string()
   .transform((typed) => addTypedTags([], typed))
-  .refine((tags) => tags.length > 0, 'Give the tag a name.')
-  .refine((tags) => tags.length < 2, 'A tag cannot hold a comma or a semicolon.')
+  .refine((tags) => tags.length > 0, { error: () => t('Give the tag a name.') })
+  .refine((tags) => tags.length < 2, {
+    error: () => t('A tag cannot hold a comma or a semicolon.'),
+  })
   .pipe(tagListSchema)
   .transform((tags) => tags.join(''));

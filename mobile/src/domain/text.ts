@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { t } from '@/i18n';
 
 // Devanagari to Malayalam: in each of these scripts the digits sit at …6 to …F of their block.
 const INDIC_DIGITS = /[०-९০-৯੦-੯૦-૯୦-୯௦-௯౦-౯೦-೯൦-൯]/g;
@@ -38,5 +39,7 @@ export function textUpTo(limit: number, normalise = normaliseLine) {
   return z
     .string()
     .transform(normalise)
-    .refine((text) => countCharacters(text) <= limit, `Use at most ${limit} characters.`);
+    .refine((text) => countCharacters(text) <= limit, {
+      error: () => t('Use at most {limit} characters.', { limit }),
+    });
 }

@@ -6,13 +6,8 @@ export function useOpenList() {
   const navigation = useNavigation();
   return {
     folder: (id: string) => navigation.navigate('Folder', { id }),
-    tag: (name: string) =>
-      navigation.navigate('Matches', {
-        title: `Tagged ${name}`,
-        name,
-        query: { ...EVERYTHING, tags: [name] },
-      }),
-    person: (name: string) =>
-      navigation.navigate('Matches', { title: name, name, query: { ...EVERYTHING, person: name } }),
+    tag: (tag: string) => navigation.navigate('Matches', { query: { ...EVERYTHING, tags: [tag] } }),
+    person: (person: string) =>
+      navigation.navigate('Matches', { query: { ...EVERYTHING, person } }),
   };
 }

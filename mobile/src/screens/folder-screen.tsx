@@ -9,6 +9,7 @@ import { EVERYTHING } from '@/domain/search';
 import { useSetting } from '@/hooks/use-app';
 import { useStartCapture } from '@/hooks/use-drafts';
 import { useFolderName } from '@/hooks/use-folders';
+import { t } from '@/i18n';
 
 export function FolderScreen({ route }: StaticScreenProps<{ id: string }>) {
   const folderId = route.params.id;
@@ -23,7 +24,7 @@ export function FolderScreen({ route }: StaticScreenProps<{ id: string }>) {
           <SortButton />
           <IconButton
             icon="camera-outline"
-            label="Capture into this folder"
+            label={t('Capture into this folder')}
             onPress={startCapture}
           />
         </>

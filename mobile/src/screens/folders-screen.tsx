@@ -18,6 +18,7 @@ import { UNFILED } from '@/domain/folder';
 import { groupInLakhs } from '@/domain/numbers';
 import { useDeletedCount } from '@/hooks/use-documents';
 import { useCountedFolders } from '@/hooks/use-folders';
+import { t } from '@/i18n';
 
 export function FoldersScreen() {
   const navigation = useNavigation();
@@ -31,7 +32,8 @@ export function FoldersScreen() {
       count: folder.count,
       onOpen: () => navigation.navigate('Folder', { id: folder.id }),
     };
-    if (folder.id === UNFILED.id) return <CountedRow {...row} icon="file-tray-outline" />;
+    if (folder.id === UNFILED.id)
+      return <CountedRow {...row} name={UNFILED.name} icon="file-tray-outline" />;
     return (
       <CountedRow
         {...row}
@@ -47,11 +49,19 @@ export function FoldersScreen() {
   const renderFooter = (items: CountedFolder[]) => (
     <Column>
       <StarterFolders folders={items} />
-      <MenuRow icon="pricetags-outline" label="Tags" onPress={() => navigation.navigate('Tags')} />
-      <MenuRow icon="people-outline" label="People" onPress={() => navigation.navigate('People')} />
+      <MenuRow
+        icon="pricetags-outline"
+        label={t('Tags')}
+        onPress={() => navigation.navigate('Tags')}
+      />
+      <MenuRow
+        icon="people-outline"
+        label={t('People')}
+        onPress={() => navigation.navigate('People')}
+      />
       <MenuRow
         icon="trash-outline"
-        label="Recently deleted"
+        label={t('Recently deleted')}
         value={deleted ? groupInLakhs(deleted) : undefined}
         onPress={() => navigation.navigate('RecentlyDeleted')}
       />
@@ -60,13 +70,13 @@ export function FoldersScreen() {
 
   return (
     <TabScreen
-      title="Folders"
+      title={t('Folders')}
       actions={
         <Button
           kind="link"
           icon="add"
-          label="New"
-          spokenLabel="New folder"
+          label={t('New')}
+          spokenLabel={t('New folder')}
           onPress={() => overlays.show(<NewFolderDialog />)}
         />
       }

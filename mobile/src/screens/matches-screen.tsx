@@ -6,19 +6,25 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import type { DocumentQuery } from '@/domain/search';
 import { useSetting } from '@/hooks/use-app';
+import { t } from '@/i18n';
 
-type Params = { title: string; query: DocumentQuery; name?: string };
+function nameList({ leftOut, person, tags }: DocumentQuery): { title: string; name?: string } {
+  if (leftOut) return { title: t('Left out') };
+  if (person) return { title: person, name: person };
+  const name = tags.join(', ');
+  return { title: t('Tagged {name}', { name }), name };
+}
 
-/** The documents of one fixed query: a named tag's or person's, or those that a filter left out. */
-export function MatchesScreen({ route }: StaticScreenProps<Params>) {
-  const { title, name } = route.params;
+/** The documents of one fixed query: a tag's, a person's, or those that a filter left out. */
+export function MatchesScreen({ route }: StaticScreenProps<{ query: DocumentQuery }>) {
+  const { title, name } = nameList(route.params.query);
   const query = { ...route.params.query, sort: useSetting('sort') };
   return (
     <PushedScreen title={title} actions={<SortButton />}>
       <DocumentList
         query={query}
         header={name === undefined ? undefined : <ResultStrip query={query} name={name} />}
-        empty={<EmptyState icon="documents-outline" message="No documents are left here." />}
+        empty={<EmptyState icon="documents-outline" message={t('No documents are left here.')} />}
       />
     </PushedScreen>
   );

@@ -5,6 +5,7 @@ import { Loaded } from '@/components/ui/loaded';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { useOpenList } from '@/hooks/use-open-list';
 import { usePeople } from '@/hooks/use-people';
+import { t } from '@/i18n';
 
 export function PeopleScreen() {
   const open = useOpenList();
@@ -12,12 +13,12 @@ export function PeopleScreen() {
   const empty = (
     <EmptyState
       icon="people-outline"
-      message="No people yet. Link a person when you save or edit a document."
+      message={t('No people yet. Link a person when you save or edit a document.')}
     />
   );
 
   return (
-    <PushedScreen title="People">
+    <PushedScreen title={t('People')}>
       <Loaded query={people}>
         {(items) => (
           <CardList

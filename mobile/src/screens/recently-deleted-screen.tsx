@@ -14,13 +14,20 @@ import { LIMITS } from '@/constants/limits';
 import type { DeletedSummary } from '@/db/deleted-documents';
 import { daysLeftToRecover } from '@/documents/trash';
 import { dayOf, formatDay } from '@/domain/day';
-import { countOf } from '@/domain/numbers';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useDeletedCount, useDeletedDocuments } from '@/hooks/use-documents';
 import { useNow } from '@/hooks/use-today';
+import { t } from '@/i18n';
 
-const RULE = `Deleted documents wait here for ${LIMITS.daysInRecentlyDeleted} days, and are then gone for good.`;
+function describeDeletion({ deletedAt }: DeletedSummary, now: number): string {
+  return [
+    t('Deleted {date}', { date: formatDay(dayOf(deletedAt)) }),
+    t('{count, plural, one {# day left} other {# days left}}', {
+      count: daysLeftToRecover(deletedAt, now),
+    }),
+  ].join(' · ');
+}
 
 export function RecentlyDeletedScreen() {
   const { library, toasts } = useApp();
@@ -30,20 +37,29 @@ export function RecentlyDeletedScreen() {
   const { result, loadMore } = useDeletedDocuments();
   const count = useDeletedCount().data ?? 0;
   const { trash } = library;
+  const rule = t('Deleted documents wait here for {days} days, and are then gone for good.', {
+    days: LIMITS.daysInRecentlyDeleted,
+  });
 
   const recover = useAction(({ id, name }: DeletedSummary) =>
-    trash.recover([id]).then(() => toasts.show(`Recovered ${name}`)),
+    trash.recover([id]).then(() => toasts.show(t('Recovered {name}', { name }))),
   );
   const recoverAll = useAction(() =>
-    trash.recoverAll().then(() => toasts.show(`${countOf(count, 'document')} recovered`)),
+    trash
+      .recoverAll()
+      .then(() =>
+        toasts.show(
+          t('{count, plural, one {# document recovered} other {# documents recovered}}', { count }),
+        ),
+      ),
   );
 
-  const confirmErasing = (what: string, erase: () => Promise<void>) =>
+  const confirmErasing = (question: string, erase: () => Promise<void>) =>
     show(
       <Dialog
-        title={`Delete ${what} for good?`}
-        message="The pages and details will be gone from this phone. This cannot be undone."
-        confirmLabel="Delete now"
+        title={question}
+        message={t('The pages and details will be gone from this phone. This cannot be undone.')}
+        confirmLabel={t('Delete now')}
         dangerous
         onConfirm={erase}
       />,
@@ -56,15 +72,16 @@ export function RecentlyDeletedScreen() {
         actions={[
           {
             icon: 'eye-outline',
-            label: 'View',
+            label: t('View'),
             onPress: () => navigation.navigate('PageViewer', { id: item.id, pageIndex: 0 }),
           },
-          { icon: 'arrow-undo-outline', label: 'Recover', onPress: () => recover.run(item) },
+          { icon: 'arrow-undo-outline', label: t('Recover'), onPress: () => recover.run(item) },
           {
             icon: 'trash-outline',
-            label: 'Delete now',
+            label: t('Delete now'),
             dangerous: true,
-            onPress: () => confirmErasing('this document', () => trash.erase([item.id])),
+            onPress: () =>
+              confirmErasing(t('Delete this document for good?'), () => trash.erase([item.id])),
           },
         ]}
       />,
@@ -74,20 +91,28 @@ export function RecentlyDeletedScreen() {
     <SideBySide>
       <Button
         kind="secondary"
-        label="Recover all"
+        label={t('Recover all')}
         busy={recoverAll.busy}
         onPress={recoverAll.run}
       />
       <Button
         kind="danger"
-        label="Delete all now"
-        onPress={() => confirmErasing(countOf(count, 'document'), trash.eraseAll)}
+        label={t('Delete all now')}
+        onPress={() =>
+          confirmErasing(
+            t(
+              '{count, plural, one {Delete # document for good?} other {Delete # documents for good?}}',
+              { count },
+            ),
+            trash.eraseAll,
+          )
+        }
       />
     </SideBySide>
   );
 
   return (
-    <PushedScreen title="Recently deleted" footer={footer}>
+    <PushedScreen title={t('Recently deleted')} footer={footer}>
       <Loaded query={result}>
         {(items) => (
           <CardList
@@ -96,15 +121,13 @@ export function RecentlyDeletedScreen() {
             renderRow={(item) => (
               <DocumentRow
                 summary={item}
-                footnotes={[
-                  `Deleted ${formatDay(dayOf(item.deletedAt))} · ${countOf(daysLeftToRecover(item.deletedAt, now), 'day')} left`,
-                ]}
+                footnotes={[describeDeletion(item, now)]}
                 onPress={() => showActions(item)}
               />
             )}
             textInset={DOCUMENT_TEXT_INSET}
-            header={items.length > 0 ? <Banner kind="tip" message={RULE} /> : undefined}
-            empty={<EmptyState icon="trash-outline" message={RULE} />}
+            header={items.length > 0 ? <Banner kind="tip" message={rule} /> : undefined}
+            empty={<EmptyState icon="trash-outline" message={rule} />}
             onEndReached={loadMore}
           />
         )}

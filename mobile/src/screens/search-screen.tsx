@@ -19,6 +19,7 @@ import { DOCUMENT_TYPES, type DocumentType, TYPE_LABELS } from '@/domain/documen
 import { type DocumentQuery, hasFilters, NO_FILTERS } from '@/domain/search';
 import { useApp, useSetting } from '@/hooks/use-app';
 import { usePremiumGate, usePremiumStatus } from '@/hooks/use-premium';
+import { t } from '@/i18n';
 
 /** A filter follows a tag's rename, and is never dropped: an export would take in other papers. */
 function useFilters() {
@@ -60,11 +61,11 @@ export function SearchScreen() {
     <Column>
       <Column gap={0}>
         <ChipLine>
-          <Chip label="All types" active={type === null} onPress={() => setType(null)} />
+          <Chip label={t('All types')} active={type === null} onPress={() => setType(null)} />
           {DOCUMENT_TYPES.map((each) => (
             <Chip
               key={each}
-              label={TYPE_LABELS[each]}
+              label={TYPE_LABELS[each]()}
               active={each === type}
               onPress={() => setType(each === type ? null : each)}
             />
@@ -75,12 +76,16 @@ export function SearchScreen() {
       {hasLapsed && hasFilters(filters) && (
         <Banner
           kind="tip"
-          message="Premium has ended. These filters stay until you remove them, but you cannot set others."
+          message={t(
+            'Premium has ended. These filters stay until you remove them, but you cannot set others.',
+          )}
         />
       )}
       <ResultStrip
         query={query}
-        action={<Button kind="link" icon="download-outline" label="Export" onPress={openExport} />}
+        action={
+          <Button kind="link" icon="download-outline" label={t('Export')} onPress={openExport} />
+        }
       />
     </Column>
   );
@@ -89,18 +94,18 @@ export function SearchScreen() {
   const empty = isEverything ? (
     <CapturePrompt folderId={null} />
   ) : (
-    <EmptyState icon="search-outline" message="Nothing matches. Try fewer words or filters.">
-      <Button kind="secondary" label="Show everything" onPress={startOver} />
+    <EmptyState icon="search-outline" message={t('Nothing matches. Try fewer words or filters.')}>
+      <Button kind="secondary" label={t('Show everything')} onPress={startOver} />
     </EmptyState>
   );
 
   return (
     <TabScreen
-      title="Search"
+      title={t('Search')}
       actions={
         <>
           <SortButton />
-          <IconButton icon="options-outline" label="Filters" onPress={openFilters} />
+          <IconButton icon="options-outline" label={t('Filters')} onPress={openFilters} />
         </>
       }
     >

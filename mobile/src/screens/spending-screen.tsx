@@ -8,11 +8,11 @@ import { Loaded } from '@/components/ui/loaded';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { SectionTitle } from '@/components/ui/section-title';
-import { countOf } from '@/domain/numbers';
 import type { DocumentQuery } from '@/domain/search';
 import { nameOfYear, type Spending } from '@/domain/spending';
 import { useQueryDescription } from '@/hooks/use-query-description';
 import { useSpending } from '@/hooks/use-spending';
+import { t } from '@/i18n';
 
 type Params = { query: DocumentQuery };
 
@@ -21,7 +21,7 @@ export function SpendingScreen({ route }: StaticScreenProps<Params>) {
   const spending = useSpending(query);
   const description = useQueryDescription(query);
   return (
-    <PushedScreen title="Spending">
+    <PushedScreen title={t('Spending')}>
       <ScrollBody>
         <SectionTitle>{description.join(' · ')}</SectionTitle>
         <Loaded query={spending}>{(all) => <ByCurrency all={all} query={query} />}</Loaded>
@@ -35,14 +35,19 @@ function ByCurrency({ all, query }: Params & { all: Spending[] }) {
   const shown = all.find(({ currency }) => currency === chosen) ?? all[0];
   if (!shown)
     return (
-      <EmptyState icon="stats-chart-outline" message="None of these documents has an amount." />
+      <EmptyState
+        icon="stats-chart-outline"
+        message={t('None of these documents has an amount.')}
+      />
     );
 
   const { currency, years, undated, total } = shown;
   const parts = years.map((year) => ({ name: nameOfYear(year), amount: year.total })).reverse();
   if (undated)
     parts.push({
-      name: `${countOf(undated.count, 'document')} with no date`,
+      name: t('{count, plural, one {# document with no date} other {# documents with no date}}', {
+        count: undated.count,
+      }),
       amount: undated.amount,
     });
 
@@ -62,7 +67,7 @@ function ByCurrency({ all, query }: Params & { all: Spending[] }) {
       )}
       <SpendingYears query={query} currency={currency} years={years} />
       {(years.length > 1 || undated) && (
-        <AmountsCard title="In all" total={total} currency={currency} rows={parts} />
+        <AmountsCard title={t('In all')} total={total} currency={currency} rows={parts} />
       )}
     </>
   );

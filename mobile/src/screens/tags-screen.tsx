@@ -7,6 +7,7 @@ import { PushedScreen } from '@/components/ui/pushed-screen';
 import type { CountedTag } from '@/db/tags';
 import { useOpenList } from '@/hooks/use-open-list';
 import { useCountedTags } from '@/hooks/use-tags';
+import { t } from '@/i18n';
 
 export function TagsScreen() {
   const open = useOpenList();
@@ -23,12 +24,12 @@ export function TagsScreen() {
   const empty = (
     <EmptyState
       icon="pricetags-outline"
-      message="No tags yet. Add them when you save or edit a document."
+      message={t('No tags yet. Add them when you save or edit a document.')}
     />
   );
 
   return (
-    <PushedScreen title="Tags">
+    <PushedScreen title={t('Tags')}>
       <Loaded query={tags}>
         {(items) => (
           <CardList

@@ -9,6 +9,7 @@ import { sortByName } from '@/domain/search-text';
 import { useFolderName } from '@/hooks/use-folders';
 import { useLargeText } from '@/hooks/use-large-text';
 import { useOpenList } from '@/hooks/use-open-list';
+import { t } from '@/i18n';
 import { TYPE_ICONS } from '../document/type-icons';
 import { Card, Divider } from '../ui/card';
 import { Icon } from '../ui/icon';
@@ -40,7 +41,7 @@ export function DetailFacts({ record, backupStatus }: Props) {
         <Row gap={SPACE.xs}>
           <Icon name={TYPE_ICONS[record.type]} size={16} tone="accentText" />
           <Text kind="small" tone="accentText" grow>
-            {TYPE_LABELS[record.type]}
+            {TYPE_LABELS[record.type]()}
           </Text>
         </Row>
         <Text kind="section" selectable>
@@ -53,18 +54,18 @@ export function DetailFacts({ record, backupStatus }: Props) {
         )}
       </Column>
       {TYPE_FIELDS[record.type].map((field) => (
-        <Fact key={field.key} label={field.label} value={valueOf(record, field)} />
+        <Fact key={field.key} label={field.label()} value={valueOf(record, field)} />
       ))}
       <Links
-        label="Folder"
+        label={t('Folder')}
         names={[folderName]}
         onOpen={() => open.folder(folderId ?? UNFILED.id)}
       />
-      <Links label="Tags" names={sortByName(record.tags)} onOpen={open.tag} />
-      <Links label="Person" names={contactName ? [contactName] : []} onOpen={open.person} />
-      <Fact label="Note" value={record.note} />
-      <Fact label="Added" value={formatTime(record.createdAt)} />
-      <Fact label="Backup" value={backupStatus} />
+      <Links label={t('Tags')} names={sortByName(record.tags)} onOpen={open.tag} />
+      <Links label={t('Person')} names={contactName ? [contactName] : []} onOpen={open.person} />
+      <Fact label={t('Note')} value={record.note} />
+      <Fact label={t('Added')} value={formatTime(record.createdAt)} />
+      <Fact label={t('Backup')} value={backupStatus} />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@/constants/limits';
-import { countOf } from '@/domain/numbers';
 import { useApp } from '@/hooks/use-app';
 import { useNameIfSingle } from '@/hooks/use-documents';
+import { t } from '@/i18n';
 import { Dialog } from '../ui/dialog';
 
 interface Props {
@@ -12,21 +12,29 @@ interface Props {
 export function DeleteDialog({ ids, onDeleted }: Props) {
   const { library, toasts } = useApp();
   const name = useNameIfSingle(ids);
-  const several = ids.length > 1;
+  const count = ids.length;
 
   async function deleteDocuments() {
     await library.trash.delete(ids);
     onDeleted();
-    toasts.show(`Deleted ${name ?? countOf(ids.length, 'document')}`, () =>
-      library.trash.recover(ids),
+    toasts.show(
+      name
+        ? t('Deleted {name}', { name })
+        : t('{count, plural, one {Deleted # document} other {Deleted # documents}}', { count }),
+      () => library.trash.recover(ids),
     );
   }
 
   return (
     <Dialog
-      title={`Delete ${several ? countOf(ids.length, 'document') : 'this document'}?`}
-      message={`You can get ${several ? 'them' : 'it'} back from Recently deleted for ${LIMITS.daysInRecentlyDeleted} days.`}
-      confirmLabel="Delete"
+      title={t('{count, plural, =1 {Delete this document?} other {Delete # documents?}}', {
+        count,
+      })}
+      message={t(
+        '{count, plural, =1 {You can get it back from Recently deleted for {days} days.} other {You can get them back from Recently deleted for {days} days.}}',
+        { count, days: LIMITS.daysInRecentlyDeleted },
+      )}
+      confirmLabel={t('Delete')}
       dangerous
       onConfirm={deleteDocuments}
     />

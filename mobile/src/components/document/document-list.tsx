@@ -6,6 +6,7 @@ import { bandOf } from '@/domain/sort';
 import { useAction } from '@/hooks/use-action';
 import { useDocumentList, useFindAll } from '@/hooks/use-documents';
 import { useSelection } from '@/hooks/use-selection';
+import { t } from '@/i18n';
 import { SelectionBar } from '../selection/selection-bar';
 import { CardList, type CardListProps } from '../ui/card-list';
 import { Loaded } from '../ui/loaded';
@@ -55,7 +56,7 @@ export function DocumentList({ query, empty, ...list }: Props) {
             items={[...items, ...closeMatches]}
             keyOf={({ id }) => id}
             groupOf={(row) =>
-              closeMatches.includes(row) ? 'Close matches' : bandOf(query.sort ?? 'added', row)
+              closeMatches.includes(row) ? t('Close matches') : bandOf(query.sort ?? 'added', row)
             }
             renderRow={renderRow}
             textInset={DOCUMENT_TEXT_INSET}

@@ -7,6 +7,7 @@ import type { DocumentSummary } from '@/domain/document';
 import { TYPE_LABELS } from '@/domain/document-types';
 import { useLargeText } from '@/hooks/use-large-text';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import { Icon } from '../ui/icon';
 import { Column, Row } from '../ui/layout';
 import { Roomy } from '../ui/roomy';
@@ -46,7 +47,9 @@ export function DocumentRow({
   const largeText = useLargeText();
   const { name, type, party, contactName, primaryDate, createdAt } = summary;
   const amount = summary.amount === null ? null : formatAmount(summary.amount, summary.currency);
-  const date = primaryDate ? formatDay(primaryDate) : `Added ${formatDay(dayOf(createdAt))}`;
+  const date = primaryDate
+    ? formatDay(primaryDate)
+    : t('Added {date}', { date: formatDay(dayOf(createdAt)) });
   const meta = (remark ? [remark, contactName] : [date, contactName, party])
     .filter(Boolean)
     .join(' · ');
@@ -56,7 +59,7 @@ export function DocumentRow({
       <Touchable
         role={selected === undefined ? 'button' : 'checkbox'}
         aria-checked={selected}
-        aria-label={[name, TYPE_LABELS[type], amount, meta, ...footnotes]
+        aria-label={[name, TYPE_LABELS[type](), amount, meta, ...footnotes]
           .filter(Boolean)
           .join(', ')}
         style={[styles.row, !largeText && styles.grow]}

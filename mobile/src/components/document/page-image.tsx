@@ -2,6 +2,7 @@ import { Image, type ImageProps } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { thumbnailOf } from '@/domain/document';
 import { useApp } from '@/hooks/use-app';
+import { t } from '@/i18n';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 
@@ -34,7 +35,7 @@ export function PageImage({ fileName, thumbnail, ...props }: PageProps) {
         <Icon name="cloud-offline-outline" tone="muted" />
         {!thumbnail && (
           <Text kind="small" tone="muted" centred>
-            This page is missing from the backup
+            {t('This page is missing from the backup')}
           </Text>
         )}
       </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ROW_GAP, SPACE } from '@/constants/layout';
-import { countOf } from '@/domain/numbers';
+import { t } from '@/i18n';
 import { ActionSheet } from '../ui/actions';
 import { Icon, type IconName } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
@@ -30,17 +30,17 @@ interface Props {
 /** A folder or a tag, with the number of its documents. */
 export function CountedRow({ icon, name, count, dialogs, onOpen }: Props) {
   const { show } = useOverlays();
-  const documents = countOf(count, 'document');
+  const documents = t('{count, plural, one {# document} other {# documents}}', { count });
 
   const showActions = (opens: Dialogs) =>
     show(
       <ActionSheet
         title={name}
         actions={[
-          { icon: 'create-outline', label: 'Rename', onPress: () => show(opens.rename) },
+          { icon: 'create-outline', label: t('Rename'), onPress: () => show(opens.rename) },
           {
             icon: 'trash-outline',
-            label: 'Delete',
+            label: t('Delete'),
             dangerous: true,
             onPress: () => show(opens.delete),
           },
@@ -62,7 +62,7 @@ export function CountedRow({ icon, name, count, dialogs, onOpen }: Props) {
       {dialogs && (
         <IconButton
           icon="ellipsis-horizontal"
-          label={`Actions for ${name}`}
+          label={t('Actions for {name}', { name })}
           size={20}
           tone="muted"
           onPress={() => showActions(dialogs)}

@@ -1,19 +1,17 @@
 import type { CountedFolder } from '@/db/folders';
 import type { Folder } from '@/domain/folder';
-import { countOf } from '@/domain/numbers';
 import { useApp } from '@/hooks/use-app';
+import { t } from '@/i18n';
 import { Dialog } from '../ui/dialog';
 import { PromptDialog } from '../ui/prompt-dialog';
-
-const NAME_FIELD = { label: 'Folder name' };
 
 export function NewFolderDialog({ onCreated }: { onCreated?: (folder: Folder) => void }) {
   const { filing } = useApp().library;
   return (
     <PromptDialog
-      title="New folder"
-      field={NAME_FIELD}
-      confirmLabel="Create"
+      title={t('New folder')}
+      field={{ label: t('Folder name') }}
+      confirmLabel={t('Create')}
       onConfirm={(name) => filing.createFolder(name).then(onCreated)}
     />
   );
@@ -23,10 +21,10 @@ export function RenameFolderDialog({ folder }: { folder: Folder }) {
   const { filing } = useApp().library;
   return (
     <PromptDialog
-      title="Rename folder"
-      field={NAME_FIELD}
+      title={t('Rename folder')}
+      field={{ label: t('Folder name') }}
       initialText={folder.name}
-      confirmLabel="Rename"
+      confirmLabel={t('Rename')}
       onConfirm={(name) => filing.renameFolder(folder.id, name)}
     />
   );
@@ -36,13 +34,16 @@ export function DeleteFolderDialog({ folder }: { folder: CountedFolder }) {
   const { filing } = useApp().library;
   return (
     <Dialog
-      title={`Delete ${folder.name}?`}
+      title={t('Delete {name}?', { name: folder.name })}
       message={
         folder.count > 0
-          ? `${countOf(folder.count, 'document')} will move to Unfiled.`
-          : 'It has no documents in it.'
+          ? t(
+              '{count, plural, one {# document will move to Unfiled.} other {# documents will move to Unfiled.}}',
+              { count: folder.count },
+            )
+          : t('It has no documents in it.')
       }
-      confirmLabel="Delete"
+      confirmLabel={t('Delete')}
       dangerous
       onConfirm={() => filing.deleteFolder(folder.id)}
     />

@@ -1,6 +1,7 @@
 import { type Folder, UNFILED } from '@/domain/folder';
 import { useAttempt } from '@/hooks/use-action';
 import { useFolders } from '@/hooks/use-folders';
+import { t } from '@/i18n';
 import { Button } from '../ui/button';
 import { ErrorText } from '../ui/field';
 import { ChoiceRow } from '../ui/menu-row';
@@ -31,7 +32,7 @@ export function FolderSheet({ title, chosenId, onChoose }: Props) {
       <Button
         kind="secondary"
         icon="add"
-        label="New folder"
+        label={t('New folder')}
         busy={choose.busy}
         onPress={() => overlays.show(<NewFolderDialog onCreated={choose.run} />)}
       />

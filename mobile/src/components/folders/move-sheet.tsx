@@ -1,7 +1,7 @@
 import type { Folder } from '@/domain/folder';
-import { countOf } from '@/domain/numbers';
 import { useApp } from '@/hooks/use-app';
 import { useNameIfSingle } from '@/hooks/use-documents';
+import { t } from '@/i18n';
 import { FolderSheet } from './folder-sheet';
 
 interface Props {
@@ -16,9 +16,17 @@ export function MoveSheet({ ids, currentFolderId, onMoved }: Props) {
 
   async function move(folder: Folder) {
     const undo = await library.filing.move(ids, folder.id);
-    toasts.show(`Moved ${name ?? countOf(ids.length, 'document')} to ${folder.name}`, undo);
+    toasts.show(
+      name
+        ? t('Moved {name} to {folder}', { name, folder: folder.name })
+        : t(
+            '{count, plural, one {Moved # document to {folder}} other {Moved # documents to {folder}}}',
+            { count: ids.length, folder: folder.name },
+          ),
+      undo,
+    );
     onMoved?.();
   }
 
-  return <FolderSheet title="Move to folder" chosenId={currentFolderId} onChoose={move} />;
+  return <FolderSheet title={t('Move to folder')} chosenId={currentFolderId} onChoose={move} />;
 }

@@ -1,6 +1,7 @@
 import type { DocumentRecord } from '@/domain/document';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
+import { t } from '@/i18n';
 import { Button } from '../ui/button';
 
 export function PinButton({ record: { id, name, pinnedAt } }: { record: DocumentRecord }) {
@@ -8,14 +9,14 @@ export function PinButton({ record: { id, name, pinnedAt } }: { record: Document
   const isPinned = pinnedAt !== null;
   const toggle = useAction(async () => {
     await library.filing.setPinned(id, !isPinned);
-    toasts.show(isPinned ? `Unpinned ${name}` : `Pinned ${name} to Home`);
+    toasts.show(isPinned ? t('Unpinned {name}', { name }) : t('Pinned {name} to Home', { name }));
   });
   return (
     <Button
       kind="link"
       icon={isPinned ? 'bookmark' : 'bookmark-outline'}
-      label={isPinned ? 'Unpin' : 'Pin'}
-      spokenLabel={isPinned ? 'Unpin from Home' : 'Pin to Home'}
+      label={isPinned ? t('Unpin') : t('Pin')}
+      spokenLabel={isPinned ? t('Unpin from Home') : t('Pin to Home')}
       onPress={toggle.run}
     />
   );

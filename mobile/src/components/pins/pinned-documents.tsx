@@ -4,6 +4,7 @@ import { RADIUS, SPACE } from '@/constants/layout';
 import { usePinnedDocuments } from '@/hooks/use-documents';
 import { useLargeText } from '@/hooks/use-large-text';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import { PageImage } from '../document/page-image';
 import { Icon } from '../ui/icon';
 import { Column } from '../ui/layout';
@@ -23,7 +24,7 @@ export function PinnedDocuments() {
       {pinned.map(({ id, name, contactName, coverFileName }) => (
         <Touchable
           key={id}
-          aria-label={[`Pinned: ${name}`, contactName].filter(Boolean).join(', ')}
+          aria-label={[t('Pinned: {name}', { name }), contactName].filter(Boolean).join(', ')}
           onPress={() => navigation.navigate('DocumentDetail', { id })}
           style={[
             styles.tile,

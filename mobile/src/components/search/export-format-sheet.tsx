@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { describeLeftOut } from '@/domain/filter-form';
-import { countOf } from '@/domain/numbers';
 import type { DocumentQuery } from '@/domain/search';
 import { type ExportFormat, exportResults } from '@/export/export-results';
 import { useAttempt } from '@/hooks/use-action';
@@ -8,6 +7,7 @@ import { useApp } from '@/hooks/use-app';
 import { useResultTally } from '@/hooks/use-documents';
 import { useQueryDescription } from '@/hooks/use-query-description';
 import { useToday } from '@/hooks/use-today';
+import { t } from '@/i18n';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { ErrorText, Field } from '../ui/field';
@@ -21,9 +21,9 @@ const FORMATS = [
   { value: 'json', label: 'JSON' },
 ] as const;
 
-const USES: Record<ExportFormat, string> = {
-  csv: 'One row for each document, for Excel or any other spreadsheet.',
-  json: 'A list of the documents with all their details, for other programs.',
+const USES: Record<ExportFormat, () => string> = {
+  csv: () => t('One row for each document, for Excel or any other spreadsheet.'),
+  json: () => t('A list of the documents with all their details, for other programs.'),
 };
 
 export function ExportFormatSheet({ query }: { query: DocumentQuery }) {
@@ -41,26 +41,30 @@ export function ExportFormatSheet({ query }: { query: DocumentQuery }) {
 
   return (
     <Sheet
-      title="Export results"
+      title={t('Export results')}
       footer={
         <Button
-          label={count > 0 ? `Export ${countOf(count, 'document')}` : 'Nothing to export'}
+          label={
+            count > 0
+              ? t('{count, plural, one {Export # document} other {Export # documents}}', { count })
+              : t('Nothing to export')
+          }
           disabled={count === 0}
           busy={send.busy}
           onPress={send.run}
         />
       }
     >
-      <Field label="What is exported">
+      <Field label={t('What is exported')}>
         {description.map((part) => (
           <Text key={part} kind="rowTitle">
             {part}
           </Text>
         ))}
       </Field>
-      <SegmentedChoice label="Format" options={FORMATS} value={format} onChange={setFormat} />
+      <SegmentedChoice label={t('Format')} options={FORMATS} value={format} onChange={setFormat} />
       <Text kind="paragraph" tone="muted">
-        {USES[format]} Images are not included.
+        {USES[format]()} {t('Images are not included.')}
       </Text>
       {leftOut > 0 && <Banner kind="tip" message={describeLeftOut(query, leftOut)} />}
       <ErrorText>{send.error}</ErrorText>

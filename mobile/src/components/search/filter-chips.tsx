@@ -1,13 +1,14 @@
 import type { Filters } from '@/domain/search';
 import { usePremiumStatus } from '@/hooks/use-premium';
 import { useFiltersInUse } from '@/hooks/use-query-description';
+import { t } from '@/i18n';
 import { Chip, ChipLine, ChipWrap } from '../ui/chip';
 
-const KINDS = [
-  { label: 'Date', spokenLabel: 'Filter by date' },
-  { label: 'Amount', spokenLabel: 'Filter by amount' },
-  { label: 'Tags', spokenLabel: 'Filter by tags' },
-  { label: 'Folder', spokenLabel: 'Filter by folder' },
+const listKinds = () => [
+  { label: t('Date'), spokenLabel: t('Filter by date') },
+  { label: t('Amount'), spokenLabel: t('Filter by amount') },
+  { label: t('Tags'), spokenLabel: t('Filter by tags') },
+  { label: t('Folder'), spokenLabel: t('Filter by folder') },
 ];
 
 interface Props {
@@ -24,7 +25,7 @@ export function FilterChips({ filters, onChange, onOpen }: Props) {
   if (inUse.length === 0) {
     return (
       <ChipLine>
-        {KINDS.map((kind) => (
+        {listKinds().map((kind) => (
           <Chip key={kind.label} {...kind} icon={icon} onPress={onOpen} />
         ))}
       </ChipLine>
@@ -36,13 +37,13 @@ export function FilterChips({ filters, onChange, onOpen }: Props) {
         <Chip
           key={label}
           label={label}
-          spokenLabel={`Remove filter ${label}`}
+          spokenLabel={t('Remove filter {filter}', { filter: label })}
           icon="close"
           active
           onPress={() => onChange({ ...filters, ...cleared })}
         />
       ))}
-      <Chip label="More" spokenLabel="More filters" icon={icon} onPress={onOpen} />
+      <Chip label={t('More')} spokenLabel={t('More filters')} icon={icon} onPress={onOpen} />
     </ChipWrap>
   );
 }

@@ -10,6 +10,7 @@ import { useSetting } from '@/hooks/use-app';
 import { useFolders } from '@/hooks/use-folders';
 import { useTagsByLastUse } from '@/hooks/use-tags';
 import { useToday } from '@/hooks/use-today';
+import { t } from '@/i18n';
 import { FolderChips } from '../folders/folder-chips';
 import { Button } from '../ui/button';
 import { DateField } from '../ui/calendar/date-field';
@@ -45,24 +46,24 @@ export function FilterSheet({ filters, onApply }: Props) {
 
   const footer = (
     <>
-      {refused && !read.filters && <ErrorText>Check the filters above.</ErrorText>}
+      {refused && !read.filters && <ErrorText>{t('Check the filters above.')}</ErrorText>}
       <SideBySide>
-        <Button kind="secondary" label="Clear all" onPress={() => apply(NO_FILTERS)} />
-        <Button label="Apply" onPress={() => apply(read.filters)} />
+        <Button kind="secondary" label={t('Clear all')} onPress={() => apply(NO_FILTERS)} />
+        <Button label={t('Apply')} onPress={() => apply(read.filters)} />
       </SideBySide>
     </>
   );
 
   return (
-    <Sheet title="Filters" footer={footer}>
+    <Sheet title={t('Filters')} footer={footer}>
       <SideBySide>
         <DateField
-          label="From"
+          label={t('From')}
           value={form.from}
           error={errors.from}
           onChange={(from) => change({ from })}
         />
-        <DateField label="To" value={form.to} onChange={(to) => change({ to })} />
+        <DateField label={t('To')} value={form.to} onChange={(to) => change({ to })} />
       </SideBySide>
       <ChipWrap>
         {dateRangeShortcuts(today).map(({ label, range }) => (
@@ -76,14 +77,14 @@ export function FilterSheet({ filters, onApply }: Props) {
       </ChipWrap>
       <SideBySide>
         <TextField
-          label="Minimum amount"
+          label={t('Minimum amount')}
           keyboardType="decimal-pad"
           value={form.minAmount}
           error={errors.minAmount}
           onChangeText={(minAmount) => change({ minAmount })}
         />
         <TextField
-          label="Maximum amount"
+          label={t('Maximum amount')}
           keyboardType="decimal-pad"
           value={form.maxAmount}
           error={errors.maxAmount}
@@ -91,7 +92,7 @@ export function FilterSheet({ filters, onApply }: Props) {
         />
       </SideBySide>
       <TagFilter value={form} error={errors.typedTag} onChange={change} />
-      <Field label="Folder">
+      <Field label={t('Folder')}>
         <ChipWrap>
           <FolderChips
             folders={folders}

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { formatAmount } from '@/domain/amount';
 import { describeLeftOut } from '@/domain/filter-form';
-import { countOf } from '@/domain/numbers';
 import type { DocumentQuery, Total } from '@/domain/search';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useResultTally } from '@/hooks/use-documents';
+import { t } from '@/i18n';
 import { SendAsPdfButton } from '../share/send-as-pdf-button';
 import { Banner } from '../ui/banner';
 import { Card, Divider } from '../ui/card';
@@ -24,16 +24,21 @@ interface Props {
   action?: ReactNode;
 }
 
+function describeCount(count: number, isSearch: boolean): string {
+  return isSearch
+    ? t('{count, plural, one {# result} other {# results}}', { count })
+    : t('{count, plural, one {# document} other {# documents}}', { count });
+}
+
 /** Above a list: how many documents it has, what they add up to, and ways to send them on. */
 export function ResultStrip({ query, name, action }: Props) {
   const navigation = useNavigation();
   const tally = useResultTally(query).data;
-  const count = tally && countOf(tally.count, name === undefined ? 'result' : 'document');
+  const count = tally && describeCount(tally.count, name === undefined);
   useAnnouncement(count);
   if (!tally || (tally.count === 0 && !action)) return null;
 
-  const showLeftOut = () =>
-    navigation.navigate('Matches', { title: 'Left out', query: { ...query, leftOut: true } });
+  const showLeftOut = () => navigation.navigate('Matches', { query: { ...query, leftOut: true } });
 
   return (
     <Column>
@@ -41,7 +46,7 @@ export function ResultStrip({ query, name, action }: Props) {
         {tally.totals.length > 0 && (
           <>
             <Touchable
-              accessibilityHint="Shows spending by month and merchant"
+              accessibilityHint={t('Shows spending by month and merchant')}
               onPress={() => navigation.navigate('Spending', { query })}
               style={styles.totalsRow}
             >
@@ -68,7 +73,7 @@ export function ResultStrip({ query, name, action }: Props) {
         <Banner
           kind="tip"
           message={describeLeftOut(query, tally.leftOut)}
-          action={{ label: 'See which', onPress: showLeftOut }}
+          action={{ label: t('See which'), onPress: showLeftOut }}
         />
       )}
     </Column>
@@ -82,7 +87,7 @@ function Totals({ totals }: { totals: Total[] }) {
       {totals.map(({ amount, currency }, index) => (
         <Text key={currency} kind="rowTitle" tight whole>
           {index === 0
-            ? `Total ${formatAmount(amount, currency)}`
+            ? t('Total {amount}', { amount: formatAmount(amount, currency) })
             : `+ ${formatAmount(amount, currency)}`}
         </Text>
       ))}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ROW_GAP } from '@/constants/layout';
 import { LIMITS } from '@/constants/limits';
+import { t } from '@/i18n';
 import { InputBox } from '../ui/field';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
@@ -19,8 +20,8 @@ export function SearchBox({ text, onChange }: Props) {
       </View>
       <Input
         role="searchbox"
-        aria-label="Search documents"
-        placeholder="Name, tag, amount or date"
+        aria-label={t('Search documents')}
+        placeholder={t('Name, tag, amount or date')}
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}
@@ -31,7 +32,7 @@ export function SearchBox({ text, onChange }: Props) {
       {text !== '' && (
         <IconButton
           icon="close-circle"
-          label="Clear search"
+          label={t('Clear search')}
           size={18}
           tone="muted"
           onPress={() => onChange('')}

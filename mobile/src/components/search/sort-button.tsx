@@ -1,6 +1,7 @@
 import { type Sort, SORT_LABELS, SORTS } from '@/domain/sort';
 import { useSetting } from '@/hooks/use-app';
 import { useChangeSettings } from '@/hooks/use-change-settings';
+import { t } from '@/i18n';
 import { IconButton } from '../ui/icon-button';
 import { ChoiceRow } from '../ui/menu-row';
 import { useOverlays } from '../ui/overlay-host';
@@ -9,7 +10,7 @@ import { Sheet } from '../ui/sheet';
 
 export function SortButton() {
   const { show } = useOverlays();
-  return <IconButton icon="swap-vertical" label="Sort" onPress={() => show(<SortSheet />)} />;
+  return <IconButton icon="swap-vertical" label={t('Sort')} onPress={() => show(<SortSheet />)} />;
 }
 
 function SortSheet() {
@@ -23,11 +24,11 @@ function SortSheet() {
   }
 
   return (
-    <Sheet title="Sort by">
+    <Sheet title={t('Sort by')}>
       {SORTS.map((sort) => (
         <ChoiceRow
           key={sort}
-          {...SORT_LABELS[sort]}
+          {...SORT_LABELS[sort]()}
           chosen={sort === chosen}
           onPress={() => choose(sort)}
         />

@@ -1,6 +1,7 @@
 import { suggest } from '@/domain/search';
 import { toggleTag } from '@/domain/tags';
 import { useTagsByLastUse } from '@/hooks/use-tags';
+import { t } from '@/i18n';
 import type { TagInput } from '../tags/tag-field';
 import { Chip, ChipWrap } from '../ui/chip';
 import { Field, InputBox } from '../ui/field';
@@ -21,15 +22,15 @@ export function TagFilter({ value: { tags: chosen, typedTag }, error, onChange }
 
   return (
     <Field
-      label="Tags (all must match)"
+      label={t('Tags (all must match)')}
       error={error}
-      hint={tags.length === 0 ? 'No document has a tag yet.' : undefined}
+      hint={tags.length === 0 ? t('No document has a tag yet.') : undefined}
     >
       {tags.length > TAGS_SHOWN && (
         <InputBox>
           <Input
-            aria-label="Find a tag"
-            placeholder="Find a tag"
+            aria-label={t('Find a tag')}
+            placeholder={t('Find a tag')}
             autoCapitalize="none"
             value={typedTag}
             onChangeText={(text) => onChange({ typedTag: text })}

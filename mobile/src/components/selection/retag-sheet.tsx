@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { countOf } from '@/domain/numbers';
 import { addTypedTags, toggleTag } from '@/domain/tags';
 import { useAttempt } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useTagsOf } from '@/hooks/use-tags';
+import { t } from '@/i18n';
 import { TagField, type TagInput } from '../tags/tag-field';
 import { Button } from '../ui/button';
 import { Chip, ChipWrap } from '../ui/chip';
@@ -28,7 +28,7 @@ export function RetagSheet({ ids, onChanged }: Props) {
       add: addTypedTags(added.tags, added.typedTag),
       remove,
     });
-    toasts.show('Tags updated', undo);
+    toasts.show(t('Tags updated'), undo);
     close();
     onChanged();
   });
@@ -40,18 +40,20 @@ export function RetagSheet({ ids, onChanged }: Props) {
 
   return (
     <Sheet
-      title={`Tags of ${countOf(ids.length, 'document')}`}
-      footer={<Button label="Apply" busy={apply.busy} onPress={apply.run} />}
+      title={t('{count, plural, one {Tags of # document} other {Tags of # documents}}', {
+        count: ids.length,
+      })}
+      footer={<Button label={t('Apply')} busy={apply.busy} onPress={apply.run} />}
     >
-      <TagField label="Add tags" value={added} error={apply.error} onChange={changeAdded} />
+      <TagField label={t('Add tags')} value={added} error={apply.error} onChange={changeAdded} />
       {present.length > 0 && (
-        <Field label="Remove tags">
+        <Field label={t('Remove tags')}>
           <ChipWrap>
             {present.map((tag) => (
               <Chip
                 key={tag}
                 label={tag}
-                spokenLabel={`Take off ${tag}`}
+                spokenLabel={t('Take off {tag}', { tag })}
                 active={remove.includes(tag)}
                 icon={remove.includes(tag) ? 'trash-outline' : undefined}
                 onPress={() => setRemove(toggleTag(remove, tag))}

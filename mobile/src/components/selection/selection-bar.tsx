@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/layout';
-import { groupInLakhs } from '@/domain/numbers';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useColours } from '@/hooks/use-theme';
+import { t } from '@/i18n';
 import { DeleteDialog } from '../document/delete-dialog';
 import { MoveSheet } from '../folders/move-sheet';
 import { type Action, ActionSheet, ActionStrip } from '../ui/actions';
@@ -29,46 +29,46 @@ export function SelectionBar({ ids, onSelectAll, onFinish }: Props) {
   const colours = useColours();
   const navigation = useNavigation();
   const { show } = useOverlays();
-  const tally = `${groupInLakhs(ids.length)} selected`;
+  const tally = t('{count, plural, one {# selected} other {# selected}}', { count: ids.length });
   useAnnouncement(tally);
   useBackButton(onFinish);
 
   const lessUsed: Action[] = [
     {
       icon: 'shapes-outline',
-      label: 'Type',
+      label: t('Type'),
       onPress: () => show(<ChangeTypeSheet ids={ids} onChanged={onFinish} />),
     },
     {
       icon: 'person-outline',
-      label: 'Person',
+      label: t('Person'),
       onPress: () => show(<ChangePersonSheet ids={ids} onChanged={onFinish} />),
     },
   ];
   const actions: Action[] = [
     {
       icon: 'folder-outline',
-      label: 'Move',
+      label: t('Move'),
       onPress: () => show(<MoveSheet ids={ids} onMoved={onFinish} />),
     },
     {
       icon: 'pricetags-outline',
-      label: 'Tags',
+      label: t('Tags'),
       onPress: () => show(<RetagSheet ids={ids} onChanged={onFinish} />),
     },
     {
       icon: 'create-outline',
-      label: 'Edit',
-      onPress: () => show(<ActionSheet title="What to change" actions={lessUsed} />),
+      label: t('Edit'),
+      onPress: () => show(<ActionSheet title={t('What to change')} actions={lessUsed} />),
     },
     {
       icon: 'document-text-outline',
-      label: 'Send as one PDF',
+      label: t('Send as one PDF'),
       onPress: () => navigation.navigate('SendAsPdf', { ids }),
     },
     {
       icon: 'trash-outline',
-      label: 'Delete',
+      label: t('Delete'),
       dangerous: true,
       onPress: () => show(<DeleteDialog ids={ids} onDeleted={onFinish} />),
     },
@@ -78,11 +78,11 @@ export function SelectionBar({ ids, onSelectAll, onFinish }: Props) {
     <BottomBar>
       <Card flush style={[styles.bar, { borderColor: colours.accent }]}>
         <Row gap={0}>
-          <IconButton icon="close" label="Stop selecting" onPress={onFinish} />
+          <IconButton icon="close" label={t('Stop selecting')} onPress={onFinish} />
           <Text kind="rowTitle" grow>
             {tally}
           </Text>
-          <Button kind="link" label="Select all" onPress={onSelectAll} />
+          <Button kind="link" label={t('Select all')} onPress={onSelectAll} />
         </Row>
         <ActionStrip actions={actions} />
       </Card>

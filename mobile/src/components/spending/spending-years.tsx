@@ -6,6 +6,7 @@ import { nameOfYear, type SpendingYear } from '@/domain/spending';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLargestMerchants } from '@/hooks/use-spending';
 import { useToday } from '@/hooks/use-today';
+import { t } from '@/i18n';
 import { Card } from '../ui/card';
 import { IconButton } from '../ui/icon-button';
 import { Column, Row } from '../ui/layout';
@@ -35,7 +36,7 @@ interface YearProps extends Props {
 
 function Year({ query, currency, years, year, onChoose }: YearProps) {
   const merchants = useLargestMerchants(query, currency, year);
-  const title = `Financial year ${nameOfYear(year)}`;
+  const title = t('Financial year {year}', { year: nameOfYear(year) });
   const total = formatAmount(year.total, currency);
   useAnnouncement(`${title}: ${total}`);
 
@@ -55,8 +56,8 @@ function Year({ query, currency, years, year, onChoose }: YearProps) {
             <Text kind="small" tone="muted" role="heading" grow>
               {title}
             </Text>
-            <IconButton icon="chevron-back" label="Earlier year" size={20} {...stepBy(-1)} />
-            <IconButton icon="chevron-forward" label="Later year" size={20} {...stepBy(1)} />
+            <IconButton icon="chevron-back" label={t('Earlier year')} size={20} {...stepBy(-1)} />
+            <IconButton icon="chevron-forward" label={t('Later year')} size={20} {...stepBy(1)} />
           </Row>
           <Text kind="figure" tight whole>
             {total}
@@ -64,8 +65,8 @@ function Year({ query, currency, years, year, onChoose }: YearProps) {
         </Column>
         <MonthBars months={year.months} currency={currency} />
       </Card>
-      <AmountsCard title="Largest merchants" currency={currency} rows={merchants} />
-      <AmountsCard title="By month" currency={currency} rows={months} />
+      <AmountsCard title={t('Largest merchants')} currency={currency} rows={merchants} />
+      <AmountsCard title={t('By month')} currency={currency} rows={months} />
     </>
   );
 }

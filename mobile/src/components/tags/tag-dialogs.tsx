@@ -1,6 +1,6 @@
 import type { CountedTag } from '@/db/tags';
-import { countOf } from '@/domain/numbers';
 import { useApp } from '@/hooks/use-app';
+import { t } from '@/i18n';
 import { Dialog } from '../ui/dialog';
 import { PromptDialog } from '../ui/prompt-dialog';
 
@@ -8,14 +8,14 @@ export function RenameTagDialog({ tag }: { tag: CountedTag }) {
   const { tagging } = useApp().library;
   return (
     <PromptDialog
-      title="Rename tag"
+      title={t('Rename tag')}
       field={{
-        label: 'Tag name',
-        hint: "Give it another tag's name to merge the two.",
+        label: t('Tag name'),
+        hint: t("Give it another tag's name to merge the two."),
         autoCapitalize: 'none',
       }}
       initialText={tag.name}
-      confirmLabel="Rename"
+      confirmLabel={t('Rename')}
       onConfirm={(name) => tagging.rename(tag.name, name)}
     />
   );
@@ -25,9 +25,12 @@ export function DeleteTagDialog({ tag }: { tag: CountedTag }) {
   const { tagging } = useApp().library;
   return (
     <Dialog
-      title={`Delete the tag ${tag.name}?`}
-      message={`It comes off ${countOf(tag.count, 'document')}. No document is deleted.`}
-      confirmLabel="Delete"
+      title={t('Delete the tag {name}?', { name: tag.name })}
+      message={t(
+        '{count, plural, one {It comes off # document. No document is deleted.} other {It comes off # documents. No document is deleted.}}',
+        { count: tag.count },
+      )}
+      confirmLabel={t('Delete')}
       dangerous
       onConfirm={() => tagging.delete(tag.name)}
     />

@@ -1,8 +1,12 @@
 import { LIMITS } from '@/constants/limits';
-import { countOf } from '../numbers';
+import { t } from '@/i18n';
 
 export const FILING_MESSAGES = {
-  folder_exists: ({ name }: { name: string }) => `There is already a folder named ${name}.`,
+  folder_exists: ({ name }: { name: string }) =>
+    t('There is already a folder named {name}.', { name }),
   too_many_tags: ({ documents }: { documents: number }) =>
-    `${countOf(documents, 'document')} would have more than ${LIMITS.tagsPerDocument} tags, so nothing was changed.`,
+    t(
+      '{count, plural, one {# document would have more than {limit} tags, so nothing was changed.} other {# documents would have more than {limit} tags, so nothing was changed.}}',
+      { count: documents, limit: LIMITS.tagsPerDocument },
+    ),
 };
