@@ -14,7 +14,9 @@ import { useLanguageRemount } from './use-language-remount';
 
 const Navigation = createStaticNavigation(RootStack);
 
-export function AppNavigation() {
+const AT_RESTORE = { routes: [{ name: 'Tabs' as const }, { name: 'Restore' as const }] };
+
+export function AppNavigation({ startAtRestore }: { startAtRestore: boolean }) {
   const app = useApp();
   const overlays = useOverlays();
   const { dark, page, card, raised, text, accent } = useColours();
@@ -50,7 +52,7 @@ export function AppNavigation() {
     <Navigation
       key={language}
       ref={container}
-      initialState={initialState}
+      initialState={initialState ?? (startAtRestore ? AT_RESTORE : undefined)}
       theme={{ ...DefaultTheme, dark, colors }}
       onReady={() => setReady(true)}
     />
