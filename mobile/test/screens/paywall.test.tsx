@@ -24,6 +24,14 @@ test("the yearly saving is worked out from the store's prices", async () => {
   expect(screen.getByRole('radio', { name: /Yearly/ })).toHaveTextContent(/Save 36%/);
 });
 
+test('someone with no drive is pointed to the free file before they pay', async () => {
+  await openPaywall();
+
+  await tap('Save everything to a file');
+
+  expect(screen.getByRole('heading', { name: /to a file/ })).toBeOnTheScreen();
+});
+
 test('buying a plan unlocks the filters', async () => {
   await openPaywall();
 

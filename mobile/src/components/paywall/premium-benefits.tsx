@@ -1,11 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { whichDrives } from '@/constants/drives';
 import { SPACE } from '@/constants/layout';
 import { t } from '@/i18n';
-import { Banner } from '../ui/banner';
 import { Card } from '../ui/card';
 import { Point } from '../ui/point';
 import { Text } from '../ui/text';
+import { WhichDrivesBanner } from './which-drives-banner';
 
 /** What Premium gives. It also says what backup needs, so that nobody pays for what they cannot use. */
 export function PremiumBenefits() {
@@ -22,7 +21,7 @@ export function PremiumBenefits() {
             'Each new paper goes to your own drive, even on a network that keeps dropping.',
           )}
         />
-        <Banner kind="tip" message={whichDrives()} />
+        <WhichDrivesBanner />
         <Point
           icon="options-outline"
           title={t('The right paper in seconds')}
