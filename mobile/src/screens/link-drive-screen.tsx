@@ -49,6 +49,7 @@ function SignInButton() {
 function LinkForm({ address = '', username = '' }) {
   const { accounts, services, toasts } = useApp();
   const { signedIn } = useSignIn();
+  const navigation = useNavigation();
   const finish = useFinishScreen();
   const reportLinkChange = useReportLinkChange();
 
@@ -84,7 +85,14 @@ function LinkForm({ address = '', username = '' }) {
         message={t('This drive has not been linked yet.')}
       />
       <ScrollBody>
-        <Banner kind="tip" message={whichDrives()} />
+        <Banner
+          kind="tip"
+          message={`${whichDrives()} ${t('With no such drive, you can still keep a copy in a file, for free.')}`}
+          action={{
+            label: t('Save everything to a file'),
+            onPress: () => navigation.navigate('SaveToFile'),
+          }}
+        />
         <Card>
           <TextField
             label={t('Drive address')}

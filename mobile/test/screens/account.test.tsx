@@ -198,6 +198,15 @@ describe('signed in', () => {
     expect(screen.getByText('Drive linked')).toBeOnTheScreen();
   });
 
+  test('Link your drive points someone with no drive to a file', async () => {
+    await tap(/Account and drive/);
+    await tap(/Change/);
+
+    await tap('Save everything to a file');
+
+    expect(screen.getByText(/whoever has the file/i)).toBeOnTheScreen();
+  });
+
   test('a drive that refuses its app password is not linked, and the error says why', async () => {
     await tap(/Account and drive/);
     await tap(/Change/);
