@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Banner } from '@/components/ui/banner';
+import { WhichDrivesBanner } from '@/components/paywall/which-drives-banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -11,7 +11,7 @@ import { PushedScreen } from '@/components/ui/pushed-screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { Footnote } from '@/components/ui/section-title';
 import { TextField } from '@/components/ui/text-field';
-import { whereDocumentsGo, whichDrives, whoKeepsTheLink } from '@/constants/drives';
+import { whereDocumentsGo, whoKeepsTheLink } from '@/constants/drives';
 import { driveLinkSchema } from '@/domain/link-form';
 import { useLinkedDrive, useReportLinkChange, useSignIn } from '@/hooks/use-account';
 import { useApp } from '@/hooks/use-app';
@@ -49,7 +49,6 @@ function SignInButton() {
 function LinkForm({ address = '', username = '' }) {
   const { accounts, services, toasts } = useApp();
   const { signedIn } = useSignIn();
-  const navigation = useNavigation();
   const finish = useFinishScreen();
   const reportLinkChange = useReportLinkChange();
 
@@ -85,14 +84,7 @@ function LinkForm({ address = '', username = '' }) {
         message={t('This drive has not been linked yet.')}
       />
       <ScrollBody>
-        <Banner
-          kind="tip"
-          message={`${whichDrives()} ${t('With no such drive, you can still keep a copy in a file, for free.')}`}
-          action={{
-            label: t('Save everything to a file'),
-            onPress: () => navigation.navigate('SaveToFile'),
-          }}
-        />
+        <WhichDrivesBanner />
         <Card>
           <TextField
             label={t('Drive address')}
