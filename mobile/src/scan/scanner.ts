@@ -103,7 +103,7 @@ export function createScanner({ db, library, ...services }: Dependencies) {
 
     /** For photos chosen while Android had closed the app: their draft was marked as the latest. */
     async queueForLatestDraft(uris: string[]): Promise<void> {
-      const [draft] = await db.read(listDrafts);
+      const draft = (await db.read(listDrafts)).find(({ savedCount }) => savedCount === null);
       if (draft && uris.length > 0) await draftPages.queue(draft.id, uris);
     },
 

@@ -102,3 +102,19 @@ test('an edit counts as later even when the clock has been set back', async () =
 
   expect((await papers.read(id)).updatedAt).toBeGreaterThan(before.updatedAt);
 });
+
+test('fast typing is stored in one write, with its latest text', async () => {
+  const papers = createTestLibrary();
+  const id = await papers.startDraft();
+  const writes: string[] = [];
+  papers.db.onWrite((topic) => writes.push(topic));
+
+  await Promise.all(
+    ['R', 'Re', 'Ren', 'Rent'].map((name) =>
+      papers.library.drafts.keepForm(id, { ...blankForm('INR'), name }),
+    ),
+  );
+
+  expect(writes).toHaveLength(1);
+  expect((await papers.draft(id)).form.name).toBe('Rent');
+});

@@ -270,3 +270,27 @@ test('Back still asks first when the typing could not be stored', async () => {
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('pages can be reordered on the form', async () => {
+  const phone = await createPhone();
+  const id = await phone.papers.save({ name: 'Claim' }, ['one', 'two']);
+  await open(phone);
+
+  for (const step of [/^Claim/, 'Edit', 'Show page 2', 'More for page 2', 'Move earlier', 'Save'])
+    await tap(step);
+
+  expect(await phone.papers.pagesShown(id)).toEqual(['two', 'one']);
+});
+
+test('Save stops when a photo that it waited for could not be added', async () => {
+  const phone = await open(withSlowPhotos(await createPhone()));
+  phone.gallery.willPick([fakeImage('one'), new Uint8Array([1, 2, 3])]);
+  for (const step of ['Capture', 'Pick from gallery', 'Next']) await tap(step);
+  await type('Name', 'Claim');
+
+  await tap('Save');
+  await wait(10_000);
+
+  expect(screen.getByText(/A photo could not be added/)).toBeOnTheScreen();
+  expect(await phone.papers.find()).toEqual([]);
+});

@@ -90,20 +90,27 @@ export function TypedDateField({
 export function DeadlineField({ documentId, ...field }: Props & { documentId: string }) {
   const { form, onChange } = field;
   const warning = warnOfDateOrder(form);
+  const settledSwitch = (
+    <AlreadySettledSwitch
+      documentId={documentId}
+      deadline={{ type: form.type, secondaryDate: dayIn(form, 'secondaryDate') }}
+      value={form.alreadySettled}
+      onChange={(alreadySettled) => onChange({ alreadySettled })}
+    />
+  );
   return (
     <Column>
       <TypedDateField dateKey="secondaryDate" {...field} />
-      {warning && (
+      {warning ? (
         <ScrollIntoView>
-          <Banner kind="tip" icon="alert-circle-outline" message={warning} />
+          <Column>
+            <Banner kind="tip" icon="alert-circle-outline" message={warning} />
+            {settledSwitch}
+          </Column>
         </ScrollIntoView>
+      ) : (
+        settledSwitch
       )}
-      <AlreadySettledSwitch
-        documentId={documentId}
-        deadline={{ type: form.type, secondaryDate: dayIn(form, 'secondaryDate') }}
-        value={form.alreadySettled}
-        onChange={(alreadySettled) => onChange({ alreadySettled })}
-      />
     </Column>
   );
 }

@@ -15,7 +15,7 @@ export const capture = `
     ON documents (name, created_at, deleted_at, needs_details_since)
     WHERE deleted_at IS NULL AND needs_details_since IS NULL;
 
-  -- A hidden value was known by its label, and is now known by the type that it was entered under.
+  -- A hidden field's label tells which type its value was entered under.
   UPDATE drafts SET json = json_remove(json_set(json,
     '$.waitingPhotos', json_array(),
     '$.isPile', json('false'),
