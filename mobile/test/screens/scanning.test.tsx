@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { listDrafts } from '@/db/drafts';
 import { createSkiaImaging } from '@/device/imaging/skia-imaging';
 import { NO_ADJUSTMENT, WHOLE_PHOTO } from '@/domain/adjustment';

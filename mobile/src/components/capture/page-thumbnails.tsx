@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
+import type { Page } from '@/domain/document';
 import { countPages, type Draft } from '@/domain/draft';
 import { useColours } from '@/hooks/use-theme';
 import { t } from '@/i18n';
@@ -20,7 +21,7 @@ interface Props {
 /** A line of a draft's pages. A photo has its place here before it has become one. */
 export function PageThumbnails({ draft, chosenIndex, onChoose }: Props) {
   const colours = useColours();
-  const list = useRef<FlatList>(null);
+  const list = useRef<FlatList<{ key: string; page?: Page }>>(null);
   const places = Array.from({ length: countPages(draft) }, (_, index) => ({
     key: String(index),
     page: draft.pages[index]?.page,
