@@ -47,3 +47,11 @@ test('a file that zip has given a password is refused for that reason', async (t
 
   assert.equal('failure' in state && state.failure.code, 'file_encrypted');
 });
+
+test('a file in the 64-bit form that servers make of a folder restores', async (t) => {
+  const { oldPhone, phone, zipAgain } = await setUp(t);
+
+  await restoreFile(phone, zipAgain('--force-zip64'));
+
+  assert.deepEqual(await phone.contents(), await oldPhone.contents());
+});

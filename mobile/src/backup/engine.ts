@@ -29,7 +29,7 @@ import {
   needsWifi,
   type PolicyDependencies,
 } from './policy';
-import { survey } from './pull/restore';
+import { summarise } from './pull/restore';
 import { openDriveBackup } from './pull/source';
 import { createLinkQuality, hasBeenCut } from './push/upload';
 import { checkBackup, sync, type SyncRun } from './sync';
@@ -193,7 +193,7 @@ export function createBackupEngine(dependencies: Dependencies) {
     previewDrive: () =>
       onDrive(async (run): Promise<DrivePreview> => {
         const found = await openDriveBackup(run);
-        return { ...run.identity, documents: found ? (await survey(run, found)).documents : 0 };
+        return { ...run.identity, documents: found ? (await summarise(run, found)).documents : 0 };
       }),
 
     /** Takes the preview that the user agreed to. Resolves once the drive has taken a trial file. */

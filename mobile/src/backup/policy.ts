@@ -69,8 +69,8 @@ export async function recordPause(sql: Sql, error: unknown, now: number): Promis
 
   if (error instanceof RateLimitError) return pauseFor(error.waitMs);
   if (code === 'full') return pauseFor(FULL_DRIVE_WAIT_MS);
-  if (code === 'refused') {
-    // It is a full drive or a passing fault, and only repetition tells which.
+  if (code === 'refused' || code === 'forbidden' || code === 'read_only') {
+    // It may be the drive's own word, a passing fault or this network's filter. Only repetition tells.
     const lastWait = (await readPause(sql))?.waitMs;
     return pauseFor(lastWait ? Math.min(lastWait * 4, FULL_DRIVE_WAIT_MS) : FIRST_REFUSAL_WAIT_MS);
   }

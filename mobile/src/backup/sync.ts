@@ -86,7 +86,7 @@ export async function sync(run: SyncRun): Promise<void> {
 
 /** Trusts nothing that earlier syncs recorded: downloads every manifest and page, and checks its hash. */
 export async function checkBackup(run: SyncRun): Promise<CheckResult> {
-  await refreshIndex(run, { rereadAll: true });
+  const { unreadableFiles } = await refreshIndex(run, { rereadAll: true });
   const pages = await listRecordedPages(run);
   const { checked, lost } = await checkPages(run, pages, (pagesDone) =>
     run.show({ phase: 'checking', pagesDone, pagesTotal: pages.length }),
@@ -106,5 +106,6 @@ export async function checkBackup(run: SyncRun): Promise<CheckResult> {
     pagesResent: stillWanted.length - pagesMissing,
     pagesMissing,
     pagesUnchecked: pages.length - checked,
+    unreadableFiles,
   };
 }

@@ -53,7 +53,9 @@ function createBackoff(retry: () => void) {
   };
 }
 
-const bytesSynced = (status: BackupStatus) => ('bytesDone' in status ? status.bytesDone : Infinity);
+// A sync's first figure is what earlier ones sent, so it is no gain.
+const bytesSynced = (status: BackupStatus) =>
+  'bytesDone' in status && status.bytesTotal > 0 ? status.bytesDone : NaN;
 const bytesRestored = (state: RestoreState) => ('progress' in state ? state.progress.bytesDone : 0);
 
 export function createBackupTriggers(dependencies: Dependencies) {
@@ -86,7 +88,8 @@ export function createBackupTriggers(dependencies: Dependencies) {
     // A sync may be busy for minutes, and the document should show as queued at once.
     // The sync queues it too, and reports the failure if there is one.
     db.write('backup', (sql) => queueChanges(sql, dependencies.clock.now())).catch(() => null);
-    sync();
+    // A pull announces what it brings, and its sync goes on to push in any case.
+    if (backup.status.getState().phase !== 'receiving') sync();
   }
 
   // A request on a connection that has gone would hang, or carry on over mobile data.

@@ -2,7 +2,7 @@ import { DELETED } from '@/backup/format/fields';
 import type { DocumentSummary } from '@/domain/document';
 import type { Sql } from '@/services/sql';
 import { reconcile } from './backup/comparison';
-import { discardPagesOf } from './backup/uploads';
+import { discardPagesOf, stopUploadsOf } from './backup/uploads';
 import { editDocuments } from './document-edits';
 import { ROWS_PER_FETCH, SUMMARY_COLUMNS } from './search';
 import { refreshSearchText } from './search-text';
@@ -15,7 +15,7 @@ export interface DeletedSummary extends DocumentSummary {
 
 export async function markDeleted(sql: Sql, ids: string[], now: number): Promise<void> {
   await editDocuments(sql, ids, now, { deletedAt: now });
-  await discardPagesOf(sql, ids);
+  await stopUploadsOf(sql, ids);
   await refreshSearchText(sql, ids);
 }
 
@@ -32,6 +32,7 @@ export async function eraseDocuments(sql: Sql, ids: string[]): Promise<void> {
      SELECT id, coalesce(field_times ->> '${DELETED}', updated_at) FROM documents WHERE id IN ${JSON_LIST}`,
     list,
   );
+  await discardPagesOf(sql, ids);
   await sql.run(`DELETE FROM documents WHERE id IN ${JSON_LIST}`, list);
   await deleteUnusedTags(sql);
   await reconcile(sql, ids);

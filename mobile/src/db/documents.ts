@@ -102,5 +102,5 @@ export async function writeDocument(
 
   await storeDocument(sql, { ...record, updatedAt: previous.updatedAt }, randomId);
   await markChanged(sql, [id], [SAVED, ...keys], record.updatedAt);
-  await unconfirmPagesOf(sql, id);
+  await unconfirmPagesOf(sql, [id]);
 }

@@ -1,5 +1,3 @@
-// Hermes has no DecompressionStream, which reading a compressed ZIP file needs.
-import 'compression-streams-polyfill';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';

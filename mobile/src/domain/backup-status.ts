@@ -106,6 +106,8 @@ export interface CheckResult {
   pagesMissing: number;
   /** The drive would not serve them, which says nothing about the pages. */
   pagesUnchecked: number;
+  /** Manifests that could not be read. What only they list has not been checked. */
+  unreadableFiles: number;
 }
 
 export type CheckOutcome =

@@ -54,6 +54,7 @@ describe('Check backup', () => {
       pagesResent: 0,
       pagesMissing: 0,
       pagesUnchecked: 0,
+      unreadableFiles: 0,
     });
   });
 
@@ -117,6 +118,12 @@ describe('Check backup', () => {
     await phone.check();
 
     expect(await restoredContents()).toEqual(await phone.contents());
+  });
+
+  test('says when a manifest cannot be read', async () => {
+    world.drive.damage(present(world.manifestIds()[0]));
+
+    expect(await phone.check()).toMatchObject({ unreadableFiles: 1 });
   });
 
   test('counts a page that neither the drive nor this phone holds', async () => {

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { DriveError } from '@/domain/errors/drive-error';
 import { readRecordsByHand } from '../support/backup-by-hand';
 import { worldForEachTest } from '../support/backup-each-test';
-import { beforeNext, pagePath, type Phone } from '../support/backup-world';
+import { beforeNext, pagePath, type Phone, recordCalls } from '../support/backup-world';
 
 const world = worldForEachTest();
 let phone: Phone;
@@ -90,10 +90,22 @@ describe('a deleted document', () => {
     expect([phone.status().phase, pagesOnDrive()]).toEqual(['idle', 0]);
   });
 
+  test('that is recovered before the next sync is not sent again', async () => {
+    const id = await backUp('Passport');
+    await phone.library.trash.delete([id]);
+    await phone.library.trash.recover([id]);
+    const calls = recordCalls(phone);
+
+    await phone.backup.backUpNow();
+
+    expect(calls).not.toContain('putChunk');
+  });
+
   test('that is recovered outlives a late request to delete its pages', async () => {
     const id = await backUp('Passport', ['front']);
     const oldPath = await pagePath(phone, id);
     await phone.library.trash.delete([id]);
+    await phone.backup.backUpNow();
     await phone.library.trash.recover([id]);
     await phone.backup.backUpNow();
 

@@ -1,5 +1,6 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { DriveError } from '@/domain/errors/drive-error';
+import type { DriveCall } from '../fakes/fake-drives';
 import { worldForEachTest } from '../support/backup-each-test';
 import { beforeNext, OWNER, type Phone, recordCalls } from '../support/backup-world';
 import { nextPhase } from '../support/backup-shortcuts';
@@ -131,6 +132,41 @@ describe('timers', () => {
 
   test('an error is tried again, each time after twice as long', async () => {
     world.drive.refuse('busy');
+    const calls = recordCalls(phone);
+    phone.start();
+
+    await jest.advanceTimersByTimeAsync((5 + 10 + 20 + 39) * 1000);
+
+    expect(calls.filter((method) => method === 'signIn')).toHaveLength(4);
+  });
+
+  test.each<[string, DriveCall['method'], () => Promise<unknown>]>([
+    [
+      "another phone's page that the drive will not serve",
+      'download',
+      async () => {
+        const id = await phone.save();
+        await phone.backup.backUpNow();
+        const other = await world.syncedPhone();
+        await other.addPage(id, 'annex');
+        await other.backup.backUpNow();
+      },
+    ],
+    [
+      'a half-sent page that the drive will not take',
+      'putChunk',
+      async () => {
+        await phone.saveImage(new Uint8Array(2_000_000));
+        world.drive.dropAfter(1_000_000, () => phone.network.switchTo('none'));
+        await phone.backup.backUpNow();
+        phone.network.switchTo('wifi');
+      },
+    ],
+  ])('%s is tried less and less often', async (_, refused, arrange) => {
+    await arrange();
+    phone.drives.beforeCall(({ method, target }) => {
+      if (method === refused && target?.startsWith('pages/')) throw new DriveError('busy');
+    });
     const calls = recordCalls(phone);
     phone.start();
 

@@ -131,6 +131,12 @@ describe('a drive that asks for an hour’s wait', () => {
     expect(calls).toEqual([]);
   });
 
+  test('does not hold up another drive', async () => {
+    await phone.accounts.setDriveLink(world.otherDrive.link);
+
+    expect(await phone.backup.previewDrive()).toMatchObject({ host: 'nas.example.com' });
+  });
+
   test('is asked again afterwards', async () => {
     phone.clock.advance(millisecondsInHour);
 

@@ -76,6 +76,17 @@ test("a file leaves the drive and the other documents' states alone", async () =
   ]);
 });
 
+test('a document that another phone has deleted since is offered too', async () => {
+  await oldPhone.turnOnBackup();
+  const id = await oldPhone.save();
+  const file = await saveFile(oldPhone);
+  await oldPhone.library.trash.delete([id]);
+  await oldPhone.backup.backUpNow();
+  await phone.turnOnBackup();
+
+  expect(await restoreFile(phone, file)).toMatchObject({ result: { leftOut: [{ id }] } });
+});
+
 test('the copy of the file is removed afterwards', async () => {
   await oldPhone.save();
 

@@ -4,7 +4,7 @@ import { countUnprotected } from '@/db/backup/files';
 import { saveFile, saveFiles } from '../support/backup-files';
 import { nextPhase } from '../support/backup-shortcuts';
 import { worldForEachTest } from '../support/backup-each-test';
-import { type Phone } from '../support/backup-world';
+import type { Phone } from '../support/backup-world';
 import { present } from '../support/test-library';
 
 const world = worldForEachTest();

@@ -2,8 +2,9 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { setCovers } from '@/db/document-edits';
 import { changeType, formOf } from '@/domain/document-form';
 import type { DocumentType } from '@/domain/document-types';
+import { DriveError } from '@/domain/errors/drive-error';
 import { worldForEachTest } from '../support/backup-each-test';
-import { type Phone } from '../support/backup-world';
+import { pagePath, type Phone } from '../support/backup-world';
 import { present } from '../support/test-library';
 
 const world = worldForEachTest();
@@ -220,4 +221,44 @@ test("one phone's new documents reach the other by themselves", async () => {
   await phone.backup.runInBackground();
 
   expect(await phone.contents()).toEqual(await laterPhone.contents());
+});
+
+const setAsidePages = async () => phone.pagesShown(present((await phone.recentlyDeleted())[0]).id);
+
+test('when each phone removes the page that the other kept, that page waits in Recently deleted', async () => {
+  await phone.editPages(id, (first) => phone.library.draftPages.move(id, first, 1));
+  await phone.removeFirstPage(id);
+  await laterPhone.removeFirstPage(id);
+
+  await syncBoth();
+
+  expect(await setAsidePages()).toEqual(['front']);
+});
+
+describe('a page that the other phone has replaced', () => {
+  let newPage: string;
+  beforeEach(async () => {
+    await laterPhone.addPage(id, 'sharper');
+    await laterPhone.removeFirstPage(id);
+    await laterPhone.backup.backUpNow();
+    newPage = await pagePath(laterPhone, id, 1);
+  });
+
+  test('stays while the drive will not serve its replacement', async () => {
+    phone.drives.beforeCall(({ target }) => {
+      if (target?.startsWith(newPage)) throw new DriveError('busy');
+    });
+
+    await phone.backup.backUpNow();
+
+    expect(await phone.pagesShown(id)).toEqual(['front', 'back']);
+  });
+
+  test('waits in Recently deleted if the drive has lost its replacement', async () => {
+    world.drive.remove(newPage);
+
+    await phone.backup.backUpNow();
+
+    expect(await setAsidePages()).toEqual(['front', 'back']);
+  });
 });

@@ -59,13 +59,13 @@ export function createDriveConnector({
   const buffers: DriveRun['buffers'] = new Map();
   const hashOf = (email: string) => crypto.sha256(new TextEncoder().encode(email));
 
-  async function changeTarget(target: Target | null, { isAskedFor = false } = {}): Promise<void> {
+  async function changeTarget(target: Target | null, { tellsUser = true } = {}): Promise<void> {
     const { backupEnabled, backupStoppedByChange } = settings.getState();
     // Off first, so that a kill cannot leave backup on for a drive that nobody agreed to.
     await settings.update({
       backupEnabled: false,
       lastBackupAt: null,
-      backupStoppedByChange: !isAskedFor && (backupEnabled || backupStoppedByChange),
+      backupStoppedByChange: backupStoppedByChange || (tellsUser && backupEnabled),
     });
     await db.write('backup', (sql) => replaceTarget(sql, target));
     buffers.clear();
@@ -94,7 +94,8 @@ export function createDriveConnector({
     const email = session.getState().email ?? '';
     const target = { remoteFolderId, cloudAccountEmailHash: await hashOf(email) };
     const known = await db.read(readTarget);
-    if (!known || targetIdOf(known) !== targetIdOf(target)) await changeTarget(target);
+    if (!known || targetIdOf(known) !== targetIdOf(target))
+      await changeTarget(target, { tellsUser: known !== null });
     return {
       ...phone,
       drive,
@@ -103,8 +104,14 @@ export function createDriveConnector({
     };
   }
 
+  async function pauseAndRethrow(error: unknown): Promise<never> {
+    // If it cannot be stored, the next run meets the same refusal.
+    await db.write('backup', (sql) => recordPause(sql, error, clock.now())).catch(() => null);
+    throw error;
+  }
+
   return {
-    disconnect: () => changeTarget(null, { isAskedFor: true }),
+    disconnect: () => changeTarget(null, { tellsUser: false }),
 
     /** Signs in and does the work, unless the drive is paused. `mayGoOn` is asked before every request. */
     async use<Result>(
@@ -113,14 +120,10 @@ export function createDriveConnector({
       mayGoOn = async () => true,
     ): Promise<Result> {
       await leaveOtherAccount();
+      const run = await connect(signal, mayGoOn).catch(pauseAndRethrow);
+      // Signing in sends nothing to the drive, and ends the pause if it finds another.
       await db.read((sql) => throwIfPaused(sql, clock.now()));
-      try {
-        return await work(await connect(signal, mayGoOn));
-      } catch (error) {
-        // If it cannot be stored, the next run meets the same refusal.
-        await db.write('backup', (sql) => recordPause(sql, error, clock.now())).catch(() => null);
-        throw error;
-      }
+      return work(run).catch(pauseAndRethrow);
     },
   };
 }

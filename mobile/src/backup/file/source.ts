@@ -25,7 +25,7 @@ import {
 } from '../format/records';
 import type { Backup } from '../pull/source';
 import { fileOfSetSchema, isSetEntry } from './layout';
-import { readZip, type ZipEntry } from './zip';
+import { readZip, type ZipEntry } from './zip/reader';
 
 export interface FileBackup extends Backup {
   /** More than one if a set was zipped as one file, and none for a drive's folder. */
@@ -33,9 +33,6 @@ export interface FileBackup extends Backup {
   /** Why parts of it were passed over. It grows as pages are read. */
   faults: Set<ErrorCode>;
 }
-
-/** Null for an entry that cannot be unpacked. */
-type ReadEntry = (entry: ZipEntry) => Promise<Uint8Array | null>;
 
 const CLIMBS_OUT = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 
@@ -54,7 +51,7 @@ function groupBy<Key>(entries: ZipEntry[], keyOf: (entry: ZipEntry) => Key): Map
 }
 
 /** Finds a page by its size and hash, since a computer or its user may have changed any name. */
-function createPageFinder(entries: ZipEntry[], read: ReadEntry, crypto: Crypto) {
+function createPageFinder(entries: ZipEntry[], crypto: Crypto) {
   const unreadBySize = groupBy(entries, ({ size }) => size);
   const byHash = new Map<string, ZipEntry>();
   const byDriveFolder = groupBy(entries, (entry) =>
@@ -63,10 +60,10 @@ function createPageFinder(entries: ZipEntry[], read: ReadEntry, crypto: Crypto) 
 
   async function findWhole({ bytes: size, sha256 }: PageEntry): Promise<Uint8Array | null> {
     const known = byHash.get(sha256);
-    if (known) return read(known);
+    if (known) return known.read();
     const unread = unreadBySize.get(size) ?? [];
     for (let entry = unread.shift(); entry; entry = unread.shift()) {
-      const bytes = await read(entry);
+      const bytes = entry.read();
       if (bytes) byHash.set(await crypto.sha256(bytes), entry);
       if (byHash.has(sha256)) return bytes;
     }
@@ -87,7 +84,7 @@ function createPageFinder(entries: ZipEntry[], read: ReadEntry, crypto: Crypto) 
     const image = new Uint8Array(size);
     for (const { name, offset } of parts) {
       const entry = named.find((each) => each.name === name);
-      image.set((entry && (await read(entry))) ?? [], offset);
+      image.set(entry?.read() ?? [], offset);
     }
     return (await crypto.sha256(image)) === sha256 ? image : null;
   }
@@ -96,7 +93,7 @@ function createPageFinder(entries: ZipEntry[], read: ReadEntry, crypto: Crypto) 
   return (page: PageEntry) => enqueue(async () => (await joinParts(page)) ?? findWhole(page));
 }
 
-async function readManifests(entries: ZipEntry[], read: ReadEntry, crypto: Crypto) {
+async function readManifests(entries: ZipEntry[], crypto: Crypto) {
   const documents = new Map<string, DocumentVersion>();
   const folders: FolderVersion[] = [];
   const isReadable = new Map<string, boolean>();
@@ -108,7 +105,7 @@ async function readManifests(entries: ZipEntry[], read: ReadEntry, crypto: Crypt
   });
   await inSlices(listed, 1, async ([entry]) => {
     if (!entry || isReadable.get(entry.sha256)) return;
-    const bytes = entry.size <= LARGEST_MANIFEST_BYTES ? await read(entry) : null;
+    const bytes = entry.size <= LARGEST_MANIFEST_BYTES ? entry.read() : null;
     const manifest =
       bytes && (await crypto.sha256(bytes)) === entry.sha256
         ? parseManifest(parseJson(bytes))
@@ -130,36 +127,32 @@ async function readManifests(entries: ZipEntry[], read: ReadEntry, crypto: Crypt
   };
 }
 
+/** The entry unless it must be passed over. Whatever is wrong with it, now or when it is read, joins `faults`. */
+function vetted(entry: ZipEntry, faults: Set<ErrorCode>): ZipEntry[] {
+  // No entry is ever written under its own path. One that tries for that shows tampering all the same.
+  const climbsOut = CLIMBS_OUT.test(entry.path);
+  const isTooLarge = entry.size > LARGEST_PAGE_BYTES;
+  if (climbsOut) faults.add('file_unsafe_path');
+  if (isTooLarge) faults.add('file_entry_too_large');
+
+  function read() {
+    const bytes = entry.read();
+    if (!bytes) faults.add('file_entry_damaged');
+    return bytes;
+  }
+  return climbsOut || isTooLarge ? [] : [{ ...entry, read }];
+}
+
 /** Reads a saved file, one that a computer has zipped again, or a ZIP of a drive's folder. */
 export async function openFileBackup(file: CachedFile, crypto: Crypto): Promise<FileBackup> {
-  const zip = await readZip(file);
+  const zip = readZip(file);
   if (!zip) throw new UserError('file_foreign');
   if (zip.entries.some((entry) => entry.isEncrypted)) throw new UserError('file_encrypted');
 
   const faults = new Set<ErrorCode>(zip.isCut ? ['file_cut'] : []);
-  // No entry is ever written under its own path. One that tries for that shows tampering all the same.
-  const entries = zip.entries.filter(({ path, size }) => {
-    const fault = CLIMBS_OUT.test(path)
-      ? 'file_unsafe_path'
-      : size > LARGEST_PAGE_BYTES
-        ? 'file_entry_too_large'
-        : null;
-    if (fault) faults.add(fault);
-    return !fault;
-  });
-  const read: ReadEntry = (entry) =>
-    entry.read().catch(() => {
-      // The system can clear its cache at any time, which says nothing about the file.
-      if (file.size() === 0) throw new UserError('file_unreadable');
-      faults.add('file_entry_damaged');
-      return null;
-    });
+  const entries = zip.entries.flatMap((entry) => vetted(entry, faults));
 
-  const { documents, folders, readableFiles, ...found } = await readManifests(
-    entries,
-    read,
-    crypto,
-  );
+  const { documents, folders, readableFiles, ...found } = await readManifests(entries, crypto);
   if (readableFiles === 0) {
     throw new UserError(
       [...faults][0] ?? (found.unreadableFiles > 0 ? 'file_damaged' : 'file_foreign'),
@@ -168,12 +161,12 @@ export async function openFileBackup(file: CachedFile, crypto: Crypto): Promise<
 
   const files: FileOfSet[] = [];
   for (const entry of entries.filter(({ path }) => isSetEntry(path))) {
-    const bytes = await read(entry);
+    const bytes = entry.read();
     const { data } = fileOfSetSchema.safeParse(bytes && parseJson(bytes));
     if (data) files.push(data);
   }
 
-  const findPage = createPageFinder(entries, read, crypto);
+  const findPage = createPageFinder(entries, crypto);
   const located = new Map([...documents.values()].flatMap(pagesOf).map((page) => [page.id, page]));
   return {
     ...found,

@@ -13,12 +13,12 @@ import { packManifests } from '../format/packing';
 import { isDeletion, type Records, withoutLocations } from '../format/records';
 import { DOCUMENTS_PER_READ } from '../pull/source';
 import { createPathNamer, README, setEntryPath } from './layout';
-import { createZipWriter } from './zip';
+import { createZipWriter } from './zip/writer';
 
 // Many apps refuse a larger file, and sending one again costs too much.
 const LARGEST_FILE_BYTES = 500_000_000;
-// More than a document's record and its entries' names can come to.
-const OVERHEAD_PER_DOCUMENT = 30_000;
+// More than a document's record and names can come to. It also keeps the entries under ZIP's limit.
+const OVERHEAD_PER_DOCUMENT = 100_000;
 // A phone needs room for the file being made, and for one that another app is still reading.
 const SHARE_OF_FREE_SPACE = 1 / 3;
 const SMALLEST_LIMIT_BYTES = 20_000_000;
@@ -128,6 +128,6 @@ export async function writeFile(
     else pagesLeftOut += 1;
     onBytes((bytesDone += page.bytes));
   }
-  zip.end();
+  await zip.end();
   return { saved, pagesLeftOut };
 }

@@ -37,6 +37,21 @@ type Services = Pick<PhoneServices, 'clock' | 'crypto'>;
 
 const NO_CHANGE = { restored: false, movedToRecentlyDeleted: false };
 
+/** Whether the merge takes an image from this phone that the user may not have meant to be without. */
+function mayLosePage(
+  previous: DocumentRecord,
+  merged: DocumentEntry,
+  fileNameOf: (page: PageEntry) => string | null,
+): boolean {
+  const dropped = previous.pages.filter(
+    (page) => page.fileName && !merged.pages.some(({ sha256 }) => sha256 === page.sha256),
+  );
+  // Its replacement has not arrived, or each of two phones removed what the other kept.
+  const leavesGap = merged.pages.length === 0 || !merged.pages.every(fileNameOf);
+  // A version 1 record lacks a page whether its phone removed that page or never saw it.
+  return dropped.some(({ id }) => leavesGap || merged.fieldTimes?.[pageKey(id)] === undefined);
+}
+
 /** Keeps a document as it is now in Recently deleted, as a document of its own. */
 async function setAside(sql: Sql, record: DocumentRecord, { clock, crypto }: Services) {
   const pages = record.pages.map((page) => ({ ...page, id: crypto.randomId() }));
@@ -76,14 +91,8 @@ export async function mergeDocument(sql: Sql, incoming: Incoming, services: Serv
   const fileNameOf = ({ sha256 }: PageEntry) =>
     images.find((image) => image.fileName && image.sha256 === sha256)?.fileName ?? null;
 
-  // A version 1 record lacks a page whether its phone removed that page or never saw it.
-  const losesPage = previous?.pages.some(
-    (page) =>
-      page.fileName &&
-      !merged.pages.some(({ sha256 }) => sha256 === page.sha256) &&
-      !merged.fieldTimes?.[pageKey(page.id)],
-  );
-  if (previous && losesPage) await setAside(sql, previous, services);
+  const losesPage = previous && mayLosePage(previous, merged, fileNameOf);
+  if (losesPage) await setAside(sql, previous, services);
 
   await writeMergedVersion(sql, merged, fileNameOf, () => services.crypto.randomId());
   for (const { page, fileName } of isFromDrive ? fetched : []) {

@@ -1,5 +1,6 @@
+import { readKnownVersions } from '@/db/backup/comparison';
 import { takeFolders } from '@/db/backup/folders';
-import { listLocalPages, readLocalVersions } from '@/db/backup/versions';
+import { listLocalPages } from '@/db/backup/versions';
 import { NO_PROGRESS, type RestoreProgress } from '@/domain/backup-status';
 import { DriveError } from '@/domain/errors/drive-error';
 import { hasCode, UserError } from '@/domain/errors/user-error';
@@ -42,10 +43,23 @@ export async function measureShortfall(
   return Math.max(0, needed - (await files.freeBytes()));
 }
 
-/** For each version: whether it has anything for this phone, and which of its pages the phone lacks. */
-export async function weigh(sql: Sql, versions: DocumentVersion[]) {
+interface Difference {
+  version: DocumentVersion;
+  /** Its pages that this phone has no image of. */
+  lacking: PageEntry[];
+  heldFiles: string[];
+  hasNews: boolean;
+  dropsPage: boolean;
+  isDeletedHere: boolean;
+}
+
+/** How each of a source's versions differs from what this phone knows. */
+export async function findDifferences(
+  sql: Sql,
+  versions: DocumentVersion[],
+): Promise<Difference[]> {
   const ids = versions.map(({ id }) => id);
-  const locals = await readLocalVersions(sql, ids);
+  const locals = await readKnownVersions(sql, ids);
   const held = (await listLocalPages(sql, ids)).filter((page) => page.fileName);
 
   return versions.map((version) => {
@@ -61,7 +75,8 @@ export async function weigh(sql: Sql, versions: DocumentVersion[]) {
       version,
       lacking,
       heldFiles: own.flatMap((page) => page.fileName ?? []),
-      isWanted: lacking.length > 0 || hasNews(local, version),
+      hasNews: hasNews(local, version),
+      dropsPage: own.some(({ sha256 }) => !kept.some((page) => page.sha256 === sha256)),
       isDeletedHere: isLive(version) && !isLive(merged),
     };
   });
@@ -72,12 +87,23 @@ async function planPull({ db, source }: PullRun, ids: string[]) {
   const plan: { id: string; createdAt: number; bytes: number }[] = [];
   for (const slice of slicesOf(ids, DOCUMENTS_PER_READ)) {
     const versions = await source.readDocuments(slice);
-    for (const { version, lacking, isWanted } of await db.read((sql) => weigh(sql, versions))) {
+    for (const { version, lacking, hasNews } of await db.read((sql) =>
+      findDifferences(sql, versions),
+    )) {
       const createdAt = isDeletion(version) ? 0 : version.createdAt;
-      if (isWanted) plan.push({ id: version.id, createdAt, bytes: totalBytes(lacking) });
+      if (hasNews || lacking.length > 0)
+        plan.push({ id: version.id, createdAt, bytes: totalBytes(lacking) });
     }
   }
   return plan.sort((a, b) => b.createdAt - a.createdAt);
+}
+
+/** A page that the drive will not serve does not keep the rest from the user, but never replaces one that is here. */
+function isWorthStoringInPart(
+  { hasNews, dropsPage, heldFiles }: Difference,
+  fetched: FetchedPage[],
+) {
+  return !dropsPage && (fetched.length > 0 || (hasNews && heldFiles.length > 0));
 }
 
 /** An image that this phone cannot decode stays missing, so that it cannot hold up the rest. */
@@ -128,15 +154,14 @@ export async function pull(
   async function pullDocument({ id, bytes }: { id: string; bytes: number }): Promise<void> {
     if (run.signal?.aborted) throw new UserError('aborted');
     const versions = await source.readDocuments([id]);
-    const [weighed] = await db.read((sql) => weigh(sql, versions));
-    if (!weighed) return;
-    const { version, lacking, heldFiles } = weighed;
+    const [difference] = await db.read((sql) => findDifferences(sql, versions));
+    if (!difference) return;
+    const { version, lacking, heldFiles } = difference;
     const fetched: FetchedPage[] = [];
     try {
       for (const page of lacking) fetched.push(...(await fetchPage(page)));
-      // One page that the drive will not serve does not keep the others from the user, but all of them do.
       const isComplete = fetched.length === lacking.length;
-      if (!isComplete && fetched.length + heldFiles.length === 0) return;
+      if (!isComplete && !isWorthStoringInPart(difference, fetched)) return;
 
       const store = async (sql: Sql) => {
         const outcome = await mergeDocument(

@@ -1,9 +1,9 @@
 // A restore is a pull of everything in a backup, with a preview before it and a result after.
+import { readKnownVersions } from '@/db/backup/comparison';
 import {
   hasLocalData,
   listIncompleteDocuments,
   markPagesMissingUnlessIn,
-  readLocalVersions,
 } from '@/db/backup/versions';
 import type { RestorePreview, RestoreProgress, RestoreResult } from '@/domain/backup-status';
 import { UserError } from '@/domain/errors/user-error';
@@ -13,7 +13,7 @@ import { createSkipList } from '../drive/retries';
 import { SAVED, withTime } from '../format/fields';
 import { isLive } from '../format/merge';
 import { isDeletion } from '../format/records';
-import { measureShortfall, pull, type PullRun, totalBytes, weigh } from './pull';
+import { measureShortfall, pull, type PullRun, totalBytes, findDifferences } from './pull';
 import { type Backup, DOCUMENTS_PER_READ } from './source';
 
 /** Lists inside the transaction, so that a page being saved just now is not taken for lost. */
@@ -23,7 +23,7 @@ function recordLostImages({ db, files }: PhoneServices): Promise<void> {
   });
 }
 
-export async function survey({ db }: PhoneServices, backup: Backup) {
+export async function summarise({ db }: PhoneServices, backup: Backup) {
   const found = {
     documents: 0,
     bytes: 0,
@@ -33,7 +33,7 @@ export async function survey({ db }: PhoneServices, backup: Backup) {
   for (const ids of slicesOf(backup.documentIds, DOCUMENTS_PER_READ)) {
     const versions = (await backup.readDocuments(ids)).filter(isLive);
     for (const { version, lacking, isDeletedHere } of await db.read((sql) =>
-      weigh(sql, versions),
+      findDifferences(sql, versions),
     )) {
       if (isDeletion(version)) continue;
       found.documents += 1;
@@ -52,7 +52,7 @@ export async function previewRestore(
   if (backup.documentIds.length === 0 && backup.unreadableFiles > 0)
     throw new UserError('backup_unreadable');
   await recordLostImages(phone);
-  const { leftOut, ...found } = await survey(phone, backup);
+  const { leftOut, ...found } = await summarise(phone, backup);
   return {
     ...found,
     backedUpAt: backup.savedAt,
@@ -73,7 +73,7 @@ export function withRecovered(
     async readDocuments(ids) {
       const versions = await backup.readDocuments(ids);
       if (!ids.some((id) => recovered.has(id))) return versions;
-      const locals = await db.read((sql) => readLocalVersions(sql, ids));
+      const locals = await db.read((sql) => readKnownVersions(sql, ids));
       return versions.map((version) => {
         const local = locals.get(version.id);
         if (!recovered.has(version.id) || !local || isLive(local) || isDeletion(version))
@@ -124,7 +124,7 @@ export async function restore(run: RestoreRun, from: RestoreProgress): Promise<R
     restored,
     movedToRecentlyDeleted,
     incomplete: await findIncomplete(backup),
-    leftOut: (await survey(run, backup)).leftOut,
+    leftOut: (await summarise(run, backup)).leftOut,
     unreadableFiles: backup.unreadableFiles,
   };
 }

@@ -2,7 +2,8 @@ import { compare, isRecorded, reconcile } from '@/db/backup/comparison';
 import { listUnsentFolders, readDriveFolders } from '@/db/backup/manifest-index';
 import { findReady, listWaiting, readPendingBytes } from '@/db/backup/queue';
 import { markFailure, markUploading } from '@/db/backup/states';
-import { listUnconfirmedPages, type Upload } from '@/db/backup/uploads';
+import { discardPagesOf, listUnconfirmedPages, type Upload } from '@/db/backup/uploads';
+import { findDeleted } from '@/db/deleted-documents';
 import { DriveError, isDriveError } from '@/domain/errors/drive-error';
 import type { Sql } from '@/services/sql';
 import type { DriveRun } from '../drive/connect';
@@ -21,6 +22,8 @@ const PAGE_BYTES_PER_MANIFEST = 4 * 1024 * 1024;
 async function planManifests(sql: Sql, ids: string[], now: number) {
   const ready = await findReady(sql, ids);
   await markUploading(sql, ready);
+  // From here on their copies may be deleted at any moment, so Recover will send new ones.
+  await discardPagesOf(sql, await findDeleted(sql, ready));
   const versions = (await compare(sql, ready))
     .filter((each) => !isRecorded(each))
     .flatMap(({ local, onDrive }) => (local ? [published(mergeDocuments(local, onDrive))] : []));

@@ -29,8 +29,8 @@ function CheckDialog() {
 }
 
 function CheckFindings({ result }: { result: CheckResult }) {
-  const { pagesChecked, pagesResent, pagesMissing, pagesUnchecked } = result;
-  const isWhole = pagesMissing + pagesUnchecked === 0;
+  const { pagesChecked, pagesResent, pagesMissing, pagesUnchecked, unreadableFiles } = result;
+  const isWhole = pagesMissing + pagesUnchecked + unreadableFiles === 0;
   return (
     <Card>
       <Point
@@ -70,6 +70,16 @@ function CheckFindings({ result }: { result: CheckResult }) {
           )}
           detail={t(
             'Your drive would not send them just now. They were left as they are. Check again later.',
+          )}
+        />
+      )}
+      {unreadableFiles > 0 && (
+        <Point
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t("Part of the backup's list of documents is damaged")}
+          detail={t(
+            'Everything on this phone is listed again. Use Check backup on your other phones too.',
           )}
         />
       )}

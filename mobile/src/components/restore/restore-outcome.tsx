@@ -102,7 +102,7 @@ export function RestoreOutcome({ result, onBringBack }: Props) {
             title={t('{count, plural, one {# document left out} other {# documents left out}}', {
               count: leftOut.length,
             })}
-            detail={t('These are in the backup, but were deleted on this phone since.')}
+            detail={t('These are in the backup, but have been deleted since.')}
           />
           <NameList names={leftOut.map(({ name }) => name)} />
           <Button kind="secondary" label={t('Bring them back')} onPress={onBringBack} />

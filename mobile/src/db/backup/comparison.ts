@@ -52,6 +52,16 @@ export async function compare(sql: Sql, ids: string[]): Promise<Comparison[]> {
   return ids.map((id) => ({ id, local: local.get(id) ?? null, onDrive: onDrive.get(id) ?? null }));
 }
 
+/** This phone's versions by id, and the drive's deletions of documents that it never had. */
+export async function readKnownVersions(sql: Sql, ids: string[]) {
+  const known = await readLocalVersions(sql, ids);
+  const onDrive = await readDriveVersions(
+    sql,
+    ids.filter((id) => !known.has(id)),
+  );
+  return mergeById([...onDrive.values()].map(published).filter(isDeletion), known);
+}
+
 export function isLiveOnceMerged({ local, onDrive }: Comparison): boolean {
   if (isLive(local) && isLive(onDrive)) return true;
   return isLive(local ? mergeDocuments(local, onDrive) : onDrive);

@@ -87,7 +87,8 @@ export async function markBackedUp(sql: Sql, ids: string[], recorded: string[]):
     [JSON.stringify(ids)],
   );
   await sql.run(
-    `UPDATE documents SET backup_state = 'backed_up', copied_version = updated_at, ${LEAVE_QUEUE}
+    `UPDATE documents SET backup_state = 'backed_up', ${LEAVE_QUEUE},
+       copied_version = iif(deleted_at IS NULL, updated_at, NULL)
      WHERE id IN ${JSON_LIST} AND (deleted_at IS NOT NULL OR ${PAGES_CONFIRMED})`,
     [JSON.stringify(recorded)],
   );

@@ -77,7 +77,8 @@ async function discardCopies(sql: Sql, condition: string, values: SqlValue[]): P
     values,
   );
   await sql.run(
-    `UPDATE pages SET remote_file_id = NULL, resends = resends + 1, check_order = NULL, ${NO_UPLOAD}
+    `UPDATE pages SET remote_file_id = NULL, resends = resends + (remote_file_id IS NOT NULL),
+       check_order = NULL, is_lost = 0, ${NO_UPLOAD}
      WHERE ${condition} AND file_name IS NOT NULL`,
     values,
   );
@@ -103,6 +104,11 @@ export async function markLost(sql: Sql, pageId: string, remoteFileId: string | 
   await discardCopies(sql, `${atLocation} AND file_name IS NOT NULL`, values);
 }
 
+/** Lost pages of which this phone has an image again. */
+export function resendFoundPages(sql: Sql, documentId: string): Promise<void> {
+  return discardCopies(sql, 'document_id = ? AND is_lost AND file_name IS NOT NULL', [documentId]);
+}
+
 export async function confirmPage(sql: Sql, pageId: string, remoteFileId: string | null) {
   await sql.run(
     `UPDATE pages SET check_order = ${NEXT_CHECK_ORDER}, is_lost = 0 WHERE id = ? AND remote_file_id = ?`,
@@ -111,8 +117,18 @@ export async function confirmPage(sql: Sql, pageId: string, remoteFileId: string
 }
 
 /** The next sync asks the drive for each of them before it calls the document backed up. */
-export async function unconfirmPagesOf(sql: Sql, documentId: string): Promise<void> {
-  await sql.run('UPDATE pages SET check_order = NULL WHERE document_id = ?', [documentId]);
+export async function unconfirmPagesOf(sql: Sql, documentIds: string[]): Promise<void> {
+  await sql.run(`UPDATE pages SET check_order = NULL WHERE document_id IN ${JSON_LIST}`, [
+    JSON.stringify(documentIds),
+  ]);
+}
+
+/** Whole copies stay until the deletion is sent, so an Undo before then costs nothing. */
+export async function stopUploadsOf(sql: Sql, documentIds: string[]): Promise<void> {
+  await discardCopies(sql, `document_id IN ${JSON_LIST} AND upload_file_id IS NOT NULL`, [
+    JSON.stringify(documentIds),
+  ]);
+  await unconfirmPagesOf(sql, documentIds);
 }
 
 /** Takes the location that the drive's record gives, in place of this phone's. */
@@ -127,7 +143,7 @@ export async function relocatePage(sql: Sql, page: PageLocation & { id: string }
   );
 }
 
-/** False when the page has been removed or discarded since it was listed. */
+/** False when the page has been removed or deleted since it was listed. */
 export async function recordUploadStart(
   sql: Sql,
   page: Upload,
@@ -136,8 +152,9 @@ export async function recordUploadStart(
 ) {
   const { changes } = await sql.run(
     `UPDATE pages SET upload_file_id = ?, upload_session_url = ?
-     WHERE id = ? AND resends = ? AND remote_file_id IS NULL`,
-    [fileId, sessionUrl, page.id, page.resends],
+     WHERE id = ? AND remote_file_id IS NULL
+       AND (SELECT deleted_at FROM documents WHERE id = document_id) IS NULL`,
+    [fileId, sessionUrl, page.id],
   );
   if (changes === 0) await addObsoleteFiles(sql, [{ fileId, documentId: page.documentId }]);
   return changes > 0;

@@ -13,8 +13,9 @@ import type { DocumentRecord } from '@/domain/document';
 import type { Sql } from '@/services/sql';
 import { readDocuments, storeDocument } from '../documents';
 import { liveFolderId } from '../folders';
+import { refreshSearchText } from '../search-text';
 import { JSON_LIST, selectNumber, selectValues } from '../select';
-import { discardPagesOf } from './uploads';
+import { discardPagesOf, resendFoundPages } from './uploads';
 
 interface SyncColumns {
   id: string;
@@ -81,9 +82,7 @@ export async function writeMergedVersion(
   };
   await storeDocument(sql, record, randomId);
   await sql.run('DELETE FROM erased_documents WHERE id = ?', [entry.id]);
-  await sql.run('UPDATE pages SET is_lost = 0 WHERE document_id = ? AND file_name IS NOT NULL', [
-    entry.id,
-  ]);
+  await resendFoundPages(sql, entry.id);
 
   const [stored] = (await readDocuments(sql, [entry.id])).map(entryOf).map(toFields);
   const carried = [...toFields(entry)].filter(
@@ -107,6 +106,7 @@ export async function writeDeletion(sql: Sql, local: DocumentEntry, time: number
     'UPDATE documents SET deleted_at = coalesce(deleted_at, ?), updated_at = ?, field_times = ? WHERE id = ?',
     [now, updatedAt, JSON.stringify(fieldTimes), id],
   );
+  await refreshSearchText(sql, [id]);
 }
 
 export async function claimsPageOfAnother(sql: Sql, { id, pages }: DocumentEntry) {
