@@ -1,7 +1,7 @@
 const sourceAlias = { '^@/(.*)$': '<rootDir>/src/$1' };
 
 // Jest loads CommonJS, so the packages that ship only ES modules go through Babel.
-const ES_MODULES = 'any-ascii|unzipit';
+const ES_MODULES = 'any-ascii';
 const expoPreset = require('jest-expo/jest-preset');
 
 module.exports = {
