@@ -5,13 +5,13 @@ import type { TemporaryFiles } from '@/services/storage';
 import { deleteIfPresent, fileIn, SHARED_FOLDER, writeWhole } from './file-access';
 
 /** Folders of the system's cache. Expo's modules choose all of these names but the last. */
-const COPY_FOLDERS: readonly string[] = [
-  'Camera',
+const COPY_FOLDERS: string[] = [
+  'Camera' as const,
   'ImagePicker',
   'ImageManipulator',
-  'Contacts',
+  'Contacts' as const,
   SHARED_FOLDER,
-] as const;
+];
 
 function listCopies(): (File | Directory)[] {
   return COPY_FOLDERS.map((name) => new Directory(Paths.cache, name))
