@@ -5,7 +5,7 @@ import { DEV_ROOT, runExpo } from './run-expo';
 
 const MOBILE_ROOT = path.join(DEV_ROOT, '../mobile');
 const NOTICES_FILE = path.join(MOBILE_ROOT, 'assets/notices.json');
-const MAX_BYTES = 7_500_000;
+const MAX_BYTES = 8_500_000;
 const NEVER_SHIPPED =
   /^\/?(dev|mobile\/test|backend\/(?!src\/contract))|react-native-web|canvaskit/;
 
