@@ -13,7 +13,8 @@ import type { DraftPage } from '@/domain/draft';
 import { drawPage } from './draw-page';
 import { sampleLibrary } from './samples';
 
-export async function loadSampleLibrary({ db, services }: App, skia: SkiaApi): Promise<void> {
+export async function loadSampleLibrary(app: App, skia: SkiaApi): Promise<void> {
+  const { db, services } = app;
   // A clock of its own, so that each document seems to have been filed on its own date.
   const clock = createFakeClock();
   const library = createLibrary(db, { ...services, clock });
@@ -37,7 +38,8 @@ export async function loadSampleLibrary({ db, services }: App, skia: SkiaApi): P
     const { folder, heading, pages: pageCount = 1, ...fields } = sample;
     const pages: DraftPage[] = [];
     for (let number = 1; number <= pageCount; number++) {
-      const page = await library.pageStore.storePage(drawPage(skia, typeface, sample, number));
+      // The app's own store, whose sweep knows which files are still waiting for their rows.
+      const page = await app.library.pageStore.storePage(drawPage(skia, typeface, sample, number));
       pages.push({ page, photo: null, adjustment: NO_ADJUSTMENT });
     }
 

@@ -15,7 +15,7 @@ export function WelcomeScreen() {
   const restoreFromFile = useRestoreFromFile();
   return (
     <BrandScreen
-      title={t('Paperpeti')}
+      title="Paperpeti"
       message={t(
         "One box for your family's bills, receipts, tickets, warranties, IDs and medical papers.",
       )}
