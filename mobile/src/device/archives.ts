@@ -35,6 +35,18 @@ function asCachedFile(file: File): CachedFile {
   };
 }
 
+async function copyInto(folder: Directory, file: File): Promise<void> {
+  // Android writes what fits and reports no error, and need not name a file in its address.
+  const countOfThatSize = () =>
+    folder.list().filter((entry) => entry instanceof File && entry.size === file.size).length;
+  const before = countOfThatSize();
+  const isWhole = await file.copy(folder).then(
+    () => countOfThatSize() > before,
+    () => false,
+  );
+  if (!isWhole) throw new UserError('folder_refused');
+}
+
 export function createArchives(): Archives {
   return {
     create(name) {
@@ -63,12 +75,7 @@ export function createArchives(): Archives {
     async pickFolder() {
       // It rejects when the user cancels.
       const folder = await Directory.pickDirectoryAsync().catch(() => null);
-      return (
-        folder && {
-          takeCopyOf: ({ uri }) =>
-            new File(uri).copy(folder).catch(() => Promise.reject(new UserError('folder_refused'))),
-        }
-      );
+      return folder && { takeCopyOf: ({ uri }) => copyInto(folder, new File(uri)) };
     },
   };
 }

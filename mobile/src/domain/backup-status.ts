@@ -64,12 +64,14 @@ export interface FailedDocument {
 
 /** Something about backup that the user should act on. */
 export type BackupAlert =
-  | { cause: 'paused'; failure: Failure }
+  | { cause: 'stopped'; failure: Failure }
   | { cause: 'lapsed' }
   | { cause: 'failed' | 'unmerged' | 'lost_pages'; count: number }
   | { cause: 'waiting'; days: number };
 
 const DAYS_BEFORE_WARNING = 3;
+// These are tried again like any error, but waiting alone will not end them.
+const NEEDS_THE_USER: ErrorCode[] = ['no_room', 'storage_full', 'newer_backup', 'moved'];
 
 /** The most pressing first. */
 export function findBackupAlerts(status: BackupStatus, stats: BackupStats, now: number) {
@@ -77,7 +79,9 @@ export function findBackupAlerts(status: BackupStatus, stats: BackupStats, now: 
   if (status.phase === 'off') return alerts;
   const days = Math.floor((now - (stats.waitingSince ?? now)) / millisecondsInDay);
 
-  if (status.phase === 'paused') alerts.push({ cause: 'paused', failure: status });
+  if ('code' in status && (status.phase === 'paused' || NEEDS_THE_USER.includes(status.code))) {
+    alerts.push({ cause: 'stopped', failure: status });
+  }
   if (status.phase === 'lapsed') alerts.push({ cause: 'lapsed' });
   if (stats.failed > 0) alerts.push({ cause: 'failed', count: stats.failed });
   if (days >= DAYS_BEFORE_WARNING && status.phase !== 'running')

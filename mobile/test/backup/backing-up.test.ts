@@ -104,6 +104,20 @@ describe('a sync', () => {
     expect([...states, await phone.stateOf(id)]).toEqual(['queued', 'uploading', 'backed_up']);
   });
 
+  test('on a slow link records finished documents without waiting for the rest', async () => {
+    const phone = await world.phoneWithBackup();
+    const [small, large] = [await phone.save(), await phone.saveImage(new Uint8Array(2_000_000))];
+    phone.drives.afterCall(({ method }) => method === 'putChunk' && phone.clock.advance(90_000));
+    world.drive.dropAfter(1_900_000, () => phone.network.switchTo('none'));
+
+    await phone.backup.backUpNow();
+
+    expect([await phone.stateOf(small), await phone.stateOf(large)]).toEqual([
+      'backed_up',
+      'queued',
+    ]);
+  });
+
   test('sets the time of the last backup', async () => {
     const phone = await world.phoneWithBackup();
     await phone.save();

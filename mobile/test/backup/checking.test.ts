@@ -37,6 +37,17 @@ describe('ordinary syncs', () => {
     },
   );
 
+  test('send pages again that went with their record when the drive was rolled back', async () => {
+    const newest = await phone.save();
+    await phone.backup.backUpNow();
+    world.drive.remove(await pagePath(phone, newest));
+    world.drive.remove(present(world.manifestIds().at(-1)));
+
+    await phone.backup.backUpNow();
+
+    expect(await restoredContents()).toEqual(await phone.contents());
+  });
+
   test('check the pages of an edited document before they call it backed up', async () => {
     world.drive.remove(await pagePath(phone, id, 7));
     await phone.edit(id, { note: 'Paid' });

@@ -146,7 +146,7 @@ test("a ZIP of a drive's folder restores, pages in parts too", async () => {
   expect(await phone.contents()).toEqual(await oldPhone.contents());
 });
 
-describe('a file with a fault', () => {
+describe('a file', () => {
   let file: Uint8Array;
   beforeEach(async () => {
     await oldPhone.save({ name: 'Older' }, ['older page']);
@@ -169,11 +169,12 @@ describe('a file with a fault', () => {
 
   test.each<[string, string, () => Uint8Array | Promise<Uint8Array>]>([
     ['a photo', 'file_foreign', () => seededRandom(1).bytes(5000)],
-    ['an empty file', 'file_foreign', () => new Uint8Array()],
+    ['empty', 'file_foreign', () => new Uint8Array()],
     ["another app's ZIP", 'file_foreign', () => zipSync({ 'notes.txt': utf8('Hello') })],
-    ['a file cut at its start', 'file_cut', () => file.slice(0, 100)],
+    ['a ZIP of our files', 'file_nested', () => zipSync({ 'Paperpeti-2026-1-of-2.zip': file })],
+    ['cut at its start', 'file_cut', () => file.slice(0, 100)],
     [
-      'a file from a newer app',
+      'from a newer app',
       'newer_backup',
       async () =>
         withEntry(
@@ -181,7 +182,7 @@ describe('a file with a fault', () => {
           utf8('{"version":3}'),
         ),
     ],
-  ])('such as %s is refused as %s', async (_, code, make) => {
+  ])('that is %s is refused as %s', async (_, code, make) => {
     expect(await restoreFile(phone, await make())).toMatchObject({
       phase: 'preview_failed',
       failure: { code },
@@ -203,12 +204,12 @@ describe('a file with a fault', () => {
       2,
       () => claiming(LARGEST_PAGE_BYTES + 1, withEntry('big.jpg', new Uint8Array(9000))),
     ],
-  ])('such as %s names it, and brings back what is sound', async (_, code, pages, make) => {
+  ])('with %s names it, and brings back what is sound', async (_, code, pages, make) => {
     expect(await restoreFile(phone, make())).toMatchObject({ result: { faults: [code] } });
     expect(await pagesRestored()).toBe(pages);
   });
 
-  test('such as a page that unpacks to more than it says is stopped, and named', async () => {
+  test('with a page that unpacks to more than it says is stopped, and named', async () => {
     const { 'Documents/Unfiled/Older.jpg': page, ...others } = unzipSync(file);
     const bomb = claiming(
       present(page).length,
@@ -220,7 +221,7 @@ describe('a file with a fault', () => {
     });
   });
 
-  test('such as a wrong hash names the page, which a sound copy then fills', async () => {
+  test('with a wrong hash names the page, which a sound copy then fills', async () => {
     const damaged = file.slice().fill(0, olderPageAt(), olderPageAt() + 1);
     expect(await restoreFile(phone, damaged)).toMatchObject({
       result: { incomplete: [{ name: 'Older', missingPages: [1] }] },
@@ -231,7 +232,19 @@ describe('a file with a fault', () => {
     expect(await pagesRestored()).toBe(2);
   });
 
-  test('or none does not begin on a phone with no room', async () => {
+  test('is not blamed when the system clears its copy', async () => {
+    phone.archives.willPick(file);
+    await phone.fileRestorer.choose();
+    phone.archives.clearCache();
+
+    await phone.fileRestorer.restore();
+
+    expect(phone.fileRestorer.state.getState()).toMatchObject({
+      failure: { code: 'file_unreadable' },
+    });
+  });
+
+  test('does not begin on a phone with no room', async () => {
     phone.disk.setFreeBytes(1000);
 
     expect(await restoreFile(phone, file)).toMatchObject({ failure: { code: 'no_room' } });

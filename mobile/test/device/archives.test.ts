@@ -57,3 +57,14 @@ test('a picked folder gets the file under its own name', async () => {
 
   expect(new File('file:///files/pen-drive/a.zip').exists).toBe(true);
 });
+
+test('a folder that takes only part of the file is reported', async () => {
+  picker.choice = 'file:///files';
+  const file = archives.create('a.zip');
+  file.append(Uint8Array.of(1, 2, 3));
+  disk.freeBytes = 2;
+
+  await expect(present(await archives.pickFolder()).takeCopyOf(file)).rejects.toMatchObject({
+    code: 'folder_refused',
+  });
+});

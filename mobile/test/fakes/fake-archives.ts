@@ -52,6 +52,7 @@ export function createFakeArchives() {
     ...archives,
     folder,
     bytesAt,
+    clearCache: () => cache.clear(),
     listCache: () => [...cache.keys()],
     /** Otherwise the user cancels the picker. */
     willPick(bytes: Uint8Array) {

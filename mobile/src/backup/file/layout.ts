@@ -33,6 +33,8 @@ export const setEntryPath = ({ setId, number }: FileOfSet) =>
   `${MANIFESTS_FOLDER}set-${setId}-${number}.json`;
 export const isSetEntry = (path: string) => /(^|\/)manifests\/set-[^/]+\.json$/.test(path);
 
+export const isSavedFile = (path: string) => /(^|\/)Paperpeti-[^/]*\.zip$/.test(path);
+
 export function fileNameOf({ savedAt, number, total }: FileOfSet): string {
   const stem = `Paperpeti-${format(savedAt, 'yyyy-MM-dd-HHmmss')}` as const;
   return total === 1 ? `${stem}.zip` : `${stem}-${number}-of-${total}.zip`;

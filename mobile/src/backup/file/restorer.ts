@@ -73,7 +73,14 @@ export function createFileRestorer({ phone, archives, wakeLock }: Dependencies) 
       if (result.leftOut.length === 0) close();
       show({ phase: 'done', result: { ...result, faults: [...faults] } });
     } catch (error) {
-      if (!signal.aborted) show({ phase: 'interrupted', progress, failure: failureOf(error) });
+      if (signal.aborted) return;
+      const failure = failureOf(error);
+      // With its copy gone, the file must be chosen again.
+      show(
+        failure.code === 'file_unreadable'
+          ? { phase: 'preview_failed', failure }
+          : { phase: 'interrupted', progress, failure },
+      );
     }
   }
 

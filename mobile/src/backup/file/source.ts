@@ -24,7 +24,7 @@ import {
   withoutLocations,
 } from '../format/records';
 import type { Backup } from '../pull/source';
-import { fileOfSetSchema, isSetEntry } from './layout';
+import { fileOfSetSchema, isSavedFile, isSetEntry } from './layout';
 import { readZip, type ZipEntry } from './zip/reader';
 
 export interface FileBackup extends Backup {
@@ -154,9 +154,10 @@ export async function openFileBackup(file: CachedFile, crypto: Crypto): Promise<
 
   const { documents, folders, readableFiles, ...found } = await readManifests(entries, crypto);
   if (readableFiles === 0) {
-    throw new UserError(
-      [...faults][0] ?? (found.unreadableFiles > 0 ? 'file_damaged' : 'file_foreign'),
-    );
+    // Cloud drives download several files as one ZIP of them.
+    if (entries.some(({ path }) => isSavedFile(path))) throw new UserError('file_nested');
+    const [fault] = faults;
+    throw new UserError(fault ?? (found.unreadableFiles > 0 ? 'file_damaged' : 'file_foreign'));
   }
 
   const files: FileOfSet[] = [];

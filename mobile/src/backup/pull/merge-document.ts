@@ -99,7 +99,7 @@ export async function mergeDocument(sql: Sql, incoming: Incoming, services: Serv
     await relocatePage(sql, page);
     await (fileName ? confirmPage : markLost)(sql, page.id, page.remoteFileId);
   }
-  if (!isFromDrive) await markCopied(sql, [version]);
+  if (!isFromDrive && fetched.every(({ fileName }) => fileName)) await markCopied(sql, [version]);
   if (overrulesDeletion(local, merged)) await discardPagesOf(sql, [id]);
   await reconcile(sql, [id]);
 

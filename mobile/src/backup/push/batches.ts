@@ -16,7 +16,7 @@ import { forEachConcurrently } from '../task-queue';
 import { sendPage } from './upload';
 
 // On a slow link, finished documents should not wait minutes for the manifest that makes them safe.
-const PAGE_BYTES_PER_MANIFEST = 4 * 1024 * 1024;
+const MANIFEST_GAP_MS = 90_000;
 
 /** Leaves out what the drive has already, and any document that has gained a page meanwhile. */
 async function planManifests(sql: Sql, ids: string[], now: number) {
@@ -55,7 +55,7 @@ export async function writeRecords(run: DriveRun, ids: string[]): Promise<void> 
 
 /** Sends the next queued documents, the newest first: their pages, and only then their records. */
 export async function sendBatch(run: SyncRun): Promise<void> {
-  const { db, progress } = run;
+  const { db, clock, progress } = run;
   const ids = await db.read((sql) => listWaiting(sql, 'saved', run));
   const pages = await db.read((sql) => listUnconfirmedPages(sql, ids));
 
@@ -71,14 +71,14 @@ export async function sendBatch(run: SyncRun): Promise<void> {
 
   const unsent = new Set(pages);
   const unrecorded = new Set(ids);
-  let bytesSinceManifest = 0;
+  let recordedAt = clock.uptime();
 
   async function recordFinishedDocuments() {
     const unfinished = new Set([...unsent].map((page) => page.documentId));
     const finished = [...unrecorded].filter((id) => !unfinished.has(id));
     if (finished.length === 0) return;
     finished.forEach((id) => unrecorded.delete(id));
-    bytesSinceManifest = 0;
+    recordedAt = clock.uptime();
     await writeRecords(run, finished);
     await run.onBackedUp();
   }
@@ -97,8 +97,7 @@ export async function sendBatch(run: SyncRun): Promise<void> {
       unsent.delete(page);
     }
 
-    if (!page.remoteFileId) bytesSinceManifest += page.bytes - page.uploadedBytes;
-    if (bytesSinceManifest >= PAGE_BYTES_PER_MANIFEST) await recordFinishedDocuments();
+    if (clock.uptime() - recordedAt >= MANIFEST_GAP_MS) await recordFinishedDocuments();
   }
 
   try {

@@ -17,7 +17,8 @@ export function BackupStatusCard() {
   const sendOnMobileData = useAction(() => backup.sendOnMobileDataOnce());
   if (!overview) return null;
 
-  const { status, stats } = overview;
+  const { status, stats, alerts } = overview;
+  const hasBanner = alerts.some(({ cause }) => cause === 'stopped');
   const { pending, pendingBytes } = stats;
   const size = formatBytes(pendingBytes);
   return (
@@ -49,7 +50,9 @@ export function BackupStatusCard() {
               })}
         </Text>
       )}
-      {status.phase === 'error' && <ErrorText>{messageFor(status.code, status.values)}</ErrorText>}
+      {status.phase === 'error' && !hasBanner && (
+        <ErrorText>{messageFor(status.code, status.values)}</ErrorText>
+      )}
       {status.phase === 'waiting_for_wifi' && (
         <Button
           label={

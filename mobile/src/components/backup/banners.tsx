@@ -59,7 +59,7 @@ export function AlertBanner({
   );
 
   switch (alert.cause) {
-    case 'paused':
+    case 'stopped':
       return (
         <FailureBanner
           failure={alert.failure}

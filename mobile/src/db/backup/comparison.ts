@@ -30,7 +30,7 @@ import {
   setExpiries,
 } from './manifest-index';
 import { markBackedUp } from './states';
-import { addObsoleteFiles, relocatePage } from './uploads';
+import { addObsoleteFiles, relocatePage, unconfirmPagesOf } from './uploads';
 import { listLocalPages, readLocalVersions } from './versions';
 
 /** Text that was edited out leaves the drive within a week, even if a sync comes two days late. */
@@ -166,6 +166,12 @@ export async function indexManifest(sql: Sql, file: ManifestFile, manifest: Mani
 export async function unindexManifest(sql: Sql, fileId: string): Promise<void> {
   const ids = await listRecordIds(sql, 'documents', [fileId]);
   await deleteManifest(sql, fileId);
+  // Whatever took a record away, such as a drive restored from a snapshot, may have taken its pages too.
+  const unrecorded = (await compare(sql, ids)).filter((each) => !isRecorded(each));
+  await unconfirmPagesOf(
+    sql,
+    unrecorded.map(({ id }) => id),
+  );
   await reconcile(sql, ids);
 }
 

@@ -39,6 +39,8 @@ export const BACKUP_MESSAGES = {
     ),
   file_foreign: () =>
     t('That file was not saved by Paperpeti. Choose a ZIP file whose name starts with Paperpeti.'),
+  file_nested: () =>
+    t('That file has your Paperpeti files inside it. Unpack it, and choose them one at a time.'),
   file_encrypted: () =>
     t('That file has a password. Unpack it on a computer, and zip it again without one.'),
   file_damaged: () => t("That file's list of documents is damaged. Try another copy of the file."),

@@ -1,4 +1,5 @@
 import { Inflate } from 'fflate';
+import { UserError } from '@/domain/errors/user-error';
 import type { CachedFile } from '@/services/archives';
 import {
   decode,
@@ -70,6 +71,8 @@ function toEntry(
     size,
     isEncrypted: (flags & FLAGS.encrypted) !== 0,
     read() {
+      // The system can clear its cache at any time, which says nothing about the entry.
+      if (file.size() === 0) throw new UserError('file_unreadable');
       const start = readLocalHeader(file, offset)?.start;
       // Packing never makes a file much larger.
       if (start === undefined || packedSize > 2 * size + BYTES_PER_INFLATE) return null;
