@@ -1,11 +1,7 @@
-import { findCloseWords, type KnownWord, toKnownWord } from '@/domain/close-words';
+import { findCloseWords, toKnownWord } from '@/domain/close-words';
 import type { DocumentQuery, SearchResult } from '@/domain/search';
-import {
-  listKeywords,
-  readSearchTerms,
-  type SearchTerm,
-  toWholeWordTerms,
-} from '@/domain/search-terms';
+import { getKeywords } from '@/domain/search-keywords';
+import { readSearchTerms, type SearchTerm, toWholeWordTerms } from '@/domain/search-terms';
 import { vocabularyOf } from '@/domain/search-text';
 import type { Sql } from '@/services/sql';
 import { addReasons, ROWS_PER_FETCH, SUMMARY_COLUMNS } from './search';
@@ -34,14 +30,12 @@ const OUTSIDE_THE_NAME = 0.2;
 
 /** For each typed word: itself, and then the words close to it, the nearest first. */
 async function listReadings(sql: Sql, terms: SearchTerm[]): Promise<Reading[][]> {
-  const keywords = listKeywords().map(toKnownWord);
-
   async function closeTo(word: string, options?: { byStem: boolean }): Promise<Reading[]> {
     const [typed] = vocabularyOf(word).map(toKnownWord);
     if (!typed) return [];
     const distances = findCloseWords(
       typed,
-      [...(await listWordsNear(sql, typed)), ...keywords],
+      [...(await listWordsNear(sql, typed)), ...getKeywords().all],
       options,
     );
     return toWholeWordTerms([...distances.keys()]).map((term) => ({
@@ -55,7 +49,9 @@ async function listReadings(sql: Sql, terms: SearchTerm[]): Promise<Reading[][]>
   const asOne = terms.length === 2 ? await closeTo(joined, { byStem: false }) : [];
   const readingsByWord: Reading[][] = [];
   for (const term of terms) {
-    const readings = [{ term, distance: 0 }, ...(await closeTo(term.unspaced)), ...asOne];
+    // A lone word found as typed is a match, and not a close one.
+    const asTyped = terms.length > 1 ? [{ term, distance: 0 }] : [];
+    const readings = [...asTyped, ...(await closeTo(term.unspaced)), ...asOne];
     readingsByWord.push(readings.sort((a, b) => a.distance - b.distance));
   }
   return readingsByWord;
@@ -80,7 +76,7 @@ export async function findCloseMatches(sql: Sql, query: DocumentQuery): Promise<
   const terms = readSearchTerms(query.text);
   if (terms.length === 0 || terms.length > MOST_TYPED_WORDS) return [];
   const readingsByWord = await listReadings(sql, terms);
-  if (readingsByWord.every((readings) => readings.length === 1)) return [];
+  if (readingsByWord.flat().every(({ term }) => terms.includes(term))) return [];
 
   const termsByWord = readingsByWord.map((readings) => readings.map(({ term }) => term));
   const hasEachWord = termsByWord.map((any) => anyOf(any.map((term) => hasTerm(term))));

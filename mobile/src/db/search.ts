@@ -1,4 +1,4 @@
-import { explainMatch } from '@/domain/match-reasons';
+import { explainMatch, wordsOutOfSight } from '@/domain/match-reasons';
 import type { DocumentQuery, ResultTally, SearchResult } from '@/domain/search';
 import { readSearchTerms, type SearchTerm } from '@/domain/search-terms';
 import type { Sort } from '@/domain/sort';
@@ -50,15 +50,22 @@ export async function addReasons(
   rows: SearchResult[],
   termsByWord: SearchTerm[][],
 ): Promise<SearchResult[]> {
-  if (termsByWord.length === 0 || rows.length === 0) return rows;
+  const unexplained = rows
+    .map((row) => ({ row, words: wordsOutOfSight(termsByWord, row) }))
+    .filter(({ words }) => words.length > 0);
+  if (unexplained.length === 0) return rows;
+
   const fields = await readSearchedFields(
     sql,
-    rows.map(({ id }) => id),
+    unexplained.map(({ row }) => row.id),
   );
-  return rows.map((row, index) => ({
-    ...row,
-    reasons: fields[index] && explainMatch(termsByWord, { ...row, ...fields[index] }),
-  }));
+  const reasons = new Map(
+    unexplained.map(({ row, words }, index) => [
+      row,
+      fields[index] && explainMatch(words, { ...row, ...fields[index] }),
+    ]),
+  );
+  return rows.map((row) => ({ ...row, reasons: reasons.get(row) }));
 }
 
 /** The next rows after the last one seen. Deep rows cost no more than the first. */

@@ -26,6 +26,9 @@ const WORDS_IN_AN_EXCERPT = 8;
 /** The same rule as `inText` in db/search-conditions.ts, for one field. */
 function hasText(term: SearchTerm, text: string | null): text is string {
   if (!text) return false;
+  // Most matches are plain to see, and folding is the slow part.
+  const plain = ` ${text.toLowerCase()} `;
+  if (term.spellings.some((spelling) => plain.includes(spelling))) return true;
   const { spaced, unspaced } = toSearchText([text]);
   return (
     unspaced.includes(term.unspaced) &&
@@ -87,16 +90,18 @@ function findReason(term: SearchTerm, row: DocumentSummary & HiddenFields): Matc
     : null;
 }
 
-/**
- * Why a document was found, for each typed word that its row does not show. A word has several
- * terms when close matches stand in for it.
- */
+/** The typed words that a row does not show. A word has several terms when close ones stand in for it. */
+export function wordsOutOfSight(termsByWord: SearchTerm[][], row: DocumentSummary): SearchTerm[][] {
+  return termsByWord.filter((terms) => !terms.some((term) => isInSight(term, row)));
+}
+
+/** Where each of the words was found. */
 export function explainMatch(
   termsByWord: SearchTerm[][],
   row: DocumentSummary & HiddenFields,
 ): MatchReason[] {
-  const reasons = termsByWord
-    .filter((terms) => !terms.some((term) => isInSight(term, row)))
-    .flatMap((terms) => terms.flatMap((term) => findReason(term, row) ?? []).slice(0, 1));
+  const reasons = termsByWord.flatMap((terms) =>
+    terms.flatMap((term) => findReason(term, row) ?? []).slice(0, 1),
+  );
   return [...new Map(reasons.map((reason) => [reason.value, reason])).values()];
 }

@@ -1,10 +1,9 @@
 import { CURRENCIES } from '@/constants/currencies';
-import { inBothLanguages } from '@/i18n';
 import { type Amount, parseAmount } from './amount';
-import { DOCUMENT_TYPES, type DocumentType, TYPE_LABELS } from './document-types';
-import { UNFILED } from './folder';
-import { type DayPattern, listMonthNames, readDayPattern } from './search-dates';
-import { foldForSearch, isNumber, withoutSpaces } from './search-text';
+import type { DocumentType } from './document-types';
+import { type DayPattern, readDayPattern } from './search-dates';
+import { getKeywords } from './search-keywords';
+import { foldForSearch, foldWithHyphens, isNumber, withoutSpaces } from './search-text';
 
 /** One typed word, with all that it can mean. A document that has any of these matches it. */
 export interface SearchTerm {
@@ -25,9 +24,8 @@ interface AmountRange {
   currencies: string[];
 }
 
-const FEWEST_DIGITS_IN_AN_ID = 6;
-
-const wordsOf = (label: () => string) => foldForSearch(inBothLanguages(label).join(' ')).split(' ');
+/** The fewest. With punctuation, fewer are an amount, a date or a range of years. */
+const DIGITS_IN_AN_ID = { plain: 6, punctuated: 10 };
 
 /** 2340 is also 2,340.50, and $20 is never twenty rupees. */
 function readAmounts(typed: string): AmountRange | null {
@@ -45,20 +43,29 @@ function readAmounts(typed: string): AmountRange | null {
   };
 }
 
+const countDigits = (folded: string) => folded.replace(/\D/g, '').length;
+
 function readSpellings(typed: string, folded: string): string[] {
-  // mh-12 finds MH12, but 1/4 must not find 14.
-  const unbroken = isNumber(folded)
-    ? foldForSearch(typed.replaceAll(',', ''))
-    : withoutSpaces(folded);
-  // ₹500 is not the middle of an order number.
-  const start = /^\p{Sc}/u.test(typed) ? ' ' : '';
-  return [...new Set([start + folded, start + unbroken])];
+  // ₹500 is not a part of a PIN code, or of ₹5,000.
+  if (/^\p{Sc}/u.test(typed) && isNumber(folded) && !folded.includes(' '))
+    return [' ', ' rs'].flatMap((start) => [`${start}${folded} `, `${start}${folded}.`]);
+  if (!folded.includes(' ')) return [folded];
+
+  // With punctuation inside, it is a part only of what has some too. Otherwise it is whole words.
+  const spellings = [foldWithHyphens(typed), ` ${folded} `];
+  const unspaced = withoutSpaces(folded);
+  if (!isNumber(folded)) {
+    // mh-12 is also the start of MH12AB1234.
+    return [...spellings, countDigits(folded) > 0 ? ` ${unspaced}` : ` ${unspaced} `];
+  }
+  // 25,0 is 25,000 half typed, and 560-001 is 560001, but 1/4 is not 14.
+  if (typed.includes(',')) return [...spellings, foldWithHyphens(typed.replaceAll(',', ''))];
+  return countDigits(folded) < DIGITS_IN_AN_ID.plain ? spellings : [...spellings, ` ${unspaced} `];
 }
 
 export function readSearchTerms(text: string): SearchTerm[] {
   const typedWords = text.split(/\s+/).filter((typed) => foldForSearch(typed) !== '');
-  if (typedWords.length === 0) return [];
-  const months = listMonthNames();
+  const keywords = getKeywords();
 
   return typedWords.map((typed, index) => {
     const [before = '', after = ''] = [typedWords[index - 1], typedWords[index + 1]];
@@ -66,13 +73,15 @@ export function readSearchTerms(text: string): SearchTerm[] {
     return {
       spellings: readSpellings(typed, folded),
       unspaced: withoutSpaces(folded),
-      isId: folded.replace(/\D/g, '').length >= FEWEST_DIGITS_IN_AN_ID,
-      types: DOCUMENT_TYPES.filter((type) => wordsOf(TYPE_LABELS[type]).includes(folded)),
-      isUnfiled: wordsOf(() => UNFILED.name).includes(folded),
+      isId:
+        countDigits(folded) >=
+        DIGITS_IN_AN_ID[/[\p{P}\p{Sc}]/u.test(typed) ? 'punctuated' : 'plain'],
+      types: keywords.types.get(folded) ?? [],
+      isUnfiled: keywords.unfiled.includes(folded),
       // The "Rs" of "Rs 500" stands for that amount too.
       amounts:
         readAmounts(typed) ?? readAmounts(`${typed} ${after}`) ?? readAmounts(`${before} ${typed}`),
-      days: readDayPattern(folded, [after, before].map(foldForSearch), months),
+      days: readDayPattern(folded, [after, before].map(foldForSearch), keywords.months),
     };
   });
 }
@@ -83,10 +92,4 @@ export function toWholeWordTerms(words: string[]): SearchTerm[] {
     ...term,
     spellings: [` ${term.unspaced} `],
   }));
-}
-
-/** The words that find documents without being in their text. */
-export function listKeywords(): string[] {
-  const labels = [...DOCUMENT_TYPES.map((type) => TYPE_LABELS[type]), () => UNFILED.name];
-  return [...new Set([...labels.flatMap(wordsOf), ...listMonthNames().keys()])];
 }

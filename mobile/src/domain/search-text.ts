@@ -13,6 +13,11 @@ const RESPELLINGS: Record<string, string> = {
   '“': '"',
   '”': '"',
   '\u0901': '\u0902',
+  '\u0945\u0902': '\u0902',
+  '\u0a70': '\u0a02',
+  '\u0d46\u0d57': '\u0d57',
+  ৎ: 'ত্',
+  ஶ்ரீ: 'ஸ்ரீ',
   '\u0949': '\u093e',
   ς: 'σ',
   ऑ: 'आ',
@@ -36,13 +41,16 @@ const SPELLABLE_WORD = /^\D{2,40}$/;
 const MOST_WORDS_JOINED = 4;
 const DIGITS_IN_A_SORT_KEY = 12;
 
+/** Stands for punctuation inside a word, so that "e-bill" is not the middle of "phone bill". */
+const HYPHEN = ' - ';
+
 function foldLetters(text: string): string {
-  return toAsciiDigits(text.normalize('NFKD').toLowerCase())
+  return toAsciiDigits(` ${text} `.normalize('NFKD').toLowerCase())
     .replace(IGNORED_MARKS, '')
     .replace(RESPELT_LETTERS, (letter) => RESPELLINGS[letter] ?? letter)
     .replace(APOSTROPHES, '')
     .replace(GROUPING_COMMAS, '')
-    .replace(WORD_BREAKS, ' ')
+    .replace(WORD_BREAKS, (breaks) => (/\s/.test(breaks) ? ' ' : HYPHEN))
     .trim();
 }
 
@@ -50,16 +58,18 @@ function foldNasals(text: string): string {
   return text.replace(HALF_NASALS, ANUSVARA);
 }
 
-/**
- * Text as search compares it, with one space between words. SQLite cannot do this: it knows the
- * case of ASCII letters only.
- */
-export function foldForSearch(text: string): string {
+/** Text as it is stored for search. SQLite cannot do this: it knows the case of ASCII letters only. */
+export function foldWithHyphens(text: string): string {
   return foldNasals(foldLetters(text));
 }
 
+/** Only the folded words, with one space between them. */
+export function foldForSearch(text: string): string {
+  return foldWithHyphens(text).replaceAll(HYPHEN, ' ');
+}
+
 export function withoutSpaces(folded: string): string {
-  return folded.replaceAll(' ', '');
+  return folded.replace(/[ -]/g, '');
 }
 
 export function isNumber(folded: string): boolean {
@@ -87,7 +97,7 @@ export function toSearchText(fields: string[]): SearchText {
  */
 export function joinWords(spaced: string): string {
   const runs: string[] = [];
-  for (const line of spaced.split('\n')) {
+  for (const line of spaced.replaceAll(HYPHEN, ' ').split('\n')) {
     const words = line.trim().split(' ');
     for (let length = 2; length <= MOST_WORDS_JOINED; length++) {
       for (let start = 0; start + length <= words.length; start++)

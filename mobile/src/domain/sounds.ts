@@ -18,9 +18,10 @@ const isVowelSign = (letter: string) => placeOf(letter) >= 0x3e && placeOf(lette
 
 /** Where any-ascii follows scholars and not speech. Each stands for its place in every script. */
 const SPOKEN_AS = new Map(
-  Object.entries({ 'ँ': 'M', 'ं': 'M', 'ੰ': 'M', ऋ: 'ri', 'ृ': 'ri', ड: 'D', ढ: 'D' }).map(
-    ([letter, sound]) => [placeOf(letter), sound],
-  ),
+  Object.entries({ 'ँ': 'M', 'ं': 'M', ऋ: 'ri', 'ृ': 'ri', ड: 'D', ढ: 'D' }).map(([letter, sound]) => [
+    placeOf(letter),
+    sound,
+  ]),
 );
 
 const AMBIGUOUS_LETTERS = 'যଯகசடதபകചടതപ\u0bc1\u0c41\u0cc1\u0d41';

@@ -36,6 +36,16 @@ test.each([
   ['2025-26', 'Fees 2025–26', 'Fees 2024–25'],
   ['80D', 'Section 80 D', 'Rs 380 delivery'],
   ['80D', 'Section 80(D)', 'Rs 80 delivery'],
+  ['80-D', 'Section 80D', 'Rs 380 delivery'],
+  ['80(D)', 'Section 80 D', 'Rs 80 delivery'],
+  ['e-bill', 'E-bills', 'Phone bill'],
+  ['a/c', 'AC service', 'Washing machine'],
+  ['l.i.c.', 'L.I.C', 'Car policy'],
+  ['H-12', 'MH-12', 'March 12'],
+  ['2025-26', 'Fees 2025/26', 'Call 9820252611'],
+  ['402-5518-7730', 'OD40255187730', 'OD40255187731'],
+  ['₹1,00,000', 'Loan of 100000', 'Order 4041000007'],
+  ['₹500', 'Paid Rs500/-', 'Gave ₹5,000 in 500032'],
   ['form16', 'Form 16', 'Platform 16'],
   ['2025', 'Rent 2025', 'Flat 20 25 Park Road'],
   ['2025', 'Rent 2025', 'Flat 20/25, or 20,25 or 20.25'],
@@ -56,6 +66,8 @@ test.each([
 test.each(
   [
     ['हिन्दी', 'हिंदी'],
+    ['बॅंक', 'बँक'],
+    ['ஶ்ரீ', 'ஸ்ரீ'],
     ['पम्प', 'पंप'],
     ['डॉक्टर', 'डाक्टर'],
     ['ബിൽ', 'ബി\u0d32\u0d4d\u200d'],
@@ -204,5 +216,5 @@ test.each<[string, Partial<DocumentForm>, string, string]>([
 });
 
 test('a match that its row shows needs no reason', async () => {
-  expect(await reasonsFor('fridge 500', { amount: '500', note: 'fridge for 500' })).toEqual([]);
+  expect(await reasonsFor('fridge 500', { amount: '500', note: 'fridge for 500' })).toBeUndefined();
 });
