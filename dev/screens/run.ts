@@ -49,12 +49,19 @@ async function takeTour(
   });
   await context.addInitScript(`
     localStorage.settings ??= '${JSON.stringify(settings)}';
-    localStorage.fontScale = ${fontScale};`);
+    localStorage.fontScale = ${fontScale};
+    // Without a language, Chromium draws some Tamil lines in a font that has only two of its letters.
+    addEventListener('DOMContentLoaded', () => (document.documentElement.lang = '${settings.language}'));`);
   const page = await context.newPage();
   const errors: unknown[] = [];
   page.on('pageerror', (error) => errors.push(error));
 
-  const walker = createWalker(page, path.join(DEV_ROOT, 'screenshots', walkName), name);
+  const walker = createWalker(
+    page,
+    path.join(DEV_ROOT, 'screenshots', walkName),
+    name,
+    settings.language,
+  );
   await page.goto(url);
   await tour(walker).catch(async (error: unknown) => {
     errors.push(error);

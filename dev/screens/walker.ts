@@ -1,10 +1,11 @@
 import path from 'node:path';
 import type { Page } from 'playwright-core';
 import { DOUBLE_TAP_MS } from '@/constants/layout';
+import type { Language } from '@/i18n/languages';
 import { findBrokenWords } from './broken-words';
+import { createNameTranslator, type Name } from './translate-name';
 
 type Role = 'button' | 'tab' | 'radio' | 'switch' | 'checkbox';
-type Name = string | RegExp;
 
 // Longer than any sheet or screen takes to slide.
 const ANIMATION_MS = 300;
@@ -20,22 +21,25 @@ const AS_ON_A_PHONE = `
 export type Walker = ReturnType<typeof createWalker>;
 
 /** Uses the app as a person would, and photographs it. Pictures are numbered in the order taken. */
-export function createWalker(page: Page, folder: string, tour: string) {
+export function createWalker(page: Page, folder: string, tour: string, language: Language) {
+  const { whole, part } = createNameTranslator(language);
   let pictures = 0;
   const find = (name: Name, role: Role | 'textbox' | 'searchbox' = 'button') =>
-    page.getByRole(role, { name, exact: true }).last();
+    page.getByRole(role, { name: whole(name), exact: true }).last();
 
   return {
     page,
     find,
+    /** For a name that is handed straight to `page`. */
+    translate: whole,
     tap: async (name: Name, role?: Role) => {
       await find(name, role).click();
       await page.waitForTimeout(DOUBLE_TAP_MS);
     },
     longPress: (name: Name) => find(name).click({ delay: 700 }),
-    type: (label: string, text: string) =>
-      page.getByLabel(label, { exact: true }).locator('visible=true').last().fill(text),
-    see: (text: Name) => page.getByText(text).locator('visible=true').last().waitFor(),
+    type: (label: Name, text: string) =>
+      page.getByLabel(whole(label), { exact: true }).locator('visible=true').last().fill(text),
+    see: (text: Name) => page.getByText(part(text)).locator('visible=true').last().waitFor(),
 
     /** Runs one of the dev panel's commands. */
     command: (name: string) => page.evaluate(`devCommands[${JSON.stringify(name)}]()`),
