@@ -103,6 +103,6 @@ export async function createBrowserRig(): Promise<Rig> {
     'Fingerprints: enrolled': () => biometrics.setScreenLock('fingerprint'),
   };
   // For the walk that photographs the screens.
-  Object.assign(globalThis, { devCommands: commands });
+  Object.assign(globalThis, { devCommands: commands, driveLink: drive.link });
   return { app, commands };
 }

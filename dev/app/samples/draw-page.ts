@@ -19,7 +19,7 @@ function factsOf(sample: Sample): [label: string, value: string][] {
   return TYPE_FIELDS[sample.type ?? 'receipt_bill'].flatMap(({ kind, key, label }) => {
     const value = sample[key];
     if (!value) return [];
-    return [[inEnglish(label), kind === 'date' ? formatDay(value) : value]];
+    return [[inEnglish(label), kind === 'date' ? inEnglish(() => formatDay(value)) : value]];
   });
 }
 
