@@ -48,7 +48,7 @@ export async function backup({ tap, type, see, picture, command }: Walker) {
   await tap('Back');
 
   await tap('Delete all local data');
-  await type('Type DELETE to confirm', 'DELETE');
+  await type(/to confirm/, 'DELETE');
   await tap('Delete all');
   await command('Drive: lose a page');
   await see('Private, and works offline');

@@ -20,7 +20,7 @@ export async function files({ tap, type, see, picture, command }: Walker) {
 
   await tap('Settings', 'tab');
   await tap('Delete all local data');
-  await type('Type DELETE to confirm', 'DELETE');
+  await type(/to confirm/, 'DELETE');
   await tap('Delete all');
   await see('Private, and works offline');
   await tap('Restore from a file');
