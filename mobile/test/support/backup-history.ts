@@ -72,6 +72,17 @@ export async function playHistory({ world, phones, random, steps, act, afterEach
     request?.fail(errorFor(random.pick([401, 429, 500, 503, 507]), request.call));
   }
 
+  /** A drive under load fails several downloads in a row. */
+  function check({ backup, drives }: Phone) {
+    let failures = random.pick([0, 4]);
+    const stop = drives.beforeCall((call) => {
+      const isPageDownload = call.method === 'download' && call.target?.startsWith('pages/');
+      if (isPageDownload && failures-- > 0) throw errorFor(random.pick([500, 503]), call);
+    });
+    hooks.push(stop);
+    void backup.checkBackup().catch(() => null);
+  }
+
   async function signIn(phone: Phone, login: typeof OWNER) {
     await phone.accounts.signIn(login);
     void phone.backup.linkChanged();
@@ -97,7 +108,7 @@ export async function playHistory({ world, phones, random, steps, act, afterEach
     [5, () => world.drive.dropAfter(random.pick([20, 400, 40_000]))],
     [36, act],
     [20, backUp],
-    [3, ({ backup }) => void backup.checkBackup().catch(() => null)],
+    [5, check],
     [3, ({ restorer }) => void restorer.preview().then(restorer.restore)],
     [1, (phone) => signIn(phone, STRANGER)],
     [4, kill],
