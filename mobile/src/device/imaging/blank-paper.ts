@@ -3,72 +3,123 @@ import type { Bitmap } from '@/services/imaging';
 type Colour = [red: number, green: number, blue: number];
 
 /** Anything darker than this share of the paper's brightness is print, and not a shadow. */
-const DEEPEST_SHADOW = 0.35;
+const DEEPEST_SHADOW = 0.3;
 /** Out of 255. A page darker than this, such as a screenshot in dark mode, is not brightened. */
 const DARKEST_PAPER = 50;
 /** How far a shadow can change white paper's tint. Coloured paper varies more. */
 const SHADOW_TINT = 0.16;
+/** A picture is at most this bright, as a share of the paper all around it. */
+const PALEST_PICTURE = 0.85;
+/** The paper's colour is judged from one pixel in this many. */
+const SAMPLE_SPACING = 23;
 
-const brightness = (colour: Colour) => Math.max(1, ...colour);
-const saturation = (colour: Colour) => 1 - Math.min(...colour) / brightness(colour);
+/** For each pixel of a copy that has lost its small print: 1 on paper, and 0 on a picture or a band. */
+export function findBarePaper({ pixels, width, height }: Bitmap): Uint8Array {
+  const levels = new Uint8Array(width * height);
+  for (let index = 0; index < levels.length; index++) levels[index] = brightnessAt(pixels, index);
+  const surroundings = fillHoles(levels, width);
+  const [red, green, blue] = paperColour(pixels, levels);
+  const paperLevel = Math.max(1, red, green, blue);
+  const darkest = Math.max(DARKEST_PAPER, paperLevel * DEEPEST_SHADOW);
+  const mostTint = SHADOW_TINT + (1 - Math.min(red, green, blue) / paperLevel) / 2;
+
+  const { abs, max } = Math;
+  const isBare = new Uint8Array(levels.length).fill(1);
+  for (let index = 0; index < levels.length; index++) {
+    const level = levels[index] ?? 0;
+    const shade = level / paperLevel;
+    const tint = max(
+      abs((pixels[index * 4] ?? 0) - red * shade),
+      abs((pixels[index * 4 + 1] ?? 0) - green * shade),
+      abs((pixels[index * 4 + 2] ?? 0) - blue * shade),
+    );
+    const isInHole = level < (surroundings[index] ?? 0) * PALEST_PICTURE;
+    if (level >= darkest && tint <= mostTint * level && !isInHole) continue;
+    isBare[index] = 0;
+    // The pixels at a picture's edge are part paper and part picture.
+    for (const next of neighboursOf(index, width, levels.length)) isBare[next] = 0;
+  }
+  return isBare;
+}
 
 /**
- * How a white sheet would look in the page's light, from a copy that has lost its small print.
- * Under a portrait or a band of colour the light is taken from the nearest bare paper.
+ * How a white sheet would look in the page's light. Under a picture, that comes from the paper around.
  * A tint up to `lampTint` (0 to 1) is put down to the lamp, and any more to coloured paper.
  */
-export function blankPaper({ width, height, pixels }: Bitmap, lampTint: number): Bitmap {
-  const colours = Array.from({ length: width * height }, (_, index): Colour => {
-    const at = index * 4;
-    return [pixels[at] ?? 0, pixels[at + 1] ?? 0, pixels[at + 2] ?? 0];
-  });
-  const paper = wellLitColour(colours);
-  const barePaper = new Map<number, Colour>();
-  colours.forEach((colour, index) => {
-    if (isShadeOf(paper, colour)) barePaper.set(index, colour);
-  });
-
+export function blankPaper(page: Bitmap, isBare: Uint8Array, lampTint: number): Bitmap {
+  const { pixels, width } = page;
   const blank = new Uint8Array(pixels.length).fill(255);
-  for (const [index, colour] of spreadIntoGaps(barePaper, width, height)) {
-    const weakest = brightness(colour) * (1 - lampTint);
-    const light = colour.map((channel) => Math.max(channel, weakest));
-    blank.set(light, index * 4);
+  for (let index = 0; index < isBare.length; index++) {
+    if (!isBare[index]) continue;
+    const weakest = brightnessAt(pixels, index) * (1 - lampTint);
+    for (let at = index * 4; at < index * 4 + 3; at++) {
+      const channel = pixels[at] ?? 0;
+      blank[at] = channel > weakest ? channel : weakest;
+    }
   }
-  return { width, height, pixels: blank };
+  fillGaps(new Uint32Array(blank.buffer), isBare, width);
+  return { ...page, pixels: blank };
 }
 
-/** Among the brightest, but below any glare. */
-function wellLitColour(colours: Colour[]): Colour {
-  const levels = Uint8Array.from(colours, brightness);
-  const level = levels.slice().sort()[Math.floor(levels.length * 0.8)] ?? 0;
-  return colours[levels.indexOf(level)] ?? [255, 255, 255];
+function brightnessAt(pixels: Uint8Array, index: number): number {
+  const at = index * 4;
+  return Math.max(pixels[at] ?? 0, pixels[at + 1] ?? 0, pixels[at + 2] ?? 0);
 }
 
-function isShadeOf(paper: Colour, colour: Colour): boolean {
-  const shade = brightness(colour) / brightness(paper);
-  const tintChange = Math.max(
-    Math.abs(colour[0] - paper[0] * shade),
-    Math.abs(colour[1] - paper[1] * shade),
-    Math.abs(colour[2] - paper[2] * shade),
-  );
-  return (
-    brightness(colour) >= DARKEST_PAPER &&
-    shade >= DEEPEST_SHADOW &&
-    tintChange <= (SHADOW_TINT + saturation(paper) / 2) * brightness(colour)
-  );
+/** The median of all but the darkest quarter, which neither a shadow nor a bright heading shifts. */
+function paperColour(pixels: Uint8Array, levels: Uint8Array): Colour {
+  const count = Math.ceil(levels.length / SAMPLE_SPACING);
+  const lit = Array.from({ length: count }, (_, sample) => sample * SAMPLE_SPACING)
+    .sort((a, b) => (levels[a] ?? 0) - (levels[b] ?? 0))
+    .slice(count >> 2);
+  const median = (channel: number) =>
+    Uint8Array.from(lit, (index) => pixels[index * 4 + channel] ?? 0).sort()[lit.length >> 1] ?? 0;
+  return [median(0), median(1), median(2)];
 }
 
-function spreadIntoGaps(known: Map<number, Colour>, width: number, height: number) {
-  const filled = new Map(known);
-  // A Map's loop also visits what is added on the way, so this spreads outwards ring by ring.
-  for (const [index, colour] of filled) {
-    const spreadTo = (neighbour: number) => {
-      if (!filled.has(neighbour)) filled.set(neighbour, colour);
-    };
-    if (index % width > 0) spreadTo(index - 1);
-    if (index % width < width - 1) spreadTo(index + 1);
-    if (index >= width) spreadTo(index - width);
-    if (index < width * (height - 1)) spreadTo(index + width);
+/**
+ * Raises each dark area to the level of what encloses it. A shadow comes in from the page's border,
+ * so nothing encloses it, and that tells it from a grey portrait.
+ */
+function fillHoles(levels: Uint8Array, width: number): Uint8Array {
+  const filled = new Uint8Array(levels.length).fill(255);
+  for (const step of [1, -1, 1, -1]) {
+    const first = step > 0 ? 0 : levels.length - 1;
+    for (let index = first; index >= 0 && index < levels.length; index += step) {
+      const startsRow = (index - first) % width === 0;
+      const beside = startsRow ? 0 : (filled[index - step] ?? 0);
+      const inLastRow = filled[index - step * width] ?? 0;
+      const wayOut = beside < inLastRow ? beside : inLastRow;
+      const level = levels[index] ?? 0;
+      if (wayOut < (filled[index] ?? 0)) filled[index] = wayOut > level ? wayOut : level;
+    }
   }
   return filled;
+}
+
+/** Gives each pixel outside the mask the colour of the nearest one in it. */
+function fillGaps(colours: Uint32Array, mask: Uint8Array, width: number) {
+  const isKnown = mask.slice();
+  const queue: number[] = [];
+  for (let gap = mask.indexOf(0); gap >= 0; gap = mask.indexOf(0, gap + 1)) {
+    for (const next of neighboursOf(gap, width, mask.length)) if (mask[next]) queue.push(next);
+  }
+  // The loop also visits the pixels that join the queue on the way.
+  for (const index of queue) {
+    for (const next of neighboursOf(index, width, mask.length)) {
+      if (isKnown[next]) continue;
+      isKnown[next] = 1;
+      colours[next] = colours[index] ?? 0;
+      queue.push(next);
+    }
+  }
+}
+
+function neighboursOf(index: number, width: number, count: number): number[] {
+  const found: number[] = [];
+  if (index % width > 0) found.push(index - 1);
+  if (index % width < width - 1) found.push(index + 1);
+  if (index >= width) found.push(index - width);
+  if (index + width < count) found.push(index + width);
+  return found;
 }

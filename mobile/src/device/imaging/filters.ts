@@ -1,58 +1,79 @@
-import type { SkImage, SkShader } from '@shopify/react-native-skia';
+import type { SkColorFilter, SkImage, SkImageFilter, SkShader } from '@shopify/react-native-skia';
 import type { PageFilter } from '@/domain/adjustment';
 import { shrinkToFit } from '@/domain/image';
 import type { Bitmap } from '@/services/imaging';
-import { blankPaper } from './blank-paper';
+import { blankPaper, findBarePaper } from './blank-paper';
 import { resized, sizeOf, type SkiaScope } from './skia-scope';
 import { BLEND_PIXELS, CLAMP, COLOUR_DODGE, NEAREST_PIXEL, NO_MIPMAP } from './skia-api';
 
 /** Light changes slowly across a page, so it is measured on a copy this small. */
 const LIGHT_MAP_EDGE = 128;
 /** In that copy's pixels. Marks up to twice as wide count as print. */
-const PRINT_RADIUS = 4;
+const PRINT_RADIUS = 2;
+
+/** As shares of the bare paper's brightness. */
+const BLACK_POINT = 0.2;
+const FAINT_MARK = 0.78;
+const WHITE_POINT = 0.95;
 
 const LUMINANCE = [0.3, 0.59, 0.11];
 
-/** Tones at `black` and below turn black, and from `white` up, white. Bare paper is at 1. */
-const TONES = {
+/** `faintShare` is the part of the way from white to black that faded print and pencil are given. */
+const FILTERS = {
   clean: {
     lampTint: 0.25,
-    black: 0.2,
-    white: 0.93,
+    faintShare: 0.25,
     channels: [
       [1, 0, 0],
       [0, 1, 0],
       [0, 0, 1],
     ],
   },
-  // Steep rather than a threshold, which would erase faded print and pencil.
-  black_and_white: {
-    lampTint: 1,
-    black: 0.42,
-    white: 0.9,
-    channels: [LUMINANCE, LUMINANCE, LUMINANCE],
-  },
+  black_and_white: { lampTint: 1, faintShare: 0.45, channels: [LUMINANCE, LUMINANCE, LUMINANCE] },
 };
 
 export function applyFilter(scope: SkiaScope, page: SkImage, filter: PageFilter): SkImage {
   if (filter === 'original') return page;
   const { skia, own } = scope;
-  const { lampTint, black, white, channels } = TONES[filter];
-  const gain = 1 / (white - black);
-  const rows = channels.flatMap((mix) => [...mix.map((share) => share * gain), 0, -black * gain]);
+  const { lampTint, faintShare, channels } = FILTERS[filter];
+  const small = withoutPrint(scope, page);
+  const isBare = findBarePaper(small);
+
+  function levels(black: number, white: number): SkColorFilter {
+    const gain = 1 / (white - black);
+    const rows = channels.flatMap((mix) => [...mix.map((share) => share * gain), 0, -black * gain]);
+    return own(skia.ColorFilter.MakeMatrix([...rows, 0, 0, 0, 1, 0]));
+  }
+  // Steep just below white and gentle after. A threshold would erase the faintest marks.
+  const curve = own(
+    skia.ColorFilter.MakeLerp(
+      faintShare,
+      levels(BLACK_POINT, WHITE_POINT),
+      levels(FAINT_MARK, WHITE_POINT),
+    ),
+  );
 
   return scope.drawImage(sizeOf(page), (canvas, paint) => {
-    paint.setShader(evenlyLit(scope, page, lampTint));
-    paint.setColorFilter(own(skia.ColorFilter.MakeMatrix([...rows, 0, 0, 0, 1, 0])));
+    paint.setShader(dividedByLight(scope, page, blankPaper(small, isBare, lampTint)));
+    paint.setColorFilter(curve);
     canvas.drawPaint(paint);
+
+    // The curve would change a portrait's colours, so pictures are drawn again without it.
+    paint.setColorFilter(levels(0, WHITE_POINT));
+    const [across, down] = [page.width() / small.width, page.height() / small.height];
+    for (const { row, start, end } of gapsIn(isBare, small.width)) {
+      canvas.drawRect(
+        { x: start * across, y: row * down, width: (end - start) * across, height: down },
+        paint,
+      );
+    }
   });
 }
 
-/** The page divided by the light that fell on it. */
-function evenlyLit(scope: SkiaScope, page: SkImage, lampTint: number): SkShader {
+function dividedByLight(scope: SkiaScope, page: SkImage, light: Bitmap): SkShader {
   const { skia, own } = scope;
   // Colour dodge divides by the negative of what is laid on top.
-  const shade = scope.fromBitmap(negative(blankPaper(withoutPrint(scope, page), lampTint)));
+  const shade = scope.fromBitmap(negative(light));
   const stretch = own(skia.Matrix());
   stretch.scale(page.width() / shade.width(), page.height() / shade.height());
   return own(
@@ -64,23 +85,42 @@ function evenlyLit(scope: SkiaScope, page: SkImage, lampTint: number): SkShader 
   );
 }
 
-/** Growing the light parts swallows the print, and shrinking them puts shadows' edges back. */
+/** A closing: dilation swallows the print, and erosion puts shadows' edges back. */
 function withoutPrint(scope: SkiaScope, page: SkImage): Bitmap {
   const { skia, own } = scope;
-  const size = shrinkToFit(sizeOf(page), LIGHT_MAP_EDGE);
-  const small = scope.drawImage(size, resized(page, size));
-  const grow = own(skia.ImageFilter.MakeDilate(PRINT_RADIUS, PRINT_RADIUS));
+  function shrunk(image: SkImage, longestEdge: number, filter: SkImageFilter): SkImage {
+    const size = shrinkToFit(sizeOf(image), longestEdge);
+    const copy = scope.drawImage(size, resized(image, size));
+    return scope.drawImage(size, (canvas, paint) => {
+      // Clamping carries the page past its borders, which the filter would otherwise eat into.
+      paint.setShader(own(copy.makeShaderOptions(CLAMP, CLAMP, NEAREST_PIXEL, NO_MIPMAP)));
+      paint.setImageFilter(filter);
+      canvas.drawPaint(paint);
+    });
+  }
+  const dilate = (radius: number) => own(skia.ImageFilter.MakeDilate(radius, radius));
+  const closing = own(skia.ImageFilter.MakeErode(PRINT_RADIUS, PRINT_RADIUS, dilate(PRINT_RADIUS)));
 
-  return scope.drawBitmap(size, (canvas, paint) => {
-    // Clamping carries the page past its borders, which the filters would otherwise eat into.
-    paint.setShader(own(small.makeShaderOptions(CLAMP, CLAMP, NEAREST_PIXEL, NO_MIPMAP)));
-    paint.setImageFilter(own(skia.ImageFilter.MakeErode(PRINT_RADIUS, PRINT_RADIUS, grow)));
-    canvas.drawPaint(paint);
-  });
+  // Dense writing would blur to grey and pass for a shadow, so it is thinned on a larger copy first.
+  const small = shrunk(shrunk(page, 3 * LIGHT_MAP_EDGE, dilate(1)), LIGHT_MAP_EDGE, closing);
+  return scope.drawBitmap(sizeOf(small), (canvas, paint) => canvas.drawImage(small, 0, 0, paint));
 }
 
 function negative(bitmap: Bitmap): Bitmap {
-  const isAlpha = (index: number) => index % 4 === 3;
-  const pixels = bitmap.pixels.map((value, index) => (isAlpha(index) ? value : 255 - value));
-  return { ...bitmap, pixels };
+  // On a little-endian processor, as every phone has, alpha is a pixel's top byte.
+  const words = new Uint32Array(bitmap.pixels.buffer).map((pixel) => pixel ^ 0xffffff);
+  return { ...bitmap, pixels: new Uint8Array(words.buffer) };
+}
+
+/** Each run of zeros in each row of a mask. */
+function* gapsIn(mask: Uint8Array, width: number) {
+  for (let row = 0; row * width < mask.length; row++) {
+    const line = mask.subarray(row * width, (row + 1) * width);
+    let start = line.indexOf(0);
+    while (start >= 0) {
+      const end = line.includes(1, start) ? line.indexOf(1, start) : width;
+      yield { row, start, end };
+      start = line.indexOf(0, end);
+    }
+  }
 }

@@ -8,6 +8,8 @@ import { colourReader } from './colour-reader';
 
 let imaging: Imaging;
 let halfInShadow: Jpeg;
+let identityCard: Jpeg;
+let pencilNotes: Jpeg;
 
 beforeAll(async () => {
   const skia = await loadNodeSkia();
@@ -20,11 +22,26 @@ beforeAll(async () => {
     brush.box([240, 298, 120, 5], grey(0.15));
     brush.box([0, 200, 400, 200], grey(0, 0.45));
   });
+  identityCard = paintJpeg(skia, { width: 400, height: 250 }, (brush) => {
+    brush.fill(grey(0.88));
+    brush.box([0, 0, 400, 60], hsl(30, 0.85, 0.58));
+    brush.box([20, 80, 100, 140], hsl(210, 0.5, 0.72));
+    brush.oval([40, 95, 60, 60], hsl(25, 0.4, 0.48));
+    brush.box([270, 90, 100, 120], grey(0.55));
+  });
+  pencilNotes = paintJpeg(skia, { width: 800, height: 200 }, (brush) => {
+    brush.fill(grey(0.75));
+    for (let x = 7; x < 800; x += 8) brush.box([x, 0, 3, 200], grey(0.66));
+  });
 });
 
+async function filtered({ bytes }: Jpeg, filter: PageFilter) {
+  const page = await imaging.render(bytes, { ...NO_ADJUSTMENT, filter }, PAGE_FORMAT);
+  return colourReader(imaging, page);
+}
+
 async function withFilter(filter: PageFilter) {
-  const page = await imaging.render(halfInShadow.bytes, { ...NO_ADJUSTMENT, filter }, PAGE_FORMAT);
-  const at = await colourReader(imaging, page);
+  const at = await filtered(halfInShadow, filter);
   return {
     shadedPaper: at(0.5, 0.9),
     shadedCorner: at(0.999, 0.999),
@@ -59,6 +76,20 @@ describe.each<PageFilter>(['clean', 'black_and_white'])('the %s filter', (filter
 
     expect(fadedPrint.green).toBeLessThan(190);
   });
+
+  test('makes close pencil strokes clearer than they were', async () => {
+    const before = await filtered(pencilNotes, 'original');
+    const after = await filtered(pencilNotes, filter);
+    const contrast = (at: typeof before) => at(0.505, 0.5).green - at(0.5, 0.5).green;
+
+    expect(contrast(after)).toBeGreaterThan(1.5 * contrast(before));
+  });
+
+  test('does not take a grey portrait for a shadow', async () => {
+    const at = await filtered(identityCard, filter);
+
+    expect(at(0.8, 0.6).green).toBeLessThan(180);
+  });
 });
 
 test('Clean keeps a blue stamp blue', async () => {
@@ -71,6 +102,18 @@ test('Clean does not bleach a portrait', async () => {
   const { portrait } = await withFilter('clean');
 
   expect(portrait.green).toBeLessThan(150);
+});
+
+test.each([
+  ['face', 0.175, 0.5],
+  ['backdrop beside the face', 0.175, 0.78],
+  ['heading', 0.5, 0.1],
+])('Clean keeps the colour of the %s on a card', async (_, x, y) => {
+  const before = (await filtered(identityCard, 'original'))(x, y);
+
+  const after = (await filtered(identityCard, 'clean'))(x, y);
+
+  expect(after.blue / after.green).toBeCloseTo(before.blue / before.green, 1);
 });
 
 test('Black and white takes the colour out of a stamp', async () => {
