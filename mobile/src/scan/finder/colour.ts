@@ -1,5 +1,3 @@
-import type { Point } from '@/domain/adjustment';
-import type { Bitmap } from '@/services/imaging';
 import { clamp, median, share } from './statistics';
 
 /** One number, with brightness in its top byte, so that `Math.max` picks the brighter colour. */
@@ -35,13 +33,7 @@ export function toneOf(colour: Colour): Tone {
   };
 }
 
-/** Past the photo's border, this is the tone at the border. */
-export function toneOfPixel({ pixels, width, height }: Bitmap, { x, y }: Point): Tone {
-  const at = (clamp(y | 0, 0, height - 1) * width + clamp(x | 0, 0, width - 1)) * 4;
-  return toneOf(colourOf(pixels[at] ?? 0, pixels[at + 1] ?? 0, pixels[at + 2] ?? 0));
-}
-
-export function usualTone(tones: Tone[]): Tone {
+export function medianTone(tones: Tone[]): Tone {
   return {
     light: median(tones.map((tone) => tone.light)),
     warmth: median(tones.map((tone) => tone.warmth)),

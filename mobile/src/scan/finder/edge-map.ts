@@ -4,12 +4,12 @@ import { pointOn, slant, type Line } from './geometry';
 
 /** A line across the photo, with the edges that lie on it. */
 export interface Trace {
-  /** Starts at the first stop. */
+  /** Starts at the first sample. */
   line: Line;
-  /** The distance from one stop to the next. */
+  /** The distance from one sample to the next. */
   spacing: number;
-  /** A stop for each scanned row or column that the line crosses: its edge there, if any. */
-  stops: (Edge | undefined)[];
+  /** A sample for each scanned row or column that the line crosses: its edge there, if any. */
+  samples: (Edge | undefined)[];
 }
 
 /** Paper is seldom quite straight, so an edge may lie this many pixels off its line. */
@@ -51,23 +51,23 @@ export function mapEdges(edges: Edge[], { width, height }: Size) {
     const [forward, aside] =
       Math.abs(line.dx) > Math.abs(line.dy) ? [xAxis, yAxis] : [yAxis, xAxis];
 
-    const stops: Trace['stops'] = [];
+    const samples: Trace['samples'] = [];
     let firstAlong = 0;
     for (let step = 1; step < forward.length - 1; step += SCAN_SPACING) {
       const along = (step + 0.5 - forward.origin) / forward.rate;
       const place = Math.floor(aside.origin + aside.rate * along);
       if (place < 0 || place >= aside.length) continue;
-      if (stops.length === 0) firstAlong = along;
+      if (samples.length === 0) firstAlong = along;
       const pixel = step * forward.stride + place * aside.stride;
-      stops.push(nearest(line, pixel, aside.stride, MOST_STRAY));
+      samples.push(nearest(line, pixel, aside.stride, MOST_STRAY));
     }
     const sign = Math.sign(forward.rate);
     return {
       line: { ...pointOn(line, firstAlong), dx: line.dx * sign, dy: line.dy * sign },
       spacing: SCAN_SPACING / Math.abs(forward.rate),
       // An edge with no neighbour on the line is there by chance.
-      stops: stops.map((edge, index) =>
-        (stops[index - 1] ?? stops[index + 1]) ? edge : undefined,
+      samples: samples.map((edge, index) =>
+        (samples[index - 1] ?? samples[index + 1]) ? edge : undefined,
       ),
     };
   }

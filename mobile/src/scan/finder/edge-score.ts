@@ -18,7 +18,7 @@ const FAIR_CONTRAST = 0.12;
 const WHITER_SHARE = 0.3;
 const LIKELIER_SHARE = 0.4;
 
-export function weighEdge({ x, y, dx, dy }: Line, surfaces: Surfaces): Score {
+export function scoreEdge({ x, y, dx, dy }: Line, surfaces: Surfaces): Score {
   const right = surfaces.toneAt(x - dy * REACH, y + dx * REACH);
   const left = surfaces.toneAt(x + dy * REACH, y - dx * REACH);
   const step = contrast(left, right);

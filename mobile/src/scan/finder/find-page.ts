@@ -1,18 +1,18 @@
 import type { Corners } from '@/domain/adjustment';
 import type { Size } from '@/domain/image';
 import type { Bitmap } from '@/services/imaging';
+import { extendOverBands } from './bands';
 import { chooseOutline } from './choose-outline';
-import { isAlreadyFlat, isPictureOnPage, isUnconvincing } from './doubts';
 import { findEdges } from './edges';
-import { extendOverBands } from './extend-outline';
 import { area, cornersOf, frameOf, sidesOf, type Polygon } from './geometry';
-import { leanOutward } from './lean-outward';
+import { growOutline } from './grow-outline';
 import { findLines } from './lines';
+import { isAlreadyFlat, isPictureOnPage, isUnconvincing } from './outline-checks';
 import { findOutlines } from './outlines';
-import { reachBackground } from './reach-background';
-import { bothWays, frameSides, linesOf } from './sides';
+import { bothWays, frameSides } from './sides';
 import { surveyPatches } from './patches';
-import { wipeOffPrint } from './surfaces';
+import { findSurfaces } from './surfaces';
+import { findRegions } from './watershed';
 import { keepWithinFrame } from './within-frame';
 
 /** The longer side of the copy that the finder looks at. Its distances in pixels assume this size. */
@@ -24,19 +24,19 @@ const NEARLY_WHOLE = 0.97;
 /** The corners of the page in a photo, or null when the whole photo should be kept. */
 export function findPage(photo: Bitmap): Corners | null {
   const frame = frameOf(photo);
-  const surfaces = wipeOffPrint(photo);
+  const surfaces = findSurfaces(photo);
   const lines = findLines(findEdges(photo), surfaces, photo);
   const sides = [...lines.flatMap((line) => bothWays(line, surfaces)), ...frameSides(frame)];
   const outlines = findOutlines(sides, photo);
 
   const patches = surveyPatches(photo, surfaces);
-  const outline = chooseOutline(outlines, patches, surfaces);
+  const outline = chooseOutline(outlines, patches);
   if (!outline || isUnconvincing(outline, frame)) return null;
   if (isAlreadyFlat(outline, patches) || isPictureOnPage(outline, patches)) return null;
 
-  const withBands = extendOverBands(outline.sides, sides, surfaces);
-  const page = cornersOf(linesOf(reachBackground(withBands, surfaces)));
-  const crop = keepWithinFrame(leanOutward(page, photo, surfaces), photo);
+  const withBands = cornersOf(extendOverBands(outline.sides, surfaces));
+  const page = growOutline(withBands, findRegions(withBands, patches, surfaces));
+  const crop = keepWithinFrame(page, photo);
   return area(crop) > area(frame) * NEARLY_WHOLE ? null : fromTopLeft(crop, photo);
 }
 

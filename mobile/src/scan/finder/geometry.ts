@@ -42,6 +42,14 @@ export function distanceToRight(line: Line, { x, y }: Point): number {
   return (y - line.y) * line.dx - (x - line.x) * line.dy;
 }
 
+export function pointsRightOf<Item extends Point>(lines: Line[], points: Item[]): Item[] {
+  let kept = points;
+  for (const { x, y, dx, dy } of lines) {
+    kept = kept.filter((point) => (point.y - y) * dx >= (point.x - x) * dy);
+  }
+  return kept;
+}
+
 /** The sine of the angle between two lines. */
 export function slant(a: Line, b: Line): number {
   return Math.abs(a.dx * b.dy - a.dy * b.dx);
@@ -59,6 +67,10 @@ export function pairsAround<Item>(items: readonly Item[]): [Item, Item][] {
 
 export function frameOf({ width, height }: Size): Polygon {
   return WHOLE_PHOTO.map(({ x, y }) => ({ x: x * width, y: y * height }));
+}
+
+export function isInFrame({ x, y }: Point, { width, height }: Size): boolean {
+  return x >= 0 && y >= 0 && x < width && y < height;
 }
 
 export function sidesOf(polygon: Polygon): Line[] {

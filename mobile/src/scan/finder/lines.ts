@@ -1,9 +1,9 @@
 import type { Size } from '@/domain/image';
 import { mapEdges, type Trace } from './edge-map';
-import { weighEdge, type Score } from './edge-score';
+import { scoreEdge, type Score } from './edge-score';
 import type { Edge } from './edges';
 import { slant, type Line } from './geometry';
-import { countLineVotes } from './line-votes';
+import { countLineVotes } from './hough';
 import type { Surfaces } from './surfaces';
 
 const MOST_LINES = 28;
@@ -16,12 +16,12 @@ const FEWEST_EDGES = 4;
 /** The photo's clearest straight lines. */
 export function findLines(edges: Edge[], surfaces: Surfaces, size: Size): Trace[] {
   const { carriesOn, trace } = mapEdges(edges, size);
-  const score = rememberScore(surfaces);
+  const score = cachedScore(surfaces);
   const votes = countLineVotes(edges.filter(carriesOn), score, size);
 
   const traces: Trace[] = [];
   for (let tries = 0; tries < MOST_TRIES && traces.length < MOST_LINES; tries++) {
-    const voters = votes.takeLeader();
+    const voters = votes.takePeak();
     if (!voters) break;
     const rough = bestFit(voters, score);
     if (!rough || isCrowded(rough, traces)) continue;
@@ -34,17 +34,17 @@ export function findLines(edges: Edge[], surfaces: Surfaces, size: Size): Trace[
 }
 
 /** Most edges are never asked about, and the rest are asked about often. */
-function rememberScore(surfaces: Surfaces) {
+function cachedScore(surfaces: Surfaces) {
   const known = new Map<Edge, Score>();
   return (edge: Edge) => {
-    const score = known.get(edge) ?? weighEdge(edge, surfaces);
+    const score = known.get(edge) ?? scoreEdge(edge, surfaces);
     known.set(edge, score);
     return Math.max(score.pageOnLeft, score.pageOnRight);
   };
 }
 
-function edgesOf({ stops }: Trace): Edge[] {
-  return stops.filter((edge) => edge !== undefined);
+function edgesOf({ samples }: Trace): Edge[] {
+  return samples.filter((edge) => edge !== undefined);
 }
 
 function isCrowded(line: Line, traces: Trace[]): boolean {

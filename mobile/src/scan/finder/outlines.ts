@@ -26,7 +26,7 @@ interface Corner {
 interface Leg {
   corner: Corner;
   support: number;
-  /** Grows with length too, since a short stretch is easily well supported by chance. */
+  /** Grows with length too, since a short segment is easily well supported by chance. */
   evidence: number;
 }
 
@@ -39,7 +39,7 @@ const SHORTEST_SIDE = 24;
 const OVERRUN = { from: 3, to: 15 };
 const OVERRUN_COST = 0.9;
 const WEAKEST_SIDE = 0.06;
-const WAYS_ONWARD = 5;
+const BEAM_WIDTH = 5;
 
 /** Every way to walk clockwise around four sides, the best supported first. */
 export function findOutlines(sides: Side[], size: Size): Outline[] {
@@ -47,7 +47,7 @@ export function findOutlines(sides: Side[], size: Size): Outline[] {
   const corners = [...cornersAhead.values()].flat();
   for (const corner of corners)
     corner.onward = legsFrom(corner, cornersAhead.get(corner.leaving) ?? []);
-  keepPromisingLegs(corners);
+  pruneLegs(corners);
   return corners
     .filter(({ leaving }) => leaving.line.dx > 0.5)
     .flatMap(outlinesFrom)
@@ -86,15 +86,14 @@ function legsFrom({ leaving, leavesAt }: Corner, ahead: Corner[]): Leg[] {
   return legs;
 }
 
-/** A checked cloth has too many walks to try them all. A leg promises much if the next does too. */
-function keepPromisingLegs(corners: Corner[]) {
+/** A beam search, since a checked cloth has too many walks to try. It looks one leg ahead. */
+function pruneLegs(corners: Corner[]) {
   const bestEvidence = new Map(
     corners.map((corner) => [corner, Math.max(0, ...corner.onward.map((leg) => leg.evidence))]),
   );
-  const promise = (leg: Leg) => leg.evidence * (bestEvidence.get(leg.corner) ?? 0);
+  const score = (leg: Leg) => leg.evidence * (bestEvidence.get(leg.corner) ?? 0);
   for (const { onward } of corners) {
-    if (onward.length > WAYS_ONWARD)
-      onward.sort((a, b) => promise(b) - promise(a)).splice(WAYS_ONWARD);
+    if (onward.length > BEAM_WIDTH) onward.sort((a, b) => score(b) - score(a)).splice(BEAM_WIDTH);
   }
 }
 

@@ -21,14 +21,14 @@ export function learnPageTones(toneAt: (x: number, y: number) => Tone, { width, 
   // An arc sine crowds the steps towards the middle.
   const central = evenSteps(24).map((step) => 0.5 + Math.asin(2 * step - 1) / 4);
   const middleTones = central.flatMap((y) => central.map((x) => at(x, y)));
-  const usualLight = 1 + median(middleTones.map((tone) => tone.light));
+  const medianLight = 1 + median(middleTones.map((tone) => tone.light));
   const middle = shareOfEachBin(middleTones);
   const rim = shareOfEachBin(
     evenSteps(80).flatMap((step) => [at(step, 0), at(step, 1), at(0, step), at(1, step)]),
   );
   const likelihoods = middle.map((share, bin) => share / (share + (rim[bin] ?? 0) + RARE));
   // A clipboard or a mat is in the middle too, but it is darker than the paper on it.
-  return (tone: Tone) => (likelihoods[binOf(tone)] ?? 0) * Math.min(1, tone.light / usualLight);
+  return (tone: Tone) => (likelihoods[binOf(tone)] ?? 0) * Math.min(1, tone.light / medianLight);
 }
 
 function shareOfEachBin(tones: Tone[]): Float32Array {

@@ -1,7 +1,6 @@
 import type { Point } from '@/domain/adjustment';
 import type { Bitmap } from '@/services/imaging';
-import { usualTone, type Tone } from './colour';
-import type { Line } from './geometry';
+import { medianTone, type Tone } from './colour';
 import type { Surfaces } from './surfaces';
 
 /** A small square of the photo. */
@@ -43,13 +42,5 @@ function isInk({ pixels, width }: Bitmap, surfaces: Surfaces, x: number, y: numb
 }
 
 export function toneOfPatches(patches: Patch[]): Tone {
-  return usualTone(patches.map((patch) => patch.tone));
-}
-
-export function patchesRightOf(lines: Line[], patches: Patch[]): Patch[] {
-  let kept = patches;
-  for (const { x, y, dx, dy } of lines) {
-    kept = kept.filter((patch) => (patch.y - y) * dx >= (patch.x - x) * dy);
-  }
-  return kept;
+  return medianTone(patches.map((patch) => patch.tone));
 }

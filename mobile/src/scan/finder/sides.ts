@@ -1,5 +1,5 @@
 import type { Trace } from './edge-map';
-import { weighEdge } from './edge-score';
+import { scoreEdge } from './edge-score';
 import { crossingAlong, pointOn, sidesOf, type Line, type Polygon } from './geometry';
 import type { Surfaces } from './surfaces';
 
@@ -8,7 +8,7 @@ export interface Side {
   line: Line;
   isFrame: boolean;
   /** Up to 1: how well the line is borne out between two distances along it. */
-  support(from: number, to: number): number;
+  support: (from: number, to: number) => number;
 }
 
 /** A page may run off the photo, so its border is a side too, though a weaker one than a clear edge. */
@@ -22,10 +22,10 @@ export function frameSides(frame: Polygon): Side[] {
 }
 
 /** The page could be on either side of a line, so each line is taken in both directions. */
-export function bothWays({ line, spacing, stops }: Trace, surfaces: Surfaces): Side[] {
-  const back = { ...pointOn(line, (stops.length - 1) * spacing), dx: -line.dx, dy: -line.dy };
-  const scores = stops.map(
-    (edge) => edge && weighEdge({ ...line, x: edge.x, y: edge.y }, surfaces),
+export function bothWays({ line, spacing, samples }: Trace, surfaces: Surfaces): Side[] {
+  const back = { ...pointOn(line, (samples.length - 1) * spacing), dx: -line.dx, dy: -line.dy };
+  const scores = samples.map(
+    (edge) => edge && scoreEdge({ ...line, x: edge.x, y: edge.y }, surfaces),
   );
   const forwards = scores.map((score) => score?.pageOnRight ?? 0);
   const backwards = scores.map((score) => score?.pageOnLeft ?? 0).reverse();
@@ -37,7 +37,7 @@ export function linesOf(sides: Side[]): Line[] {
 }
 
 /** The part of a side between two others that cross it. */
-export function stretch(from: Side, side: Side, to: Side) {
+export function segment(from: Side, side: Side, to: Side) {
   const start = crossingAlong(side.line, from.line);
   const end = crossingAlong(side.line, to.line);
   const middle = pointOn(side.line, (start + end) / 2);
@@ -60,10 +60,10 @@ function sideAlong(line: Line, spacing: number, scores: number[]): Side {
   let total = 0;
   const totalBefore = [0, ...scores.map((score) => (total += score))];
   const count = scores.length;
-  const totalAt = (stop: number) =>
-    stop < 0
-      ? stop * UNSEEN_SUPPORT
-      : (totalBefore[stop] ?? total + (stop - count) * UNSEEN_SUPPORT);
+  const totalAt = (sample: number) =>
+    sample < 0
+      ? sample * UNSEEN_SUPPORT
+      : (totalBefore[sample] ?? total + (sample - count) * UNSEEN_SUPPORT);
 
   return {
     line,

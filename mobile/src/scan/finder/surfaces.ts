@@ -3,28 +3,42 @@ import type { Bitmap } from '@/services/imaging';
 import { colourOf, toneOf, type Tone } from './colour';
 import { learnPageTones } from './palette';
 
-/** The photo with its print wiped off: bare paper, and whatever lies around it. */
+/** The photo without its print: bare paper, and whatever lies around it. */
 export interface Surfaces extends Size {
-  /** Past the photo's border, this is the tone at the border. */
-  toneAt(x: number, y: number): Tone;
+  /** Row by row, one for each cell of two by two pixels. */
+  tones: Tone[];
+  columns: number;
+  /** Past the photo's border, these give the cell at the border. */
+  cellAt: (x: number, y: number) => number;
+  toneAt: (x: number, y: number) => Tone;
   /** From 0 to 1: how likely this tone is to belong to the page. */
-  pageLikelihood(tone: Tone): number;
+  pageLikelihood: (tone: Tone) => number;
 }
 
-export function wipeOffPrint(photo: Bitmap): Surfaces {
+export function findSurfaces(photo: Bitmap): Surfaces {
   const width = photo.width >> 1;
   const height = photo.height >> 1;
-  // Growing the light parts swallows thin dark marks, and shrinking them puts wider shapes back.
+  // A closing: dilation swallows thin dark marks, and erosion puts wider shapes back.
   const grown = spread(halved(photo, width, height), width, Math.max);
-  const colours = spread(grown, width, Math.min);
+  const tones: Tone[] = [];
+  spread(grown, width, Math.min).forEach((colour) => tones.push(toneOf(colour)));
 
-  function toneAt(x: number, y: number): Tone {
+  function cellAt(x: number, y: number): number {
     const column = x < 0 ? 0 : Math.min(x >> 1, width - 1);
     const row = y < 0 ? 0 : Math.min(y >> 1, height - 1);
-    return toneOf(colours[row * width + column] ?? 0);
+    return row * width + column;
   }
+  const toneAt = (x: number, y: number) => tones[cellAt(x, y)] ?? toneOf(0);
   const pageLikelihood = learnPageTones(toneAt, photo);
-  return { width: photo.width, height: photo.height, toneAt, pageLikelihood };
+  return {
+    width: photo.width,
+    height: photo.height,
+    tones,
+    columns: width,
+    cellAt,
+    toneAt,
+    pageLikelihood,
+  };
 }
 
 /** Surfaces need little detail. Of two pixels on a diagonal, the brighter stands for its square. */

@@ -1,6 +1,6 @@
 import type { SkiaApi } from '@/device/imaging/skia-api';
 import { createSkiaImaging } from '@/device/imaging/skia-imaging';
-import { flatSize, outlinesPage } from '@/device/imaging/perspective';
+import { flatSize, outlinesPage } from '@/domain/perspective';
 import { WHOLE_PHOTO } from '@/domain/adjustment';
 import type { Jpeg } from '@/domain/image';
 import { findPage, SAMPLE_EDGE } from '@/scan/finder/find-page';
@@ -30,6 +30,14 @@ function onDarkDesk(draw: (brush: Brush) => void): Jpeg {
     draw(brush);
     brush.glow(0, 0, 1000, grey(0, 0.3));
   });
+}
+
+/** From pixels of the dark desk to fractions of it. */
+function cornersOfBox(left: number, top: number, right: number, bottom: number) {
+  return WHOLE_PHOTO.map(({ x, y }) => ({
+    x: (x ? right : left) / 600,
+    y: (y ? bottom : top) / 800,
+  }));
 }
 
 test.each<Setting>([
@@ -165,6 +173,48 @@ test('an open passbook keeps the half that lies in shadow', async () => {
   );
 
   expect(scoreCrop(await find(photo), corners).pageLoss).toBeLessThan(0.03);
+});
+
+test.each([
+  ['lit like the rest', grey(0.88)],
+  ['in deep shade', grey(0.5)],
+])('a sheet keeps a flap that bends away at a fold, %s', async (_, flapColour) => {
+  const photo = onDarkDesk((brush) => {
+    brush.box([150, 80, 320, 440], grey(0.9));
+    print(brush, seededRandom(1), [180, 110, 260, 400], 12);
+    brush.transformed([1, -0.3, 150, 0, 1, 520, 0, 0, 1], () =>
+      brush.box([0, 0, 320, 180], flapColour),
+    );
+  });
+
+  const { pageLoss } = scoreCrop(await find(photo), cornersOfBox(110, 660, 410, 690));
+
+  expect(pageLoss).toBeLessThan(0.01);
+});
+
+test('a curled sheet keeps the side that bulges', async () => {
+  const photo = onDarkDesk((brush) => {
+    brush.box([120, 80, 340, 600], grey(0.9));
+    brush.oval([380, 260, 160, 300], grey(0.9));
+  });
+
+  const { pageLoss } = scoreCrop(await find(photo), cornersOfBox(460, 380, 530, 440));
+
+  expect(pageLoss).toBeLessThan(0.01);
+});
+
+test('an orange heading stays on a card that lies on orange wood', async () => {
+  const photo = onDarkDesk((brush) => {
+    brush.fill(hsl(22, 0.52, 0.42));
+    brush.box([70, 250, 460, 290], grey(0.9));
+    brush.box([70, 250, 460, 32], hsl(30, 0.8, 0.58));
+    brush.text('SPECIMEN IDENTITY CARD FOR TESTS', 150, 272, 16, grey(0));
+  });
+
+  const { overlap, pageLoss } = scoreCrop(await find(photo), cornersOfBox(70, 250, 530, 540));
+
+  expect(overlap).toBeGreaterThan(0.9);
+  expect(pageLoss).toBeLessThan(0.03);
 });
 
 test('the desk is cropped off above and below a page that is wider than the photo', async () => {

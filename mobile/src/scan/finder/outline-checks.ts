@@ -1,13 +1,21 @@
 import type { Point } from '@/domain/adjustment';
 import { whiteness } from './colour';
-import { area, distanceToRight, sidesOf, type Polygon } from './geometry';
+import {
+  area,
+  distanceToRight,
+  movedLeft,
+  pointsRightOf,
+  reversed,
+  sidesOf,
+  type Polygon,
+} from './geometry';
 import type { Outline } from './outlines';
-import { linesOf, neighbours, stretch } from './sides';
-import { patchesRightOf, toneOfPatches, type Patch } from './patches';
+import { linesOf, neighbours, segment } from './sides';
+import { toneOfPatches, type Patch } from './patches';
 import { share } from './statistics';
 
 /** The sine of half a degree. Nobody holds a phone straighter than this. */
-const DEAD_STRAIGHT = 0.01;
+const AXIS_ALIGNED = 0.01;
 /** Real light never leaves this share of a photo exactly one colour. */
 const EVEN_SHARE = 0.15;
 
@@ -22,9 +30,40 @@ const SUPPORT_TO_FILL_FRAME = 0.13;
 /** Less than this is the grain of a table, not a page of text. */
 const PRINTED_SHARE = 0.15;
 
+/** Beyond a side as clear as this, print may be on a book or a keyboard, so its colour counts too. */
+const SURE_SUPPORT = 0.5;
+const PAGE_COLOURED = 0.3;
+/** In pixels from a side. */
+const NEARBY = 40;
+const STRAY_MARKS = 3;
+/** As a share of the patches: how much more print than beyond the barest side is not just grain. */
+const EXTRA_PRINT = 0.25;
+
+/** Whether printed paper carries on beyond a side, which is then a rule or a fold in the page. */
+export function leavesPrintOut({ sides }: Outline, patches: Patch[]): boolean {
+  const surroundings = neighbours(sides).map(({ before, side, after }) => ({
+    isSure: segment(before, side, after).support >= SURE_SUPPORT,
+    beyond: pointsRightOf(
+      [reversed(side.line), movedLeft(side.line, NEARBY), before.line, after.line],
+      patches,
+    ),
+  }));
+  const grain = Math.min(...surroundings.map(({ beyond }) => printedShare(beyond)));
+  return surroundings.some(({ isSure, beyond }) => {
+    const print = beyond.filter(
+      (patch) => patch.hasPrint && (!isSure || patch.pageLikelihood > PAGE_COLOURED),
+    );
+    return print.length > Math.max(STRAY_MARKS, (grain + EXTRA_PRINT) * beyond.length);
+  });
+}
+
+function printedShare(patches: Patch[]): number {
+  return share(patches, (patch) => patch.hasPrint);
+}
+
 /** A screenshot or a scan: whatever was outlined is a panel or a table, and the rest matters too. */
 export function isAlreadyFlat({ sides }: Outline, patches: Patch[]): boolean {
-  const straight = share(sides, ({ line }) => Math.abs(line.dx * line.dy) < DEAD_STRAIGHT);
+  const straight = share(sides, ({ line }) => Math.abs(line.dx * line.dy) < AXIS_ALIGNED);
   const counts = new Map<string, number>();
   for (const { tone } of patches) {
     const key = `${tone.light} ${tone.warmth} ${tone.greenness}`;
@@ -38,7 +77,7 @@ export function isUnconvincing({ corners, sides, support }: Outline, frame: Poly
   const isInView = (point: Point) =>
     sidesOf(frame).every((border) => distanceToRight(border, point) > 1);
   const unseenSides = neighbours(sides).filter(
-    ({ before, side, after }) => !isInView(stretch(before, side, after).middle),
+    ({ before, side, after }) => !isInView(segment(before, side, after).middle),
   );
   const needed =
     LEAST_SUPPORT + SUPPORT_PER_UNSEEN_SIDE * unseenSides.length + SUPPORT_TO_FILL_FRAME * size;
@@ -47,12 +86,11 @@ export function isUnconvincing({ corners, sides, support }: Outline, frame: Poly
 
 /** A dark shape with whiter, printed paper all around it: a portrait, a QR code or an X-ray. */
 export function isPictureOnPage({ sides }: Outline, patches: Patch[]): boolean {
-  const inside = patchesRightOf(linesOf(sides), patches);
+  const inside = pointsRightOf(linesOf(sides), patches);
   const isInside = new Set(inside);
   const outside = patches.filter((patch) => !isInside.has(patch));
-  const printed = (some: Patch[]) => share(some, (patch) => patch.hasPrint);
   return (
     whiteness(toneOfPatches(outside)) > whiteness(toneOfPatches(inside)) &&
-    printed(outside) > Math.max(PRINTED_SHARE, printed(inside))
+    printedShare(outside) > Math.max(PRINTED_SHARE, printedShare(inside))
   );
 }

@@ -1,11 +1,11 @@
 import type { Size } from '@/domain/image';
 import type { Edge } from './edges';
 
-/** Lines are told apart by their heading, in this many steps to a half turn, and by their offset. */
-const HEADINGS = 90;
+/** Lines are told apart by their angle, in this many steps to a half turn, and by their offset. */
+const ANGLES = 90;
 const OFFSET_STEP = 2;
-/** An edge's own direction is rough, so it also votes this many headings to either side. */
-const HEADING_DOUBT = 3;
+/** An edge's own direction is rough, so it also votes this many angles to either side. */
+const ANGLE_TOLERANCE = 3;
 const VOTES_PER_EDGE = 32;
 const FEWEST_VOTES = VOTES_PER_EDGE;
 
@@ -16,20 +16,20 @@ export function countLineVotes(
   { width, height }: Size,
 ) {
   const offsets = 2 * Math.ceil(Math.hypot(width, height) / 2 / OFFSET_STEP);
-  const votes = new Int32Array(HEADINGS * offsets);
-  const headings = Array.from({ length: HEADINGS }, (_, index) => {
-    const perX = -Math.sin((index * Math.PI) / HEADINGS) / OFFSET_STEP;
-    const perY = Math.cos((index * Math.PI) / HEADINGS) / OFFSET_STEP;
+  const votes = new Int32Array(ANGLES * offsets);
+  const angles = Array.from({ length: ANGLES }, (_, index) => {
+    const perX = -Math.sin((index * Math.PI) / ANGLES) / OFFSET_STEP;
+    const perY = Math.cos((index * Math.PI) / ANGLES) / OFFSET_STEP;
     const atOrigin = (index + 0.5) * offsets - (perX * width + perY * height) / 2;
     const voters: Edge[] = [];
     return { voters, cellOf: ({ x, y }: Edge) => (atOrigin + perX * x + perY * y) | 0 };
   });
-  const wrappedAround = [...headings.slice(-HEADING_DOUBT), ...headings, ...headings];
+  const wrappedAround = [...angles.slice(-ANGLE_TOLERANCE), ...angles, ...angles];
 
   function cast(edge: Edge, sign: 1 | -1) {
     const weight = sign * Math.round(VOTES_PER_EDGE * score(edge));
-    const own = Math.round((Math.atan2(edge.dy, edge.dx) / Math.PI + 1) * HEADINGS) % HEADINGS;
-    wrappedAround.slice(own, own + 2 * HEADING_DOUBT + 1).forEach(({ cellOf, voters }) => {
+    const own = Math.round((Math.atan2(edge.dy, edge.dx) / Math.PI + 1) * ANGLES) % ANGLES;
+    wrappedAround.slice(own, own + 2 * ANGLE_TOLERANCE + 1).forEach(({ cellOf, voters }) => {
       const cell = cellOf(edge);
       votes[cell] = (votes[cell] ?? 0) + weight;
       if (sign > 0) voters.push(edge);
@@ -54,12 +54,12 @@ export function countLineVotes(
   }
 
   function votersFor(cell: number): Edge[] {
-    const heading = headings[Math.floor(cell / offsets)];
-    return heading?.voters.filter((edge) => heading.cellOf(edge) === cell) ?? [];
+    const angle = angles[Math.floor(cell / offsets)];
+    return angle?.voters.filter((edge) => angle.cellOf(edge) === cell) ?? [];
   }
 
   /** Withdraws and returns the edges of the line with the most votes. */
-  function takeLeader(): Edge[] | undefined {
+  function takePeak(): Edge[] | undefined {
     while (cellsByCount.length > 0) {
       const most = cellsByCount.length - 1;
       const cell = cellsByCount[most]?.pop();
@@ -70,5 +70,5 @@ export function countLineVotes(
     return undefined;
   }
 
-  return { withdraw, takeLeader };
+  return { withdraw, takePeak };
 }
