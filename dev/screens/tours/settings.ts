@@ -1,13 +1,13 @@
 import type { Walker } from '../walker';
 
-export async function settings({ page, find, tap, see, picture, command }: Walker) {
+export async function settings({ page, translate, find, tap, see, picture, command }: Walker) {
   await tap('Start');
   await command('Load the sample library');
-  await tap(/: Overdue by/);
+  await tap(/Overdue by/);
   await picture('overdue');
   await tap('Back');
   await tap('Open the calendar');
-  await tap(/^Mark Water bill/);
+  await tap('Mark Water bill as paid');
   await picture('marked-paid');
   await tap('Undo');
   await tap('Back');
@@ -28,6 +28,9 @@ export async function settings({ page, find, tap, see, picture, command }: Walke
   await picture('currency-after-a-double-tap');
   await tap('Close');
 
+  await tap(/^Language/);
+  await picture('language');
+  await tap('Back');
   await tap(/^Theme/);
   await picture('theme');
   await tap('Back');
@@ -47,7 +50,7 @@ export async function settings({ page, find, tap, see, picture, command }: Walke
   await command('Fingerprints: enrolled');
   page.once('dialog', (prompt) => void prompt.accept());
   await tap(/^App lock/, 'switch');
-  await page.getByRole('switch', { name: /^App lock/, checked: true }).waitFor();
+  await page.getByRole('switch', { name: translate(/^App lock/), checked: true }).waitFor();
   await page.reload();
   await see('Paperpeti is locked');
   await picture('locked');

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
-import { formatBytes, groupInLakhs } from '@/domain/numbers';
+import { formatBytes } from '@/domain/numbers';
 import { useLibraryStats } from '@/hooks/use-documents';
 import { t } from '@/i18n';
+import { groupInLakhs } from '@/i18n/digits';
 import { BackupHeadline } from '../backup/backup-headline';
 import { Card, Divider } from '../ui/card';
 import { Column } from '../ui/layout';

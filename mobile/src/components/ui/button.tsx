@@ -20,6 +20,8 @@ interface Props {
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
+  /** Grows as tall as the button beside it, whose label may take more lines. */
+  stretch?: boolean;
   onPress: () => void;
 }
 
@@ -30,6 +32,7 @@ export function Button({
   icon,
   busy,
   disabled,
+  stretch,
   onPress,
 }: Props) {
   const colours = useColours();
@@ -40,7 +43,11 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
-      style={[styles.button, fill && [styles.filled, { backgroundColor: colours[fill] }]]}
+      style={[
+        styles.button,
+        fill && [styles.filled, { backgroundColor: colours[fill] }],
+        stretch && styles.stretch,
+      ]}
     >
       {busy ? (
         <ActivityIndicator color={colours[tone]} />
@@ -57,5 +64,6 @@ export function Button({
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, padding: SPACE.s },
   filled: { minHeight: CONTROL_HEIGHT, paddingHorizontal: ROW_GAP, borderRadius: RADIUS.control },
+  stretch: { flexGrow: 1 },
   label: { flexShrink: 1 },
 });

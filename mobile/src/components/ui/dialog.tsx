@@ -60,8 +60,9 @@ export function DialogFrame({
 
   const buttons = (
     <SideBySide>
-      <Button kind="secondary" label={cancelLabel} disabled={busy} onPress={close} />
+      <Button stretch kind="secondary" label={cancelLabel} disabled={busy} onPress={close} />
       <Button
+        stretch
         kind={dangerous ? 'danger' : 'primary'}
         label={confirmLabel}
         busy={busy}
