@@ -1,4 +1,4 @@
-import { createFakeDrive } from '@paperpeti/mobile/test/fakes/fake-drive';
+import type { DriveLink } from '@/services/accounts';
 import type { Walker } from '../walker';
 
 export async function account({ page, tap, type, picture, command }: Walker) {
@@ -25,7 +25,7 @@ export async function account({ page, tap, type, picture, command }: Walker) {
   await tap('Create account');
   await picture('restore-no-drive');
 
-  const { link } = createFakeDrive();
+  const link = await page.evaluate<DriveLink>('driveLink');
   await tap('Link your drive');
   await picture('link-drive');
   await type('Drive address', link.address);
