@@ -1,11 +1,14 @@
 import { setCovers } from '@/db/document-edits';
 import { readDocument } from '@/db/documents';
+import { isInside } from '@/domain/covers';
 import type { Area } from '@/domain/document';
 import { UserError } from '@/domain/errors/user-error';
 import type { LibraryDependencies } from './dependencies';
 
-export type CoversByPage = Record<string, Area[]>;
+/** By page id: the covers that the user was shown, and what they made of them. */
+export type CoversByPage = Record<string, { before: Area[]; after: Area[] }>;
 
+/** A cover that came from another phone in the meantime is kept, since the user never saw it. */
 export function saveCovers(
   { db, clock }: LibraryDependencies,
   documentId: string,
@@ -13,11 +16,14 @@ export function saveCovers(
 ): Promise<void> {
   return db.write('library', async (sql) => {
     const record = await readDocument(sql, documentId);
-    for (const [pageId, covers] of Object.entries(coversByPage)) {
+    for (const [pageId, { before, after }] of Object.entries(coversByPage)) {
+      const page = record?.pages.find(({ id }) => id === pageId);
       // Another phone's edit may have replaced it. The user must not think that it is covered.
-      if (!record?.pages.some(({ id }) => id === pageId))
-        throw new UserError('covered_page_changed');
-      await setCovers(sql, { documentId, pageId }, covers, clock.now());
+      if (!page) throw new UserError('covered_page_changed');
+      const arrived = (page.covers ?? []).filter(
+        (box) => !before.some((seen) => isInside(box, seen)),
+      );
+      await setCovers(sql, { documentId, pageId }, [...after, ...arrived], clock.now());
     }
   });
 }

@@ -1,5 +1,5 @@
 import type { Point } from './adjustment';
-import { boxBetween, clamp, farCorner, visiblePart } from './covers';
+import { boxBetween, clamp, farCorner, partsOutOfView, visiblePart } from './covers';
 import type { Area } from './document';
 
 /** A page's covers while they are being drawn. Those cropped out of view stay among them, untouched. */
@@ -30,13 +30,13 @@ export function selectAt({ covers }: CoverEdit, { x, y }: Point): CoverEdit {
   return { covers, selected: index < 0 ? null : index };
 }
 
+/** Only what the user can see of the box changes. What a crop has cut off stays covered. */
 function changeSelected({ covers, selected }: CoverEdit, change: (box: Area) => Area): CoverEdit {
-  return {
-    covers: covers.map((box, index) =>
-      index === selected ? change(visiblePart(box) ?? box) : box,
-    ),
-    selected,
-  };
+  const box = covers.find((_, index) => index === selected);
+  const inView = box && visiblePart(box);
+  if (!box || !inView) return { covers, selected };
+  const changed = covers.map((each, index) => (index === selected ? change(inView) : each));
+  return { covers: [...changed, ...partsOutOfView(box)], selected };
 }
 
 /** A drag that starts on a box moves it. Any other draws a new one. */

@@ -4,6 +4,8 @@ import { pageToPhoto, photoToPage, turnClockwise } from './perspective';
 
 /** Covers all of the photo, under this crop and any later one. */
 const EVERYWHERE: Area = { x: -1e6, y: -1e6, width: 2e6, height: 2e6 };
+/** Far less than a pixel, and far more than arithmetic is ever out by. */
+const ROUNDING = 1e-6;
 
 function boundingBox(points: Point[]): Area {
   const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
@@ -42,8 +44,26 @@ export const farCorner = ({ x, y, width, height }: Area): Point => ({
   y: y + height,
 });
 
+const hasSize = ({ width, height }: Area) => width > ROUNDING && height > ROUNDING;
+
 /** Null for a cover that is cropped out of view. */
 export function visiblePart(cover: Area): Area | null {
   const part = boxBetween(cover, farCorner(cover));
-  return part.width > 0 && part.height > 0 ? part : null;
+  return hasSize(part) ? part : null;
+}
+
+/** For a cover that is partly in view, its strips that lie past each edge of the page. */
+export function partsOutOfView(cover: Area): Area[] {
+  const far = farCorner(cover);
+  return [
+    { ...cover, width: -cover.x },
+    { ...cover, height: -cover.y },
+    { ...cover, x: 1, width: far.x - 1 },
+    { ...cover, y: 1, height: far.y - 1 },
+  ].filter(hasSize);
+}
+
+export function isInside(inner: Area, outer: Area): boolean {
+  const both = boundingBox([inner, farCorner(inner), outer, farCorner(outer)]);
+  return both.width < outer.width + ROUNDING && both.height < outer.height + ROUNDING;
 }

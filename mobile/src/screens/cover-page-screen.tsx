@@ -13,7 +13,7 @@ import { PushedScreen } from '@/components/ui/pushed-screen';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/layout';
-import { addBox, type CoverEdit, removeSelected } from '@/domain/cover-editing';
+import { addBox, type CoverEdit, endDrag, removeSelected } from '@/domain/cover-editing';
 import type { DocumentRecord, Page } from '@/domain/document';
 import { useAttempt } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
@@ -53,10 +53,19 @@ function CoverPages({ record, pageId }: { record: DocumentRecord; pageId: string
   const change = (changeEdit: (before: CoverEdit) => CoverEdit) =>
     setEdits((all) => all.map((each, at) => (at === index ? changeEdit(each) : each)));
 
-  const changes = pages.flatMap(({ id, covers = [] }, at) => {
-    const edited = edits[at]?.covers ?? covers;
-    return JSON.stringify(edited) === JSON.stringify(covers) ? [] : [[id, edited] as const];
+  // A box counts as soon as it shows, even with a finger still on it.
+  const shown = edits.map(endDrag);
+  const changes = pages.flatMap(({ id, covers: before = [] }, at) => {
+    const after = shown[at]?.covers ?? before;
+    return JSON.stringify(after) === JSON.stringify(before)
+      ? []
+      : [[id, { before, after }] as const];
   });
+
+  function turnTo(pageIndex: number) {
+    setEdits((all) => all.map(endDrag));
+    setIndex(pageIndex);
+  }
 
   const save = useAttempt(async () => {
     await library.saveCovers(record.id, Object.fromEntries(changes));
@@ -85,7 +94,7 @@ function CoverPages({ record, pageId }: { record: DocumentRecord; pageId: string
   return (
     <PushedScreen
       title={t('Cover a page')}
-      actions={<PageStepper index={index} count={pages.length} onChange={setIndex} />}
+      actions={<PageStepper index={index} count={pages.length} onChange={turnTo} />}
       footer={footer}
     >
       <LeaveGuard

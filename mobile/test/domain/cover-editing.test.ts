@@ -39,3 +39,20 @@ test('drawing leaves a cover that is cropped out of view as it was', () => {
 
   expect(covers).toEqual([outOfView, BOX]);
 });
+
+describe('the part of a box that a crop has cut off', () => {
+  const halfInView: CoverEdit = { covers: [{ ...BOX, x: -0.25 }], selected: 0 };
+  const cutOff = { ...BOX, x: -0.25, width: 0.25 };
+
+  test('stays covered when the box is resized', () => {
+    const { covers } = resizeSelected(halfInView, 'bottomRight', { x: 0.25, y: 0 });
+
+    expect(covers).toEqual([{ ...BOX, x: 0 }, cutOff]);
+  });
+
+  test('stays covered when the box is moved', () => {
+    const { covers } = drag(halfInView, { x: 0.125, y: 0.3 }, { x: 0.25, y: 0.3 });
+
+    expect(covers).toEqual([{ ...cutOff, x: 0.125 }, cutOff]);
+  });
+});

@@ -184,8 +184,9 @@ describe('A covered ID', () => {
   });
 
   test('is still covered after saving a crop that was begun before the box was drawn', async () => {
-    const [front] = (await phone.papers.read(id)).pages;
-    await happen(() => phone.app.library.saveCovers(id, { [present(front).id]: [] }));
+    const front = present((await phone.papers.read(id)).pages[0]);
+    const uncover = { before: present(front.covers), after: [] };
+    await happen(() => phone.app.library.saveCovers(id, { [front.id]: uncover }));
     await cropToBand(0.5, 1);
     await coverNumber();
 
