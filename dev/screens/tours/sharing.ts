@@ -1,16 +1,16 @@
 import type { Walker } from '../walker';
 
-const FILE_IS_READY = /^Share [\d.]+ [KM]B/;
+const FILE_NAME = /\.(jpg|pdf)$/;
 
-export async function sharing({ page, tap, type, see, picture, command }: Walker) {
+export async function sharing({ page, translate, tap, type, see, picture, command }: Walker) {
   async function pictureFile(name: string) {
-    await see(FILE_IS_READY);
-    await page.getByRole('img', { name: 'Preview' }).scrollIntoViewIfNeeded();
+    await see(FILE_NAME);
+    await page.getByRole('img', { name: translate('Preview') }).scrollIntoViewIfNeeded();
     await picture(name);
   }
 
   async function dragOverNumber() {
-    const card = await page.getByAltText('The page to cover').last().boundingBox();
+    const card = await page.getByAltText(translate('The page to cover')).last().boundingBox();
     if (!card) throw new Error('The page to cover is not on screen.');
     const moveTo = (x: number, y: number) =>
       page.mouse.move(card.x + x * card.width, card.y + y * card.height, { steps: 5 });
@@ -37,7 +37,7 @@ export async function sharing({ page, tap, type, see, picture, command }: Walker
   await tap('Stamp it');
   await tap(/^Both sides/, 'switch');
   await pictureFile('covered-and-stamped');
-  for (let screens = 0; screens < 3; screens++) await tap('Back');
+  for (const step of ['Back', 'Discard', 'Back', 'Back']) await tap(step);
 
   await tap(/^Home, /);
   await tap('Send as one PDF');
@@ -47,6 +47,6 @@ export async function sharing({ page, tap, type, see, picture, command }: Walker
   await tap('Next');
   await pictureFile('list');
   await tap('100 KB');
-  await see(FILE_IS_READY);
+  await see(FILE_NAME);
   await picture('too-small');
 }

@@ -61,6 +61,11 @@ function Contents({ title, records, name: offeredName = '', shared = false }: Pr
   const [listInEnglish, setListInEnglish] = useState(true);
   const [leftOut, setLeftOut] = useState<string[]>([]);
   const [order, setOrder] = useState<string[] | null>(null);
+  const [previewed, setPreviewed] = useState('');
+
+  const choices = JSON.stringify([name, leftOut, order]);
+  const isChanged = name !== offeredName || leftOut.length > 0 || order !== null;
+  const isSent = shared && choices === previewed;
 
   const rows =
     order?.flatMap((id) => records.find((each) => each.id === id) ?? []) ?? oldestFirst(records);
@@ -77,13 +82,16 @@ function Contents({ title, records, name: offeredName = '', shared = false }: Pr
     setOrder([...others.slice(0, toIndex), movedId, ...others.slice(toIndex)]);
   }
 
-  const next = () =>
+  function next() {
+    if (!isSent) navigation.setParams({ shared: false });
+    setPreviewed(choices);
     navigation.navigate('SharePdf', {
       ids: included.map(({ id }) => id),
       title: normaliseLine(name) || defaultName,
       withList,
       listInEnglish,
     });
+  }
 
   const header = (
     <Column>
@@ -122,7 +130,7 @@ function Contents({ title, records, name: offeredName = '', shared = false }: Pr
   return (
     <PushedScreen title={title} footer={footer}>
       <LeaveGuard
-        when={!shared && (name !== offeredName || leftOut.length > 0 || order !== null)}
+        when={isChanged && !isSent}
         title={t('Discard this PDF?')}
         message={t('It has not been shared. Your documents stay as they are.')}
       />

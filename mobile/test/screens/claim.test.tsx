@@ -130,4 +130,14 @@ describe('A claim', () => {
 
     expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
   });
+
+  test('is asked about again when it is changed after sending', async () => {
+    await send();
+    await tap('Back');
+    await type('Name of the PDF', 'Second claim');
+
+    await tap('Back');
+
+    expect(screen.getByText('Discard this PDF?')).toBeOnTheScreen();
+  });
 });

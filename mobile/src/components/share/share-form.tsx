@@ -12,6 +12,7 @@ import { usePreparedFile } from '@/hooks/use-sharing';
 import { t } from '@/i18n';
 import { Button } from '../ui/button';
 import { ErrorText } from '../ui/field';
+import { LeaveGuard } from '../ui/leave-guard';
 import { MenuRow, SwitchRow } from '../ui/menu-row';
 import { useOverlays } from '../ui/overlay-host';
 import { PushedScreen } from '../ui/pushed-screen';
@@ -40,6 +41,7 @@ export function ShareForm({ title, records, pagesIn, bothSidesLabel, prepare, on
   const { show } = useOverlays();
   const [choices, setChoices] = useState(DEFAULTS);
   const [wantedSheet, setWantedSheet] = useState(0);
+  const [unsentStamp, setUnsentStamp] = useState('');
   const choose = (changes: Partial<typeof DEFAULTS>) =>
     setChoices((old) => ({ ...old, ...changes }));
 
@@ -56,6 +58,7 @@ export function ShareForm({ title, records, pagesIn, bothSidesLabel, prepare, on
     await sharing.share(prepared.file);
     // Sending a page uncovered is a choice each time.
     choose({ uncovered: false });
+    setUnsentStamp('');
     onShared?.();
   });
 
@@ -69,6 +72,15 @@ export function ShareForm({ title, records, pagesIn, bothSidesLabel, prepare, on
     choose({ uncovered: false });
     navigation.navigate('CoverPage', { id: record.id, pageId });
   }
+
+  const askForStamp = () =>
+    show(
+      <StampSheet
+        initialText={unsentStamp || choices.stamp}
+        onType={setUnsentStamp}
+        onChange={(stamp) => choose({ stamp })}
+      />,
+    );
 
   const size = formatBytes(prepared?.file.bytes.length ?? 0);
   const limit = { limit: choices.maxBytes, onChange: (maxBytes: number) => choose({ maxBytes }) };
@@ -87,6 +99,11 @@ export function ShareForm({ title, records, pagesIn, bothSidesLabel, prepare, on
 
   return (
     <PushedScreen title={title} footer={footer}>
+      <LeaveGuard
+        when={unsentStamp !== ''}
+        title={t('Discard this stamp?')}
+        message={t('It has not been shared. Your documents stay as they are.')}
+      />
       <ScrollBody>
         <FilePreview preparation={preparation} index={sheetIndex} onIndexChange={setWantedSheet} />
         <View style={styles.limits}>
@@ -113,9 +130,7 @@ export function ShareForm({ title, records, pagesIn, bothSidesLabel, prepare, on
           icon="text-outline"
           label={t('Purpose stamp')}
           hint={choices.stamp}
-          onPress={() =>
-            show(<StampSheet stamp={choices.stamp} onChange={(stamp) => choose({ stamp })} />)
-          }
+          onPress={askForStamp}
         />
         {bothSidesLabel && (
           <SwitchRow

@@ -14,13 +14,15 @@ import { TextField } from '../ui/text-field';
 const LONGEST_STAMP = 80;
 
 interface Props {
-  stamp: string;
+  initialText: string;
+  /** Hears of every change, so that closing the sheet loses nothing. */
+  onType: (text: string) => void;
   onChange: (stamp: string) => void;
 }
 
-export function StampSheet({ stamp, onChange }: Props) {
+export function StampSheet({ initialText, onType, onChange }: Props) {
   const { close } = useOwnLayer();
-  const [text, setText] = useState(stamp);
+  const [text, setText] = useState(initialText);
   const today = useToday();
   const date = inEnglish(() => formatDay(today));
 
@@ -33,15 +35,21 @@ export function StampSheet({ stamp, onChange }: Props) {
     { label: t('Insurance'), words: `For an insurance claim only, ${date}` as const },
   ];
 
+  function write(words: string) {
+    setText(words);
+    onType(words);
+  }
+
   function finish(words: string) {
+    onType(words);
     onChange(normaliseLine(words));
     close();
   }
 
   const footer = (
     <SideBySide>
-      <Button kind="secondary" label={t('No stamp')} onPress={() => finish('')} />
-      <Button label={t('Stamp it')} onPress={() => finish(text)} />
+      <Button stretch kind="secondary" label={t('No stamp')} onPress={() => finish('')} />
+      <Button stretch label={t('Stamp it')} onPress={() => finish(text)} />
     </SideBySide>
   );
 
@@ -49,7 +57,7 @@ export function StampSheet({ stamp, onChange }: Props) {
     <Sheet title={t('Purpose stamp')} footer={footer}>
       <ChipWrap>
         {suggestions.map(({ label, words }) => (
-          <Chip key={label} label={label} active={text === words} onPress={() => setText(words)} />
+          <Chip key={label} label={label} active={text === words} onPress={() => write(words)} />
         ))}
       </ChipWrap>
       <TextField
@@ -58,7 +66,7 @@ export function StampSheet({ stamp, onChange }: Props) {
         value={text}
         maxLength={LONGEST_STAMP}
         returnKeyType="done"
-        onChangeText={setText}
+        onChangeText={write}
         onSubmitEditing={() => finish(text)}
       />
     </Sheet>
