@@ -1,7 +1,7 @@
 import { CURRENCIES, RUPEE } from '@/constants/currencies';
 import { LIMITS } from '@/constants/limits';
 import { t } from '@/i18n';
-import { groupInLakhs, groupInThousands } from './numbers';
+import { groupInLakhs, groupInThousands } from '@/i18n/digits';
 import { toAsciiDigits } from './text';
 
 /** Money in whole hundredths (paise, cents), so that sums and comparisons are exact. */

@@ -15,10 +15,10 @@ import { useOverlays } from '@/components/ui/overlay-host';
 import { TabScreen } from '@/components/ui/tab-screen';
 import type { CountedFolder } from '@/db/folders';
 import { UNFILED } from '@/domain/folder';
-import { groupInLakhs } from '@/domain/numbers';
 import { useDeletedCount } from '@/hooks/use-documents';
 import { useCountedFolders } from '@/hooks/use-folders';
 import { t } from '@/i18n';
+import { groupInLakhs } from '@/i18n/digits';
 
 export function FoldersScreen() {
   const navigation = useNavigation();
