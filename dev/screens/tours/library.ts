@@ -1,6 +1,6 @@
 import type { Walker } from '../walker';
 
-export async function library({ page, find, tap, longPress, picture, command }: Walker) {
+export async function library({ page, translate, find, tap, longPress, picture, command }: Walker) {
   await tap('Start');
   await tap('Open the calendar');
   await picture('coming-up-empty');
@@ -22,7 +22,7 @@ export async function library({ page, find, tap, longPress, picture, command }: 
   await find(/^Paid/, 'switch').scrollIntoViewIfNeeded();
   await picture('detail-facts');
   await tap('View full screen');
-  await page.getByAltText('Page 1').last().dblclick({ force: true, delay: 40 });
+  await page.getByAltText(translate('Page 1')).last().dblclick({ force: true, delay: 40 });
   await picture('viewer-zoomed');
   await tap('Back');
   await tap('Move');

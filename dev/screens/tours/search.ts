@@ -1,13 +1,23 @@
 import type { Walker } from '../walker';
 
-export async function search({ page, find, tap, longPress, type, see, picture, command }: Walker) {
+export async function search({
+  page,
+  translate,
+  find,
+  tap,
+  longPress,
+  type,
+  see,
+  picture,
+  command,
+}: Walker) {
   await tap('Start');
   await command('Load the sample library');
   await tap('Search', 'tab');
   await picture('everything');
-  await tap(/results Total/);
+  await tap(/Total /);
   await picture('spending');
-  await page.getByText('In all').scrollIntoViewIfNeeded();
+  await page.getByText(translate('In all')).scrollIntoViewIfNeeded();
   await picture('spending-figures');
   await tap('Back');
   await tap('Sort');

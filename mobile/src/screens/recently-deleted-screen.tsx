@@ -90,12 +90,14 @@ export function RecentlyDeletedScreen() {
   const footer = count > 0 && (
     <SideBySide>
       <Button
+        stretch
         kind="secondary"
         label={t('Recover all')}
         busy={recoverAll.busy}
         onPress={recoverAll.run}
       />
       <Button
+        stretch
         kind="danger"
         label={t('Delete all now')}
         onPress={() =>

@@ -48,8 +48,8 @@ export function FilterSheet({ filters, onApply }: Props) {
     <>
       {refused && !read.filters && <ErrorText>{t('Check the filters above.')}</ErrorText>}
       <SideBySide>
-        <Button kind="secondary" label={t('Clear all')} onPress={() => apply(NO_FILTERS)} />
-        <Button label={t('Apply')} onPress={() => apply(read.filters)} />
+        <Button stretch kind="secondary" label={t('Clear all')} onPress={() => apply(NO_FILTERS)} />
+        <Button stretch label={t('Apply')} onPress={() => apply(read.filters)} />
       </SideBySide>
     </>
   );
