@@ -13,21 +13,15 @@ export async function openApp({ settings, db }: App): Promise<void> {
 async function cleanUpAfterLastRun({ services, library, scanner }: App): Promise<void> {
   const launchedAt = services.clock.now();
   await scanner.queueForLatestDraft(await services.gallery.takeInterruptedPick());
-  await services.temporaryFiles.sweep({
-    madeBefore: launchedAt,
-    keep: await scanner.listWaitingPhotos(),
-  });
+  await services.temporaryFiles.sweep({ madeBefore: launchedAt });
   await library.drafts.deleteUnchanged(launchedAt);
   await library.trash.eraseExpired();
   await library.pageStore.sweepStrays();
 }
 
-async function cleanUpOnReturn({ services, library, scanner }: App): Promise<void> {
+async function cleanUpOnReturn({ services, library }: App): Promise<void> {
   // A file shared a moment ago may still be being read by the app that received it.
-  await services.temporaryFiles.sweep({
-    madeBefore: services.clock.now() - millisecondsInHour,
-    keep: await scanner.listWaitingPhotos(),
-  });
+  await services.temporaryFiles.sweep({ madeBefore: services.clock.now() - millisecondsInHour });
   await library.trash.eraseExpired();
 }
 
@@ -37,6 +31,8 @@ export function startApp(app: App): Unsubscribe {
     app.toasts.show(errorMessage(error, otherwise));
   const reportCleanUp = (error: unknown) =>
     report(error, t('Some old files could not be cleared. Paperpeti will try again.'));
+  const reportPhotos = (error: unknown) =>
+    report(error, t('Some of your photos could not be added.'));
 
   function refreshAccounts() {
     void app.session.getState().load();
@@ -47,7 +43,7 @@ export function startApp(app: App): Unsubscribe {
   cleanUpAfterLastRun(app)
     .catch(reportCleanUp)
     .then(() => app.scanner.resume())
-    .catch((error) => report(error, t('Some of your photos could not be added.')));
+    .catch(reportPhotos);
 
   const subscriptions = [
     app.services.lifecycle.onChange((phase) => {
@@ -55,6 +51,7 @@ export function startApp(app: App): Unsubscribe {
       app.language.refresh();
       refreshAccounts();
       cleanUpOnReturn(app).catch(reportCleanUp);
+      app.scanner.finishSavedPiles().catch(reportPhotos);
     }),
     // "Delete all local data" forgets the entitlement, and the subscription is still the user's.
     app.settings.subscribe((now, before) => now.welcomed && !before.welcomed && refreshAccounts()),

@@ -18,15 +18,20 @@ export async function openBrowserFiles(): Promise<PageFiles> {
   }
   const uri = (name: string) => uris.get(name) ?? 'data:,';
 
+  async function store(name: string, blob: Blob): Promise<void> {
+    await storage.put(`/${name}`, new Response(blob));
+    uris.set(name, URL.createObjectURL(blob));
+  }
+
   return {
     uri,
     read: async (name) => toBytes(await fetchBlob(uri(name))),
     list: async () => [...uris.keys()],
     freeBytes: async () => (await navigator.storage.estimate()).quota ?? 0,
-    async write(name, bytes) {
-      const blob = toBlob(bytes, 'image/jpeg');
-      await storage.put(`/${name}`, new Response(blob));
-      uris.set(name, URL.createObjectURL(blob));
+    write: (name, bytes) => store(name, toBlob(bytes, 'image/jpeg')),
+    async moveIn(from, name) {
+      await store(name, await fetchBlob(from));
+      URL.revokeObjectURL(from);
     },
     async delete(name) {
       await storage.delete(`/${name}`);

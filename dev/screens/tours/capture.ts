@@ -1,6 +1,6 @@
 import type { Walker } from '../walker';
 
-export async function capture({ page, find, tap, type, see, picture, command }: Walker) {
+export async function capture({ page, translate, find, tap, type, see, picture, command }: Walker) {
   await see('Private, and works offline');
   await picture('welcome');
   await tap('Start');
@@ -24,7 +24,7 @@ export async function capture({ page, find, tap, type, see, picture, command }: 
   await picture('adjust-magnifier');
   await page.mouse.up();
   await tap('Black and white', 'radio');
-  await page.getByAltText('The page as it will be saved').waitFor();
+  await page.getByAltText(translate('The page as it will be saved')).waitFor();
   await picture('adjust-filter');
   await tap('Done');
 
@@ -100,6 +100,7 @@ export async function capture({ page, find, tap, type, see, picture, command }: 
   await page.context().clearPermissions();
   await page.reload();
   await tap('Settings', 'tab');
+  await see(/^[1-9][\d.]* [KM]B$/);
   await tap(/^Uncropped photos/);
   await picture('clear-uncropped-photos');
   await tap('Cancel');

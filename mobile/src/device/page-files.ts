@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { readDirectoryAsync } from 'expo-file-system/legacy';
 import type { PageFiles } from '@/services/storage';
 import { deleteIfPresent, fileIn, uriIn, writeWhole } from './file-access';
@@ -28,6 +28,8 @@ export function createPageFiles(): PageFiles {
       writeWhole(unfinished, bytes);
       unfinished.moveSync(page, { overwrite: true });
     },
+
+    moveIn: async (uri, name) => new File(uri).move(fileIn(folder(), name)),
 
     read: async (name) => fileIn(folder(), name).bytes(),
 

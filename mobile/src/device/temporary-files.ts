@@ -19,7 +19,6 @@ function listCopies(): (File | Directory)[] {
     .flatMap((folder) => folder.list());
 }
 
-// Copies are told apart by their random names, since a phone can spell one path in two ways.
 export function createTemporaryFiles(): TemporaryFiles {
   return {
     async writeJpeg(bytes) {
@@ -39,10 +38,8 @@ export function createTemporaryFiles(): TemporaryFiles {
       }
     },
 
-    async sweep({ madeBefore, keep }) {
-      const keptNames = keep.map((uri) => Paths.basename(uri));
+    async sweep({ madeBefore }) {
       listCopies()
-        .filter((copy) => !keptNames.includes(copy.name))
         .filter((copy) => (copy.info().modificationTime ?? 0) < madeBefore)
         .forEach(deleteIfPresent);
       await Image.clearDiskCache();

@@ -1,5 +1,12 @@
 import { LIMITS } from '@/constants/limits';
-import { countPages, type Draft, type DraftPage, fileNamesOf, keyOf } from '@/domain/draft';
+import {
+  countPages,
+  type Draft,
+  type DraftPage,
+  fileNamesOf,
+  fileNamesOfDraft,
+  keyOf,
+} from '@/domain/draft';
 import { UserError } from '@/domain/errors/user-error';
 import { setJoined, withoutPage } from '@/domain/pile';
 import { changeDraft, type DraftChange } from './change-draft';
@@ -7,71 +14,79 @@ import type { LibraryDependencies } from './dependencies';
 import { importPhoto } from './import-photo';
 
 /** More photos than one document can hold make a new draft a pile. Its pages so far stay together. */
-function withWaitingPhotos(draft: Draft, uris: string[]): ReturnType<DraftChange> {
-  const count = countPages(draft) + uris.length;
+function withWaitingPhotos(draft: Draft, fileNames: string[]): ReturnType<DraftChange> {
+  const count = countPages(draft) + fileNames.length;
   if (count > LIMITS.photosPerPile) throw new UserError('too_many_photos');
 
-  const waitingPhotos = [...draft.waitingPhotos, ...uris.map((uri) => ({ uri, interruptions: 0 }))];
+  const added = fileNames.map((fileName) => ({ fileName, interruptions: 0 }));
+  const waitingPhotos = [...draft.waitingPhotos, ...added];
   if (draft.isPile || draft.original || count <= LIMITS.pagesPerDocument) return { waitingPhotos };
   const pages = draft.pages.map((page, index) => ({ ...page, joinsPrevious: index > 0 }));
   return { waitingPhotos, pages, isPile: true };
 }
 
-const stillWaiting = ({ waitingPhotos }: Draft, doneUri: string) =>
-  waitingPhotos.filter(({ uri }) => uri !== doneUri);
+const stillWaiting = ({ waitingPhotos }: Draft, done: string) =>
+  waitingPhotos.filter(({ fileName }) => fileName !== done);
 
 /** A `key` here is a draft page's, from `keyOf`. */
 export function createDraftPages(dependencies: LibraryDependencies) {
-  const { temporaryFiles, pageStore } = dependencies;
+  const { files, pageStore } = dependencies;
 
-  /** Afterwards, whichever files of the pages before or of `incoming` are no longer needed are deleted. */
-  async function changePages(draftId: string, change: DraftChange, incoming: DraftPage[] = []) {
+  /** Afterwards, whichever of the draft's earlier files or of `incoming` are no longer needed are deleted. */
+  async function changePages(draftId: string, change: DraftChange, incoming: string[] = []) {
     const involved = [...incoming];
     try {
       await changeDraft(dependencies, draftId, (draft) => {
-        involved.push(...draft.pages);
+        involved.push(...fileNamesOfDraft(draft));
         return change(draft);
       });
     } finally {
-      await pageStore.release(fileNamesOf(involved));
+      await pageStore.release(involved);
     }
   }
 
-  return {
-    /** Records the photos before any is worked on, so that a kill loses none of them. */
-    queue: (draftId: string, uris: string[]) =>
-      changeDraft(dependencies, draftId, (draft) => withWaitingPhotos(draft, uris)),
+  /** Only the first waiting photo is ever being worked on. */
+  const changeInterruptions = (draftId: string, change: (count: number) => number) =>
+    changeDraft(dependencies, draftId, ({ waitingPhotos }) => ({
+      waitingPhotos: waitingPhotos.map((photo, index) =>
+        index === 0 ? { ...photo, interruptions: change(photo.interruptions) } : photo,
+      ),
+    }));
 
-    async dropWaiting(draftId: string, uri: string): Promise<void> {
+  return {
+    /** Stores the photos before any is worked on, so that a kill loses none. Returns their file names. */
+    async queue(draftId: string, uris: string[]): Promise<string[]> {
+      const fileNames = await Promise.all(uris.map((uri) => pageStore.moveIn(uri)));
+      await changePages(draftId, (draft) => withWaitingPhotos(draft, fileNames), fileNames);
+      return fileNames;
+    },
+
+    async dropWaiting(draftId: string, fileName: string): Promise<void> {
       // The file goes first, since on a full disk only that makes room for the write.
-      await temporaryFiles.discard(uri);
+      await files.delete(fileName);
       await changeDraft(dependencies, draftId, (draft) => ({
-        waitingPhotos: stillWaiting(draft, uri),
+        waitingPhotos: stillWaiting(draft, fileName),
       }));
     },
 
-    recordInterruption: (draftId: string) =>
-      changeDraft(dependencies, draftId, ({ waitingPhotos }) => ({
-        waitingPhotos: waitingPhotos.map((photo, index) =>
-          index === 0 ? { ...photo, interruptions: photo.interruptions + 1 } : photo,
-        ),
-      })),
+    recordInterruption: (draftId: string) => changeInterruptions(draftId, (count) => count + 1),
+
+    forgetInterruptions: (draftId: string) => changeInterruptions(draftId, () => 0),
 
     /**
-     * Adds a camera or gallery image at the end, and deletes its temporary copy. An image that makes
-     * one page goes through `crop` first, so that a page never changes by itself once it shows.
+     * Makes a waiting photo the last page. An image that makes one page goes through `crop` first,
+     * so that a page never changes by itself once it is ready.
      */
-    async add(draftId: string, uri: string, crop = async (page: DraftPage) => page): Promise<void> {
-      const imported = await importPhoto(dependencies, uri);
+    async add(draftId: string, fileName: string, crop = async (page: DraftPage) => page) {
+      const imported = await importPhoto(dependencies, files.uri(fileName));
       const added = imported.length === 1 ? await Promise.all(imported.map(crop)) : imported;
       const append: DraftChange = (draft) => {
         const pages = [...draft.pages, ...added];
         if (!draft.isPile && pages.length > LIMITS.pagesPerDocument)
           throw new UserError('too_many_pages');
-        return { pages, waitingPhotos: stillWaiting(draft, uri) };
+        return { pages, waitingPhotos: stillWaiting(draft, fileName) };
       };
-      await changePages(draftId, append, added);
-      await temporaryFiles.discard(uri);
+      await changePages(draftId, append, fileNamesOf(added));
     },
 
     /** Puts pages that were made afresh from the same photos in their places. */
@@ -80,7 +95,7 @@ export function createDraftPages(dependencies: LibraryDependencies) {
         const { page, adjustment } = remade.find((each) => keyOf(each) === keyOf(old)) ?? old;
         return { ...old, page, adjustment };
       };
-      return changePages(draftId, ({ pages }) => ({ pages: pages.map(swap) }), remade);
+      return changePages(draftId, ({ pages }) => ({ pages: pages.map(swap) }), fileNamesOf(remade));
     },
 
     remove: (draftId: string, key: string) =>

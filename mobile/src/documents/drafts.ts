@@ -12,7 +12,7 @@ import { readOrigins } from '@/db/page-photos';
 import { catchUp } from '@/domain/catch-up';
 import type { DocumentDetails } from '@/domain/document';
 import type { DocumentForm } from '@/domain/document-form';
-import { type Draft, draftOf, draftPageOf, fileNamesOf, newDraft } from '@/domain/draft';
+import { type Draft, draftOf, draftPageOf, fileNamesOfDraft, newDraft } from '@/domain/draft';
 import { UserError } from '@/domain/errors/user-error';
 import { fillFiling } from '@/domain/prefill';
 import type { Sql } from '@/services/sql';
@@ -35,7 +35,7 @@ async function prepareEdit(sql: Sql, documentId: string): Promise<Draft> {
 }
 
 export function createDrafts(dependencies: LibraryDependencies) {
-  const { db, clock, crypto, pageStore, temporaryFiles } = dependencies;
+  const { db, clock, crypto, pageStore } = dependencies;
   const unwrittenForms = new Map<string, DocumentForm>();
   const enqueueFormWrite = pLimit(1);
 
@@ -91,9 +91,7 @@ export function createDrafts(dependencies: LibraryDependencies) {
 
     async discard(id: string): Promise<void> {
       const [draft] = await db.write('draft', (sql) => deleteDrafts(sql, [id]));
-      if (!draft) return;
-      for (const { uri } of draft.waitingPhotos) await temporaryFiles.discard(uri);
-      await pageStore.release(fileNamesOf(draft.pages));
+      if (draft) await pageStore.release(fileNamesOfDraft(draft));
     },
   };
 }

@@ -1,9 +1,9 @@
 import type { Database } from '@/db/database';
-import { listDrafts } from '@/db/drafts';
+import { deleteUnchangedDrafts, listDrafts } from '@/db/drafts';
 import { deleteOrphanedPhotos, deleteUncroppedPhotos } from '@/db/page-photos';
 import { findFilesWithoutPage } from '@/db/pages';
 import { type Page, thumbnailOf } from '@/domain/document';
-import { fileNamesOf } from '@/domain/draft';
+import { fileNamesOfDraft } from '@/domain/draft';
 import { type Jpeg, THUMBNAIL_FORMAT } from '@/domain/image';
 import { inSlices } from '@/domain/slices';
 import type { ImageCompressor } from '@/services/photos';
@@ -29,9 +29,14 @@ export function createPageStore({ db, files, compressor, crypto }: Dependencies)
   // Their rows may still be on the way, so the sweep leaves them alone.
   const writtenSinceLaunch = new Set<string>();
 
-  async function storePhoto(bytes: Uint8Array): Promise<string> {
+  function newFileName(): string {
     const fileName = `${crypto.randomId()}.jpg`;
     writtenSinceLaunch.add(fileName);
+    return fileName;
+  }
+
+  async function storePhoto(bytes: Uint8Array): Promise<string> {
+    const fileName = newFileName();
     await files.write(fileName, bytes);
     return fileName;
   }
@@ -56,9 +61,7 @@ export function createPageStore({ db, files, compressor, crypto }: Dependencies)
 
   function findUnused(fileNames: string[]): Promise<string[]> {
     return db.read(async (sql) => {
-      const inDrafts = new Set(
-        (await listDrafts(sql)).flatMap((draft) => fileNamesOf(draft.pages)),
-      );
+      const inDrafts = new Set((await listDrafts(sql)).flatMap(fileNamesOfDraft));
       return (await findFilesWithoutPage(sql, fileNames)).filter((name) => !inDrafts.has(name));
     });
   }
@@ -79,13 +82,27 @@ export function createPageStore({ db, files, compressor, crypto }: Dependencies)
     storePhoto,
     storeImage,
 
+    /** Takes a photo out of the system's cache, which can be cleared at any time. */
+    async moveIn(uri: string): Promise<string> {
+      const fileName = newFileName();
+      await files.moveIn(uri, fileName);
+      return fileName;
+    },
+
     async storePage({ bytes, width, height }: Jpeg): Promise<Page & { fileName: string }> {
       const sha256 = await crypto.sha256(bytes);
       const fileName = await storeImage(bytes);
       return { id: crypto.randomId(), fileName, width, height, bytes: bytes.length, sha256 };
     },
 
-    clearUncroppedPhotos: async () => release(await db.write('library', deleteUncroppedPhotos)),
+    async clearUncroppedPhotos(): Promise<void> {
+      const fileNames = await db.write('library', async (sql) => {
+        // An edit that was only opened and left would go on holding its photos.
+        await deleteUnchangedDrafts(sql, Number.MAX_SAFE_INTEGER);
+        return deleteUncroppedPhotos(sql);
+      });
+      await release(fileNames);
+    },
 
     /** Deletes the files that a killed app left without a row. */
     async sweepStrays(): Promise<void> {

@@ -6,7 +6,7 @@ import { catchUp } from '@/domain/catch-up';
 import { deadlineState } from '@/domain/deadline';
 import { type DocumentRecord, nextUpdatedAt } from '@/domain/document';
 import { type DocumentForm, readForm } from '@/domain/document-form';
-import { type Draft, fileNamesOf } from '@/domain/draft';
+import { type Draft, fileNamesOfDraft } from '@/domain/draft';
 import { UserError } from '@/domain/errors/user-error';
 import { groupIntoDocuments, scanName } from '@/domain/pile';
 import type { Sql } from '@/services/sql';
@@ -67,7 +67,7 @@ export async function saveDraft(
     const draft = catchUp({ ...stored, form }, previous);
     await writeAsDocument(sql, draft, { crypto, now: clock.now(), previous, needsDetails: false });
     return [
-      ...fileNamesOf(stored.pages),
+      ...fileNamesOfDraft(stored),
       ...(previous?.pages ?? []).flatMap((page) => page.fileName ?? []),
     ];
   });
@@ -113,7 +113,7 @@ export async function saveForLater(
         clock.now(),
       );
     }
-    return fileNamesOf(draft.pages);
+    return fileNamesOfDraft(draft);
   });
   await pageStore.release(filesInvolved);
 }

@@ -11,7 +11,7 @@ import {
 import { deleteDrafts } from '@/db/drafts';
 import { listPageFiles } from '@/db/pages';
 import { emptyWriteAheadLog } from '@/db/upkeep';
-import { fileNamesOf } from '@/domain/draft';
+import { fileNamesOfDraft } from '@/domain/draft';
 import type { LibraryDependencies } from './dependencies';
 
 const KEPT_FOR = LIMITS.daysInRecentlyDeleted * millisecondsInDay;
@@ -34,7 +34,7 @@ export function createTrash({ db, clock, pageStore }: LibraryDependencies) {
       const names = await listPageFiles(sql, deleted);
       const unfinishedEdits = await deleteDrafts(sql, deleted);
       await eraseDocuments(sql, deleted);
-      return [...names, ...unfinishedEdits.flatMap((draft) => fileNamesOf(draft.pages))];
+      return [...names, ...unfinishedEdits.flatMap(fileNamesOfDraft)];
     });
     await db.read(emptyWriteAheadLog);
     await pageStore.release(fileNames);

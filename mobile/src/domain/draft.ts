@@ -29,9 +29,9 @@ export interface DraftPage {
 /** How a saved page was made. */
 export type PageOrigin = Required<Pick<DraftPage, 'keptPhoto' | 'adjustment'>>;
 
-/** A camera's or the gallery's temporary file that has not become a page yet. */
+/** A file just as the camera or the gallery gave it, which has not become a page yet. */
 export interface WaitingPhoto {
-  uri: string;
+  fileName: string;
   /** How often the app has closed while it was working on this photo. */
   interruptions: number;
 }
@@ -110,7 +110,20 @@ export function countPages({ pages, waitingPhotos }: Draft): number {
   return pages.length + waitingPhotos.length;
 }
 
+/** The photos come after the pages that are ready. */
+export function waitingPhotoAt({ pages, waitingPhotos }: Draft, index: number) {
+  return waitingPhotos[index - pages.length];
+}
+
+export function isSavedPile({ savedCount }: Draft): boolean {
+  return savedCount !== null;
+}
+
 export function fileNamesOf(pages: DraftPage[]): string[] {
   const images = pages.flatMap(({ page, photo, keptPhoto }) => [page, photo, keptPhoto]);
   return [...new Set(images.flatMap((image) => image?.fileName ?? []))];
+}
+
+export function fileNamesOfDraft({ pages, waitingPhotos }: Draft): string[] {
+  return [...fileNamesOf(pages), ...waitingPhotos.map(({ fileName }) => fileName)];
 }

@@ -6,7 +6,7 @@ import { useApp } from './use-app';
 
 /** Busy only until the photos have been handed over. They become pages while the user carries on. */
 export function useAddPhotos(draftId: string) {
-  const { scanner, toasts } = useApp();
+  const { library, scanner, toasts } = useApp();
   const navigation = useNavigation();
   const [leftOut, setLeftOut] = useState<string>();
 
@@ -18,7 +18,9 @@ export function useAddPhotos(draftId: string) {
   const { run, busy, error } = useAttempt(async (getPhotos: () => Promise<string[]>) => {
     setLeftOut(undefined);
     const uris = await getPhotos();
-    if (uris.length > 0) scanner.addPhotos(draftId, uris).catch(report);
+    if (uris.length === 0) return;
+    await library.draftPages.queue(draftId, uris);
+    scanner.finishAdding(draftId).catch(report);
   });
   return { run, busy, error: error ?? leftOut };
 }

@@ -65,7 +65,8 @@ export function useStartFromGallery(folderId: string | null): () => void {
 
     const isPile = uris.length > 1;
     await library.draftPages.setPile(draftId, isPile);
-    scanner.addPhotos(draftId, uris).catch((error: unknown) => toasts.show(errorMessage(error)));
+    await library.draftPages.queue(draftId, uris);
+    scanner.finishAdding(draftId).catch((error: unknown) => toasts.show(errorMessage(error)));
     navigation.navigate(isPile ? 'Pile' : 'DocumentForm', { draftId });
   }).run;
 }

@@ -1,7 +1,7 @@
 import type { Database } from '@/db/database';
 import { readDraft } from '@/db/drafts';
 import type { Library } from '@/documents/library';
-import type { DraftPage, WaitingPhoto } from '@/domain/draft';
+import { type DraftPage, isSavedPile, type WaitingPhoto } from '@/domain/draft';
 import { hasCode, isStorageFull, UserError } from '@/domain/errors/user-error';
 
 // A photo that crashes the app must not do so at every launch.
@@ -26,7 +26,8 @@ function summarise(failures: unknown[], total: number): unknown {
 
 /**
  * Makes pages of a draft's waiting photos, with one in memory at a time. One that cannot be added
- * does not stop the rest, and the error says how many were left out.
+ * does not stop the rest, and the error says how many were left out. A saved pile's papers may
+ * have been thrown away, so on a full disk its photos go on waiting.
  */
 export async function addWaitingPhotos(
   { db, library: { drafts, draftPages }, crop }: Dependencies,
@@ -35,25 +36,31 @@ export async function addWaitingPhotos(
   const failures: unknown[] = [];
   const read = () => db.read((sql) => readDraft(sql, draftId));
 
-  async function add({ uri, interruptions }: WaitingPhoto): Promise<void> {
+  async function add({ fileName, interruptions }: WaitingPhoto): Promise<void> {
     try {
       if (failures.some(isStorageFull)) throw new UserError('storage_full');
       if (interruptions >= INTERRUPTIONS_BEFORE_GIVING_UP) throw new UserError('image_unreadable');
       await draftPages.add(
         draftId,
-        uri,
+        fileName,
         interruptions < INTERRUPTIONS_BEFORE_NO_CROP ? crop : undefined,
       );
     } catch (error) {
+      const draft = await read();
       // Discarding a draft deletes its photos, and is no failure.
-      if (await read()) failures.push(error);
-      await draftPages.dropWaiting(draftId, uri);
+      if (!draft) return;
+      if (isSavedPile(draft) && isStorageFull(error)) {
+        await draftPages.forgetInterruptions(draftId);
+        throw new UserError('pile_needs_room');
+      }
+      failures.push(error);
+      await draftPages.dropWaiting(draftId, fileName);
     }
   }
 
   let total = 0;
   for (let draft = await read(); draft; draft = await read()) {
-    if (draft.savedCount !== null) await drafts.saveForLater(draftId);
+    if (isSavedPile(draft)) await drafts.saveForLater(draftId);
     const [next] = draft.waitingPhotos;
     if (!next) break;
     total += 1;

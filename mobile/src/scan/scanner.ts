@@ -4,7 +4,7 @@ import type { Database } from '@/db/database';
 import { listDrafts, readDraft } from '@/db/drafts';
 import type { Library } from '@/documents/library';
 import { type Adjustment, isSameAdjustment } from '@/domain/adjustment';
-import { countPages, type DraftPage, fileNamesOf, keyOf } from '@/domain/draft';
+import { countPages, type DraftPage, fileNamesOf, isSavedPile, keyOf } from '@/domain/draft';
 import { UserError } from '@/domain/errors/user-error';
 import { addWaitingPhotos } from './add-waiting-photos';
 import { createPageRenderer, type RendererServices } from './page-renderer';
@@ -39,6 +39,17 @@ export function createScanner({ db, library, ...services }: Dependencies) {
     queuesOf(draftId).add(() => addWaitingPhotos({ db, library, crop }, draftId));
   const finishAdjusting = (draftId: string) => queuesOf(draftId).adjust(() => undefined);
 
+  /** A page that the user has removed meanwhile has taken its photo along. */
+  async function remakeUnlessRemoved(draftId: string, page: DraftPage, change: Change) {
+    try {
+      return [await remake(page, change(page))];
+    } catch (error) {
+      const draft = await read(draftId);
+      if (draft?.pages.some((each) => keyOf(each) === keyOf(page))) throw error;
+      return [];
+    }
+  }
+
   /** The pages change together or not at all, so a kill never leaves half of them turned. */
   async function remakePages(
     draftId: string,
@@ -54,7 +65,7 @@ export function createScanner({ db, library, ...services }: Dependencies) {
       for (const page of pages) {
         if (pages.length > 1)
           adjusting.setState({ [draftId]: { done: remade.length, total: pages.length } });
-        remade.push(await remake(page, change(page)));
+        remade.push(...(await remakeUnlessRemoved(draftId, page, change)));
       }
       await draftPages.replace(draftId, remade);
     } catch (error) {
@@ -67,13 +78,9 @@ export function createScanner({ db, library, ...services }: Dependencies) {
 
   return {
     adjusting,
+    finishAdding,
     finishAdjusting,
     preview: render,
-
-    async addPhotos(draftId: string, uris: string[]): Promise<void> {
-      await draftPages.queue(draftId, uris);
-      await finishAdding(draftId);
-    },
 
     adjustPage: (draftId: string, key: string, change: Change) =>
       queuesOf(draftId).adjust(() => remakePages(draftId, change, (page) => keyOf(page) === key)),
@@ -95,22 +102,22 @@ export function createScanner({ db, library, ...services }: Dependencies) {
         throw new UserError('page_left_out');
     },
 
-    /** The temporary files that a sweep must leave. */
-    async listWaitingPhotos(): Promise<string[]> {
-      const all = await db.read(listDrafts);
-      return all.flatMap(({ waitingPhotos }) => waitingPhotos.map(({ uri }) => uri));
-    },
-
     /** For photos chosen while Android had closed the app: their draft was marked as the latest. */
     async queueForLatestDraft(uris: string[]): Promise<void> {
-      const draft = (await db.read(listDrafts)).find(({ savedCount }) => savedCount === null);
+      const draft = (await db.read(listDrafts)).find((each) => !isSavedPile(each));
       if (draft && uris.length > 0) await draftPages.queue(draft.id, uris);
+    },
+
+    /** For those that were waiting for room. */
+    async finishSavedPiles(): Promise<void> {
+      const piles = (await db.read(listDrafts)).filter(isSavedPile);
+      await Promise.all(piles.map(({ id }) => finishAdding(id)));
     },
 
     /** Carries on with the photos that were waiting when the app last closed. */
     async resume(): Promise<void> {
       const interrupted = (await db.read(listDrafts)).filter(
-        ({ waitingPhotos, savedCount }) => waitingPhotos.length > 0 || savedCount !== null,
+        (draft) => draft.waitingPhotos.length > 0 || isSavedPile(draft),
       );
       for (const { id } of interrupted) await draftPages.recordInterruption(id);
       await Promise.all(interrupted.map(({ id }) => finishAdding(id)));

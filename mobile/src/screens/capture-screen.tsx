@@ -6,6 +6,7 @@ import { CameraStage } from '@/components/capture/camera-stage';
 import { CaptureControls } from '@/components/capture/capture-controls';
 import { CapturedStrip } from '@/components/capture/captured-strip';
 import { CropReview } from '@/components/capture/crop-review';
+import { Inert } from '@/components/capture/inert';
 import { SavingOptions } from '@/components/capture/saving-options';
 import { DraftGuard } from '@/components/form/draft-guard';
 import { AlwaysDark } from '@/components/ui/always-dark';
@@ -92,38 +93,40 @@ function Capture({ draft, fromForm }: { draft: Draft; fromForm: boolean }) {
   return (
     <PushedScreen title={t('Capture')} actions={torchButton}>
       {!fromForm && <DraftGuard draft={draft} saving={save.busy} />}
-      <Column grow style={[styles.body, save.busy && styles.frozen]}>
-        <CameraStage shutterRef={shutter} torch={torch} onReadyChange={setCameraReady}>
-          {reviewed !== null && <CropReview draft={draft} index={reviewed} />}
-        </CameraStage>
-        <ErrorBanner message={add.error} />
-        <BottomBar style={styles.bar}>
-          <CapturedStrip
-            draft={draft}
-            limit={limit}
-            chosenIndex={reviewed}
-            onChoose={setOpenedIndex}
-          />
-          {!fromForm && (
-            <SavingOptions
+      <Inert when={save.busy}>
+        <Column grow style={styles.body}>
+          <CameraStage shutterRef={shutter} torch={torch} onReadyChange={setCameraReady}>
+            {reviewed !== null && <CropReview draft={draft} index={reviewed} />}
+          </CameraStage>
+          <ErrorBanner message={add.error} />
+          <BottomBar style={styles.bar}>
+            <CapturedStrip
               draft={draft}
-              canSave={count > 0 && !add.busy}
-              saving={save.busy}
-              onSave={save.run}
+              limit={limit}
+              chosenIndex={reviewed}
+              onChoose={setOpenedIndex}
             />
-          )}
-          <CaptureControls
-            busy={add.busy}
-            canPick={count < galleryLimit}
-            canShoot={count < limit && cameraReady}
-            finishLabel={count > 0 ? finishLabel : null}
-            onPick={() => add.run(pickPhotos)}
-            onShoot={() => add.run(takePhoto)}
-            onFinish={finish}
-            onShowCamera={reviewed === null ? undefined : showCamera}
-          />
-        </BottomBar>
-      </Column>
+            {!fromForm && (
+              <SavingOptions
+                draft={draft}
+                canSave={count > 0 && !add.busy}
+                saving={save.busy}
+                onSave={save.run}
+              />
+            )}
+            <CaptureControls
+              busy={add.busy}
+              canPick={count < galleryLimit}
+              canShoot={count < limit && cameraReady}
+              finishLabel={count > 0 ? finishLabel : null}
+              onPick={() => add.run(pickPhotos)}
+              onShoot={() => add.run(takePhoto)}
+              onFinish={finish}
+              onShowCamera={reviewed === null ? undefined : showCamera}
+            />
+          </BottomBar>
+        </Column>
+      </Inert>
     </PushedScreen>
   );
 }
@@ -131,6 +134,4 @@ function Capture({ draft, fromForm }: { draft: Draft; fromForm: boolean }) {
 const styles = StyleSheet.create({
   body: { paddingTop: SPACE.s },
   bar: { gap: SPACE.xs },
-  // A photo taken now would find its draft gone.
-  frozen: { pointerEvents: 'none' },
 });

@@ -1,6 +1,7 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
+import { Inert } from '@/components/capture/inert';
 import { PageProgress } from '@/components/capture/page-progress';
 import { FilingFields } from '@/components/form/filing-fields';
 import { NameField } from '@/components/form/name-field';
@@ -9,6 +10,7 @@ import { PageWindow, usePageWindowLayout } from '@/components/form/page-window';
 import { SaveButtons } from '@/components/form/save-buttons';
 import { TypeFields } from '@/components/form/type-fields';
 import { TypeGrid } from '@/components/form/type-grid';
+import { useSaveForm } from '@/components/form/use-save-form';
 import { Button } from '@/components/ui/button';
 import { Card, Divider } from '@/components/ui/card';
 import { PendingScreen } from '@/components/ui/pending-screen';
@@ -37,6 +39,7 @@ function DraftForm({ draft, needingDetails }: { draft: Draft; needingDetails: nu
   const { drafts } = useApp().library;
   const navigation = useNavigation();
   const { form, errors, hasTyping, change, check } = useDocumentForm(draft);
+  const save = useSaveForm(draft.id, form);
   const nameInput = useRef<TextInput>(null);
   const amountInput = useRef<TextInput>(null);
   const { size, isPinned } = usePageWindowLayout();
@@ -58,9 +61,7 @@ function DraftForm({ draft, needingDetails }: { draft: Draft; needingDetails: nu
     return Object.keys(found).length === 0;
   }
 
-  const pageWindow = pageIndex >= 0 && (
-    <PageWindow page={draft.pages[pageIndex]?.page} number={pageIndex + 1} size={size} />
-  );
+  const pageWindow = pageIndex >= 0 && <PageWindow draft={draft} index={pageIndex} size={size} />;
   const section = { form, errors, onChange: change };
   const title = draft.original ? t('Edit document') : t('New document');
 
@@ -73,7 +74,9 @@ function DraftForm({ draft, needingDetails }: { draft: Draft; needingDetails: nu
             })
           : title
       }
-      actions={hasNext && <Button kind="link" label={t('Skip')} onPress={skip.run} />}
+      actions={
+        hasNext && <Button kind="link" label={t('Skip')} disabled={save.busy} onPress={skip.run} />
+      }
       footer={
         <SaveButtons
           draft={draft}
@@ -81,37 +84,40 @@ function DraftForm({ draft, needingDetails }: { draft: Draft; needingDetails: nu
           errors={errors}
           hasTyping={hasTyping}
           hasNext={hasNext}
+          save={save}
           onCheck={checkAndFocus}
         />
       }
     >
-      {isPinned && pageWindow && (
-        <View style={styles.pinned}>
-          {pageWindow}
-          <Divider />
-        </View>
-      )}
-      <ScrollBody>
-        {!isPinned && pageWindow}
-        <PageBar draft={draft} index={pageIndex} onIndexChange={setChosenIndex} />
-        <PageProgress draft={draft} />
-        <Card>
-          <NameField
-            {...section}
-            ref={nameInput}
-            madeUpName={savedForLater?.form.name}
-            onNext={() => amountInput.current?.focus()}
-          />
-          <TypeGrid
-            value={form.type}
-            onChange={(type) => change({ ...changeType(form, type), typeChosen: true })}
-          />
-          <TypeFields {...section} documentId={draft.id} amountRef={amountInput} />
-        </Card>
-        <Card>
-          <FilingFields {...section} />
-        </Card>
-      </ScrollBody>
+      <Inert when={save.busy}>
+        {isPinned && pageWindow && (
+          <View style={styles.pinned}>
+            {pageWindow}
+            <Divider />
+          </View>
+        )}
+        <ScrollBody>
+          {!isPinned && pageWindow}
+          <PageBar draft={draft} index={pageIndex} onIndexChange={setChosenIndex} />
+          <PageProgress draft={draft} />
+          <Card>
+            <NameField
+              {...section}
+              ref={nameInput}
+              madeUpName={savedForLater?.form.name}
+              onNext={() => amountInput.current?.focus()}
+            />
+            <TypeGrid
+              value={form.type}
+              onChange={(type) => change({ ...changeType(form, type), typeChosen: true })}
+            />
+            <TypeFields {...section} documentId={draft.id} amountRef={amountInput} />
+          </Card>
+          <Card>
+            <FilingFields {...section} />
+          </Card>
+        </ScrollBody>
+      </Inert>
     </PushedScreen>
   );
 }

@@ -1,7 +1,8 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { Inert } from '@/components/capture/inert';
 import { PageProgress } from '@/components/capture/page-progress';
 import { PileChoices } from '@/components/capture/pile-choices';
-import { PILE_TEXT_INSET, PileRow } from '@/components/capture/pile-row';
+import { PILE_TEXT_INSET, PileRow, WaitingPileRow } from '@/components/capture/pile-row';
 import { usePageActions } from '@/components/capture/use-page-actions';
 import { DraftGuard } from '@/components/form/draft-guard';
 import { Button } from '@/components/ui/button';
@@ -33,11 +34,15 @@ function Pile({ draft }: { draft: Draft }) {
 
   const documents = groupIntoDocuments(draft.pages);
   const count = documents.length + draft.waitingPhotos.length;
-  const rows = documents
+  const readyRows = documents
     .flatMap((pages, at) =>
       pages.map((page, within) => ({ page, documentNumber: at + 1, pageNumber: within + 1 })),
     )
     .map((row, index) => ({ ...row, index }));
+  const waitingRows = draft.waitingPhotos.map((photo, at) => ({
+    photo,
+    documentNumber: documents.length + at + 1,
+  }));
 
   const actions = (
     <>
@@ -76,13 +81,17 @@ function Pile({ draft }: { draft: Draft }) {
   return (
     <PushedScreen title={t('New documents')} actions={actions} footer={footer}>
       <DraftGuard draft={draft} saving={save.busy} />
-      <CardList
-        items={rows}
-        keyOf={({ page }) => keyOf(page)}
-        renderRow={(row) => <PileRow draftId={draft.id} {...row} />}
-        textInset={PILE_TEXT_INSET}
-        header={<PileChoices draft={draft} />}
-      />
+      <Inert when={save.busy}>
+        <CardList
+          items={[...readyRows, ...waitingRows]}
+          keyOf={(row) => ('page' in row ? keyOf(row.page) : row.photo.fileName)}
+          renderRow={(row) =>
+            'page' in row ? <PileRow draftId={draft.id} {...row} /> : <WaitingPileRow {...row} />
+          }
+          textInset={PILE_TEXT_INSET}
+          header={<PileChoices draft={draft} />}
+        />
+      </Inert>
     </PushedScreen>
   );
 }

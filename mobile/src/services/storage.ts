@@ -3,6 +3,8 @@ export interface PageFiles {
   uri(name: string): string;
   /** Writes all of the bytes or none. A name always holds the same bytes, so writing it again is harmless. */
   write(name: string, bytes: Uint8Array): Promise<void>;
+  /** Moves a temporary file here, which takes no more room. */
+  moveIn(uri: string, name: string): Promise<void>;
   read(name: string): Promise<Uint8Array>;
   /** Does nothing when there is no such file. */
   delete(name: string): Promise<void>;
@@ -16,8 +18,8 @@ export interface TemporaryFiles {
   writeJpeg(bytes: Uint8Array): Promise<string>;
   /** Deletes one copy. Never fails. */
   discard(uri: string): Promise<void>;
-  /** Deletes the copies made before a time, except those in `keep`. */
-  sweep(options: { madeBefore: number; keep: string[] }): Promise<void>;
+  /** Deletes the copies made before a time. */
+  sweep(options: { madeBefore: number }): Promise<void>;
   /** Deletes every copy, and empties the image caches in memory and on disk. */
   clear(): Promise<void>;
 }

@@ -26,6 +26,14 @@ test('pages are kept in the folder that iCloud skips, and not in the cache', asy
   expect(files.uri('a.jpg')).toBe('file:///files/pages/a.jpg');
 });
 
+test("a photo that is moved in leaves the system's cache", async () => {
+  disk.put('/cache/Camera/taken.jpg', PAGE);
+
+  await createPageFiles().moveIn('file:///cache/Camera/taken.jpg', 'a.jpg');
+
+  expect(disk.filePaths()).toEqual(['/files/pages/a.jpg']);
+});
+
 test.each([
   ['no room', 0],
   ['room for half a page', 2],

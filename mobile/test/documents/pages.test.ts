@@ -13,7 +13,7 @@ async function editingThreePages() {
 test('a page can be added to a saved document', async () => {
   const { papers, id } = await editingThreePages();
 
-  await papers.library.draftPages.add(id, papers.disk.putInCache(fakeImage('four')));
+  await papers.addImage(id, fakeImage('four'));
   await papers.saveDraft(id);
 
   expect(await papers.pagesShown(id)).toEqual(['one', 'two', 'three', 'four']);
@@ -56,10 +56,10 @@ test('discarding a new document leaves no file', async () => {
 
 test('an eleventh page is refused', async () => {
   const papers = createTestLibrary();
+  const id = await papers.save({}, Array<string>(10).fill('page'));
+  await papers.library.drafts.startEdit(id);
 
-  await expect(papers.startDraft(Array<string>(11).fill('page'))).rejects.toThrow(
-    'at most 10 pages',
-  );
+  await expect(papers.addImage(id, fakeImage('page'))).rejects.toThrow('at most 10 pages');
 });
 
 test("the camera's temporary copy is deleted once the page is stored", async () => {

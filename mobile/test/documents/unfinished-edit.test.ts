@@ -72,7 +72,7 @@ test('it is not offered while its document is deleted', async () => {
 
 test('its new page survives Delete and Undo', async () => {
   const { papers, id } = await withUnfinishedEdit({});
-  await papers.library.draftPages.add(id, papers.disk.putInCache(fakeImage('two')));
+  await papers.addImage(id, fakeImage('two'));
 
   await papers.library.trash.delete([id]);
   await papers.library.trash.recover([id]);
@@ -83,7 +83,7 @@ test('its new page survives Delete and Undo', async () => {
 
 test('Delete now takes its files too', async () => {
   const { papers, id } = await withUnfinishedEdit({});
-  await papers.library.draftPages.add(id, papers.disk.putInCache(fakeImage('two')));
+  await papers.addImage(id, fakeImage('two'));
   await papers.library.trash.delete([id]);
 
   await papers.library.trash.erase([id]);

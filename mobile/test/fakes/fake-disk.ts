@@ -29,6 +29,10 @@ export function createFakeDisk(clock: Clock) {
       freeBytes -= bytes.length;
       pages.set(name, bytes);
     },
+    async moveIn(uri, name) {
+      pages.set(name, readUri(uri));
+      cache.delete(uri);
+    },
     async delete(name) {
       freeBytes += pages.get(name)?.length ?? 0;
       pages.delete(name);

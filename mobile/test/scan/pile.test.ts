@@ -1,7 +1,9 @@
 import { listDrafts } from '@/db/drafts';
 import { searchIds } from '@/db/search';
+import { turnedClockwise } from '@/domain/adjustment';
 import { keyOf } from '@/domain/draft';
 import { EVERYTHING } from '@/domain/search';
+import type { Imaging } from '@/services/imaging';
 import { fakeImage } from '../fakes/fake-compressor';
 import { present } from '../support/test-library';
 import { createPhone, reboot } from '../support/test-phone';
@@ -13,16 +15,20 @@ async function withDraft() {
   const { papers, app } = phone;
   const id = await papers.startDraft([]);
   const pick = (words: string[]) => words.map((shows) => phone.disk.putInCache(fakeImage(shows)));
+  async function add(words: string[]) {
+    await app.library.draftPages.queue(id, pick(words));
+    await app.scanner.finishAdding(id);
+  }
   const keyAt = async (index: number) => keyOf(present((await papers.draft(id)).pages[index]));
   const savedIds = async () => (await app.db.read((sql) => searchIds(sql, EVERYTHING))).reverse();
   const savedPages = async () => Promise.all((await savedIds()).map(papers.pagesShown));
-  return { phone, ...app, ...app.library, papers, id, pick, keyAt, savedIds, savedPages };
+  return { phone, ...app, ...app.library, papers, id, pick, add, keyAt, savedIds, savedPages };
 }
 
 async function withPile(words: string[]) {
   const pile = await withDraft();
   await pile.draftPages.setPile(pile.id, true);
-  await pile.scanner.addPhotos(pile.id, pile.pick(words));
+  await pile.add(words);
   return pile;
 }
 
@@ -63,10 +69,10 @@ test("removing a document's first page does not hand its second to the one above
 });
 
 test('picking past ten pages makes a pile, in which the earlier pages stay together', async () => {
-  const { scanner, drafts, id, pick, savedPages } = await withDraft();
-  await scanner.addPhotos(id, pick(['front', 'back']));
+  const { drafts, id, add, savedPages } = await withDraft();
+  await add(['front', 'back']);
 
-  await scanner.addPhotos(id, pick(numbered(9)));
+  await add(numbered(9));
   await drafts.saveForLater(id);
 
   expect(await savedPages()).toEqual([['front', 'back'], ...numbered(9).map((page) => [page])]);
@@ -91,4 +97,33 @@ test('a pile saved with photos still waiting is completed after a kill', async (
     [3, 2, 1].map((number) => `Scan ${number}, 15 Jun, 12:00 pm`),
   );
   expect(await db.read(listDrafts)).toEqual([]);
+});
+
+test('removing a page while all are being turned does not stop the others', async () => {
+  const { phone, draftPages, papers, id, keyAt } = await withPile(numbered(3));
+  const lastKey = await keyAt(2);
+  const render: Imaging['render'] = async (...image) => {
+    await draftPages.remove(id, lastKey);
+    return phone.imaging.render(...image);
+  };
+  const { scanner } = reboot(phone, { imaging: { ...phone.imaging, render } }).app;
+
+  await scanner.adjustAllPages(id, ({ adjustment }) => turnedClockwise(adjustment));
+
+  const turned = { adjustment: { quarterTurns: 1 } };
+  expect((await papers.draft(id)).pages).toMatchObject([turned, turned]);
+});
+
+test('a saved pile waits for room through any number of launches', async () => {
+  const { phone, drafts, draftPages, id, pick, savedPages } = await withPile(['1']);
+  await draftPages.queue(id, pick(['2']));
+  await drafts.saveForLater(id);
+  phone.disk.setFreeBytes(0);
+  for (let launch = 0; launch < 5; launch++)
+    await expect(reboot(phone).app.scanner.resume()).rejects.toThrow('storage is full');
+
+  phone.disk.setFreeBytes(1e9);
+  await reboot(phone).app.scanner.resume();
+
+  expect(await savedPages()).toEqual([['1'], ['2']]);
 });

@@ -1,24 +1,24 @@
+import type { ImageCompressor } from '@/services/photos';
 import { fakeImage } from '../fakes/fake-compressor';
 import { createPhone, reboot } from '../support/test-phone';
 
 async function withEmptyDraft() {
   const phone = await createPhone();
   const id = await phone.papers.startDraft([]);
+  const queue = (images: Uint8Array[]) =>
+    phone.app.library.draftPages.queue(id, images.map(phone.disk.putInCache));
   return {
     ...phone,
     id,
-    add: (images: Uint8Array[]) =>
-      phone.app.scanner.addPhotos(
-        id,
-        images.map((image) => phone.disk.putInCache(image)),
-      ),
+    queue,
+    add: (images: Uint8Array[]) => queue(images).then(() => phone.app.scanner.finishAdding(id)),
     pages: async () => (await phone.papers.draft(id)).pages,
   };
 }
 
 const TEN_PAGES = Array.from({ length: 10 }, () => fakeImage('page'));
-// A page is three files: its photo, itself and its thumbnail.
-const ROOM_FOR_SIX_AND_A_HALF = 19.5 * fakeImage('page').length;
+// A page is three files: its photo, itself and its thumbnail. They replace the one that was picked.
+const ROOM_FOR_SIX_AND_A_HALF = 13.5 * fakeImage('page').length;
 
 test('when storage fills at page 7 of 10, the error says so and the draft keeps six', async () => {
   const phone = await withEmptyDraft();
@@ -93,10 +93,7 @@ test('more than a hundred photos are refused at once', async () => {
 test('a photo on which the app closes at every launch is given up, and the next one added', async () => {
   const phone = await withEmptyDraft();
   const { draftPages } = phone.app.library;
-  await draftPages.queue(
-    phone.id,
-    ['fatal', 'fine'].map((shows) => phone.disk.putInCache(fakeImage(shows))),
-  );
+  await phone.queue([fakeImage('fatal'), fakeImage('fine')]);
   for (let launch = 0; launch < 3; launch++) await draftPages.recordInterruption(phone.id);
 
   await expect(reboot(phone).app.scanner.resume()).rejects.toThrow('1 of 2 images');
@@ -110,4 +107,30 @@ test('discarding a draft whose photos are still being added leaves no file and n
   await Promise.all([phone.add(TEN_PAGES), phone.app.library.drafts.discard(phone.id)]);
 
   expect([...(await phone.files.list()), ...phone.disk.listCache()]).toEqual([]);
+});
+
+test('discarding a draft takes its waiting photos', async () => {
+  const phone = await withEmptyDraft();
+  await phone.queue(TEN_PAGES);
+
+  await phone.app.library.drafts.discard(phone.id);
+
+  expect(await phone.files.list()).toEqual([]);
+});
+
+test.each([1, 2, 3, 4])("a wipe at a photo's encoding number %i leaves no file", async (step) => {
+  const phone = await withEmptyDraft();
+  await phone.queue(TEN_PAGES);
+  let encodings = 0;
+  const toJpeg: ImageCompressor['toJpeg'] = async (...image) => {
+    const jpeg = await phone.compressor.toJpeg(...image);
+    encodings += 1;
+    if (encodings === step) await app.deleteAllLocalData();
+    return jpeg;
+  };
+  const { app } = reboot(phone, { compressor: { ...phone.compressor, toJpeg } });
+
+  await app.scanner.finishAdding(phone.id);
+
+  expect(await phone.files.list()).toEqual([]);
 });

@@ -131,3 +131,12 @@ test('with the photo cleared, a later adjustment can still be undone', async () 
 
   expect(await papers.pagesShown(id)).toEqual(['bill, black_and_white']);
 });
+
+test('clearing takes the photo of a document that was opened for editing and left', async () => {
+  const { library, id, imagesOnDisk } = await withBlackAndWhitePage();
+  await library.drafts.startEdit(id);
+
+  await library.pageStore.clearUncroppedPhotos();
+
+  expect(await imagesOnDisk()).toMatchObject([{ shows: 'bill, black_and_white' }]);
+});

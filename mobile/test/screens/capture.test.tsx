@@ -3,7 +3,7 @@ import { listDrafts } from '@/db/drafts';
 import { fakeImage } from '../fakes/fake-compressor';
 import { withSlowPhotos } from '../support/slow-photos';
 import { createPhone, type TestPhone } from '../support/test-phone';
-import { killAndReopen, leaveFor, open, tap, wait } from '../support/user';
+import { killAndReopen, leaveFor, open, tap, type, wait } from '../support/user';
 
 async function openCapture(prepare?: (phone: TestPhone) => void) {
   const phone = await createPhone();
@@ -214,4 +214,52 @@ test('an earlier page can be removed without leaving the camera', async () => {
   await tap('Remove');
 
   expect(screen.getByText('1 of 10')).toBeOnTheScreen();
+});
+
+async function saveSlowPileOfThree() {
+  const phone = await createPhone();
+  await open(withSlowPhotos(phone));
+  phone.gallery.willPick(['one', 'two', 'three'].map((shows) => fakeImage(shows)));
+  for (const step of ['Add from gallery', 'Save 3 documents']) await tap(step);
+  return phone;
+}
+
+test('a saved pile loses no photo when the system clears its cache', async () => {
+  const phone = await saveSlowPileOfThree();
+
+  await phone.temporaryFiles.clear();
+  await wait(20_000);
+
+  expect(await phone.papers.find()).toHaveLength(3);
+});
+
+test('a saved pile that finds storage full is completed once the user has made room', async () => {
+  const phone = await saveSlowPileOfThree();
+  phone.disk.setFreeBytes(0);
+  await wait(20_000);
+
+  phone.disk.setFreeBytes(1e9);
+  await leaveFor(phone, 10);
+  await wait(20_000);
+
+  expect(await phone.papers.find()).toHaveLength(3);
+});
+
+test('a photo shows while it is still being added', async () => {
+  await open(withSlowPhotos(await createPhone()));
+
+  for (const step of ['Capture', 'Take photo', 'Next']) await tap(step);
+
+  expect(screen.getByRole('button', { name: 'Show page 1' })).toBeBusy();
+  expect(screen.getByLabelText('Page 1')).toBeOnTheScreen();
+});
+
+test('no page can be added while Save waits for the last ones', async () => {
+  await open(withSlowPhotos(await createPhone()));
+  for (const step of ['Capture', 'Take photo', 'Take photo', 'Next']) await tap(step);
+  await type('Name', 'Groceries');
+
+  for (const step of ['Save', 'Add page']) await tap(step);
+
+  expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
 });

@@ -78,13 +78,13 @@ export function backupShortcuts(app: Parts) {
       Promise.all((await records()).filter(({ deletedAt }) => deletedAt === null).map(contentOf)),
 
     addPage: (id: string, shows: string) =>
-      editPages(id, () => library.draftPages.add(id, disk.putInCache(fakeImage(shows)))),
+      editPages(id, () => shortcuts.addImage(id, fakeImage(shows))),
     removeFirstPage: (id: string) =>
       editPages(id, (pageId) => library.draftPages.remove(id, pageId)),
 
     async saveImage(image: Uint8Array, name = 'Scan'): Promise<string> {
       const id = await shortcuts.startDraft([]);
-      await library.draftPages.add(id, disk.putInCache(image));
+      await shortcuts.addImage(id, image);
       return shortcuts.saveDraft(id, { name });
     },
 

@@ -17,11 +17,11 @@ export function withRealPixels(phone: TestPhone, skia: SkiaApi): TestPhone {
 }
 
 export async function saveScans(
-  { app, disk, papers }: TestPhone,
+  { app, papers }: TestPhone,
   scans: Jpeg[],
   fields: Partial<DocumentForm>,
 ): Promise<string> {
   const id = await app.library.drafts.startNew(blankForm('INR'));
-  for (const { bytes } of scans) await app.library.draftPages.add(id, disk.putInCache(bytes));
+  for (const { bytes } of scans) await papers.addImage(id, bytes);
   return papers.saveDraft(id, fields);
 }

@@ -27,10 +27,16 @@ export function libraryShortcuts({ db, library, disk, clock }: Parts) {
   const read = async (id: string) => present(await db.read((sql) => readDocument(sql, id)));
   const draft = async (id: string) => present(await db.read((sql) => readDraft(sql, id)));
 
+  /** The image becomes the draft's last page, uncropped. */
+  async function addImage(id: string, image: Uint8Array): Promise<void> {
+    const [fileName] = await library.draftPages.queue(id, [disk.putInCache(image)]);
+    await library.draftPages.add(id, present(fileName));
+  }
+
   /** Each of `pages` is the word that its image shows. */
   async function startDraft(pages = ['page']): Promise<string> {
     const id = await library.drafts.startNew(blankForm('INR'));
-    for (const page of pages) await library.draftPages.add(id, disk.putInCache(fakeImage(page)));
+    for (const page of pages) await addImage(id, fakeImage(page));
     return id;
   }
 
@@ -43,6 +49,7 @@ export function libraryShortcuts({ db, library, disk, clock }: Parts) {
   return {
     read,
     draft,
+    addImage,
     startDraft,
     saveDraft,
     save: async (fields: Partial<DocumentForm> = {}, pages?: string[]) =>

@@ -1,19 +1,20 @@
 import { StyleSheet } from 'react-native';
-import { countPages, type Draft } from '@/domain/draft';
+import { countPages, type Draft, waitingPhotoAt } from '@/domain/draft';
 import { useColours } from '@/hooks/use-theme';
 import { t } from '@/i18n';
 import { PageImage } from '../document/page-image';
 import { type Action, ActionStrip } from '../ui/actions';
 import { Column } from '../ui/layout';
-import { Spinner } from '../ui/loaded';
 import { Text } from '../ui/text';
 import { usePageActions } from './use-page-actions';
+import { WaitingImage } from './waiting-image';
 
 /** One of a draft's pages, large, in the viewfinder's place. It stays until the user moves on. */
 export function CropReview({ draft, index }: { draft: Draft; index: number }) {
   const colours = useColours();
   const { rotate, isRotating, adjust, confirmRemoval } = usePageActions(draft.id);
   const shown = draft.pages[index];
+  const waiting = waitingPhotoAt(draft, index);
   const number = index + 1;
   const rotateAll: Action = {
     icon: 'sync-outline',
@@ -26,7 +27,8 @@ export function CropReview({ draft, index }: { draft: Draft; index: number }) {
       <Text kind="small" tone="muted" centred tight>
         {t('Page {number}', { number })}
       </Text>
-      {shown ? (
+      {waiting && <WaitingImage photo={waiting} contentFit="contain" />}
+      {shown && (
         <>
           <PageImage
             fileName={shown.page.fileName}
@@ -45,8 +47,6 @@ export function CropReview({ draft, index }: { draft: Draft; index: number }) {
             ]}
           />
         </>
-      ) : (
-        <Spinner />
       )}
     </Column>
   );

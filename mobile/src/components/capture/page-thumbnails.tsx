@@ -1,12 +1,13 @@
 import { useRef } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import type { Page } from '@/domain/document';
-import { countPages, type Draft } from '@/domain/draft';
+import { countPages, type Draft, type WaitingPhoto, waitingPhotoAt } from '@/domain/draft';
 import { useColours } from '@/hooks/use-theme';
 import { t } from '@/i18n';
 import { PageImage } from '../document/page-image';
 import { Touchable } from '../ui/touchable';
+import { WaitingImage } from './waiting-image';
 
 export const THUMBNAIL_HEIGHT = 52;
 const STEP = TOUCH_TARGET + SPACE.xs;
@@ -21,10 +22,11 @@ interface Props {
 /** A line of a draft's pages. A photo has its place here before it has become one. */
 export function PageThumbnails({ draft, chosenIndex, onChoose }: Props) {
   const colours = useColours();
-  const list = useRef<FlatList<{ key: string; page?: Page }>>(null);
+  const list = useRef<FlatList<{ key: string; page?: Page; photo?: WaitingPhoto }>>(null);
   const places = Array.from({ length: countPages(draft) }, (_, index) => ({
     key: String(index),
     page: draft.pages[index]?.page,
+    photo: waitingPhotoAt(draft, index),
   }));
 
   return (
@@ -37,7 +39,7 @@ export function PageThumbnails({ draft, chosenIndex, onChoose }: Props) {
       keyboardShouldPersistTaps="handled"
       getItemLayout={(_, index) => ({ index, length: STEP, offset: STEP * index })}
       onContentSizeChange={() => chosenIndex === null && list.current?.scrollToEnd()}
-      renderItem={({ item: { page }, index }) => (
+      renderItem={({ item: { page, photo }, index }) => (
         <Touchable
           aria-label={t('Show page {number}', { number: index + 1 })}
           aria-selected={index === chosenIndex}
@@ -51,11 +53,8 @@ export function PageThumbnails({ draft, chosenIndex, onChoose }: Props) {
             },
           ]}
         >
-          {page ? (
-            <PageImage thumbnail fileName={page.fileName} style={StyleSheet.absoluteFill} />
-          ) : (
-            <ActivityIndicator color={colours.muted} />
-          )}
+          {page && <PageImage thumbnail fileName={page.fileName} style={StyleSheet.absoluteFill} />}
+          {photo && <WaitingImage photo={photo} contentFit="cover" />}
         </Touchable>
       )}
     />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, ROW_GAP, SPACE } from '@/constants/layout';
-import { type DraftPage, keyOf } from '@/domain/draft';
+import { type DraftPage, keyOf, type WaitingPhoto } from '@/domain/draft';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useColours } from '@/hooks/use-theme';
@@ -12,6 +12,7 @@ import { Column, Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 import { usePageActions } from './use-page-actions';
+import { WaitingImage } from './waiting-image';
 
 const THUMBNAIL = { width: 66, height: 88 };
 export const PILE_TEXT_INSET = SPACE.m + THUMBNAIL.width + ROW_GAP;
@@ -78,8 +79,28 @@ export function PileRow({ draftId, page, index, documentNumber, pageNumber }: Pr
   );
 }
 
+export function WaitingPileRow({
+  photo,
+  documentNumber,
+}: {
+  photo: WaitingPhoto;
+  documentNumber: number;
+}) {
+  const colours = useColours();
+  return (
+    <Row gap={ROW_GAP} style={styles.row}>
+      <View style={[styles.thumbnail, { borderColor: colours.raised }]}>
+        <WaitingImage photo={photo} contentFit="cover" />
+      </View>
+      <Text kind="rowTitle" tone="muted" grow>
+        {t('Document {documentNumber}', { documentNumber })}
+      </Text>
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { paddingLeft: SPACE.m, paddingRight: SPACE.xs, paddingVertical: SPACE.s },
-  thumbnail: { ...THUMBNAIL, borderWidth: 1, borderRadius: RADIUS.thumbnail },
+  thumbnail: { ...THUMBNAIL, borderWidth: 1, borderRadius: RADIUS.thumbnail, overflow: 'hidden' },
   link: { alignItems: 'flex-start', marginLeft: -SPACE.s, marginBottom: -SPACE.s },
 });

@@ -6,7 +6,10 @@ import { t } from '@/i18n';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 
-type Props = Pick<ImageProps, 'style' | 'contentFit' | 'accessibilityLabel' | 'allowDownscaling'>;
+type Props = Pick<
+  ImageProps,
+  'style' | 'contentFit' | 'accessibilityLabel' | 'allowDownscaling' | 'enforceEarlyResizing'
+>;
 
 /** Never cached on disk, where a copy would outlive the document. */
 export function PrivateImage({ uri, ...props }: Props & { uri: string }) {

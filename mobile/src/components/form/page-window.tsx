@@ -2,13 +2,13 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTROL_HEIGHT, SPACE } from '@/constants/layout';
-import type { Page } from '@/domain/document';
+import { type Draft, waitingPhotoAt } from '@/domain/draft';
 import type { Size } from '@/domain/image';
 import { useColours } from '@/hooks/use-theme';
 import { t } from '@/i18n';
+import { WaitingImage } from '../capture/waiting-image';
 import { PageImage } from '../document/page-image';
 import { Card } from '../ui/card';
-import { Spinner } from '../ui/loaded';
 import { Zoomable } from '../ui/zoomable';
 
 const USUAL_KEYBOARD_SHARE = 0.4;
@@ -38,28 +38,29 @@ export function usePageWindowLayout(): { size: Size; isPinned: boolean } {
 }
 
 interface Props {
-  /** Missing while its photo is being added. */
-  page: Page | undefined;
-  number: number;
+  draft: Draft;
+  index: number;
   size: Size;
 }
 
 /** Part of the page to copy from, at the screen's full width. It drags and zooms. */
-export function PageWindow({ page, number, size }: Props) {
+export function PageWindow({ draft, index, size }: Props) {
   const colours = useColours();
+  const page = draft.pages[index]?.page;
+  const waiting = waitingPhotoAt(draft, index);
+  const label = t('Page {number}', { number: index + 1 });
   return (
     <Card flush style={[styles.frame, size, { backgroundColor: colours.raised }]}>
-      {page ? (
+      {waiting && <WaitingImage photo={waiting} contentFit="cover" accessibilityLabel={label} />}
+      {page && (
         <Zoomable key={page.id} size={size} contentHeight={(size.width * page.height) / page.width}>
           <PageImage
             fileName={page.fileName}
-            accessibilityLabel={t('Page {number}', { number })}
+            accessibilityLabel={label}
             allowDownscaling={false}
             style={styles.page}
           />
         </Zoomable>
-      ) : (
-        <Spinner />
       )}
     </Card>
   );

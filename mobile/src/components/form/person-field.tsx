@@ -79,8 +79,9 @@ export function PersonField({ person: { contactId, contactName }, error, onChang
       ) : (
         <Field label={t('Person')}>
           <SideBySide>
-            <Button kind="secondary" label={t('Link person')} onPress={pick.run} />
+            <Button stretch kind="secondary" label={t('Link person')} onPress={pick.run} />
             <Button
+              stretch
               kind="secondary"
               label={t('Type a name')}
               onPress={() => setTyping('by_choice')}

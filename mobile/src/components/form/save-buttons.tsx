@@ -1,16 +1,6 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import {
-  type DocumentForm,
-  type FormErrors,
-  labelsOfFields,
-  readForm,
-} from '@/domain/document-form';
+import { type DocumentForm, type FormErrors, labelsOfFields } from '@/domain/document-form';
 import type { Draft } from '@/domain/draft';
-import { hasDateToRemindOf } from '@/domain/form-dates';
 import { listLosses } from '@/domain/type-change';
-import { useAttempt } from '@/hooks/use-action';
-import { useApp } from '@/hooks/use-app';
-import { useToday } from '@/hooks/use-today';
 import { formatList, t } from '@/i18n';
 import { Button } from '../ui/button';
 import { ErrorText } from '../ui/field';
@@ -18,7 +8,7 @@ import { useOverlays } from '../ui/overlay-host';
 import { SideBySide } from '../ui/side-by-side';
 import { DraftGuard } from './draft-guard';
 import { LossDialog } from './loss-dialog';
-import { useOfferReminders } from './use-offer-reminders';
+import type { AfterSave, useSaveForm } from './use-save-form';
 
 interface Props {
   draft: Draft;
@@ -27,34 +17,15 @@ interface Props {
   hasTyping: boolean;
   /** Whether another document is waiting for its details. */
   hasNext: boolean;
+  save: ReturnType<typeof useSaveForm>;
   /** Shows the form's errors, and says whether it has none. */
   onCheck: () => boolean;
 }
 
-type Then = 'open' | 'next';
-
-export function SaveButtons({ draft, form, errors, hasTyping, hasNext, onCheck }: Props) {
-  const { library, scanner } = useApp();
-  const navigation = useNavigation();
+export function SaveButtons({ draft, form, errors, hasTyping, hasNext, save, onCheck }: Props) {
   const overlays = useOverlays();
-  const today = useToday();
-  const offerReminders = useOfferReminders();
 
-  const save = useAttempt(async (then: Then) => {
-    await scanner.finishPages(draft.id);
-    await library.drafts.save(draft.id, form);
-    const nextId =
-      then === 'next' &&
-      (await library.drafts.startNextNeedingDetails(draft.id, readForm(form).details));
-    navigation.dispatch(
-      nextId
-        ? StackActions.replace('DocumentForm', { draftId: nextId })
-        : StackActions.popTo('DocumentDetail', { id: draft.id }),
-    );
-    if (hasDateToRemindOf(form, today)) await offerReminders();
-  });
-
-  function submit(then: Then) {
+  function submit(then: AfterSave) {
     if (!onCheck()) return;
     const losses = listLosses(form, draft.original);
     if (losses.length === 0) return save.run(then);
@@ -73,12 +44,18 @@ export function SaveButtons({ draft, form, errors, hasTyping, hasNext, onCheck }
       {hasNext ? (
         <SideBySide>
           <Button
+            stretch
             kind="secondary"
             label={t('Save')}
             disabled={save.busy}
             onPress={() => submit('open')}
           />
-          <Button label={t('Save and next')} busy={save.busy} onPress={() => submit('next')} />
+          <Button
+            stretch
+            label={t('Save and next')}
+            busy={save.busy}
+            onPress={() => submit('next')}
+          />
         </SideBySide>
       ) : (
         <Button label={t('Save')} busy={save.busy} onPress={() => submit('open')} />

@@ -27,6 +27,8 @@ export const CAPTURE_MESSAGES = {
       '{failed} of {total} images could not be added. A document can have at most {limit} pages, and a long image takes several.',
       { failed, total, limit: LIMITS.pagesPerDocument },
     ),
+  pile_needs_room: () =>
+    t("This phone's storage is full. Free some space, and the rest of your photos will be saved."),
   too_many_photos: () =>
     t('Up to {limit} photos can be added at a time.', { limit: LIMITS.photosPerPile }),
   gallery_stuck: () =>
