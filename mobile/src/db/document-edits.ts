@@ -1,18 +1,16 @@
 import { DELETED, fieldKey, pageKey, SAVED, tagKey } from '@/backup/format/fields';
 import type { Area, DocumentRecord } from '@/domain/document';
 import type { DocumentType } from '@/domain/document-types';
+import { keysOnlyIn, type TypeDependentKey } from '@/domain/type-change';
 import type { Sql } from '@/services/sql';
 import { markChanged } from './backup/states';
 import { COLUMNS } from './documents';
 import { refreshSearchText } from './search-text';
 import { JSON_LIST, selectValues } from './select';
+import type { TypeGroup } from './type-groups';
 
-type Changes = Partial<
-  Pick<
-    DocumentRecord,
-    'folderId' | 'settledAt' | 'pinnedAt' | 'contactId' | 'contactName' | 'deletedAt'
-  >
->;
+type FilingKey = 'folderId' | 'pinnedAt' | 'contactId' | 'contactName' | 'deletedAt';
+type Changes = Partial<Pick<DocumentRecord, FilingKey | 'type' | TypeDependentKey>>;
 
 function keyOf(type: DocumentType, [field, value]: [string, unknown]): string {
   if (field === 'deletedAt') return value === null ? SAVED : DELETED;
@@ -51,6 +49,20 @@ export async function moveDocuments(
   now: number,
 ): Promise<void> {
   await editDocuments(sql, ids, now, { folderId });
+  await refreshSearchText(sql, ids);
+}
+
+/** A field's time goes by what it means, so the old type's values are cleared before the type changes. */
+export async function retypeDocuments(
+  sql: Sql,
+  { ids, example }: TypeGroup,
+  type: DocumentType,
+  now: number,
+): Promise<void> {
+  const blank = (keys: TypeDependentKey[]) => Object.fromEntries(keys.map((key) => [key, null]));
+  const lost = keysOnlyIn(example.type, type).filter((key) => example[key] !== null);
+  if (lost.length > 0) await editDocuments(sql, ids, now, blank(lost));
+  await editDocuments(sql, ids, now, { ...blank(keysOnlyIn(type, example.type)), type });
   await refreshSearchText(sql, ids);
 }
 

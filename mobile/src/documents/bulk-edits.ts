@@ -1,10 +1,11 @@
-import { editDocuments } from '@/db/document-edits';
-import { readDocuments, writeDocument } from '@/db/documents';
+import { editDocuments, retypeDocuments } from '@/db/document-edits';
+import { readDocuments } from '@/db/documents';
 import { refreshSearchText } from '@/db/search-text';
-import { type DocumentRecord, nextUpdatedAt } from '@/domain/document';
+import { readTypeGroups } from '@/db/type-groups';
+import type { DocumentRecord } from '@/domain/document';
 import type { Person } from '@/domain/document-form';
 import type { DocumentType } from '@/domain/document-types';
-import { convertRecord, listLossesOfAll } from '@/domain/type-change';
+import { listLossesOfAll } from '@/domain/type-change';
 import type { Sql } from '@/services/sql';
 import type { LibraryDependencies } from './dependencies';
 
@@ -24,7 +25,7 @@ async function groupByPerson(sql: Sql, ids: string[]): Promise<PersonGroup[]> {
 }
 
 /** The type or the person of many documents at once. */
-export function createBulkEdits({ db, clock, crypto }: LibraryDependencies) {
+export function createBulkEdits({ db, clock }: LibraryDependencies) {
   async function setPeople(sql: Sql, groups: PersonGroup[]): Promise<void> {
     for (const { ids, ...person } of groups) {
       await editDocuments(sql, ids, clock.now(), person);
@@ -34,19 +35,18 @@ export function createBulkEdits({ db, clock, crypto }: LibraryDependencies) {
 
   return {
     /** The labels of the details that `changeType` would clear. */
-    listLosses: async (ids: string[], type: DocumentType) =>
-      listLossesOfAll(await db.read((sql) => readDocuments(sql, ids)), type),
+    async listLosses(ids: string[], type: DocumentType): Promise<string[]> {
+      const groups = await db.read((sql) => readTypeGroups(sql, ids));
+      return listLossesOfAll(
+        groups.map(({ example }) => example),
+        type,
+      );
+    },
 
     changeType: (ids: string[], type: DocumentType) =>
       db.write('library', async (sql) => {
-        for (const record of await readDocuments(sql, ids)) {
-          if (record.type === type || record.deletedAt !== null) continue;
-          const updatedAt = nextUpdatedAt(record.updatedAt, clock.now());
-          await writeDocument(
-            sql,
-            { ...convertRecord(record, type), updatedAt, backupState: 'local' },
-            () => crypto.randomId(),
-          );
+        for (const group of await readTypeGroups(sql, ids)) {
+          if (group.example.type !== type) await retypeDocuments(sql, group, type, clock.now());
         }
       }),
 

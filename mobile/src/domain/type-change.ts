@@ -1,6 +1,12 @@
 import type { DocumentRecord } from './document';
 import { changeType, type DocumentForm } from './document-form';
-import { carriesOver, type DocumentType, fieldOf, TYPE_FIELDS } from './document-types';
+import {
+  carriesOver,
+  type DocumentType,
+  fieldOf,
+  TYPE_FIELDS,
+  type TypeField,
+} from './document-types';
 import { type Original, originalOf } from './draft';
 import { DATE_RULES } from './upcoming';
 
@@ -20,11 +26,10 @@ export function listLossesOfAll(records: DocumentRecord[], type: DocumentType): 
   return [...new Set(losses)];
 }
 
-/** The document under another type. No deadline means the same under two, so none stays paid. */
-export function convertRecord(record: DocumentRecord, type: DocumentType): DocumentRecord {
-  const converted = { ...record, type, deadlineSetOn: null, settledAt: null };
-  for (const { key } of [...TYPE_FIELDS[record.type], ...TYPE_FIELDS[type]]) {
-    if (!carriesOver(key, record.type, type)) converted[key] = null;
-  }
-  return converted;
+export type TypeDependentKey = TypeField['key'] | 'deadlineSetOn' | 'settledAt';
+
+/** What `type` has and `other` lacks. No deadline means the same under two, so none stays paid. */
+export function keysOnlyIn(type: DocumentType, other: DocumentType): TypeDependentKey[] {
+  const keys = TYPE_FIELDS[type].map(({ key }) => key);
+  return [...keys.filter((key) => !carriesOver(key, type, other)), 'deadlineSetOn', 'settledAt'];
 }
