@@ -52,9 +52,9 @@ export function createFakeDisk(clock: Clock) {
     async discard(uri) {
       cache.delete(uri);
     },
-    async sweep({ madeBefore, keep }) {
+    async sweep({ madeBefore }) {
       for (const [uri, { madeAt }] of cache) {
-        if (madeAt < madeBefore && !keep.includes(uri)) cache.delete(uri);
+        if (madeAt < madeBefore) cache.delete(uri);
       }
     },
     clear: async () => cache.clear(),

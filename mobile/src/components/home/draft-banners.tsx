@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { countPages, type Draft } from '@/domain/draft';
+import { countPages, type Draft, isSavedPile } from '@/domain/draft';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useCountNeedingDetails, useStartEdit, useUnfinishedDrafts } from '@/hooks/use-drafts';
@@ -19,9 +19,9 @@ function describeDraft({ original, form, isPile }: Draft): string {
 function DraftBanner({ draft }: { draft: Draft }) {
   const navigation = useNavigation();
   const startEdit = useStartEdit();
-  const { id, original, isPile, savedCount } = draft;
+  const { id, original, isPile } = draft;
 
-  if (savedCount !== null) {
+  if (isSavedPile(draft)) {
     const count = countPages(draft);
     return (
       <Banner
