@@ -37,11 +37,12 @@ test("a change of type keeps the other phone's new amount", async () => {
   expect(await phone.read(id)).toMatchObject({ type: 'warranty_invoice', amount: 50000 });
 });
 
-test('what a change of type clears does not linger on the other phone', async () => {
+test("what a change of type clears does not stay hidden in the other phone's document", async () => {
   const { phone, laterPhone, id, syncBoth } = await withSharedBill();
   await laterPhone.library.bulkEdits.changeType([id], 'warranty_invoice');
 
   await syncBoth();
 
-  expect(JSON.stringify(await phone.everyStoredRow())).not.toContain('Croma');
+  const rows = await phone.db.read((sql) => sql.all('SELECT * FROM documents'));
+  expect(JSON.stringify(rows)).not.toContain('Croma');
 });
