@@ -7,6 +7,7 @@ import type { SettingsStore } from './settings-store';
 
 const LOCK_AFTER_MS = 60_000;
 const TIME_TO_DRAW_MS = 100;
+const TIME_TO_PAUSE_MS = 2000;
 
 /** Both matter only while the lock is turned on. */
 interface LockState {
@@ -72,6 +73,20 @@ export function createLockStore({ biometrics, lifecycle, clock, settings, warn }
     promptOnReturn = false;
   }
 
+  async function untilInSight(): Promise<void> {
+    const isInSight = ({ locked, away }: LockState) => !locked && !away;
+    if (isInSight(store.getState())) return;
+    return new Promise((resolve) => {
+      const unsubscribe = store.subscribe((state) => {
+        if (!isInSight(state)) return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
+  const uncoverIfInFront = () => setState({ away: lifecycle.phase() !== 'active' });
+
   return {
     ...store,
     unlock,
@@ -83,12 +98,17 @@ export function createLockStore({ biometrics, lifecycle, clock, settings, warn }
      */
     async behindCover<Result>(open: () => Promise<Result>): Promise<Result> {
       if (!settings.getState().lockEnabled) return open();
+      // A large file can be ready only after the app has locked, and its sheet would lie over the lock.
+      await untilInSight();
       setState({ away: true });
       await new Promise((resolve) => setTimeout(resolve, TIME_TO_DRAW_MS));
+      // On iOS the app stays in front, and a picker may answer long after it has closed, or never.
+      const timer = setTimeout(uncoverIfInFront, TIME_TO_PAUSE_MS);
       try {
         return await open();
       } finally {
-        setState({ away: lifecycle.phase() !== 'active' });
+        clearTimeout(timer);
+        uncoverIfInFront();
       }
     },
 

@@ -9,6 +9,7 @@ import {
   open,
   tap,
   type,
+  wait,
 } from '../support/user';
 
 let phone: TestPhone;
@@ -180,5 +181,36 @@ describe("with one of the system's pickers open", () => {
     await happen(cancelPicker);
 
     expect(screen.getByLabelText('Name')).toBeOnTheScreen();
+  });
+
+  test('the cover stays for as long as the app is paused behind it', async () => {
+    await happen(() => phone.lifecycle.enter('background'));
+
+    await wait(10_000);
+
+    expect(screen.queryByLabelText('Name')).toBeNull();
+  });
+
+  test('the cover lifts when the app stays in front, though the picker never answers', async () => {
+    await wait(10_000);
+
+    expect(screen.getByLabelText('Name')).toBeOnTheScreen();
+  });
+});
+
+describe('a file that is ready only after the app has locked', () => {
+  beforeEach(async () => {
+    await leaveFor(phone, 60);
+    await happen(() => void phone.app.services.sharing.shareArchive('everything.zip'));
+  });
+
+  test('is not offered over the lock', () => {
+    expect(phone.sharing.sharedArchives).toEqual([]);
+  });
+
+  test('is offered once the app is unlocked', async () => {
+    await answerPrompt(true);
+
+    expect(phone.sharing.sharedArchives).toEqual(['everything.zip']);
   });
 });
