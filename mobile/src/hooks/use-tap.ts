@@ -1,5 +1,5 @@
 import { useId, useRef } from 'react';
-import type { GestureResponderEvent } from 'react-native';
+import type { GestureResponderEvent, Role } from 'react-native';
 import { DOUBLE_TAP_MS } from '@/constants/layout';
 
 const SAME_SPOT_WITHIN = 32;
@@ -30,13 +30,15 @@ function acceptTap(touch: Touch): boolean {
  * A Pressable's handlers, which ignore the second half of a double tap when the first has brought
  * another control under the finger. A control with a new label counts as another.
  */
-export function useTap(onTap: () => void, label = '') {
+export function useTap(onTap: () => void, label = '', role?: Role) {
   const id = useId();
+  // Ticking a box moves nothing, and the next one is often ticked at once, so they count as one.
+  const control = role === 'checkbox' ? role : id + label;
   const touch = useRef<Touch>(null);
   return {
     // The event's own time holds however late JavaScript hears of it.
     onPressIn: ({ nativeEvent: { pageX, pageY, timestamp } }: GestureResponderEvent) => {
-      touch.current = { control: id + label, pageX, pageY, timestamp };
+      touch.current = { control, pageX, pageY, timestamp };
     },
     onPress: () => {
       // A screen reader presses without a touch.

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPhone } from '../support/test-phone';
-import { happen, listedDocuments, open, tap } from '../support/user';
+import { happen, listedDocuments, longPress, open, tap } from '../support/user';
 
 const FIRST = { pageX: 200, pageY: 400, after: 0 };
 let start = 0;
@@ -51,6 +51,18 @@ test("two quick taps on the calendar's arrow turn two months", async () => {
   await touch('Next month', { after: 200 });
 
   expect(screen.getByText('August 2026')).toBeOnTheScreen();
+});
+
+test('two quick taps on either side of the line between two rows select both', async () => {
+  const phone = await createPhone();
+  for (const name of ['Gas', 'Water', 'Rent']) await phone.papers.save({ name });
+  await open(phone);
+  await longPress(/^Rent, /);
+
+  await touch(/^Water, /, {}, 'checkbox');
+  await touch(/^Gas, /, { after: 250, pageY: 425 }, 'checkbox');
+
+  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(3);
 });
 
 describe('on Default currency', () => {

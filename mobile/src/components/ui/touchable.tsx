@@ -16,7 +16,7 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn'> 
 /** Under every control: large enough for a thumb, and dimmed while pressed or out of use. */
 export function Touchable({ style, role = 'button', disabled, onPress, ...props }: Props) {
   const outOfUse = disabled && !props['aria-busy'];
-  const tap = useTap(onPress, props['aria-label']);
+  const tap = useTap(onPress, props['aria-label'], role);
   return (
     <Pressable
       role={role}
