@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Database } from '@/db/database';
 import { listOpenDates } from '@/db/upcoming';
-import { shiftDays } from '@/domain/day';
+import { dayOf, shiftDays } from '@/domain/day';
 import { DATE_RULES, DATED_TYPES } from '@/domain/upcoming';
 import type { LocalNotification, Notifications } from '@/services/notifications';
 import type { Clock, Lifecycle, Unsubscribe } from '@/services/system';
@@ -35,14 +35,16 @@ export function createReminders({
     if (!remindersEnabled || !(await notifications.hasPermission())) return [];
 
     const now = clock.now();
+    const today = dayOf(now);
     // The nearest of all reminders are among the nearest of each kind, so no more need reading.
-    const spans = DATED_TYPES.flatMap((type) =>
-      DATE_RULES[type].remindDaysBefore.map((days) => ({
+    const spans = DATED_TYPES.flatMap((type) => [
+      { type, from: today, to: today, limit: MOST_REMINDERS },
+      ...DATE_RULES[type].remindDaysBefore.map((days) => ({
         type,
         from: shiftDays(firstReminderDay(now), days),
         limit: MOST_REMINDERS,
       })),
-    );
+    ]);
     return planReminders(await db.read((sql) => listOpenDates(sql, spans)), now, {
       discreet: lockEnabled,
     });

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { setHours } from 'date-fns/setHours';
 import { subDays } from 'date-fns/subDays';
 import { formatAmount } from '@/domain/amount';
@@ -10,7 +11,10 @@ import type { LocalNotification } from '@/services/notifications';
 export const MOST_REMINDERS = 64;
 const REMINDER_HOUR = 9;
 
-type Item = Pick<UpcomingItem, 'id' | 'name' | 'type' | 'day' | 'amount' | 'currency'>;
+type Item = Pick<
+  UpcomingItem,
+  'id' | 'name' | 'type' | 'day' | 'amount' | 'currency' | 'createdAt'
+>;
 
 const reminderTimeOn = (day: Day) => setHours(startOf(day), REMINDER_HOUR).getTime();
 
@@ -18,6 +22,17 @@ const reminderTimeOn = (day: Day) => setHours(startOf(day), REMINDER_HOUR).getTi
 export function firstReminderDay(now: number): Day {
   const today = dayOf(now);
   return reminderTimeOn(today) > now ? today : shiftDays(today, 1);
+}
+
+function reminderTimes({ type, day, createdAt }: Item): number[] {
+  const onTheDay = reminderTimeOn(day);
+  const missedTheMorning = createdAt >= onTheDay && dayOf(createdAt) === day;
+  if (missedTheMorning) {
+    // Counted from when it was added and not from now, so that it comes only once.
+    const restOfDay = startOf(shiftDays(day, 1)).getTime() - createdAt;
+    return [createdAt + Math.min(millisecondsInHour, Math.floor(restOfDay / 2))];
+  }
+  return DATE_RULES[type].remindDaysBefore.map((days) => subDays(onTheDay, days).getTime());
 }
 
 function wordReminder(item: Item, day: Day, discreet: boolean) {
@@ -37,13 +52,7 @@ export function planReminders(
   { discreet }: { discreet: boolean },
 ): LocalNotification[] {
   return items
-    .flatMap((item) => {
-      const onTheDay = reminderTimeOn(item.day);
-      return DATE_RULES[item.type].remindDaysBefore.map((days) => ({
-        item,
-        at: subDays(onTheDay, days).getTime(),
-      }));
-    })
+    .flatMap((item) => reminderTimes(item).map((at) => ({ item, at })))
     .filter(({ at }) => at > now)
     .sort((a, b) => a.at - b.at)
     .slice(0, MOST_REMINDERS)

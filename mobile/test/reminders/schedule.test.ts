@@ -9,6 +9,7 @@ const item = (type: DatedType, day: string) => ({
   name: 'Gas',
   amount: 120050,
   currency: 'INR',
+  createdAt: NEW_YEAR,
   type,
   day,
 });
@@ -51,6 +52,24 @@ test.each<[DatedType, number]>([
   const noon = new Date(2027, 0, 1, 12).getTime();
 
   expect(reminderTimes([item(type, shiftDays('2027-01-01', days))], noon)).not.toEqual([]);
+});
+
+describe('a ticket added on its own day', () => {
+  const at = (time: string) => new Date(`2027-03-01T${time}`).getTime();
+  const addedAt = (time: string) => ({ ...item('ticket', '2027-03-01'), createdAt: at(time) });
+
+  test.each([
+    ['08:30', '09:00'],
+    ['09:00', '10:00'],
+    ['14:20', '15:20'],
+    ['23:30', '23:45'],
+  ])('at %s gets its reminder at %s', (added, reminded) => {
+    expect(reminderTimes([addedAt(added)], at(added))).toEqual([`2027-03-01 ${reminded}`]);
+  });
+
+  test('gets no second reminder', () => {
+    expect(reminderTimes([addedAt('14:20')], at('15:21'))).toEqual([]);
+  });
 });
 
 test('only the nearest 64 reminders are kept', () => {

@@ -54,6 +54,12 @@ describe('with reminders on', () => {
     expect(await reminderDays()).toEqual(['2026-06-28', '2026-07-01']);
   });
 
+  test('a ticket added at noon for today gets a reminder', async () => {
+    await happen(() => phone.papers.save({ type: 'ticket', primaryDate: '2026-06-15' }));
+
+    expect(await reminderDays()).toContain('2026-06-15');
+  });
+
   test("a new due date replaces the bill's reminders", async () => {
     await happen(() => phone.papers.edit(billId, { secondaryDate: '2026-08-01' }));
 
