@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 import { createPhone } from '../support/test-phone';
 import { longPress, open, tap } from '../support/user';
 
@@ -30,4 +31,15 @@ test('a toast comes down again when the selection ends', async () => {
   await tap('Stop selecting');
 
   expect(screen.getByTestId('toast')).toHaveStyle({ bottom: TAB_BAR + GAP });
+});
+
+test('the end of a list can be scrolled clear of a toast of several lines', async () => {
+  const TALL_TOAST = 120;
+  for (const step of ['Delete', 'Delete']) await tap(step);
+
+  measureBarAround('Undo', TALL_TOAST);
+
+  const [list] = screen.UNSAFE_getAllByType(ScrollView);
+  const content = StyleSheet.flatten(list?.props.contentContainerStyle as ViewStyle);
+  expect(content.paddingBottom).toBeGreaterThanOrEqual(TALL_TOAST + GAP);
 });

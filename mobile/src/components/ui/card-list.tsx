@@ -7,6 +7,7 @@ import { useColours } from '@/hooks/use-theme';
 import { Divider } from './card';
 import { Row } from './layout';
 import { Text } from './text';
+import { useRoomForToast } from './toast-pill';
 
 export interface CardListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -40,6 +41,7 @@ export function CardList<Item>({
   ...list
 }: CardListProps<Item>) {
   const colours = useColours();
+  const paddingBottom = useRoomForToast();
   const listRef = useRef<FlashListRef<Item>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [identity]);
 
@@ -72,7 +74,7 @@ export function CardList<Item>({
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
       ListEmptyComponent={empty}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ paddingTop: SPACE.s, paddingBottom }}
       onEndReachedThreshold={2}
       // Left on, it would keep a newly added first row just out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -97,7 +99,6 @@ function Band({ label }: { label: string }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: SPACE.s, paddingBottom: SPACE.xxl },
   header: { paddingBottom: SPACE.s },
   footer: { paddingTop: SPACE.s },
   first: {

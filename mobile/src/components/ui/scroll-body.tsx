@@ -7,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { SPACE } from '@/constants/layout';
 import { RevealContext, useReveal } from './scroll-into-view';
+import { useRoomForToast } from './toast-pill';
 
 // Room under the caret for a pinned footer, and for the field's error or suggestions.
 const ROOM_ABOVE_KEYBOARD = 140;
@@ -19,6 +20,7 @@ export function ScrollBody({ children, ...props }: ComponentProps<typeof Keyboar
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const content = useRef<View>(null);
   const { reveal, scrollProps } = useReveal(scroller, content, keyboardHeight);
+  const paddingBottom = useRoomForToast();
   return (
     <KeyboardAwareScrollView
       ref={scroller}
@@ -29,7 +31,7 @@ export function ScrollBody({ children, ...props }: ComponentProps<typeof Keyboar
       {...scrollProps}
       {...props}
     >
-      <View ref={content} collapsable={false} style={styles.content}>
+      <View ref={content} collapsable={false} style={[styles.content, { paddingBottom }]}>
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>
     </KeyboardAwareScrollView>
@@ -38,5 +40,5 @@ export function ScrollBody({ children, ...props }: ComponentProps<typeof Keyboar
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  content: { flexGrow: 1, gap: SPACE.s, paddingTop: SPACE.s, paddingBottom: SPACE.xxl },
+  content: { flexGrow: 1, gap: SPACE.s, paddingTop: SPACE.s },
 });

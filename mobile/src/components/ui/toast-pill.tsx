@@ -16,6 +16,11 @@ import { Text } from './text';
 const TIME_TO_UNDO_MS = 7000;
 const timeToRead = (message: string) => 2000 + 50 * message.length;
 
+/** The room to leave at the end of what scrolls, so that its last control stays clear of a toast. */
+export function useRoomForToast(): number {
+  return useStore(useApp().toasts, ({ tallest }) => Math.max(SPACE.xxl, tallest + SPACE.m));
+}
+
 export function ToastPill() {
   const { toasts } = useApp();
   const { toast, raisedBy } = useStore(toasts);
@@ -37,6 +42,7 @@ export function ToastPill() {
     <KeyboardStickyView
       testID="toast"
       pointerEvents="box-none"
+      onLayout={({ nativeEvent }) => toasts.noteHeight(nativeEvent.layout.height)}
       style={[styles.place, { bottom: bottom + raisedBy + SPACE.m }]}
     >
       {toast && (
