@@ -52,6 +52,8 @@ async function takeTour(
     localStorage.fontScale = ${fontScale};
     // Without a language, Chromium draws some Tamil lines in a font that has only two of its letters.
     addEventListener('DOMContentLoaded', () => (document.documentElement.lang = '${settings.language}'));`);
+  // Several copies of the app start at once, which is slow on a busy machine.
+  context.setDefaultTimeout(120_000);
   const page = await context.newPage();
   const errors: unknown[] = [];
   page.on('pageerror', (error) => errors.push(error));
