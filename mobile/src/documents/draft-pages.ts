@@ -13,14 +13,24 @@ import { changeDraft, type DraftChange } from './change-draft';
 import type { LibraryDependencies } from './dependencies';
 import { importPhoto } from './import-photo';
 
+export interface QueueOptions {
+  /** For a draft that is open in the form, which can save only one document. */
+  staysOneDocument?: boolean;
+}
+
 /** More photos than one document can hold make a new draft a pile. Its pages so far stay together. */
-function withWaitingPhotos(draft: Draft, fileNames: string[]): ReturnType<DraftChange> {
+function withWaitingPhotos(
+  draft: Draft,
+  fileNames: string[],
+  { staysOneDocument }: QueueOptions,
+): ReturnType<DraftChange> {
   const count = countPages(draft) + fileNames.length;
   if (count > LIMITS.photosPerPile) throw new UserError('too_many_photos');
 
   const added = fileNames.map((fileName) => ({ fileName, interruptions: 0 }));
   const waitingPhotos = [...draft.waitingPhotos, ...added];
-  if (draft.isPile || draft.original || count <= LIMITS.pagesPerDocument) return { waitingPhotos };
+  const canBecomePile = !draft.isPile && !draft.original && !staysOneDocument;
+  if (!canBecomePile || count <= LIMITS.pagesPerDocument) return { waitingPhotos };
   const pages = draft.pages.map((page, index) => ({ ...page, joinsPrevious: index > 0 }));
   return { waitingPhotos, pages, isPile: true };
 }
@@ -55,9 +65,13 @@ export function createDraftPages(dependencies: LibraryDependencies) {
 
   return {
     /** Stores the photos before any is worked on, so that a kill loses none. Returns their file names. */
-    async queue(draftId: string, uris: string[]): Promise<string[]> {
+    async queue(draftId: string, uris: string[], options: QueueOptions = {}): Promise<string[]> {
       const fileNames = await Promise.all(uris.map((uri) => pageStore.moveIn(uri)));
-      await changePages(draftId, (draft) => withWaitingPhotos(draft, fileNames), fileNames);
+      await changePages(
+        draftId,
+        (draft) => withWaitingPhotos(draft, fileNames, options),
+        fileNames,
+      );
       return fileNames;
     },
 

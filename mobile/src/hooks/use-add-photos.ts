@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import type { QueueOptions } from '@/documents/draft-pages';
 import { errorMessage } from '@/domain/errors/user-error';
 import { useAttempt } from './use-action';
 import { useApp } from './use-app';
 
 /** Busy only until the photos have been handed over. They become pages while the user carries on. */
-export function useAddPhotos(draftId: string) {
+export function useAddPhotos(draftId: string, options: QueueOptions) {
   const { library, scanner, toasts } = useApp();
   const navigation = useNavigation();
   const [leftOut, setLeftOut] = useState<string>();
@@ -19,7 +20,7 @@ export function useAddPhotos(draftId: string) {
     setLeftOut(undefined);
     const uris = await getPhotos();
     if (uris.length === 0) return;
-    await library.draftPages.queue(draftId, uris);
+    await library.draftPages.queue(draftId, uris, options);
     scanner.finishAdding(draftId).catch(report);
   });
   return { run, busy, error: error ?? leftOut };

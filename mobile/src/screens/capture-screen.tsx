@@ -49,7 +49,7 @@ function Capture({ draft, fromForm }: { draft: Draft; fromForm: boolean }) {
   const [cameraReady, setCameraReady] = useState(false);
   const [torch, setTorch] = useState(false);
   const [openedIndex, setOpenedIndex] = useState<number | null>(null);
-  const add = useAddPhotos(draft.id);
+  const add = useAddPhotos(draft.id, { staysOneDocument: fromForm });
   const save = useSaveForLater(draft);
 
   const count = countPages(draft);

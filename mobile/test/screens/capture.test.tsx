@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { listDrafts } from '@/db/drafts';
 import { fakeImage } from '../fakes/fake-compressor';
 import { withSlowPhotos } from '../support/slow-photos';
-import { createPhone, type TestPhone } from '../support/test-phone';
+import { createPhone, reboot, type TestPhone } from '../support/test-phone';
 import { killAndReopen, leaveFor, open, tap, type, wait } from '../support/user';
 
 async function openCapture(prepare?: (phone: TestPhone) => void) {
@@ -262,4 +262,19 @@ test('no page can be added while Save waits for the last ones', async () => {
   for (const step of ['Save', 'Add page']) await tap(step);
 
   expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
+});
+
+test('a long screenshot that is split while the gallery is open cannot take a form past ten pages', async () => {
+  const phone = await createPhone();
+  const id = await phone.papers.startDraft();
+  async function pick(limit: number) {
+    await phone.papers.addImage(id, fakeImage('order', { width: 1080, height: 12000 }));
+    return phone.gallery.pick(limit);
+  }
+  await open(reboot(phone, { gallery: { ...phone.gallery, pick } }));
+  phone.gallery.willPick(Array.from({ length: 4 }, () => fakeImage('page')));
+
+  for (const step of ['Continue', 'Add page', 'Pick from gallery']) await tap(step);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/2 of 4 images .* at most 10 pages/);
 });
