@@ -34,14 +34,15 @@ function bandWidth(place: SideInOutline, surfaces: Surfaces): number {
       .map((end) => ({ ...end, along: crossingAlong(end.line, movedLeft(side.line, depth)) }))
       .filter(({ line, along }) => isInFrame(pointOn(line, along, -STRIP), surfaces));
 
-  const runsOn = endsInView(2 * STRIP).some(
-    ({ support, along }) => support(along - STRIP, along + 2 * STRIP) > FAINT_SUPPORT,
-  );
+  const ends = endsInView(2 * STRIP);
+  const runsOn =
+    ends.length > 0 &&
+    ends.every(({ support, along }) => support(along - STRIP, along + STRIP) > FAINT_SUPPORT);
   const background = backgroundElsewhere(place, surfaces);
 
   function isBand(depth: number): boolean {
     const strip = tonesBetween(before.line, movedLeft(side.line, depth), after.line, surfaces);
-    // Unless a side of the page runs on past its corner, only an even colour will do.
+    // Unless the page's edges are seen to run on past the corners, only an even colour will do.
     if (!runsOn && shareLike(medianTone(strip), strip) < MOSTLY) return false;
     // A stripe of the cloth, or a book against the page, runs on past the strip's ends.
     const pastEnds = endsInView(depth).map(({ line, along }) => {

@@ -10,20 +10,15 @@ const LEAST_COVERAGE = 0.45;
 /** A patch with print counts as this many without, since a pale desk has the colour of paper. */
 const PRINT_WEIGHT = 15;
 
-/** Edges alone cannot tell a page from a box printed on it, or from the mat it lies on. Colour can. */
+/** Edges alone cannot tell a page from a box printed on it. Colour and print can. */
 export function chooseOutline(outlines: Outline[], patches: Patch[]): Outline | undefined {
-  const allContent = content(patches);
-  function judge(outline: Outline) {
-    const inside = pointsRightOf(linesOf(outline.sides), patches);
-    const coverage = content(inside) / (allContent || 1);
-    const purity =
-      inside.reduce((sum, patch) => sum + patch.pageLikelihood, 0) / (inside.length || 1);
-    return { outline, coverage, score: outline.support * coverage * Math.sqrt(purity) };
-  }
-
+  const allContent = content(patches) || 1;
   const ranked = outlines
     .slice(0, FINALISTS)
-    .map(judge)
+    .map((outline) => {
+      const coverage = content(pointsRightOf(linesOf(outline.sides), patches)) / allContent;
+      return { outline, coverage, score: outline.support * coverage };
+    })
     .sort((a, b) => b.score - a.score);
   let leastCoverage = LEAST_COVERAGE;
   for (const { outline, coverage } of ranked) {

@@ -54,7 +54,7 @@ export function isSameTone(a: Tone, b: Tone): boolean {
 }
 
 /** Whether `tone` could be the same surface as `lit`, in the same light or in a shadow. */
-export function isShadeOf(lit: Tone, tone: Tone): boolean {
+function isShadeOf(lit: Tone, tone: Tone): boolean {
   const shade = clamp(tone.light / (lit.light + 1), DEEPEST_SHADOW, 1);
   const shaded = {
     light: lit.light * shade,
@@ -69,9 +69,4 @@ export function shareLike(tone: Tone, others: Tone[]): number {
   return share(others, (other) =>
     tone.light > other.light ? isShadeOf(tone, other) : isShadeOf(other, tone),
   );
-}
-
-/** Paper tends to be both lighter and less colourful than what it lies on. */
-export function whiteness({ light, warmth, greenness }: Tone): number {
-  return light - (Math.abs(warmth) + Math.abs(greenness)) / 2;
 }

@@ -1,4 +1,4 @@
-import { contrast, whiteness } from './colour';
+import { contrast, type Tone } from './colour';
 import type { Line } from './geometry';
 import type { Surfaces } from './surfaces';
 
@@ -29,6 +29,11 @@ export function scoreEdge({ x, y, dx, dy }: Line, surfaces: Surfaces): Score {
     pageOnLeft: clarity * pageSideShare(-whiter, -likelier),
     pageOnRight: clarity * pageSideShare(whiter, likelier),
   };
+}
+
+/** Paper tends to be both lighter and less colourful than what it lies on. */
+function whiteness({ light, warmth, greenness }: Tone): number {
+  return light - (Math.abs(warmth) + Math.abs(greenness)) / 2;
 }
 
 function pageSideShare(whiter: number, likelier: number): number {

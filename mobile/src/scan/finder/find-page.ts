@@ -35,7 +35,7 @@ export function findPage(photo: Bitmap): Corners | null {
   if (isAlreadyFlat(outline, patches) || isPictureOnPage(outline, patches)) return null;
 
   const withBands = cornersOf(extendOverBands(outline.sides, surfaces));
-  const page = growOutline(withBands, findRegions(withBands, patches, surfaces));
+  const page = growOutline(withBands, findRegions(withBands, patches, surfaces), surfaces);
   const crop = keepWithinFrame(page, photo);
   return area(crop) > area(frame) * NEARLY_WHOLE ? null : fromTopLeft(crop, photo);
 }

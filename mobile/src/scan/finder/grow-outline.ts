@@ -11,7 +11,11 @@ import {
   type Polygon,
 } from './geometry';
 import { best, evenSteps, share } from './statistics';
-import type { Region, RegionMap } from './watershed';
+import type { Surfaces } from './surfaces';
+import type { RegionMap } from './watershed';
+
+/** What the crop gains by taking in a pixel. Undefined outside the photo. */
+type GainMap = (point: Point) => number | undefined;
 
 /** Runs outwards from a side. */
 interface Ray {
@@ -23,41 +27,44 @@ interface Ray {
 }
 
 const RAYS_PER_SIDE = 20;
-/** Cutting off some of the page is this many times worse than keeping as much of the table. */
-const PAGE_GAIN = 12;
+/** Cutting off some of the page is far worse than keeping as much of the table. */
+const GAIN = { page: 12, pageColoured: 3, enclosed: 0.4, background: -1 };
 /** An enclosed area beside the page is a flap or a heading, unless this much all round is enclosed. */
-const PATTERNED_SHARE = 0.2;
+const PATTERNED_SHARE = 0.1;
 /** In pixels outside a side. */
 const PATTERN_DEPTHS = [4, 10];
 /** In pixels: how much background a ray crosses in search of more of the page. */
 const LOOK_AHEAD = 24;
 /** For each ray. Less is only the blur of the paper's edge. */
-const LEAST_GAIN = 2;
+const LEAST_GAIN = 1;
 /** The sine of the largest angle by which a side turns in one move. */
 const SHARPEST_TURN = 0.5;
 
 /** Folded or curled paper has no straight sides, so each side moves out until it clears the page. */
-export function growOutline(outline: Polygon, regionAt: RegionMap): Polygon {
+export function growOutline(outline: Polygon, regionAt: RegionMap, surfaces: Surfaces): Polygon {
   let corners = outline;
   // Twice around, since each move lengthens the two sides next to it.
-  for (let move = 0; move < 2 * outline.length; move++) corners = moveFirstSide(corners, regionAt);
+  for (let move = 0; move < 2 * outline.length; move++) {
+    const plainness = 1 - enclosedElsewhere(corners, regionAt) / PATTERNED_SHARE;
+    corners = moveFirstSide(corners, (point) => {
+      const region = regionAt(point);
+      if (region !== 'enclosed') return region && GAIN[region];
+      const likelihood = surfaces.pageLikelihood(surfaces.toneAt(point.x, point.y));
+      return Math.max(GAIN.background, GAIN.enclosed * plainness + GAIN.pageColoured * likelihood);
+    });
+  }
   return corners;
 }
 
 /** The corners come back starting from the next side. */
-function moveFirstSide(corners: Polygon, regionAt: RegionMap): Polygon {
+function moveFirstSide(corners: Polygon, gainAt: GainMap): Polygon {
   const [start, end, behindEnd, behindStart] = corners;
   if (!start || !end || !behindEnd || !behindStart) return corners;
   const side = lineThrough(start, end);
-  const gainOf = {
-    page: PAGE_GAIN,
-    background: -1,
-    enclosed: Math.max(-1, (1 - enclosedElsewhere(corners, regionAt) / PATTERNED_SHARE) / 2),
-  };
   const rays = evenSteps(RAYS_PER_SIDE).map((step) => {
     const origin = partWay(start, end, step);
     const line = { ...lineThrough(partWay(behindStart, behindEnd, step), origin), ...origin };
-    return castRay(line, regionAt, gainOf);
+    return castRay(line, gainAt);
   });
 
   const moved = bestLine(side, rays);
@@ -84,13 +91,13 @@ function enclosedElsewhere(corners: Polygon, regionAt: RegionMap): number {
   return share(regions, (region) => region === 'enclosed');
 }
 
-function castRay(line: Line, regionAt: RegionMap, gainOf: Record<Region, number>): Ray {
+function castRay(line: Line, gainAt: GainMap): Ray {
   const gains = [0];
   let [gain, bestGain, bestLength] = [0, 0, 0];
   for (let length = 1; gain >= bestGain - LOOK_AHEAD; length++) {
-    const region = regionAt(pointOn(line, length + 0.5));
-    if (!region) break;
-    gain += gainOf[region];
+    const pixelGain = gainAt(pointOn(line, length + 0.5));
+    if (pixelGain === undefined) break;
+    gain += pixelGain;
     gains.push(gain);
     if (gain > bestGain) [bestGain, bestLength] = [gain, length];
   }

@@ -1,5 +1,4 @@
 import type { Point } from '@/domain/adjustment';
-import { whiteness } from './colour';
 import {
   area,
   distanceToRight,
@@ -11,8 +10,8 @@ import {
 } from './geometry';
 import type { Outline } from './outlines';
 import { linesOf, neighbours, segment } from './sides';
-import { toneOfPatches, type Patch } from './patches';
-import { share } from './statistics';
+import type { Patch } from './patches';
+import { median, share } from './statistics';
 
 /** The sine of half a degree. Nobody holds a phone straighter than this. */
 const AXIS_ALIGNED = 0.01;
@@ -35,9 +34,8 @@ const SURE_SUPPORT = 0.5;
 const PAGE_COLOURED = 0.3;
 /** In pixels from a side. */
 const NEARBY = 40;
-const STRAY_MARKS = 3;
 /** As a share of the patches: how much more print than beyond the barest side is not just grain. */
-const EXTRA_PRINT = 0.25;
+const EXTRA_PRINT = 0.3;
 
 /** Whether printed paper carries on beyond a side, which is then a rule or a fold in the page. */
 export function leavesPrintOut({ sides }: Outline, patches: Patch[]): boolean {
@@ -53,7 +51,7 @@ export function leavesPrintOut({ sides }: Outline, patches: Patch[]): boolean {
     const print = beyond.filter(
       (patch) => patch.hasPrint && (!isSure || patch.pageLikelihood > PAGE_COLOURED),
     );
-    return print.length > Math.max(STRAY_MARKS, (grain + EXTRA_PRINT) * beyond.length);
+    return print.length > (grain + EXTRA_PRINT) * beyond.length;
   });
 }
 
@@ -84,13 +82,14 @@ export function isUnconvincing({ corners, sides, support }: Outline, frame: Poly
   return size < SMALLEST_PAGE || support < needed;
 }
 
-/** A dark shape with whiter, printed paper all around it: a portrait, a QR code or an X-ray. */
+/** A dark shape with lighter, printed paper all around it: a portrait, a QR code or an X-ray. */
 export function isPictureOnPage({ sides }: Outline, patches: Patch[]): boolean {
   const inside = pointsRightOf(linesOf(sides), patches);
   const isInside = new Set(inside);
   const outside = patches.filter((patch) => !isInside.has(patch));
+  const light = (some: Patch[]) => median(some.map((patch) => patch.tone.light));
   return (
-    whiteness(toneOfPatches(outside)) > whiteness(toneOfPatches(inside)) &&
+    light(outside) > light(inside) &&
     printedShare(outside) > Math.max(PRINTED_SHARE, printedShare(inside))
   );
 }

@@ -1,6 +1,6 @@
 import type { Point } from '@/domain/adjustment';
 import type { Bitmap } from '@/services/imaging';
-import { medianTone, type Tone } from './colour';
+import type { Tone } from './colour';
 import type { Surfaces } from './surfaces';
 
 /** A small square of the photo. */
@@ -39,8 +39,4 @@ function isInk({ pixels, width }: Bitmap, surfaces: Surfaces, x: number, y: numb
     light < PALEST_INK * surfaces.toneAt(x - 2, y - 2).light &&
     light < PALEST_INK * surfaces.toneAt(x + 2, y + 2).light
   );
-}
-
-export function toneOfPatches(patches: Patch[]): Tone {
-  return medianTone(patches.map((patch) => patch.tone));
 }

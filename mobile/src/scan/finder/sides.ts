@@ -41,7 +41,7 @@ export function segment(from: Side, side: Side, to: Side) {
   const start = crossingAlong(side.line, from.line);
   const end = crossingAlong(side.line, to.line);
   const middle = pointOn(side.line, (start + end) / 2);
-  return { length: end - start, middle, support: side.support(start, end) };
+  return { middle, support: side.support(start, end) };
 }
 
 export type SideInOutline = Record<'before' | 'side' | 'after' | 'opposite', Side>;
