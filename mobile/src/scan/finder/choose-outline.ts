@@ -16,8 +16,11 @@ export function chooseOutline(outlines: Outline[], patches: Patch[]): Outline | 
   const ranked = outlines
     .slice(0, FINALISTS)
     .map((outline) => {
-      const coverage = content(pointsRightOf(linesOf(outline.sides), patches)) / allContent;
-      return { outline, coverage, score: outline.support * coverage };
+      const inside = pointsRightOf(linesOf(outline.sides), patches);
+      const coverage = content(inside) / allContent;
+      const purity = inside.reduce((sum, patch) => sum + patch.pageLikelihood / inside.length, 0);
+      // Purity counts for little, since a coloured heading lowers it.
+      return { outline, coverage, score: outline.support * coverage * purity ** (1 / 4) };
     })
     .sort((a, b) => b.score - a.score);
   let leastCoverage = LEAST_COVERAGE;

@@ -28,7 +28,7 @@ interface Ray {
 
 const RAYS_PER_SIDE = 20;
 /** Cutting off some of the page is far worse than keeping as much of the table. */
-const GAIN = { page: 12, pageColoured: 3, enclosed: 0.4, background: -1 };
+const GAIN = { page: 12, pageColoured: 2, enclosed: 0.4, background: -1 };
 /** An enclosed area beside the page is a flap or a heading, unless this much all round is enclosed. */
 const PATTERNED_SHARE = 0.1;
 /** In pixels outside a side. */

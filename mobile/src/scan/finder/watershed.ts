@@ -20,7 +20,7 @@ export type Region = 'page' | 'background' | 'enclosed';
 export type RegionMap = (point: Point) => Region | undefined;
 
 /** The contrast between neighbours that stops a flood. Paper is smoother than what it lies on. */
-const PAGE_BARRIER = 0.04;
+const PAGE_BARRIER = 0.035;
 const BACKGROUND_BARRIER = 0.06;
 const LEVELS = 16;
 /** In pixels. Nearer to a side than this, a place may be beyond the paper's curved edge. */
