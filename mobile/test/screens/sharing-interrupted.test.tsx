@@ -26,7 +26,7 @@ const sent = () => phone.sharing.shared.map(({ bytes }) => readFakeImage(bytes).
 const front = async () => present((await phone.papers.read(id)).pages[0]);
 
 function slowDownDrawing() {
-  const { draw } = { ...phone.imaging };
+  const draw = phone.imaging.draw.bind(phone.imaging);
   jest.spyOn(phone.imaging, 'draw').mockImplementation(async (...request) => {
     await new Promise((resolve) => setTimeout(resolve, SLOW_MS));
     return draw(...request);
