@@ -1,5 +1,5 @@
-import { DELETED, fieldKey, pageKey, SAVED, tagKey } from '@/backup/format/fields';
-import type { Area, DocumentRecord } from '@/domain/document';
+import { changedKeys, coverKey, DELETED, fieldKey, SAVED, tagKey } from '@/backup/format/fields';
+import type { Area, DocumentRecord, Page } from '@/domain/document';
 import type { DocumentType } from '@/domain/document-types';
 import { keysOnlyIn, type TypeDependentKey } from '@/domain/type-change';
 import type { Sql } from '@/services/sql';
@@ -83,10 +83,12 @@ export function markSettled(sql: Sql, id: string, settled: boolean, now: number)
 
 export async function setCovers(
   sql: Sql,
-  { documentId, pageId }: { documentId: string; pageId: string },
+  { documentId, page }: { documentId: string; page: Pick<Page, 'id' | 'covers'> },
   covers: Area[],
   now: number,
 ): Promise<void> {
-  await sql.run('UPDATE pages SET covers = ? WHERE id = ?', [JSON.stringify(covers), pageId]);
-  await markChanged(sql, [documentId], [pageKey(pageId, 'covers')], now);
+  const asFields = (all: Area[] = []) =>
+    new Map(all.map((each) => [coverKey(page.id, each), each]));
+  await sql.run('UPDATE pages SET covers = ? WHERE id = ?', [JSON.stringify(covers), page.id]);
+  await markChanged(sql, [documentId], changedKeys(asFields(page.covers), asFields(covers)), now);
 }

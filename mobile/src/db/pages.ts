@@ -7,7 +7,7 @@ import { JSON_LIST, selectValues } from './select';
 export const PAGES_AS_JSON = `(
   SELECT json_group_array(json_patch(json_object('id', id, 'fileName', file_name, 'width', width,
     'height', height, 'bytes', bytes, 'sha256', sha256),
-    json_object('covers', json(covers))) ORDER BY position)
+    json_object('covers', json(covers), 'cutFrom', json(cut_from))) ORDER BY position)
   FROM pages WHERE document_id = documents.id)`;
 
 export async function writePages(sql: Sql, documentId: string, pages: Page[]): Promise<void> {
@@ -19,9 +19,9 @@ export async function writePages(sql: Sql, documentId: string, pages: Page[]): P
   ]);
   // SQLite needs a WHERE between a SELECT and ON CONFLICT, to tell that ON from a join's.
   await sql.run(
-    `INSERT INTO pages (id, document_id, position, file_name, width, height, bytes, sha256, covers)
+    `INSERT INTO pages (id, document_id, position, file_name, width, height, bytes, sha256, covers, cut_from)
      SELECT value ->> 'id', ?, key, value ->> 'fileName', value ->> 'width', value ->> 'height',
-       value ->> 'bytes', value ->> 'sha256', value ->> 'covers'
+       value ->> 'bytes', value ->> 'sha256', value ->> 'covers', value ->> 'cutFrom'
      FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET
        position = excluded.position, covers = excluded.covers,

@@ -1,4 +1,5 @@
 import { LIMITS } from '@/constants/limits';
+import { passOn } from '@/domain/covers';
 import {
   countPages,
   type Draft,
@@ -106,8 +107,12 @@ export function createDraftPages(dependencies: LibraryDependencies) {
     /** Puts pages that were made afresh from the same photos in their places. */
     replace(draftId: string, remade: DraftPage[]): Promise<void> {
       const swap = (old: DraftPage) => {
-        const { page, adjustment } = remade.find((each) => keyOf(each) === keyOf(old)) ?? old;
-        return { ...old, page, adjustment };
+        const fresh = remade.find((each) => keyOf(each) === keyOf(old));
+        if (!fresh) return old;
+        const { page, adjustment } = fresh;
+        // Save takes the covers from the saved page, but another phone may have removed that by then.
+        const passedOn = old.source && passOn(old.page, old.adjustment, adjustment);
+        return { ...old, page: { ...page, ...passedOn }, adjustment };
       };
       return changePages(draftId, ({ pages }) => ({ pages: pages.map(swap) }), fileNamesOf(remade));
     },

@@ -23,7 +23,7 @@ export function saveCovers(
       const arrived = (page.covers ?? []).filter(
         (box) => !before.some((seen) => isInside(box, seen)),
       );
-      await setCovers(sql, { documentId, pageId }, [...after, ...arrived], clock.now());
+      await setCovers(sql, { documentId, page }, [...after, ...arrived], clock.now());
     }
   });
 }

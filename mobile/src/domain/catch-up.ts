@@ -1,4 +1,4 @@
-import { carryCovers } from './covers';
+import { passOn } from './covers';
 import type { DocumentRecord, Page } from './document';
 import { changeType, type DocumentForm } from './document-form';
 import { TYPE_FIELDS } from './document-types';
@@ -38,8 +38,7 @@ function withCoversOfSource(draftPage: DraftPage, newestFirst: Page[]): DraftPag
   const { page, source, adjustment } = draftPage;
   const replaced = newestFirst.find(({ id }) => id === source?.pageId);
   if (!source || !replaced) return draftPage;
-  const covers = replaced.covers && carryCovers(replaced.covers, source.adjustment, adjustment);
-  return { ...draftPage, page: { ...page, covers } };
+  return { ...draftPage, page: { ...page, ...passOn(replaced, source.adjustment, adjustment) } };
 }
 
 function mergePages(original: Page[], edited: DraftPage[], saved: Page[]): DraftPage[] {

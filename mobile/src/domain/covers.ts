@@ -1,6 +1,12 @@
-import { type Adjustment, type Point, WHOLE_PHOTO } from './adjustment';
-import type { Area } from './document';
-import { pageToPhoto, photoToPage, turnClockwise } from './perspective';
+import {
+  type Adjustment,
+  type Corners,
+  NO_ADJUSTMENT,
+  type Point,
+  WHOLE_PHOTO,
+} from './adjustment';
+import type { Area, Page } from './document';
+import { pageToPhoto, photoToPage, seenAt, turnClockwise } from './perspective';
 
 /** Covers all of the photo, under this crop and any later one. */
 const EVERYWHERE: Area = { x: -1e6, y: -1e6, width: 2e6, height: 2e6 };
@@ -28,7 +34,7 @@ export function carryCovers(covers: Area[], from: Adjustment, to: Adjustment): A
     );
     // A box across the horizon of a very steep crop has no bounds. Too much black leaks nothing.
     if (new Set(corners.map(({ depth }) => Math.sign(depth))).size > 1) return EVERYWHERE;
-    return boundingBox(corners.map((at) => ({ x: at.x / at.depth, y: at.y / at.depth })));
+    return boundingBox(corners.map(seenAt));
   });
 }
 
@@ -66,4 +72,35 @@ export function partsOutOfView(cover: Area): Area[] {
 export function isInside(inner: Area, outer: Area): boolean {
   const both = boundingBox([inner, farCorner(inner), outer, farCorner(outer)]);
   return both.width < outer.width + ROUNDING && both.height < outer.height + ROUNDING;
+}
+
+type Crop = Pick<Page, 'id' | 'covers' | 'cutFrom'>;
+
+const cutOf = ({ id, cutFrom }: Crop) => cutFrom ?? { pageId: id, corners: WHOLE_PHOTO };
+
+/** What a page that `from` made of a photo passes on to the page that `to` makes of it. */
+export function passOn(page: Crop, from: Adjustment, to: Adjustment): Omit<Crop, 'id'> {
+  const { pageId, corners } = cutOf(page);
+  const before = turnClockwise(from.corners, from.quarterTurns);
+  const place = (inPhoto: Point) => {
+    const onPage = seenAt(photoToPage(before, { ...inPhoto, depth: 1 }));
+    return seenAt(pageToPhoto(corners, onPage));
+  };
+  const [a, b, c, d] = turnClockwise(to.corners, to.quarterTurns);
+  const placed: Corners = [place(a), place(b), place(c), place(d)];
+  // A corner right on the horizon of a steep crop is at infinity, which JSON cannot hold.
+  const canBeStored = placed.every(({ x, y }) => Number.isFinite(x + y));
+  return {
+    covers: page.covers && carryCovers(page.covers, from, to),
+    cutFrom: canBeStored ? { pageId, corners: placed } : undefined,
+  };
+}
+
+/** The covers that `page` needs in order to hide all that `other` does, if both are crops of one page. */
+export function coversLackedBy(page: Crop, other: Crop): Area[] {
+  if (cutOf(page).pageId !== cutOf(other).pageId) return [];
+  const cropOf = (each: Crop) => ({ ...NO_ADJUSTMENT, corners: cutOf(each).corners });
+  return carryCovers(other.covers ?? [], cropOf(other), cropOf(page)).filter(
+    (cover) => !page.covers?.some((own) => isInside(cover, own)),
+  );
 }

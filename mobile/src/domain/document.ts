@@ -1,3 +1,4 @@
+import type { Corners } from './adjustment';
 import type { Amount } from './amount';
 import type { Day } from './day';
 import type { DocumentType } from './document-types';
@@ -25,6 +26,8 @@ export interface Page {
   sha256: string;
   /** Blacked out in shared copies. The stored image stays whole. */
   covers?: Area[];
+  /** Once a saved page has been adjusted: the page as first saved, and where this one lies on that. */
+  cutFrom?: { pageId: string; corners: Corners };
 }
 
 /** What the user fills in. */

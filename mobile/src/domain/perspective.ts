@@ -41,6 +41,8 @@ function project([topLeft, topRight, bottomRight, bottomLeft]: Corners) {
 /** A point in homogeneous coordinates: it is seen at `x / depth` and `y / depth`. */
 type Vector = Point & { depth: number };
 
+export const seenAt = ({ x, y, depth }: Vector): Point => ({ x: x / depth, y: y / depth });
+
 const dot = (a: Vector, b: Vector) => a.x * b.x + a.y * b.y + a.depth * b.depth;
 
 const cross = (a: Vector, b: Vector): Vector => ({

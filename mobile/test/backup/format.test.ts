@@ -90,6 +90,7 @@ const EDITS: Partial<DocumentEntry>[] = [
   { tags: ['rent', 'tax'] },
   { pages: [SECOND_PAGE, PAGE] },
   { pages: [{ ...PAGE, resends: 1, covers: [{ x: 0, y: 0, width: 1, height: 1 }] }] },
+  { pages: [{ ...PAGE, covers: [{ x: 0, y: 0, width: 0.5, height: 0.5 }] }] },
   { colour: 'teal' },
 ];
 

@@ -155,15 +155,15 @@ test("both phones' new tags stay", async () => {
 
 test('a covered area stays on its page when the other phone reorders the pages', async () => {
   const covers = [{ x: 0.1, y: 0.2, width: 0.3, height: 0.05 }];
-  const pageId = present((await phone.read(id)).pages[0]).id;
+  const page = present((await phone.read(id)).pages[0]);
   await phone.db.write('library', (sql) =>
-    setCovers(sql, { documentId: id, pageId }, covers, phone.clock.now()),
+    setCovers(sql, { documentId: id, page }, covers, phone.clock.now()),
   );
   await laterPhone.editPages(id, (first) => laterPhone.library.draftPages.move(id, first, 1));
 
   await syncBoth();
 
-  expect(await onBoth()).toMatchObject(twice({ pages: [{}, { id: pageId, covers }] }));
+  expect(await onBoth()).toMatchObject(twice({ pages: [{}, { id: page.id, covers }] }));
 });
 
 test("deleting a folder does not undo the other phone's move out of it", async () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { type Adjustment, NO_ADJUSTMENT } from '@/domain/adjustment';
-import { carryCovers } from '@/domain/covers';
+import { carryCovers, coversLackedBy, passOn, visiblePart } from '@/domain/covers';
 import type { Area } from '@/domain/document';
 import { outlinesPage } from '@/domain/perspective';
 
@@ -31,14 +31,15 @@ test('a cover that was cropped out of view comes back with a wider crop', () => 
   expect(carryCovers(outOfView, TOP_HALF, NO_ADJUSTMENT)).toEqual([about(NUMBER)]);
 });
 
+const near = (edge: number) => fc.nat(45).map((inset) => Math.abs(edge - inset / 100));
+const corner = (x: number, y: number) => fc.record({ x: near(x), y: near(y) });
+const anyAdjustment = fc.record({
+  corners: fc.tuple(corner(0, 0), corner(1, 0), corner(1, 1), corner(0, 1)).filter(outlinesPage),
+  quarterTurns: fc.nat(3),
+  filter: fc.constant(NO_ADJUSTMENT.filter),
+});
+
 test('no run of crops and turns uncovers any of what was covered', () => {
-  const near = (edge: number) => fc.nat(45).map((inset) => Math.abs(edge - inset / 100));
-  const corner = (x: number, y: number) => fc.record({ x: near(x), y: near(y) });
-  const anyAdjustment = fc.record({
-    corners: fc.tuple(corner(0, 0), corner(1, 0), corner(1, 1), corner(0, 1)).filter(outlinesPage),
-    quarterTurns: fc.nat(3),
-    filter: fc.constant(NO_ADJUSTMENT.filter),
-  });
   const rounding = 1e-6;
 
   fc.assert(
@@ -58,4 +59,25 @@ test('no run of crops and turns uncovers any of what was covered', () => {
     }),
     { seed: 1, numRuns: 1000 },
   );
+});
+
+test('a cover that arrives after two crops lands where it would have been carried', () => {
+  const first = { id: 'first' };
+
+  fc.assert(
+    fc.property(anyAdjustment, anyAdjustment, (between, last) => {
+      const second = { id: 'second', ...passOn(first, TOP_HALF, between) };
+      const third = { id: 'third', ...passOn(second, between, last) };
+
+      const late = coversLackedBy(third, { ...first, covers: [NUMBER] });
+
+      const inView = (covers: Area[]) => covers.flatMap((cover) => visiblePart(cover) ?? []);
+      expect(inView(late)).toEqual(inView(carryCovers([NUMBER], TOP_HALF, last)).map(about));
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});
+
+test('a cover is not carried to a page of another photo', () => {
+  expect(coversLackedBy({ id: 'back' }, { id: 'front', covers: [NUMBER] })).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { str as crc32 } from 'crc-32';
 import stableStringify from 'fast-json-stable-stringify';
+import type { Area } from '@/domain/document';
 import { type DocumentType, TYPE_FIELDS } from '@/domain/document-types';
 import { type DocumentEntry, NOT_UPLOADED, type PageEntry } from './records';
 
@@ -47,6 +48,12 @@ export const tagKey = (name: string) => `tag:${crc32(name) >>> 0}`;
 export const pageKey = (id: string, property?: string) =>
   property ? `page:${id}:${property}` : `page:${id}`;
 
+/** Like tags, covers merge one by one, so that neither of two phones takes off the other's. */
+export const coverKey = (pageId: string, cover: Area) =>
+  pageKey(pageId, `cover:${crc32(stableStringify(cover)) >>> 0}`);
+
+export const isCoverKey = (key: string) => key.split(':')[2] === 'cover';
+
 /** True for a page's position or covers once the page itself has gone. */
 export function isOrphan(key: string, fields: Fields): boolean {
   const [kind, id = '', property] = key.split(':');
@@ -59,8 +66,19 @@ export function toFields(entry: DocumentEntry): Fields {
   for (const [name, value] of Object.entries(values)) fields.set(fieldKey(entry.type, name), value);
 
   pages.forEach((page, position) => {
-    const { id, width, height, bytes, sha256, remoteFileId, resends, ...editable } = page;
+    const {
+      id,
+      width,
+      height,
+      bytes,
+      sha256,
+      remoteFileId,
+      resends,
+      covers = [],
+      ...editable
+    } = page;
     fields.set(pageKey(id), { width, height, bytes, sha256 });
+    for (const cover of covers) fields.set(coverKey(id, cover), cover);
     for (const [name, value] of Object.entries({ position, ...editable })) {
       fields.set(pageKey(id, name), value);
     }
@@ -69,12 +87,14 @@ export function toFields(entry: DocumentEntry): Fields {
 }
 
 function pagesFrom(fields: Fields): PageEntry[] {
-  const pages = new Map<string, object>();
+  const pages = new Map<string, { id: string; covers?: unknown[] }>();
   for (const [key, value] of fields) {
     const [kind, id = '', property] = key.split(':');
     if (kind !== 'page' || isOrphan(key, fields)) continue;
-    const part = property ? { [property]: value } : (value as object);
-    pages.set(id, { id, ...NOT_UPLOADED, ...pages.get(id), ...part });
+    const page = pages.get(id) ?? { id, ...NOT_UPLOADED };
+    if (isCoverKey(key)) page.covers = [...(page.covers ?? []), value].sort(compareValues);
+    else Object.assign(page, property ? { [property]: value } : value);
+    pages.set(id, page);
   }
   return ([...pages.values()] as (PageEntry & { position: number })[])
     .sort((a, b) => a.position - b.position || compareValues(a.id, b.id))

@@ -3,6 +3,7 @@ import {
   DELETED,
   type Fields,
   fromFields,
+  isCoverKey,
   isOrphan,
   OTHERS,
   SAVED,
@@ -69,7 +70,9 @@ function mergeEntries(a: DocumentEntry, b: DocumentEntry): DocumentEntry {
   }
 
   const latest = (key: string) => Math.max(timeOf(a, key), timeOf(b, key));
-  const timed = keys.filter((key) => latest(key) > latest(OTHERS) && !isOrphan(key, fields));
+  // A cover's time outlives its page, to show whether the phone that replaced the page knew of it.
+  const isWanted = (key: string) => isCoverKey(key) || !isOrphan(key, fields);
+  const timed = keys.filter((key) => latest(key) > latest(OTHERS) && isWanted(key));
   const fieldTimes = Object.fromEntries([OTHERS, ...timed].map((key) => [key, latest(key)]));
   const updatedAt = Math.max(a.updatedAt, b.updatedAt);
   const merged = fromFields(fields, { id: a.id, updatedAt, fieldTimes });
@@ -96,7 +99,9 @@ export function includes(own: DocumentVersion | null, other: DocumentVersion): b
   if (isDeletion(other)) return deletionTime(own) >= other.updatedAt;
   if (isDeletion(own)) return false;
   const { ownFields, lost } = contest(own, other);
-  return lost.every((key) => isOrphan(key, ownFields)) && relocatedPages(own, other).length === 0;
+  const isNewCover = (key: string) => isCoverKey(key) && timeOf(other, key) > timeOf(own, key);
+  const isNews = (key: string) => !isOrphan(key, ownFields) || isNewCover(key);
+  return !lost.some(isNews) && relocatedPages(own, other).length === 0;
 }
 
 /** Whether a phone that holds `own` has something to take from `other`. */

@@ -16,7 +16,9 @@ const id = z.guid().lowercase();
 const time = z.int().min(minTime).max(maxTime);
 const day = z.iso.date().nullable();
 const text = z.string().nullable();
-const area = z.object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() });
+const point = z.object({ x: z.number(), y: z.number() });
+const area = point.extend({ width: z.number(), height: z.number() });
+const corners = z.tuple([point, point, point, point]).readonly();
 
 // The objects are loose, so the fields of a later app are carried through. A field that earlier
 // records lack has a default.
@@ -27,6 +29,7 @@ const pageEntry = z.looseObject({
   bytes: z.int().min(1).max(LARGEST_PAGE_BYTES),
   sha256: z.hash('sha256').lowercase(),
   covers: z.array(area).optional(),
+  cutFrom: z.object({ pageId: id, corners }).optional(),
   /** Left out where it is the page's index in the list. Two phones can give two pages the same. */
   position: z.int().optional(),
   remoteFileId: text,

@@ -20,6 +20,7 @@ import {
   isDeletion,
   type PageEntry,
 } from '../format/records';
+import { addMissedCovers } from './missed-covers';
 
 /** A page that was read from the source. It has no file if it proved to be gone or damaged. */
 export interface FetchedPage {
@@ -100,6 +101,7 @@ export async function mergeDocument(sql: Sql, incoming: Incoming, services: Serv
     await (fileName ? confirmPage : markLost)(sql, page.id, page.remoteFileId);
   }
   if (!isFromDrive && fetched.every(({ fileName }) => fileName)) await markCopied(sql, [version]);
+  if (local) await addMissedCovers(sql, merged, [local, version], services.clock.now());
   if (overrulesDeletion(local, merged)) await discardPagesOf(sql, [id]);
   await reconcile(sql, [id]);
 

@@ -6,5 +6,6 @@ export const pinsAndCovers = `
   CREATE INDEX documents_needing_details ON documents (created_at)
     WHERE needs_details_since IS NOT NULL;
 
-  ALTER TABLE pages ADD COLUMN covers TEXT
+  ALTER TABLE pages ADD COLUMN covers TEXT;
+  ALTER TABLE pages ADD COLUMN cut_from TEXT
 `;
