@@ -1,4 +1,4 @@
-import { expireFolderRecords, indexManifest, unindexManifest } from '@/db/backup/comparison';
+import { indexManifest, unindexManifest } from '@/db/backup/comparison';
 import { readIndexedSizes, recordDamagedManifests } from '@/db/backup/manifest-index';
 import { DriveError, isDriveError } from '@/domain/errors/drive-error';
 import type { ManifestFile } from '@/services/cloud-drive';

@@ -6,6 +6,13 @@ import type { Clock } from '@/services/system';
 const MOST_TRIES = 5;
 const LONGEST_WAIT_MS = 20_000;
 
+interface RetryOptions {
+  /** How many bytes have arrived so far. */
+  progress?: () => number;
+  /** The error to give up with. */
+  silence?: DriveErrorCode;
+}
+
 /**
  * The same drive, but a call that is cut is made again. `putChunk` is the exception: its caller
  * must first ask what arrived. `beforeCall` runs around every try, and throws to stop it.
@@ -17,7 +24,7 @@ export function withRetries(
 ): CloudDrive {
   async function retried<Result>(
     call: () => Promise<Result>,
-    { progress = (): number => 0, silence = 'drive_silent' as DriveErrorCode } = {},
+    { progress = () => 0, silence = 'drive_silent' }: RetryOptions = {},
   ) {
     let stalled = { at: progress(), since: clock.uptime(), tries: 0 };
     await beforeCall();

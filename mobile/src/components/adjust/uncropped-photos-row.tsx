@@ -25,7 +25,7 @@ export function UncroppedPhotosRow() {
         )}
         confirmLabel={t('Clear')}
         dangerous
-        onConfirm={library.pageStore.clearUncroppedPhotos}
+        onConfirm={() => library.pageStore.clearUncroppedPhotos()}
       />,
     );
   }
