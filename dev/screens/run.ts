@@ -45,6 +45,7 @@ async function takeTour(
     viewport,
     deviceScaleFactor: 2,
     permissions: ['camera'],
+    locale: `${settings.language}-IN`,
     colorScheme: settings.theme === 'marigold' ? 'light' : 'dark',
   });
   await context.addInitScript(`
