@@ -4,6 +4,7 @@ import { formatAmount } from '@/domain/amount';
 import { formatDay } from '@/domain/day';
 import type { SpendingYear } from '@/domain/spending';
 import { useColours } from '@/hooks/use-theme';
+import { currentLanguage } from '@/i18n';
 import { Column, Row } from '../ui/layout';
 import { Text } from '../ui/text';
 
@@ -19,7 +20,9 @@ interface Props {
 export function MonthBars({ months, currency }: Props) {
   const colours = useColours();
   const { width, fontScale } = useWindowDimensions();
-  const namePattern = width / fontScale < WIDTH_FOR_SHORT_NAMES ? 'MMMMM' : 'MMM';
+  // In Indian scripts even the short names are wider than a bar.
+  const shortNamesFit = currentLanguage() === 'en' && width / fontScale >= WIDTH_FOR_SHORT_NAMES;
+  const namePattern = shortNamesFit ? 'MMM' : 'MMMMM';
   const largest = Math.max(1, ...months.map(({ amount }) => amount));
 
   return (
