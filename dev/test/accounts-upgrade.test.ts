@@ -21,8 +21,10 @@ import { createNodeDrives } from '../drive/client';
 import { phoneLinkedTo } from '../drive/phone';
 import { startDrive } from '../drive/server';
 
-// What the dump was made with. It holds two accounts, each with this link.
-const DUMP = readFileSync(path.join(__dirname, '../api/released/1.0.sql'), 'utf8');
+const readDump = (version: string) =>
+  readFileSync(path.join(__dirname, `../api/released/${version}.sql`), 'utf8');
+
+// What the dumps were made with. That of version 1.0 holds two accounts, each with this link.
 const DRIVE_LINK_KEY = Buffer.alloc(32, 'development').toString('base64');
 const FIRST = { email: 'test@example.com', password: 'paperpeti' };
 const SECOND = { ...FIRST, email: 'second@example.com' };
@@ -31,7 +33,7 @@ const LINK = { address: 'https://drive.invalid/', username: 'asha', password: 'd
 let database: TestDatabase;
 beforeEach(async () => {
   database = await createTestDatabase();
-  await database.query(DUMP);
+  await database.query(readDump('1.0'));
 });
 afterEach(() => database.drop());
 
@@ -134,4 +136,15 @@ test('a drive linked again no longer counts as needing DRIVE_LINK_KEY', async (t
   await accounts.setDriveLink(LINK);
 
   assert.match((await startUpgraded(t, DRIVE_LINK_KEY)).log(), /"legacyLinks":1\b/);
+});
+
+test('a link sealed under version 1.1 still opens', async (t) => {
+  await database.drop();
+  database = await createTestDatabase();
+  await database.query(readDump('1.1'));
+  const api = await startUpgraded(t, undefined);
+
+  const accounts = await api.signIn({ ...FIRST, password: 'kettle monsoon ladder' });
+
+  assert.deepEqual(await accounts.getDriveLink(), LINK);
 });
