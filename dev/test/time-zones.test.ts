@@ -49,9 +49,10 @@ for (const { zone, reminders } of ZONES) {
         day: '2026-03-10',
         amount: null,
         currency: 'INR',
+        createdAt: Date.UTC(2026, 0, 1),
       } as const;
 
-      const planned = planReminders([bill], Date.UTC(2026, 0, 1), { discreet: false });
+      const planned = planReminders([bill], bill.createdAt, { discreet: false });
 
       assert.deepEqual(
         planned.map(({ at }) => new Date(at).toISOString()),
