@@ -150,6 +150,7 @@ describe('timers', () => {
         const other = await world.syncedPhone();
         await other.addPage(id, 'annex');
         await other.backup.backUpNow();
+        phone.clock.advance(15 * millisecondsInMinute);
       },
     ],
     [

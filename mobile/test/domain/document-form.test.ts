@@ -7,7 +7,7 @@ const numberedTags = (count: number) => Array.from({ length: count }, (_, index)
 test.each<[string, Partial<DocumentForm>, object]>([
   ['a blank name', { name: '  ' }, { name: 'Give the document a name.' }],
   ['a long name', { name: 'क'.repeat(121) }, { name: 'Use at most 120 characters.' }],
-  ['a long note', { note: 'a'.repeat(2001) }, { note: 'Use at most 2000 characters.' }],
+  ['a long note', { note: 'a'.repeat(2001) }, { note: 'Use at most 2,000 characters.' }],
   ['a long merchant', { party: 'a'.repeat(121) }, { party: 'Use at most 120 characters.' }],
   ['a long tag', { typedTag: 'a'.repeat(31) }, { tags: 'A tag can have at most 30 characters.' }],
   ['21 tags', { tags: numberedTags(21) }, { tags: 'A document can have at most 20 tags.' }],

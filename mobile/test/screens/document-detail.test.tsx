@@ -46,7 +46,7 @@ test('pages can be reordered and added in an edit', async () => {
   const phone = await openDetail();
   await tap('Edit');
 
-  await tap('Move page 2 earlier');
+  for (const step of ['Show page 2', 'More for page 2', 'Move earlier']) await tap(step);
   await tap('Add page');
   await tap('Take photo');
   await tap('Done');
