@@ -10,11 +10,14 @@ const DARKEST_PAPER = 50;
 const SHADOW_TINT = 0.16;
 /** A picture is at most this bright, as a share of the paper all around it. */
 const PALEST_PICTURE = 0.85;
+/** A band is at most this bright, as a share of the white letters on it. Dense text is paler. */
+const PALEST_BAND = 0.45;
 /** The paper's colour is judged from one pixel in this many. */
 const SAMPLE_SPACING = 23;
 
-/** For each pixel of a copy that has lost its small print: 1 on paper, and 0 on a picture or a band. */
-export function findBarePaper({ pixels, width, height }: Bitmap): Uint8Array {
+/** For each pixel of the two small copies: 1 on paper, and 0 on a picture or a band. */
+export function findBarePaper(withoutDarkPrint: Bitmap, withoutAnyPrint: Bitmap): Uint8Array {
+  const { pixels, width, height } = withoutDarkPrint;
   const levels = new Uint8Array(width * height);
   for (let index = 0; index < levels.length; index++) levels[index] = brightnessAt(pixels, index);
   const surroundings = fillHoles(levels, width);
@@ -34,7 +37,9 @@ export function findBarePaper({ pixels, width, height }: Bitmap): Uint8Array {
       abs((pixels[index * 4 + 2] ?? 0) - blue * shade),
     );
     const isInHole = level < (surroundings[index] ?? 0) * PALEST_PICTURE;
-    if (level >= darkest && tint <= mostTint * level && !isInHole) continue;
+    const isOnBand =
+      whitenessAt(withoutAnyPrint.pixels, index) < whitenessAt(pixels, index) * PALEST_BAND;
+    if (level >= darkest && tint <= mostTint * level && !isInHole && !isOnBand) continue;
     isBare[index] = 0;
     // The pixels at a picture's edge are part paper and part picture.
     for (const next of neighboursOf(index, width, levels.length)) isBare[next] = 0;
@@ -64,6 +69,11 @@ export function blankPaper(page: Bitmap, isBare: Uint8Array, lampTint: number): 
 function brightnessAt(pixels: Uint8Array, index: number): number {
   const at = index * 4;
   return Math.max(pixels[at] ?? 0, pixels[at + 1] ?? 0, pixels[at + 2] ?? 0);
+}
+
+function whitenessAt(pixels: Uint8Array, index: number): number {
+  const at = index * 4;
+  return Math.min(pixels[at] ?? 0, pixels[at + 1] ?? 0, pixels[at + 2] ?? 0);
 }
 
 /** The median of all but the darkest quarter, which neither a shadow nor a bright heading shifts. */

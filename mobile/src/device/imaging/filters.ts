@@ -36,8 +36,8 @@ export function applyFilter(scope: SkiaScope, page: SkImage, filter: PageFilter)
   if (filter === 'original') return page;
   const { skia, own } = scope;
   const { lampTint, faintShare, channels } = FILTERS[filter];
-  const small = withoutPrint(scope, page);
-  const isBare = findBarePaper(small);
+  const { withoutDarkPrint: small, withoutAnyPrint } = smallCopies(scope, page);
+  const isBare = findBarePaper(small, withoutAnyPrint);
 
   function levels(black: number, white: number): SkColorFilter {
     const gain = 1 / (white - black);
@@ -85,25 +85,35 @@ function dividedByLight(scope: SkiaScope, page: SkImage, light: Bitmap): SkShade
   );
 }
 
-/** A closing: dilation swallows the print, and erosion puts shadows' edges back. */
-function withoutPrint(scope: SkiaScope, page: SkImage): Bitmap {
+/** A closing swallows dark print and an opening light print, and neither moves a shadow's edge. */
+function smallCopies(scope: SkiaScope, page: SkImage) {
   const { skia, own } = scope;
-  function shrunk(image: SkImage, longestEdge: number, filter: SkImageFilter): SkImage {
+  function shrunk(image: SkImage, longestEdge: number): SkImage {
     const size = shrinkToFit(sizeOf(image), longestEdge);
-    const copy = scope.drawImage(size, resized(image, size));
-    return scope.drawImage(size, (canvas, paint) => {
+    return scope.drawImage(size, resized(image, size));
+  }
+  const filtered = (image: SkImage, filter: SkImageFilter) =>
+    scope.drawImage(sizeOf(image), (canvas, paint) => {
       // Clamping carries the page past its borders, which the filter would otherwise eat into.
-      paint.setShader(own(copy.makeShaderOptions(CLAMP, CLAMP, NEAREST_PIXEL, NO_MIPMAP)));
+      paint.setShader(own(image.makeShaderOptions(CLAMP, CLAMP, NEAREST_PIXEL, NO_MIPMAP)));
       paint.setImageFilter(filter);
       canvas.drawPaint(paint);
     });
+  function smallCopy(image: SkImage, ...filters: SkImageFilter[]): Bitmap {
+    const small = filters.reduce(filtered, shrunk(image, LIGHT_MAP_EDGE));
+    return scope.drawBitmap(sizeOf(small), (canvas, paint) => canvas.drawImage(small, 0, 0, paint));
   }
   const dilate = (radius: number) => own(skia.ImageFilter.MakeDilate(radius, radius));
+  const erode = (radius: number) => own(skia.ImageFilter.MakeErode(radius, radius));
   const closing = own(skia.ImageFilter.MakeErode(PRINT_RADIUS, PRINT_RADIUS, dilate(PRINT_RADIUS)));
+  const opening = own(skia.ImageFilter.MakeDilate(PRINT_RADIUS, PRINT_RADIUS, erode(PRINT_RADIUS)));
 
-  // Dense writing would blur to grey and pass for a shadow, so it is thinned on a larger copy first.
-  const small = shrunk(shrunk(page, 3 * LIGHT_MAP_EDGE, dilate(1)), LIGHT_MAP_EDGE, closing);
-  return scope.drawBitmap(sizeOf(small), (canvas, paint) => canvas.drawImage(small, 0, 0, paint));
+  const larger = shrunk(page, 3 * LIGHT_MAP_EDGE);
+  return {
+    // Dense writing would blur to grey and pass for a shadow, so it is thinned first.
+    withoutDarkPrint: smallCopy(filtered(larger, dilate(1)), closing),
+    withoutAnyPrint: smallCopy(larger, opening, closing),
+  };
 }
 
 function negative(bitmap: Bitmap): Bitmap {

@@ -10,6 +10,7 @@ let imaging: Imaging;
 let halfInShadow: Jpeg;
 let identityCard: Jpeg;
 let pencilNotes: Jpeg;
+let letterhead: Jpeg;
 
 beforeAll(async () => {
   const skia = await loadNodeSkia();
@@ -32,6 +33,11 @@ beforeAll(async () => {
   pencilNotes = paintJpeg(skia, { width: 800, height: 200 }, (brush) => {
     brush.fill(grey(0.75));
     for (let x = 7; x < 800; x += 8) brush.box([x, 0, 3, 200], grey(0.66));
+  });
+  letterhead = paintJpeg(skia, { width: 800, height: 400 }, (brush) => {
+    brush.fill(grey(0.9));
+    brush.box([40, 40, 720, 120], hsl(170, 0.6, 0.3));
+    for (let x = 64; x < 400; x += 20) brush.box([x, 60, 8, 80], grey(0.9));
   });
 });
 
@@ -83,6 +89,12 @@ describe.each<PageFilter>(['clean', 'black_and_white'])('the %s filter', (filter
     const contrast = (at: typeof before) => at(0.505, 0.5).green - at(0.5, 0.5).green;
 
     expect(contrast(after)).toBeGreaterThan(1.5 * contrast(before));
+  });
+
+  test('keeps a heading one shade, also between its white letters', async () => {
+    const at = await filtered(letterhead, filter);
+
+    expect(Math.abs(at(198 / 800, 0.25).green - at(0.8, 0.25).green)).toBeLessThan(12);
   });
 
   test('does not take a grey portrait for a shadow', async () => {
