@@ -87,10 +87,14 @@ function decimalsOf(amount: Amount): string {
   return hundredths === 0 ? '' : `.${String(hundredths).padStart(2, '0')}`;
 }
 
+export function formatWithoutSign(amount: Amount, currency = RUPEE): string {
+  const group = currency === RUPEE ? groupInLakhs : groupInThousands;
+  return group(Math.floor(amount / 100)) + decimalsOf(amount);
+}
+
 /** For reading: "₹1,23,456.50", "$20". */
 export function formatAmount(amount: Amount, currency: string): string {
-  const group = currency === RUPEE ? groupInLakhs : groupInThousands;
-  return currencySign(currency) + group(Math.floor(amount / 100)) + decimalsOf(amount);
+  return currencySign(currency) + formatWithoutSign(amount, currency);
 }
 
 /** For editing: "123456.50", "20". */

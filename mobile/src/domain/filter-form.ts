@@ -1,5 +1,5 @@
 import { t } from '@/i18n';
-import { amountToText, parseAmount } from './amount';
+import { amountToText, formatWithoutSign, parseAmount } from './amount';
 import { type Day, type DayRange, financialYearOf, formatDay, monthOf, shiftMonths } from './day';
 import { type Filters, suggest } from './search';
 import { addTypedTags } from './tags';
@@ -64,7 +64,9 @@ export function dateRangeShortcuts(today: Day): { label: string; range: DayRange
 
 /** With no currency sign, since a range compares the numbers of every currency alike. */
 export function describeAmountRange({ minAmount, maxAmount }: Filters): string | null {
-  const [min, max] = [amountToText(minAmount), amountToText(maxAmount)];
+  const [min, max] = [minAmount, maxAmount].map((amount) =>
+    amount === null ? null : formatWithoutSign(amount),
+  );
   if (min && max) return t('Amount: {min} to {max}', { min, max });
   if (min) return t('Amount: from {min}', { min });
   return max ? t('Amount: up to {max}', { max }) : null;

@@ -1,4 +1,9 @@
-import { dateRangeShortcuts, filterFormOf, readFilterForm } from '@/domain/filter-form';
+import {
+  dateRangeShortcuts,
+  describeAmountRange,
+  filterFormOf,
+  readFilterForm,
+} from '@/domain/filter-form';
 import { NO_FILTERS } from '@/domain/search';
 
 const blank = filterFormOf(NO_FILTERS);
@@ -43,4 +48,10 @@ test.each([
   const { filters } = readFilterForm({ ...blank, typedTag }, 'INR', ['taxi', 'tax', 'reimburse']);
 
   expect(filters?.tags).toEqual(tags);
+});
+
+test('a range of amounts is grouped for reading', () => {
+  const filters = { ...NO_FILTERS, minAmount: 0, maxAmount: 150_000_50 };
+
+  expect(describeAmountRange(filters)).toBe('Amount: 0 to 1,50,000.50');
 });
