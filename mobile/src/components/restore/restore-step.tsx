@@ -64,15 +64,20 @@ function ProgressCard({ restorer, phase, progress }: ProgressProps) {
         detail={t('The newest come first. You can go back and use them as they arrive.')}
       />
       <ProgressBar label={t('Restore progress')} done={bytesDone} total={bytesTotal} />
-      <Text kind="small" tone="muted">
-        {[
-          t('{count, plural, one {{done} of # document} other {{done} of # documents}}', {
-            done: documentsDone,
-            count: documentsTotal,
-          }),
-          t('{done} of {total}', { done: formatBytes(bytesDone), total: formatBytes(bytesTotal) }),
-        ].join(' · ')}
-      </Text>
+      {documentsTotal > 0 && (
+        <Text kind="small" tone="muted">
+          {[
+            t('{count, plural, one {{done} of # document} other {{done} of # documents}}', {
+              done: documentsDone,
+              count: documentsTotal,
+            }),
+            t('{done} of {total}', {
+              done: formatBytes(bytesDone),
+              total: formatBytes(bytesTotal),
+            }),
+          ].join(' · ')}
+        </Text>
+      )}
       <SideBySide>
         <Button kind="secondary" label={t('Stop')} onPress={confirmStop} />
         {pause &&
