@@ -17,6 +17,7 @@ import {
   type Manifest,
   pagesOf,
 } from '@/backup/format/records';
+import { slicesOf } from '@/domain/slices';
 import type { ManifestFile } from '@/services/cloud-drive';
 import type { Sql } from '@/services/sql';
 import { JSON_LIST } from '../select';
@@ -35,6 +36,9 @@ import { listLocalPages, readLocalVersions } from './versions';
 
 /** Text that was edited out leaves the drive within a week, even if a sync comes two days late. */
 export const OUTDATED_RECORD_LIFE_MS = 5 * millisecondsInDay;
+
+// Comparing a whole manifest's documents at once would hold the screen for several frames.
+const DOCUMENTS_PER_SLICE = 25;
 
 export interface Comparison {
   id: string;
@@ -136,9 +140,7 @@ async function recordIncoming(sql: Sql, ids: string[], comparisons: Comparison[]
   ]);
 }
 
-/** Call it after any change that a sync makes to documents, their pages or their indexed records. */
-export async function reconcile(sql: Sql, ids: string[]): Promise<void> {
-  if (ids.length === 0) return;
+async function reconcileSlice(sql: Sql, ids: string[]): Promise<void> {
   let comparisons = await compare(sql, ids);
 
   const relocated = comparisons
@@ -155,6 +157,11 @@ export async function reconcile(sql: Sql, ids: string[]): Promise<void> {
     recorded.map(({ id }) => id),
   );
   await expireRecords(sql, comparisons);
+}
+
+/** Call it after any change that a sync makes to documents, their pages or their indexed records. */
+export async function reconcile(sql: Sql, ids: string[]): Promise<void> {
+  for (const slice of slicesOf(ids, DOCUMENTS_PER_SLICE)) await reconcileSlice(sql, slice);
 }
 
 export async function indexManifest(sql: Sql, file: ManifestFile, manifest: Manifest) {

@@ -1,7 +1,10 @@
 // What saving to a file, and restoring from one, read and keep.
 import type { FileOfSet } from '@/domain/backup-status';
+import { slicesOf } from '@/domain/slices';
 import type { Sql } from '@/services/sql';
 import { selectNumber } from '../select';
+
+const VERSIONS_PER_SLICE = 250;
 
 /** Newest first, as a restore brings them. */
 export function listDocumentSizes(sql: Sql): Promise<{ id: string; bytes: number }[]> {
@@ -13,11 +16,13 @@ export function listDocumentSizes(sql: Sql): Promise<{ id: string; bytes: number
 
 /** Records that these versions are in a file. That never makes a document backed up. */
 export async function markCopied(sql: Sql, versions: { id: string; updatedAt: number }[]) {
-  await sql.run(
-    `UPDATE documents SET copied_version = max(copy.value, coalesce(copied_version, copy.value))
+  for (const slice of slicesOf(versions, VERSIONS_PER_SLICE)) {
+    await sql.run(
+      `UPDATE documents SET copied_version = max(copy.value, coalesce(copied_version, copy.value))
      FROM json_each(?) AS copy WHERE documents.id = copy.key`,
-    [JSON.stringify(Object.fromEntries(versions.map(({ id, updatedAt }) => [id, updatedAt])))],
-  );
+      [JSON.stringify(Object.fromEntries(slice.map(({ id, updatedAt }) => [id, updatedAt])))],
+    );
+  }
 }
 
 /** Documents that are in no backup or file. */
