@@ -1,4 +1,4 @@
-import { passOn } from './covers';
+import { coversLackedBy, passOn } from './covers';
 import type { DocumentRecord, Page } from './document';
 import { changeType, type DocumentForm } from './document-form';
 import { TYPE_FIELDS } from './document-types';
@@ -41,10 +41,21 @@ function withCoversOfSource(draftPage: DraftPage, newestFirst: Page[]): DraftPag
   return { ...draftPage, page: { ...page, ...passOn(replaced, source.adjustment, adjustment) } };
 }
 
+/** Another phone may have cropped the same page meanwhile, and covered part of its own crop. */
+function withCoversOfOtherCrops(draftPage: DraftPage, saved: Page[]): DraftPage {
+  const { page, source } = draftPage;
+  const others = saved.filter(({ id }) => id !== source?.pageId);
+  const lacked = others.flatMap((other) => coversLackedBy(page, other));
+  if (lacked.length === 0) return draftPage;
+  return { ...draftPage, page: { ...page, covers: [...(page.covers ?? []), ...lacked] } };
+}
+
 function mergePages(original: Page[], edited: DraftPage[], saved: Page[]): DraftPage[] {
   const kept = edited.flatMap((draftPage) => {
     if (!findSame(original, draftPage.page)) {
-      return [withCoversOfSource(draftPage, [...saved, ...original])];
+      return [
+        withCoversOfOtherCrops(withCoversOfSource(draftPage, [...saved, ...original]), saved),
+      ];
     }
     const stillSaved = findSame(saved, draftPage.page);
     return stillSaved ? [draftPageOf(stillSaved)] : [];

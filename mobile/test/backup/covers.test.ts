@@ -130,3 +130,16 @@ test('an unfinished edit keeps the box of a page that the other phone has replac
 
   expect((await phone.read(id)).pages[0]?.covers).toEqual([NUMBER_UPSIDE_DOWN]);
 });
+
+test('an unfinished turn gets the box that the other phone drew on its own turn of the page', async () => {
+  await phone.library.drafts.startEdit(id);
+  await turnInDraft(phone);
+  await turn(otherPhone);
+  await cover(otherPhone, [NUMBER_TURNED]);
+  for (const each of [otherPhone, phone]) await each.backup.backUpNow();
+
+  await phone.saveDraft(id);
+
+  const { pages } = await phone.read(id);
+  expect(pages.map(({ covers }) => covers)).toEqual([[NUMBER_TURNED], [NUMBER_TURNED]]);
+});
