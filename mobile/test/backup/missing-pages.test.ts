@@ -1,3 +1,4 @@
+import { turnedClockwise } from '@/domain/adjustment';
 import { DriveError, type DriveErrorCode } from '@/domain/errors/drive-error';
 import { worldForEachTest } from '../support/backup-each-test';
 import { beforeNext, pagePath, type Phone, recordCalls } from '../support/backup-world';
@@ -146,4 +147,15 @@ test('many documents with missing pages cost one more listing, not one each', as
   await phone.restorer.restore();
 
   expect(calls.filter((method) => method === 'findManifest')).toHaveLength(2);
+});
+
+test('a page that a restore has put back can be turned', async () => {
+  await oldPhone.disk.files.delete(present((await oldPhone.read(id)).pages[0]?.fileName));
+  await oldPhone.restoreAll();
+
+  await oldPhone.editPages(id, () =>
+    oldPhone.scanner.adjustAllPages(id, ({ adjustment }) => turnedClockwise(adjustment)),
+  );
+
+  expect((await oldPhone.read(id)).pages[0]).toMatchObject({ width: 2000, height: 1500 });
 });

@@ -132,9 +132,9 @@ export function listLocalPages(sql: Sql, documentIds: string[]): Promise<LocalPa
 
 /** A page whose file has gone from the phone becomes a missing one, which a restore fills. */
 export async function markPagesMissingUnlessIn(sql: Sql, fileNames: string[]): Promise<void> {
-  await sql.run(`UPDATE pages SET file_name = NULL WHERE file_name NOT IN ${JSON_LIST}`, [
-    JSON.stringify(fileNames),
-  ]);
+  const list = JSON.stringify(fileNames);
+  await sql.run(`UPDATE pages SET file_name = NULL WHERE file_name NOT IN ${JSON_LIST}`, [list]);
+  await sql.run(`DELETE FROM page_photos WHERE file_name NOT IN ${JSON_LIST}`, [list]);
 }
 
 export async function listIncompleteDocuments(sql: Sql): Promise<IncompleteDocument[]> {
