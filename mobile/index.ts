@@ -18,5 +18,5 @@ const app = createApp({
   drives: createWebDavDrives({ fetch, clock: device.clock, crypto: device.crypto }),
 });
 
-defineBackgroundBackup(() => app.backup.runInBackground());
+defineBackgroundBackup(app.runBackgroundTask);
 registerApp(app);

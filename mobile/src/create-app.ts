@@ -64,6 +64,12 @@ export function createApp(given: Services) {
     toasts.hide();
   }
 
+  /** With no screen up, nothing else tells the reminders of what a sync has brought. */
+  async function runBackgroundTask(): Promise<void> {
+    await backup.runInBackground();
+    await reminders.align();
+  }
+
   return {
     services,
     db,
@@ -84,5 +90,6 @@ export function createApp(given: Services) {
     fileSaver,
     fileRestorer,
     deleteAllLocalData,
+    runBackgroundTask,
   };
 }

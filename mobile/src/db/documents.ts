@@ -1,4 +1,4 @@
-import { changedKeys, pageKey, SAVED, toFields } from '@/backup/format/fields';
+import { changedKeys, fieldKey, pageKey, SAVED, toFields } from '@/backup/format/fields';
 import { entryOf } from '@/backup/format/records';
 import type { DocumentRecord } from '@/domain/document';
 import type { Sql } from '@/services/sql';
@@ -99,6 +99,9 @@ export async function writeDocument(
   const keys = changedKeys(toFields(entryOf(previous)), toFields(entryOf(record)));
   const orderOf = ({ pages }: DocumentRecord) => pages.map((page) => page.id).join();
   if (orderOf(previous) !== orderOf(record)) keys.push(...(await listCarriedPositions(sql, id)));
+  // "Paid" belongs to one date, so a new date decides it afresh.
+  if (previous.secondaryDate !== record.secondaryDate)
+    keys.push(fieldKey(record.type, 'settledAt'));
 
   await storeDocument(sql, { ...record, updatedAt: previous.updatedAt }, randomId);
   await markChanged(sql, [id], [SAVED, ...keys], record.updatedAt);

@@ -1,6 +1,7 @@
 import { unzipSync, type Unzipped, zipSync } from 'fflate';
 import { LARGEST_PAGE_BYTES } from '@/backup/format/records';
 import { listAwaitedFiles } from '@/db/backup/files';
+import { countOnlyOnPhone } from '@/db/upkeep';
 import { manifestFileId } from '@/domain/drive-layout';
 import { restoreFile, saveFile, saveFiles } from '../support/backup-files';
 import { actAtRandom } from '../support/backup-user-actions';
@@ -35,6 +36,18 @@ test.each(Array.from({ length: 10 }, (_, index) => index + 1))(
     ]);
   },
 );
+
+test('a document with a page that a newer file lacks still counts as on this phone alone', async () => {
+  const id = await oldPhone.save();
+  await restoreFile(phone, await saveFile(oldPhone));
+  await phone.addPage(id, 'annex');
+  oldPhone.clock.advance(60_000);
+  await oldPhone.edit(id, { name: 'Lease' });
+
+  await restoreFile(phone, await saveFile(oldPhone));
+
+  expect(await phone.db.read(countOnlyOnPhone)).toBe(1);
+});
 
 test('an older file undoes no later edit', async () => {
   const id = await phone.save({}, ['front', 'back']);

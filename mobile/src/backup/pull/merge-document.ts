@@ -8,17 +8,19 @@ import {
   writeDeletion,
   writeMergedVersion,
 } from '@/db/backup/versions';
+import { markSettled } from '@/db/document-edits';
 import { readDocument, storeDocument } from '@/db/documents';
 import type { DocumentRecord } from '@/domain/document';
 import type { Sql } from '@/services/sql';
 import type { PhoneServices } from '../drive/connect';
-import { DELETED, pageKey, SAVED, timeOf } from '../format/fields';
+import { DELETED, fieldKey, pageKey, SAVED, timeOf } from '../format/fields';
 import { deletionTime, includes, isLive, mergeDocuments } from '../format/merge';
 import {
   type DocumentEntry,
   type DocumentVersion,
   isDeletion,
   type PageEntry,
+  withoutLocations,
 } from '../format/records';
 import { addMissedCovers } from './missed-covers';
 
@@ -68,6 +70,15 @@ function overrulesDeletion(local: DocumentVersion | null, merged: DocumentEntry)
   return deletionTime(local) < deletedAt && deletedAt <= timeOf(local, SAVED);
 }
 
+/** Whether `side` marked its date as paid without knowing that another phone had changed the date. */
+function settledAnotherDate(side: DocumentVersion | null, merged: DocumentEntry): boolean {
+  if (!side || isDeletion(side) || merged.settledAt === null) return false;
+  const key = fieldKey(merged.type, 'settledAt');
+  const isItsMark =
+    side.settledAt === merged.settledAt && timeOf(side, key) === timeOf(merged, key);
+  return isItsMark && side.secondaryDate !== merged.secondaryDate;
+}
+
 /** Merges what a source has of one document into the library. */
 export async function mergeDocument(sql: Sql, incoming: Incoming, services: Services) {
   const { version, fetched, isFromDrive } = incoming;
@@ -100,7 +111,13 @@ export async function mergeDocument(sql: Sql, incoming: Incoming, services: Serv
     await relocatePage(sql, page);
     await (fileName ? confirmPage : markLost)(sql, page.id, page.remoteFileId);
   }
-  if (!isFromDrive && fetched.every(({ fileName }) => fileName)) await markCopied(sql, [version]);
+  const isAllInFile =
+    !isFromDrive &&
+    fetched.every(({ fileName }) => fileName) &&
+    includes(version, withoutLocations(merged));
+  if (isAllInFile) await markCopied(sql, [version]);
+  if ([local, version].some((side) => settledAnotherDate(side, merged)))
+    await markSettled(sql, id, false, services.clock.now());
   if (local) await addMissedCovers(sql, merged, [local, version], services.clock.now());
   if (overrulesDeletion(local, merged)) await discardPagesOf(sql, [id]);
   await reconcile(sql, [id]);
