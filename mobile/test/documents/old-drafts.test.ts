@@ -1,6 +1,7 @@
 import { listDrafts } from '@/db/drafts';
 import { migrate } from '@/db/migrate';
 import { MIGRATIONS } from '@/db/migrations';
+import { NO_ADJUSTMENT } from '@/domain/adjustment';
 import { changeType, readForm } from '@/domain/document-form';
 import { createNodeSql } from '../support/node-sql';
 import { present } from '../support/test-library';
@@ -25,7 +26,7 @@ const BILL_IN_1_0 = {
 };
 
 /** An edit that version 1.0 left unfinished, after the type had been changed to Ticket. */
-async function upgradeEdit() {
+async function upgradeEdit(saved: object[] = [], pages: object[] = []) {
   const hiddenFields = [
     { kind: 'amount', key: 'amount', label: 'Amount' },
     { kind: 'date', key: 'secondaryDate', label: 'Due date' },
@@ -33,10 +34,10 @@ async function upgradeEdit() {
   const form = { ...BILL_IN_1_0, type: 'ticket', hiddenFields };
   const draft = {
     id: 'edit',
-    original: { form: BILL_IN_1_0, pages: [] },
+    original: { form: BILL_IN_1_0, pages: saved },
     changed: true,
     form,
-    pages: [],
+    pages,
   };
 
   const sql = await createNodeSql().openSql();
@@ -65,4 +66,28 @@ test('the document that such an edit began from can still be read', async () => 
   const { original } = await upgradeEdit();
 
   expect(readForm(present(original).form).details).toMatchObject({ amount: 50000 });
+});
+
+test('a page that such an edit had turned is tied to the saved page that it replaces', async () => {
+  const adjustment = { corners: NO_ADJUSTMENT.corners, quarterTurns: 1, look: 'original' };
+  const { pages } = await upgradeEdit(
+    [{ id: 'card', fileName: 'card.jpg' }],
+    [
+      {
+        page: { id: 'turned', fileName: 'turned.jpg' },
+        photo: { fileName: 'card.jpg' },
+        adjustment,
+      },
+      {
+        page: { id: 'added', fileName: 'added.jpg' },
+        photo: { fileName: 'photo.jpg' },
+        adjustment,
+      },
+    ],
+  );
+
+  expect(pages.map(({ source }) => source)).toEqual([
+    { pageId: 'card', adjustment: NO_ADJUSTMENT },
+    undefined,
+  ]);
 });

@@ -37,6 +37,17 @@ export const capture = `
       FROM (SELECT value ->> 'label' AS label, value ->> 'key' AS field
             FROM json_each(drafts.json, '$.form.hiddenFields'))))),
     '$.form.hiddenFields');
-  UPDATE drafts SET json = json_set(json, '$.original.form.hiddenValues', json_array())
+
+  -- An edit adjusted a saved page's own file, and that names the page whose covers it must keep.
+  UPDATE drafts SET json = json_set(json,
+    '$.original.form.hiddenValues', json_array(),
+    '$.pages', json((
+      SELECT json_group_array(json_patch(edited.value, json_object('source', json((
+        SELECT json_object('pageId', saved.value ->> 'id', 'adjustment', json('{
+          "corners": [{"x": 0, "y": 0}, {"x": 1, "y": 0}, {"x": 1, "y": 1}, {"x": 0, "y": 1}],
+          "quarterTurns": 0, "filter": "original"}'))
+        FROM json_each(drafts.json, '$.original.pages') AS saved
+        WHERE saved.value ->> 'fileName' = edited.value ->> '$.photo.fileName')))))
+      FROM json_each(drafts.json, '$.pages') AS edited)))
     WHERE json ->> 'original' IS NOT NULL
 `;
