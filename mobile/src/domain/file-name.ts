@@ -1,4 +1,3 @@
-import { t } from '@/i18n';
 import { cutBetweenLetters } from '@/i18n/letters';
 import { normaliseLine } from './text';
 
@@ -7,6 +6,8 @@ import { normaliseLine } from './text';
 const UNSAFE = /[/\\:*?"<>|#%\u202a-\u202e\u2066-\u2069]/g;
 // File systems allow 255 bytes, and one character can take four.
 const MAX_CHARACTERS = 60;
+// Not translated, since a saved file is the same in every language.
+const NAMELESS = 'Document' as const;
 
 // Windows keeps these for its devices, whatever extension follows.
 const DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(?=\s*(\.|$))/i;
@@ -14,7 +15,7 @@ const DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(?=\s*(\.|$))/i;
 /** A name for a file or a folder that every system accepts. */
 export function safeName(title: string): string {
   const short = cutBetweenLetters(normaliseLine(title).replace(UNSAFE, '-'), MAX_CHARACTERS);
-  return short.replace(/^[.\s-]+|[.\s]+$/g, '').replace(DEVICE_NAME, '$1_') || t('Document');
+  return short.replace(/^[.\s-]+|[.\s]+$/g, '').replace(DEVICE_NAME, '$1_') || NAMELESS;
 }
 
 /** A long title is cut short before the page number is added, so the number is always there. */

@@ -23,9 +23,11 @@ function listKeywords(): Keywords {
     for (const word of wordsOf(TYPE_LABELS[type]))
       types.set(word, [...(types.get(word) ?? []), type]);
   }
-  const unfiled = wordsOf(() => UNFILED.name);
+  // Whole, since some languages say it in two everyday words.
+  const unfiled = inBothLanguages(() => UNFILED.name).map(foldForSearch);
   const months = listMonthNames();
-  const all = [...types.keys(), ...unfiled, ...months.keys()].map(toKnownWord);
+  const words = new Set([...types.keys(), ...unfiled, ...months.keys()]);
+  const all = [...words].filter((word) => !word.includes(' ')).map(toKnownWord);
   return { types, unfiled, months, all };
 }
 

@@ -77,7 +77,9 @@ export function readSearchTerms(text: string): SearchTerm[] {
         countDigits(folded) >=
         DIGITS_IN_AN_ID[/[\p{P}\p{Sc}]/u.test(typed) ? 'punctuated' : 'plain'],
       types: keywords.types.get(folded) ?? [],
-      isUnfiled: keywords.unfiled.includes(folded),
+      isUnfiled: [typed, `${typed} ${after}`, `${before} ${typed}`].some((words) =>
+        keywords.unfiled.includes(foldForSearch(words)),
+      ),
       // The "Rs" of "Rs 500" stands for that amount too.
       amounts:
         readAmounts(typed) ?? readAmounts(`${typed} ${after}`) ?? readAmounts(`${before} ${typed}`),

@@ -120,3 +120,13 @@ test('the system is told of every language', () => {
   ]);
   expect(['en', ...Object.keys(app.expo.locales)]).toEqual(LANGUAGES);
 });
+
+test.each([
+  ['बिना फ़ोल्डर', ['Gas']],
+  ['बिना', []],
+])('in Hindi, where Unfiled is two words, "%s" finds %j', async (text, found) => {
+  const { papers } = await phoneIn('hi');
+  await papers.save({ name: 'Gas' });
+
+  expect(await papers.find({ text })).toEqual(found);
+});
