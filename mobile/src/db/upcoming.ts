@@ -1,3 +1,4 @@
+import { fieldKey } from '@/backup/format/fields';
 import { type Day, type DayRange, shiftDays } from '@/domain/day';
 import { DATE_RULES, DATED_TYPES, type DatedType, type UpcomingItem } from '@/domain/upcoming';
 import type { Sql } from '@/services/sql';
@@ -25,9 +26,11 @@ interface Span extends Partial<DayRange> {
 export async function listOpenDates(sql: Sql, spans: Span[]): Promise<UpcomingItem[]> {
   const items = new Map<string, UpcomingItem>();
   for (const { type, from = ALL_TIME.from, to = ALL_TIME.to, limit = NO_LIMIT } of spans) {
+    const dayKey = fieldKey(type, type === 'ticket' ? 'primaryDate' : 'secondaryDate');
     const rows = await sql.all<UpcomingItem>(
-      `SELECT ${SUMMARY_COLUMNS}, upcoming_on AS day ${OPEN_DATES}`,
-      [type, from, to, limit],
+      `SELECT ${SUMMARY_COLUMNS}, upcoming_on AS day,
+         coalesce(field_times ->> ?, created_at) AS enteredAt ${OPEN_DATES}`,
+      [`$."${dayKey}"`, type, from, to, limit],
     );
     for (const row of rows) items.set(row.id, row);
   }

@@ -88,6 +88,8 @@ export const DATE_RULES: Record<DatedType, DateRule> & Partial<Record<DocumentTy
 export interface UpcomingItem extends DocumentSummary {
   type: DatedType;
   day: Day;
+  /** When that day was entered. */
+  enteredAt: number;
 }
 
 const DAYS_WORTH_COUNTING = 14;

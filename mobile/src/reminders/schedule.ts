@@ -13,7 +13,7 @@ const REMINDER_HOUR = 9;
 
 type Item = Pick<
   UpcomingItem,
-  'id' | 'name' | 'type' | 'day' | 'amount' | 'currency' | 'createdAt'
+  'id' | 'name' | 'type' | 'day' | 'amount' | 'currency' | 'enteredAt'
 >;
 
 const reminderTimeOn = (day: Day) => setHours(startOf(day), REMINDER_HOUR).getTime();
@@ -24,13 +24,13 @@ export function firstReminderDay(now: number): Day {
   return reminderTimeOn(today) > now ? today : shiftDays(today, 1);
 }
 
-function reminderTimes({ type, day, createdAt }: Item): number[] {
+function reminderTimes({ type, day, enteredAt }: Item): number[] {
   const onTheDay = reminderTimeOn(day);
-  const missedTheMorning = createdAt >= onTheDay && dayOf(createdAt) === day;
+  const missedTheMorning = enteredAt >= onTheDay && dayOf(enteredAt) === day;
   if (missedTheMorning) {
-    // Counted from when it was added and not from now, so that it comes only once.
-    const restOfDay = startOf(shiftDays(day, 1)).getTime() - createdAt;
-    return [createdAt + Math.min(millisecondsInHour, Math.floor(restOfDay / 2))];
+    // Counted from when it was entered and not from now, so that it comes only once.
+    const restOfDay = startOf(shiftDays(day, 1)).getTime() - enteredAt;
+    return [enteredAt + Math.min(millisecondsInHour, Math.floor(restOfDay / 2))];
   }
   return DATE_RULES[type].remindDaysBefore.map((days) => subDays(onTheDay, days).getTime());
 }

@@ -9,7 +9,7 @@ const item = (type: DatedType, day: string) => ({
   name: 'Gas',
   amount: 120050,
   currency: 'INR',
-  createdAt: NEW_YEAR,
+  enteredAt: NEW_YEAR,
   type,
   day,
 });
@@ -56,7 +56,7 @@ test.each<[DatedType, number]>([
 
 describe('a ticket added on its own day', () => {
   const at = (time: string) => new Date(`2027-03-01T${time}`).getTime();
-  const addedAt = (time: string) => ({ ...item('ticket', '2027-03-01'), createdAt: at(time) });
+  const addedAt = (time: string) => ({ ...item('ticket', '2027-03-01'), enteredAt: at(time) });
 
   test.each([
     ['08:30', '09:00'],

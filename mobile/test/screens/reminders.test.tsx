@@ -128,3 +128,20 @@ describe('with reminders on', () => {
     expect(screen.getByText('This document has been deleted.')).toBeOnTheScreen();
   });
 });
+
+test.each([
+  ['receipt_bill', 'secondaryDate'],
+  ['ticket', 'primaryDate'],
+] as const)(
+  "yesterday's %s that is given today's date gets a reminder today",
+  async (type, field) => {
+    await flipReminders();
+    await happen(() => phone.papers.edit(billId, { type, secondaryDate: null }));
+    await leaveFor(phone, 24 * 3600);
+    const today = dayOf(phone.clock.now());
+
+    await happen(() => phone.papers.edit(billId, { [field]: today }));
+
+    expect(await reminderDays()).toEqual([today]);
+  },
+);
