@@ -3,6 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { countUnprotected, listAwaitedFiles, stopAwaitingFiles } from '@/db/backup/files';
 import { useAction } from './use-action';
 import { useApp, useSetting } from './use-app';
+import { usePremiumStatus } from './use-premium';
 import { useRead } from './use-database';
 import { useNow } from './use-today';
 
@@ -30,8 +31,9 @@ export function useAwaitedFiles() {
 export function useUnprotectedCount(): number | null {
   const count = useRead(['backup', 'unprotected'], countUnprotected).data ?? 0;
   const sinceNotice = Math.abs(useNow() - (useSetting('unprotectedNoticeAt') ?? -Infinity));
-  // Backup has its own words for whatever keeps documents from the drive.
-  const isBackupOn = useSetting('backupEnabled');
+  const hasPremium = usePremiumStatus() === 'active';
+  // Backup has its own words for whatever else keeps documents from the drive.
+  const isBackupOn = useSetting('backupEnabled') && hasPremium;
   return count >= UNPROTECTED_TO_MENTION && sinceNotice >= NOTICE_GAP_MS && !isBackupOn
     ? count
     : null;

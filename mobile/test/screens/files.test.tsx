@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { present } from '../support/test-library';
-import { createPhone, installApp } from '../support/test-phone';
+import { createPhone, createPhoneWithBackup, installApp } from '../support/test-phone';
 import { happen, leaveFor, listedDocuments, open, tap } from '../support/user';
 
 async function openSaveScreen() {
@@ -55,6 +55,17 @@ describe("Home's line about documents that are in no backup or file", () => {
     expect(line()).toBeNull();
 
     await happen(() => phone.papers.save());
+
+    expect(line()).toBeOnTheScreen();
+  });
+
+  test('comes when backup is on but Premium has ended', async () => {
+    const phone = await createPhoneWithBackup();
+    phone.billing.refund();
+    await phone.app.premium.verify();
+    for (let count = 0; count < 10; count += 1) await phone.papers.save();
+
+    await open(phone);
 
     expect(line()).toBeOnTheScreen();
   });

@@ -161,8 +161,14 @@ export function HomeBackupBanner() {
   // Not merging can be a choice, so only the Backup screen goes on offering it.
   const alert = useBackupOverview()?.alerts.find(({ cause }) => cause !== 'unmerged');
   const hasStopped = useSetting('backupStoppedByChange');
-  if (alert) return <AlertBanner alert={alert} isOnHome />;
-  if (!hasStopped) return <UnprotectedBanner />;
+  if (alert || !hasStopped) {
+    return (
+      <>
+        {alert && <AlertBanner alert={alert} isOnHome />}
+        <UnprotectedBanner />
+      </>
+    );
+  }
   return (
     <StoppedByChangeBanner
       action={{ label: t('Open Backup'), onPress: () => navigation.navigate('Backup') }}
