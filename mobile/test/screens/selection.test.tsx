@@ -101,3 +101,13 @@ test('going to another tab ends the selection', async () => {
 
   expect(screen.queryByText(/selected/)).toBeNull();
 });
+
+test('a change of tags says how many documents it reached', async () => {
+  await selectGasAndWater();
+  await tap('Tags');
+  await type('Add tags', 'bills');
+
+  await tap('Apply');
+
+  expect(screen.getByText('Changed the tags of 2 documents')).toBeOnTheScreen();
+});

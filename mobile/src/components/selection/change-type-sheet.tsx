@@ -1,5 +1,6 @@
-import { type DocumentType, TYPE_LABELS } from '@/domain/document-types';
+import type { DocumentType } from '@/domain/document-types';
 import { useApp } from '@/hooks/use-app';
+import { useNameIfSingle } from '@/hooks/use-documents';
 import { t } from '@/i18n';
 import { TypeSheet } from '../form/choice-sheets';
 import { LossDialog } from '../form/loss-dialog';
@@ -8,11 +9,18 @@ import { useOverlays } from '../ui/overlay-host';
 export function ChangeTypeSheet({ ids, onChanged }: { ids: string[]; onChanged: () => void }) {
   const { library, toasts } = useApp();
   const overlays = useOverlays();
+  const name = useNameIfSingle(ids);
 
   async function change(type: DocumentType) {
     await library.bulkEdits.changeType(ids, type);
-    const typeName = TYPE_LABELS[type]();
-    toasts.show(t('The type is now {typeName}.', { typeName }));
+    toasts.show(
+      name
+        ? t('Changed the type of {name}', { name })
+        : t(
+            '{count, plural, one {Changed the type of # document} other {Changed the type of # documents}}',
+            { count: ids.length },
+          ),
+    );
     onChanged();
   }
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { addTypedTags, toggleTag } from '@/domain/tags';
 import { useAttempt } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
+import { useNameIfSingle } from '@/hooks/use-documents';
 import { useTagsOf } from '@/hooks/use-tags';
 import { t } from '@/i18n';
 import { TagField, type TagInput } from '../tags/tag-field';
@@ -19,6 +20,7 @@ interface Props {
 export function RetagSheet({ ids, onChanged }: Props) {
   const { library, toasts } = useApp();
   const { close } = useOwnLayer();
+  const name = useNameIfSingle(ids);
   const present = useTagsOf(ids);
   const [added, setAdded] = useState<TagInput>({ tags: [], typedTag: '' });
   const [remove, setRemove] = useState<string[]>([]);
@@ -28,7 +30,15 @@ export function RetagSheet({ ids, onChanged }: Props) {
       add: addTypedTags(added.tags, added.typedTag),
       remove,
     });
-    toasts.show(t('Tags updated'), undo);
+    toasts.show(
+      name
+        ? t('Changed the tags of {name}', { name })
+        : t(
+            '{count, plural, one {Changed the tags of # document} other {Changed the tags of # documents}}',
+            { count: ids.length },
+          ),
+      undo,
+    );
     close();
     onChanged();
   });
