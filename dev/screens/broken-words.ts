@@ -7,7 +7,7 @@ export function findBrokenWords(): string[] {
   for (let text = texts.nextNode(); text; text = texts.nextNode()) {
     if (text.parentElement?.closest('[aria-hidden="true"]')) continue;
     // An address may well be wider than the screen.
-    const prose = (text.textContent ?? '').replace(/\S*(@|:\/\/)\S*/g, (address) =>
+    const prose = (text.textContent ?? '').replace(/\S*(@|:\/\/|[a-z]\.[a-z])\S*/g, (address) =>
       ' '.repeat(address.length),
     );
     const words = prose.matchAll(/[\p{L}\p{M}]+|\p{Sc}?\d[\d,.]*/gu);

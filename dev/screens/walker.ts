@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import path from 'node:path';
 import type { Page } from 'playwright-core';
 import { DOUBLE_TAP_MS } from '@/constants/layout';
@@ -36,10 +37,40 @@ export function createWalker(page: Page, folder: string, tour: string, language:
       await find(name, role).click();
       await page.waitForTimeout(DOUBLE_TAP_MS);
     },
+    /** Each tap carries its own time, as on a phone, so a busy machine cannot draw the two apart. */
+    doubleTap: async (name: Name) => {
+      await find(name).hover();
+      const box = await find(name).boundingBox();
+      assert(box);
+      const spot = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+      const devTools = await page.context().newCDPSession(page);
+      const start = Date.now();
+      for (const at of [start, start + DOUBLE_TAP_MS / 2]) {
+        for (const type of ['mousePressed', 'mouseReleased'] as const) {
+          await devTools.send('Input.dispatchMouseEvent', {
+            ...spot,
+            type,
+            button: 'left',
+            clickCount: 1,
+            timestamp: at / 1000,
+          });
+        }
+        await page.waitForTimeout(DOUBLE_TAP_MS);
+      }
+    },
     longPress: (name: Name) => find(name).click({ delay: 700 }),
     type: (label: Name, text: string) =>
       page.getByLabel(whole(label), { exact: true }).locator('visible=true').last().fill(text),
     see: (text: Name) => page.getByText(part(text)).locator('visible=true').last().waitFor(),
+
+    /** Fails unless the control can be tapped without scrolling. */
+    inSight: async (name: Name, role?: Role) => {
+      const isOnTop = await find(name, role).evaluate((control) => {
+        const { x, y, width, height } = control.getBoundingClientRect();
+        return control.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+      });
+      assert(isOnTop, `${String(name)} is out of sight.`);
+    },
 
     /** Runs one of the dev panel's commands. */
     command: (name: string) => page.evaluate(`devCommands[${JSON.stringify(name)}]()`),
@@ -51,7 +82,7 @@ export function createWalker(page: Page, folder: string, tour: string, language:
       await page.screenshot({ path: path.join(folder, file), style: AS_ON_A_PHONE });
 
       const broken = await page.evaluate(findBrokenWords);
-      if (broken.length > 0) console.log(`${path.basename(folder)}/${file} breaks:`, ...broken);
+      assert.deepEqual(broken, [], `${file} breaks a word across two lines.`);
     },
   };
 }

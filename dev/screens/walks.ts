@@ -9,7 +9,7 @@ export interface Walk {
 }
 
 const REGULAR = { width: 390, height: 844 };
-const SMALL = { width: 320, height: 640 };
+const SMALL = { width: 320, height: 568 };
 
 export const WALKS: Record<string, Walk> = {
   marigold: { viewport: REGULAR, fontScale: 1, settings: { theme: 'marigold', language: 'en' } },

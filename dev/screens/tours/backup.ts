@@ -65,6 +65,7 @@ export async function backup({ tap, type, see, picture, command }: Walker) {
   await picture('restoring');
   await tap('Pause');
   await command('Drive: back to normal');
+  await see('Restore is paused');
   await picture('restore-paused');
   await tap('Resume');
   await see('documents restored');

@@ -1,6 +1,16 @@
 import type { Walker } from '../walker';
 
-export async function capture({ page, translate, find, tap, type, see, picture, command }: Walker) {
+export async function capture({
+  page,
+  translate,
+  find,
+  tap,
+  type,
+  see,
+  inSight,
+  picture,
+  command,
+}: Walker) {
   await see('Private, and works offline');
   await picture('welcome');
   await tap('Start');
@@ -30,6 +40,7 @@ export async function capture({ page, translate, find, tap, type, see, picture, 
 
   await tap('Next');
   await picture('form-empty');
+  await inSight('Add page');
   await type('Amount', '444,50');
   await tap('Save');
   await picture('form-errors');

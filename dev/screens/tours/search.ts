@@ -8,6 +8,7 @@ export async function search({
   longPress,
   type,
   see,
+  inSight,
   picture,
   command,
 }: Walker) {
@@ -58,6 +59,7 @@ export async function search({
   await picture('filter-sheet');
   await tap('Apply');
   await picture('filtered');
+  await inSight('Remove filter Tag: tax');
   await tap('Export');
   await picture('export-sheet');
 }

@@ -1,6 +1,15 @@
 import type { Walker } from '../walker';
 
-export async function settings({ page, translate, find, tap, see, picture, command }: Walker) {
+export async function settings({
+  page,
+  translate,
+  find,
+  tap,
+  doubleTap,
+  see,
+  picture,
+  command,
+}: Walker) {
   await tap('Start');
   await command('Load the sample library');
   await tap(/Overdue by/);
@@ -24,7 +33,7 @@ export async function settings({ page, translate, find, tap, see, picture, comma
   await picture('notifications-denied');
 
   // The second tap lands on the sheet, and must neither pick from it nor close it.
-  await find(/^Default currency/).dblclick({ delay: 150 });
+  await doubleTap(/^Default currency/);
   await picture('currency-after-a-double-tap');
   await tap('Close');
 

@@ -2,7 +2,16 @@ import type { Walker } from '../walker';
 
 const FILE_NAME = /\.(jpg|pdf)$/;
 
-export async function sharing({ page, translate, tap, type, see, picture, command }: Walker) {
+export async function sharing({
+  page,
+  translate,
+  tap,
+  type,
+  see,
+  inSight,
+  picture,
+  command,
+}: Walker) {
   async function pictureFile(name: string) {
     await see(FILE_NAME);
     await page.getByRole('img', { name: translate('Preview') }).scrollIntoViewIfNeeded();
@@ -27,6 +36,7 @@ export async function sharing({ page, translate, tap, type, see, picture, comman
   await tap(/^Driving licence/);
   await tap('Share image');
   await pictureFile('image');
+  await inSight('20 KB');
   await tap('Cover part of a page');
   await dragOverNumber();
   await picture('cover');

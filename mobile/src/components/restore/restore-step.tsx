@@ -40,6 +40,8 @@ function ProgressCard({ restorer, phase, progress }: ProgressProps) {
   const overlays = useOverlays();
   const { documentsDone, documentsTotal, bytesDone, bytesTotal } = progress;
   const { pause, restore, dismiss } = restorer;
+  // The pages that have arrived are stored first, which can take a moment.
+  const pausing = useAction(async () => pause?.());
   const titles = {
     restoring: t('Restoring'),
     paused: t('Restore is paused'),
@@ -82,9 +84,9 @@ function ProgressCard({ restorer, phase, progress }: ProgressProps) {
         <Button kind="secondary" label={t('Stop')} onPress={confirmStop} />
         {pause &&
           (phase === 'paused' ? (
-            <Button icon="play" label={t('Resume')} onPress={() => void restore()} />
+            <Button label={t('Resume')} onPress={() => void restore()} />
           ) : (
-            <Button icon="pause" label={t('Pause')} onPress={() => void pause()} />
+            <Button label={t('Pause')} busy={pausing.busy} onPress={pausing.run} />
           ))}
       </SideBySide>
     </Card>
