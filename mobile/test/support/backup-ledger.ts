@@ -3,6 +3,9 @@ import type { Phone } from './backup-world';
 
 export type Ledger = ReturnType<typeof createLedger>;
 
+const DEADLINE = 'receipt_bill deadline';
+const PAID = 'receipt_bill paid';
+
 /** What an action set on purpose, even where that left the value as it was. */
 export interface Intent {
   ids: string[];
@@ -15,6 +18,8 @@ export interface Edit {
   field: string;
   value: unknown;
   at: number;
+  /** The due date that its phone showed. */
+  deadline: string | undefined;
   /** Its phone has erased the document, perhaps before any other heard of the edit. */
   mayBeGone: boolean;
 }
@@ -37,6 +42,16 @@ export function fieldsOf(record: DocumentRecord | undefined): Map<string, unknow
 /** Every edit that a user made on any phone, worked out from what the library showed before and after. */
 export function createLedger() {
   const edits: Edit[] = [];
+
+  /** Paid belongs to one date, so a date that follows that one overrules it too. */
+  function isPaidForOldDate({ id, field, deadline }: Edit): boolean {
+    const dates = edits.filter((edit) => edit.id === id && edit.field === DEADLINE);
+    const since = deadline
+      ? Math.min(...dates.filter(({ value }) => value === deadline).map(({ at }) => at))
+      : -Infinity;
+    return field === PAID && dates.some(({ at, value }) => at >= since && value !== deadline);
+  }
+
   return {
     edits,
 
@@ -53,11 +68,13 @@ export function createLedger() {
         const changed = [...old.keys(), ...now.keys()].filter(
           (field) => old.get(field) !== now.get(field),
         );
+        if (changed.includes(DEADLINE)) changed.push(PAID);
+        const deadline = record.secondaryDate ?? undefined;
         for (const field of new Set([
           ...changed,
           ...(intent?.ids.includes(id) ? intent.fields : []),
         ])) {
-          edits.push({ phone, id, field, value: now.get(field), at, mayBeGone: false });
+          edits.push({ phone, id, field, value: now.get(field), at, deadline, mayBeGone: false });
         }
       }
       for (const edit of edits) {
@@ -69,7 +86,9 @@ export function createLedger() {
     allowedValues(id: string, field: string): unknown[] {
       const own = edits.filter((edit) => edit.id === id && edit.field === field);
       const latest = Math.max(...own.filter((edit) => !edit.mayBeGone).map(({ at }) => at));
-      const values = own.filter(({ at }) => at >= latest).map(({ value }) => value);
+      const values = own
+        .filter(({ at }) => at >= latest)
+        .flatMap((edit) => (isPaidForOldDate(edit) ? [edit.value, undefined] : [edit.value]));
       return latest === -Infinity ? [...values, undefined] : values;
     },
 
