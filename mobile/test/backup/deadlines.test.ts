@@ -32,6 +32,21 @@ test.each(['before', 'after'])(
   },
 );
 
+test('Paid on the new date survives the taking off of a mark on the old one', async () => {
+  phone.clock.advance(millisecondsInHour);
+  await phone.library.filing.setSettled(id, true);
+  await otherPhone.edit(id, { secondaryDate: '2027-06-10' });
+  await otherPhone.backup.backUpNow();
+  otherPhone.clock.advance(2 * millisecondsInHour);
+  await otherPhone.library.filing.setSettled(id, true);
+  phone.clock.advance(2 * millisecondsInHour);
+  await phone.backup.backUpNow();
+
+  await syncBoth();
+
+  expect((await phone.read(id)).settledAt).not.toBeNull();
+});
+
 test('a paid bill stays paid when another phone corrects its date', async () => {
   await phone.library.filing.setSettled(id, true);
   await phone.backup.backUpNow();

@@ -8,12 +8,11 @@ import {
   writeDeletion,
   writeMergedVersion,
 } from '@/db/backup/versions';
-import { markSettled } from '@/db/document-edits';
 import { readDocument, storeDocument } from '@/db/documents';
 import type { DocumentRecord } from '@/domain/document';
 import type { Sql } from '@/services/sql';
 import type { PhoneServices } from '../drive/connect';
-import { DELETED, fieldKey, pageKey, SAVED, timeOf } from '../format/fields';
+import { DELETED, fieldKey, pageKey, SAVED, timeOf, withTime } from '../format/fields';
 import { deletionTime, includes, isLive, mergeDocuments } from '../format/merge';
 import {
   type DocumentEntry,
@@ -70,13 +69,18 @@ function overrulesDeletion(local: DocumentVersion | null, merged: DocumentEntry)
   return deletionTime(local) < deletedAt && deletedAt <= timeOf(local, SAVED);
 }
 
-/** Whether `side` marked its date as paid without knowing that another phone had changed the date. */
-function settledAnotherDate(side: DocumentVersion | null, merged: DocumentEntry): boolean {
-  if (!side || isDeletion(side) || merged.settledAt === null) return false;
+/** Takes off a "Paid" that one side gave to a date which the other has since changed. */
+function withoutStaleMark(merged: DocumentEntry, sides: (DocumentVersion | null)[]): DocumentEntry {
   const key = fieldKey(merged.type, 'settledAt');
-  const isItsMark =
-    side.settledAt === merged.settledAt && timeOf(side, key) === timeOf(merged, key);
-  return isItsMark && side.secondaryDate !== merged.secondaryDate;
+  const markedAt = timeOf(merged, key);
+  const markedAnotherDate = (side: DocumentEntry) =>
+    side.settledAt !== null &&
+    side.settledAt === merged.settledAt &&
+    timeOf(side, key) === markedAt &&
+    side.secondaryDate !== merged.secondaryDate;
+  if (!sides.some((side) => side && !isDeletion(side) && markedAnotherDate(side))) return merged;
+  // Only just later, so that it cannot beat a mark on the new date that is still on its way.
+  return withTime({ ...merged, settledAt: null }, key, markedAt + 1);
 }
 
 /** Merges what a source has of one document into the library. */
@@ -85,14 +89,15 @@ export async function mergeDocument(sql: Sql, incoming: Incoming, services: Serv
   const { id } = version;
   const previous = await readDocument(sql, id);
   const local = (await readLocalVersions(sql, [id])).get(id) ?? null;
-  const merged = mergeDocuments(version, local);
+  const newest = mergeDocuments(version, local);
 
-  if (isDeletion(merged) || !isLive(merged)) {
+  if (isDeletion(newest) || !isLive(newest)) {
     if (!local || isDeletion(local)) return NO_CHANGE;
-    await writeDeletion(sql, local, deletionTime(merged), services.clock.now());
+    await writeDeletion(sql, local, deletionTime(newest), services.clock.now());
     await reconcile(sql, [id]);
     return { ...NO_CHANGE, movedToRecentlyDeleted: isLive(local) };
   }
+  const merged = withoutStaleMark(newest, [local, version]);
   // No phone writes such a record, and storing it would replace the other document's image.
   if (await claimsPageOfAnother(sql, merged)) return NO_CHANGE;
 
@@ -116,8 +121,6 @@ export async function mergeDocument(sql: Sql, incoming: Incoming, services: Serv
     fetched.every(({ fileName }) => fileName) &&
     includes(version, withoutLocations(merged));
   if (isAllInFile) await markCopied(sql, [version]);
-  if ([local, version].some((side) => settledAnotherDate(side, merged)))
-    await markSettled(sql, id, false, services.clock.now());
   if (local) await addMissedCovers(sql, merged, [local, version], services.clock.now());
   if (overrulesDeletion(local, merged)) await discardPagesOf(sql, [id]);
   await reconcile(sql, [id]);
